@@ -1,0 +1,50 @@
+import { z } from "zod";
+import { calendarDate, id, instant, text } from "../core/fields";
+import { LANGUAGES } from "../core/language";
+import { defineRoute } from "../core/route";
+
+export const memberName = text(80);
+
+export const memberSchema = z.object({
+  id,
+  email: z.string().nullable(),
+  emailVerified: z.boolean(),
+  phone: z.string().nullable(),
+  name: z.string(),
+  birthDate: calendarDate,
+  homeLocationId: id.nullable(),
+  referralCode: z.string(),
+  referredBy: id.nullable(),
+  dailyKcalTarget: z.int(),
+  language: z.enum(LANGUAGES),
+  createdAt: instant,
+});
+export type Member = z.infer<typeof memberSchema>;
+
+export const memberChangesSchema = z
+  .object({
+    name: memberName,
+    homeLocationId: id,
+    dailyKcalTarget: z.int().min(800).max(6000),
+    language: z.enum(LANGUAGES),
+  })
+  .partial();
+export type MemberChanges = z.infer<typeof memberChangesSchema>;
+
+export const memberRoutes = {
+  me: defineRoute({
+    method: "GET",
+    path: "/me",
+    access: "member",
+    summary: "The signed-in member",
+    response: memberSchema,
+  }),
+  changeMe: defineRoute({
+    method: "PATCH",
+    path: "/me",
+    access: "member",
+    summary: "Change the member's profile",
+    body: memberChangesSchema,
+    response: memberSchema,
+  }),
+};

@@ -1,0 +1,52 @@
+import { z } from "zod";
+import { says } from "./fieldMessages";
+
+export const id = z.guid().toLowerCase();
+export const idParams = z.object({ id });
+
+const PLAUSIBLE_YEAR = /^(19|2\d)\d\d-/;
+
+/** A calendar day, `YYYY-MM-DD`. */
+export const calendarDate = z.iso.date().regex(PLAUSIBLE_YEAR);
+
+/** An ISO 8601 instant. The server always answers in UTC. */
+export const instant = z.iso.datetime({ offset: true }).regex(PLAUSIBLE_YEAR);
+
+// PostgreSQL stores neither NUL nor half of a surrogate pair.
+const isStorable = (value: string) =>
+  !value.includes("\0") && !/\p{Surrogate}/u.test(value);
+
+/** Free text from a user, trimmed; it may be empty. */
+export const optionalText = (maxLength: number) =>
+  z
+    .string()
+    .trim()
+    .max(maxLength)
+    .refine(
+      isStorable,
+      says({
+        en: "This contains a character that can't be saved.",
+        ja: "保存できない文字が含まれています。",
+      }),
+    );
+
+export const text = (maxLength: number) => optionalText(maxLength).min(1);
+
+const EMAIL_MESSAGE = says({
+  en: "Enter an e-mail address, like name@example.com.",
+  ja: "メールアドレスを name@example.com の形式で入力してください。",
+});
+
+export const email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .regex(z.regexes.html5Email, EMAIL_MESSAGE)
+  .regex(/@.+\..+/, EMAIL_MESSAGE);
+
+export const newPassword = z.string().min(8).max(200);
+export const givenPassword = z.string().min(1).max(200);
+
+/** A yes-or-no in a query string. */
+export const queryFlag = z.union([z.boolean(), z.stringbool()]);

@@ -1,0 +1,58 @@
+/** The colours of the member app, the back office and the kiosk. LOOK.md says how they are used. */
+const light = {
+  page: "#FAFAFA",
+  card: "#FFFFFF",
+  inset: "#EFF2F5",
+  ink: "#000000",
+  onInk: "#FFFFFF",
+  secondary: "#666666",
+  hairline: "rgba(0,0,0,0.10)",
+  border: "#D1D1D6",
+  separator: "#E5E5EA",
+  pill: "#E5E5EA",
+  onPill: "#555555",
+  wash: "rgba(0,0,0,0.06)",
+  track: "rgba(0,0,0,0.12)",
+  scrim: "rgba(0,0,0,0.5)",
+  good: "#34C759",
+  goodText: "#15803D",
+  caution: "#F59E0B",
+  cautionText: "#B45309",
+  danger: "#FF3B30",
+  dangerText: "#C93838",
+  flame: "#FF6A1F",
+  protein: "#F43F5E",
+  fat: "#AF52DE",
+  carbohydrate: "#EAB308",
+};
+
+export type Palette = Record<keyof typeof light, string>;
+
+const dark: Palette = {
+  page: "#0A0A0A",
+  card: "#141414",
+  inset: "#1C1C1E",
+  ink: "#FFFFFF",
+  onInk: "#000000",
+  secondary: "#999999",
+  hairline: "rgba(255,255,255,0.12)",
+  border: "#3A3A3C",
+  separator: "#2C2C2E",
+  pill: "#3A3A3C",
+  onPill: "#CCCCCC",
+  wash: "rgba(255,255,255,0.09)",
+  track: "rgba(255,255,255,0.15)",
+  scrim: "rgba(0,0,0,0.6)",
+  good: "#30D158",
+  goodText: "#30D158",
+  caution: "#F59E0B",
+  cautionText: "#F59E0B",
+  danger: "#FF3B30",
+  dangerText: "#FF3B30",
+  flame: "#FF6A1F",
+  protein: "#FF375F",
+  fat: "#BF5AF2",
+  carbohydrate: "#FACC15",
+};
+
+export const palettes = { light, dark };

@@ -1,0 +1,34 @@
+import { z } from "zod";
+import { defineRoute } from "./route";
+
+export const configSchema = z.object({
+  mode: z.enum(["sandbox", "production"]),
+  price: z
+    .int()
+    .describe("The monthly fee with tax, in the currency's minor unit"),
+  currency: z.string(),
+  cardTokenUrl: z.string(),
+  timeZone: z
+    .string()
+    .describe("The chain's zone, for age, billing dates and games"),
+  utcOffsetMinutes: z.int(),
+  helpPhone: z.string().nullable(),
+});
+export type ServiceConfig = z.infer<typeof configSchema>;
+
+export const serviceRoutes = {
+  health: defineRoute({
+    method: "GET",
+    path: "/health",
+    access: "public",
+    summary: "Whether the server is ready",
+    response: z.object({ status: z.literal("ok") }),
+  }),
+  config: defineRoute({
+    method: "GET",
+    path: "/config",
+    access: "public",
+    summary: "The plan's price and the server's mode",
+    response: configSchema,
+  }),
+};

@@ -1,0 +1,24 @@
+import { z } from "zod";
+import { MINUTE } from "../core/durations";
+import { instant } from "../core/fields";
+
+export const CROWD_LEVELS = ["low", "medium", "high"] as const;
+export type CrowdLevel = (typeof CROWD_LEVELS)[number];
+
+/** Below this, only staff see the count: a stranger must not learn that someone is alone. */
+export const SMALLEST_PUBLIC_COUNT = 4;
+export const FRESH_FOR = 10 * MINUTE;
+
+export const occupancySchema = z.object({
+  count: z.int().nullable().describe("Null when stale or below 4"),
+  capacity: z.int(),
+  level: z.enum(CROWD_LEVELS).nullable().describe("Null when stale"),
+  updatedAt: instant.nullable(),
+});
+export type Occupancy = z.infer<typeof occupancySchema>;
+
+export function crowdLevel(count: number, capacity: number): CrowdLevel {
+  const share = count / capacity;
+  if (share < 0.4) return "low";
+  return share < 0.75 ? "medium" : "high";
+}
