@@ -1,0 +1,4 @@
+import { buildStale } from "./build/buildStale";
+import { exitWithError } from "./lib/commands";
+
+await buildStale(process.argv.slice(2)).catch(exitWithError);

@@ -1,0 +1,10 @@
+import { join } from "node:path";
+
+export const projectRoot = join(import.meta.dirname, "../..");
+
+export const inProject = (...parts: string[]) => join(projectRoot, ...parts);
+
+export const serverBundle = inProject("backend/dist/server/cli.js");
+
+/** Expo's commands need nothing from its servers, so they neither ask nor report. */
+export const expoEnv = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
