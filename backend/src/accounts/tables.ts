@@ -1,0 +1,24 @@
+import type { Language } from "@gym/contract/core/language";
+import type { Generated } from "kysely";
+
+declare module "../db/tables" {
+  interface Tables {
+    member: {
+      id: Generated<string>;
+      email: string | null;
+      emailVerified: Generated<boolean>;
+      phone: string | null;
+      passwordHash: string | null;
+      name: string;
+      birthDate: string;
+      language: Language;
+      homeLocationId: string | null;
+      referralCode: string;
+      referredBy: string | null;
+      dailyKcalTarget: Generated<number>;
+      simulated: Generated<boolean>;
+      createdAt: Date;
+      deletedAt: Date | null;
+    };
+  }
+}

@@ -1,0 +1,65 @@
+import { pino, type Logger } from "pino";
+import type { Settings } from "../config/settings";
+import { StartupError } from "../config/startupError";
+import { Bus } from "../db/bus";
+import { openDatabase, type Database } from "../db/database";
+import { isPassingFailure } from "../db/failures";
+import { migrate } from "../db/migrate";
+import { stateOrInitial } from "../db/serverState";
+import type { Providers } from "../providers/providers";
+import { randomSecret } from "../security/secrets";
+import type { Clock } from "../time/clock";
+
+/** What both modes share. */
+export interface Foundation extends Database {
+  settings: Settings;
+  log: Logger;
+  bus: Bus;
+  secret: string;
+}
+
+/** What every service is built on. */
+export interface Platform extends Foundation {
+  clock: Clock;
+  providers: Providers;
+  /** Where members reach the server, with no final slash, for links in messages. */
+  publicUrl(): string;
+}
+
+function createLog({ LOG_LEVEL, mode }: Settings): Logger {
+  const level = LOG_LEVEL ?? (mode === "sandbox" ? "warn" : "info");
+  // PostgreSQL quotes the refused row in these fields of an error.
+  const redact = ["err.detail", "err.where"];
+  return pino(
+    { level, redact },
+    pino.destination({ sync: mode === "sandbox" }),
+  );
+}
+
+export async function openFoundation(settings: Settings): Promise<Foundation> {
+  const log = createLog(settings);
+  const database = await openDatabase(settings, log);
+  try {
+    await migrate(database.db);
+    const mode = await stateOrInitial(database.db, "mode", settings.mode);
+    if (mode !== settings.mode)
+      throw new StartupError(
+        `This database belongs to ${mode} mode, and cannot be used in ${settings.mode} mode.`,
+      );
+    const secret =
+      settings.SECRET ??
+      (await stateOrInitial(database.db, "generated secret", randomSecret()));
+    return {
+      ...database,
+      settings,
+      log,
+      secret,
+      bus: new Bus(settings.DATABASE_URL, log),
+    };
+  } catch (error) {
+    await database.close();
+    throw isPassingFailure(error)
+      ? new StartupError("PostgreSQL does not answer at DATABASE_URL.")
+      : error;
+  }
+}

@@ -1,0 +1,28 @@
+import type { Settings } from "../config/settings";
+import type { Providers } from "../providers/providers";
+import { readableCode } from "../security/secrets";
+import { systemClock } from "../time/clock";
+import { openFoundation } from "./platform";
+import { assembleServer, type Server } from "./server";
+
+export async function startProduction(settings: Settings): Promise<Server> {
+  const providers: Providers = {
+    mailer: null,
+    texts: null,
+  };
+  const server = await assembleServer({
+    ...(await openFoundation(settings)),
+    clock: systemClock,
+    providers,
+  });
+  const password = settings.ADMIN_PASSWORD ?? readableCode(20);
+  const firstAdmin = await server.services.staff.ensureFirstAdmin(password);
+  if (firstAdmin.created && !settings.ADMIN_PASSWORD)
+    console.error(
+      `The first staff account, shown only now: ${firstAdmin.email} ${password}`,
+    );
+  await server.listen();
+  server.sweeper.start();
+  console.error(`Serving ${server.url()}/app/`);
+  return server;
+}

@@ -1,0 +1,61 @@
+import { serviceRoutes } from "@gym/contract/core/service";
+import { sql } from "kysely";
+import { accountController } from "../accounts/controller";
+import { gateController } from "../gates/controller";
+import type { Api, Authenticators } from "../http/api";
+import { locationAdminController } from "../locations/adminController";
+import { membershipController } from "../membership/controller";
+import { staffController } from "../staff/controller";
+import { utcOffsetMinutes } from "../time/localDay";
+import type { Platform } from "./platform";
+import type { Services } from "./services";
+
+export function authenticators({
+  signIns,
+  staff,
+  gates,
+}: Services): Authenticators {
+  return {
+    member(token) {
+      const signIn = signIns.identify("member", token);
+      return signIn && { memberId: signIn.ownerId, signInId: signIn.signInId };
+    },
+    gate: (key) => gates.identify(key),
+    staff: (token) => staff.identify(token, "operator"),
+    admin: (token) => staff.identify(token, "admin"),
+  };
+}
+
+function serviceController(api: Api, { db, settings, clock }: Platform): void {
+  api.handle(serviceRoutes.health, async () => {
+    await sql`select 1`.execute(db);
+    return { status: "ok" as const };
+  });
+  api.handle(serviceRoutes.config, () => ({
+    mode: settings.mode,
+    price: settings.MONTHLY_FEE,
+    currency: settings.CURRENCY,
+    cardTokenUrl:
+      (settings.mode === "production" && settings.CARD_TOKEN_URL) ||
+      "/sandbox/card-tokens",
+    timeZone: settings.CHAIN_TIME_ZONE,
+    utcOffsetMinutes: utcOffsetMinutes(settings.CHAIN_TIME_ZONE, clock.now()),
+    helpPhone: settings.HELP_PHONE ?? null,
+  }));
+}
+
+export function addRoutes(
+  api: Api,
+  platform: Platform,
+  services: Services,
+): void {
+  serviceController(api, platform);
+  staffController(api, services);
+  locationAdminController(api, services);
+
+  accountController(api, services);
+
+  membershipController(api, services);
+
+  gateController(api, services);
+}

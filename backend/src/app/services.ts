@@ -1,0 +1,55 @@
+import { AuthService } from "../accounts/authService";
+import { MemberService } from "../accounts/memberService";
+import { GateService } from "../gates/service";
+import type { Sweep } from "../jobs/sweeper";
+import { LocationDirectory } from "../locations/directoryService";
+import { LocationService } from "../locations/service";
+import { MembershipService } from "../membership/service";
+import { NoticeService } from "../notices/service";
+import { SignInService } from "../security/signInService";
+import { TryService } from "../security/tryService";
+import { StaffService } from "../staff/service";
+import type { Platform } from "./platform";
+
+/** Builds each service after those that it calls. */
+export function createServices(platform: Platform) {
+  const signIns = new SignInService(platform);
+  const tries = new TryService(platform);
+  const staff = new StaffService(platform, signIns, tries);
+  const directory = new LocationDirectory(platform);
+  const locations = new LocationService(platform, directory);
+
+  const members = new MemberService(platform, directory);
+  const auth = new AuthService(platform, members, signIns, tries);
+
+  const notices = new NoticeService();
+
+  const memberships = new MembershipService(platform, members);
+
+  const gates = new GateService(platform, directory);
+
+  return {
+    signIns,
+    tries,
+    staff,
+    directory,
+    locations,
+
+    members,
+    auth,
+
+    notices,
+
+    memberships,
+
+    gates,
+  };
+}
+
+export type Services = ReturnType<typeof createServices>;
+
+/** A service that has work falling due lists it as its `sweeps`. */
+export const sweepsOf = (services: Services): Sweep[] =>
+  Object.values<object>(services).flatMap(
+    (service) => (service as { sweeps?: Sweep[] }).sweeps ?? [],
+  );

@@ -1,0 +1,7 @@
+import { fileURLToPath } from "node:url";
+
+// The source (backend/src/config) and the bundle (backend/dist/server) are equally deep.
+const PACKAGE_ROOT = new URL("../../../", import.meta.url);
+
+export const packagePath = (relative: string): string =>
+  fileURLToPath(new URL(relative, PACKAGE_ROOT));

@@ -1,0 +1,20 @@
+import pg from "pg";
+
+/** Whether a write was refused by the constraint of this name. */
+export const violates = (error: unknown, constraint: string): boolean =>
+  error instanceof pg.DatabaseError && error.constraint === constraint;
+
+// SQLSTATE classes: connection, rolled back (deadlock), out of resources, shutting down or cancelled.
+const PASSING_SQL_STATE = /^(08|40|53|57)/;
+// node-postgres gives no code for its own connection errors.
+const LOST_CONNECTION =
+  /ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|Connection terminated|not queryable|timeout exceeded when trying to connect|Query read timeout/;
+
+/** Whether trying again later may succeed. */
+export function isPassingFailure(error: unknown): boolean {
+  if (error instanceof pg.DatabaseError)
+    return PASSING_SQL_STATE.test(error.code ?? "");
+  if (error instanceof AggregateError)
+    return error.errors.some(isPassingFailure);
+  return error instanceof Error && LOST_CONNECTION.test(error.message);
+}

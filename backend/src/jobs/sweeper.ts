@@ -1,0 +1,99 @@
+import { SECOND } from "@gym/contract/core/durations";
+import { setTimeout as sleep } from "node:timers/promises";
+import type { Logger } from "pino";
+import type { Clock } from "../time/clock";
+
+/** Work that falls due with time. It is found from the rows' own columns, so any process may run it, twice or late. */
+export interface Sweep {
+  name: string;
+  /** When the earliest waiting work falls due, past or future; null when there is none. */
+  nextDue(): Promise<Date | null>;
+  /** Does one bounded batch of the work due by `now` and returns its size. Each row handled must stop being due. */
+  run(now: Date): Promise<number>;
+}
+
+const POLL_EVERY = SECOND;
+const RETRY_AFTER = SECOND / 20;
+const MOST_IDLE_RETRIES = 100;
+
+export class Sweeper {
+  private readonly running = new Map<Sweep, Promise<number>>();
+  private readonly stopping = new AbortController();
+  private loops: Promise<void>[] = [];
+
+  constructor(
+    private readonly sweeps: Sweep[],
+    private readonly clock: Clock,
+    private readonly log: Logger,
+  ) {}
+
+  /** Each sweep has its own loop, so that a slow gateway holds up nothing else. */
+  start(): void {
+    this.loops = this.sweeps.map((sweep) => this.loop(sweep));
+  }
+
+  async stop(): Promise<void> {
+    this.stopping.abort();
+    await Promise.all(this.loops);
+  }
+
+  /** Runs all the work due by `until`, earliest first. `reach` is told each due time before its work runs. */
+  async catchUp(
+    until: Date,
+    reach?: (due: Date) => Promise<void>,
+  ): Promise<void> {
+    let idleRetries = 0;
+    for (
+      let next = await this.earliest(until);
+      next;
+      next = await this.earliest(until)
+    ) {
+      await reach?.(next.due);
+      idleRetries = (await this.runBatch(next.sweep)) > 0 ? 0 : idleRetries + 1;
+      if (idleRetries > MOST_IDLE_RETRIES)
+        throw new Error(
+          `The ${next.sweep.name} sweep has due work and does none`,
+        );
+      // Another process holds the rows.
+      if (idleRetries > 0) await sleep(RETRY_AFTER);
+    }
+    await Promise.all(this.running.values());
+  }
+
+  private async earliest(until: Date) {
+    await Promise.allSettled(this.running.values());
+    const dues = await Promise.all(
+      this.sweeps.map(async (sweep) => ({ sweep, due: await sweep.nextDue() })),
+    );
+    return dues
+      .flatMap(({ sweep, due }) =>
+        due && due <= until ? [{ sweep, due }] : [],
+      )
+      .sort((a, b) => Number(a.due) - Number(b.due))[0];
+  }
+
+  private runBatch(sweep: Sweep): Promise<number> {
+    const batch =
+      this.running.get(sweep) ??
+      sweep.run(this.clock.now()).finally(() => this.running.delete(sweep));
+    this.running.set(sweep, batch);
+    return batch;
+  }
+
+  private async loop(sweep: Sweep): Promise<void> {
+    const { signal } = this.stopping;
+    while (!signal.aborted) {
+      try {
+        const due = await sweep.nextDue();
+        if (due && due <= this.clock.now() && (await this.runBatch(sweep)) > 0)
+          continue;
+      } catch (error) {
+        this.log.error(
+          { err: error, sweep: sweep.name },
+          "A sweep failed and will be tried again",
+        );
+      }
+      await sleep(POLL_EVERY, undefined, { signal }).catch(() => undefined);
+    }
+  }
+}

@@ -1,0 +1,25 @@
+import { locationAdminRoutes } from "@gym/contract/staff/locations";
+import type { Services } from "../app/services";
+import type { Api } from "../http/api";
+
+export function locationAdminController(
+  api: Api,
+  { locations }: Services,
+): void {
+  api.handle(locationAdminRoutes.createLocation, ({ body }) =>
+    locations.create(body),
+  );
+  api.handle(
+    locationAdminRoutes.changeLocation,
+    ({ params, query, body: { version, ...changes } }) =>
+      locations.change(params.id, changes, { ...query, version }),
+  );
+  api.handle(locationAdminRoutes.createFacility, ({ body }) =>
+    locations.addFacility(body),
+  );
+  api.handle(
+    locationAdminRoutes.changeFacility,
+    ({ params, query, body: { version, ...changes } }) =>
+      locations.changeFacility(params.id, changes, { ...query, version }),
+  );
+}

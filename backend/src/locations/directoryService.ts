@@ -1,0 +1,81 @@
+import type { Facility, GymLocation } from "@gym/contract/locations/location";
+import { EventEmitter } from "node:events";
+import type { Platform } from "../app/platform";
+import { found } from "../http/apiError";
+import * as repository from "./repository";
+
+const TOPIC = "location";
+
+/** Every gym, in memory. A change replaces the gym's object, so anything derived from one can be cached in a WeakMap. */
+export class LocationDirectory extends EventEmitter<{
+  changed: [GymLocation];
+}> {
+  private readonly locations = new Map<string, GymLocation>();
+  private readonly locationIdsByFacility = new Map<string, string>();
+  private list: GymLocation[] | null = null;
+
+  constructor(private readonly platform: Platform) {
+    super();
+    platform.bus.subscribe(TOPIC, {
+      changed: (ids) => this.reload(ids),
+      reload: () => this.reload(),
+    });
+  }
+
+  /** In the order they were made. The array is replaced whenever a gym changes. */
+  all(): readonly GymLocation[] {
+    return (this.list ??= [...this.locations.values()]);
+  }
+
+  get(id: string): GymLocation | undefined {
+    return this.locations.get(id);
+  }
+
+  /** The gym, or 404. One just made by another process is fetched. */
+  async require(id: string): Promise<GymLocation> {
+    if (!this.locations.has(id)) await this.reload([id]);
+    return found(this.locations.get(id));
+  }
+
+  async requireFacility(
+    id: string,
+  ): Promise<{ location: GymLocation; facility: Facility }> {
+    if (!this.locationIdsByFacility.has(id))
+      await this.reload([
+        found(await repository.locationIdOfFacility(this.platform.db, id)),
+      ]);
+    const location = found(
+      this.locations.get(found(this.locationIdsByFacility.get(id))),
+    );
+    return {
+      location,
+      facility: found(
+        location.facilities.find((facility) => facility.id === id),
+      ),
+    };
+  }
+
+  async reload(ids?: string[]): Promise<void> {
+    for (const location of await repository.loadLocations(
+      this.platform.db,
+      ids,
+    ))
+      this.keep(location);
+  }
+
+  /** Takes in a change that this process has committed, and tells the others. */
+  announce(location: GymLocation): void {
+    this.keep(location);
+    this.platform.bus.publish(TOPIC, location.id);
+  }
+
+  private keep(location: GymLocation): void {
+    if (location.version <= (this.locations.get(location.id)?.version ?? 0))
+      return;
+    this.locations.set(location.id, location);
+    for (const facility of location.facilities)
+      this.locationIdsByFacility.set(facility.id, location.id);
+    this.list = null;
+    this.emit("changed", location);
+  }
+}

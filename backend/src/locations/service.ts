@@ -1,0 +1,154 @@
+import { commonErrors } from "@gym/contract/core/errors";
+import type {
+  Facility,
+  GymLocation,
+  LocationFields,
+} from "@gym/contract/locations/location";
+import {
+  locationAdminErrors,
+  type FacilityChanges,
+  type NewFacility,
+  type NewLocation,
+} from "@gym/contract/staff/locations";
+import { Hook } from "../app/hook";
+import type { Platform } from "../app/platform";
+import { violates } from "../db/failures";
+import type { Db } from "../db/tables";
+import { afterCommit, transact } from "../db/transaction";
+import { ApiError, found, invalidField } from "../http/apiError";
+import { readableCode } from "../security/secrets";
+import type { LocationDirectory } from "./directoryService";
+import * as repository from "./repository";
+
+export interface EditOptions {
+  /** Go ahead even though bookings will be cancelled. */
+  confirm?: boolean;
+  /** The version that the editor saw; the edit is refused if it has moved. */
+  version?: number;
+  /** A transaction to join. */
+  db?: Db;
+}
+
+const MACHINES_NEED_NO_BOOKING = {
+  en: "Machines need no booking.",
+  ja: "マシンは予約の対象にできません。",
+};
+
+function assertBookableFits({
+  type,
+  bookable,
+}: Pick<Facility, "type" | "bookable">): void {
+  if (type === "machines" && bookable)
+    throw invalidField("bookable", MACHINES_NEED_NO_BOOKING);
+}
+
+function refuseTakenCode(error: unknown): never {
+  throw violates(error, "uq_location_code")
+    ? new ApiError(locationAdminErrors.code_taken, { field: "code" })
+    : error;
+}
+
+/** Staff's changes to gyms and facilities. */
+export class LocationService {
+  /** Runs inside an edit, with the gym locked and as it will be. A listener may refuse the edit by throwing. */
+  readonly editing = new Hook<
+    [tx: Db, location: GymLocation, options: EditOptions]
+  >();
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly directory: LocationDirectory,
+  ) {}
+
+  create(
+    fields: NewLocation,
+    { db = this.platform.db, simulated = false } = {},
+  ): Promise<GymLocation> {
+    return transact(db, async (tx) => {
+      const code = fields.code ?? `GYM-${readableCode(8)}`;
+      const locationId = await repository
+        .insertLocation(tx, { ...fields, code }, simulated)
+        .catch(refuseTakenCode);
+      await repository.insertFacility(tx, {
+        locationId,
+        type: "machines",
+        name: "Machines",
+        bookable: false,
+        slotMinutes: 30,
+      });
+      return this.readBack(tx, locationId);
+    });
+  }
+
+  change(
+    id: string,
+    changes: Partial<LocationFields>,
+    options: EditOptions = {},
+  ): Promise<GymLocation> {
+    return this.edit(id, options, (tx, location) =>
+      repository
+        .updateLocation(tx, id, { ...location, ...changes })
+        .catch(refuseTakenCode),
+    );
+  }
+
+  async addFacility(
+    fields: NewFacility,
+    options: EditOptions = {},
+  ): Promise<Facility> {
+    const facility = {
+      ...fields,
+      bookable: fields.bookable ?? fields.type !== "machines",
+    };
+    assertBookableFits(facility);
+    let id = "";
+    await this.edit(fields.locationId, options, async (tx) => {
+      id = await repository.insertFacility(tx, facility);
+    });
+    return { id, ...facility };
+  }
+
+  async changeFacility(
+    id: string,
+    changes: FacilityChanges,
+    options: EditOptions,
+  ): Promise<Facility> {
+    const { location } = await this.directory.requireFacility(id);
+    const facilityIn = ({ facilities }: GymLocation) =>
+      found(facilities.find((facility) => facility.id === id));
+    const edited = await this.edit(location.id, options, (tx, current) => {
+      const { type, name, bookable, slotMinutes } = {
+        ...facilityIn(current),
+        ...changes,
+      };
+      assertBookableFits({ type, bookable });
+      return repository.updateFacility(tx, id, { name, bookable, slotMinutes });
+    });
+    return facilityIn(edited);
+  }
+
+  /** Every change to a gym goes through here: lock, write, move the version, and let bookings object. */
+  edit(
+    id: string,
+    options: EditOptions,
+    write: (tx: Db, location: GymLocation) => Promise<void>,
+  ): Promise<GymLocation> {
+    return transact(options.db ?? this.platform.db, async (tx) => {
+      await repository.lockLocation(tx, id);
+      const before = found((await repository.loadLocations(tx, [id]))[0]);
+      if (options.version !== undefined && options.version !== before.version)
+        throw new ApiError(commonErrors.edit_conflict);
+      await write(tx, before);
+      await repository.advanceVersion(tx, id);
+      const location = await this.readBack(tx, id);
+      await this.editing.run(tx, location, options);
+      return location;
+    });
+  }
+
+  private async readBack(tx: Db, id: string): Promise<GymLocation> {
+    const location = found((await repository.loadLocations(tx, [id]))[0]);
+    afterCommit(tx, () => this.directory.announce(location));
+    return location;
+  }
+}

@@ -1,0 +1,24 @@
+import type {
+  Facility,
+  LocationFields,
+} from "@gym/contract/locations/location";
+import type { OpenHours } from "@gym/contract/locations/openHours";
+import type { Generated } from "kysely";
+import type { Json } from "../db/tables";
+
+declare module "../db/tables" {
+  interface Tables {
+    location: Omit<LocationFields, "openHours" | "closedDates"> & {
+      id: Generated<string>;
+      position: Generated<number>;
+      openHours: Json<OpenHours>;
+      closedDates: Json<string[]>;
+      simulated: Generated<boolean>;
+      version: Generated<number>;
+    };
+    facility: Omit<Facility, "id"> & {
+      id: Generated<string>;
+      position: Generated<number>;
+    };
+  }
+}

@@ -1,0 +1,25 @@
+import type { Language } from "@gym/contract/core/language";
+import type { Generated } from "kysely";
+import type { Json } from "../db/tables";
+
+export interface NoticeText {
+  title: string;
+  body: string;
+}
+
+declare module "../db/tables" {
+  interface Tables {
+    notice: {
+      id: Generated<number>;
+      memberId: string;
+      kind: string;
+      texts: Json<Record<Language, NoticeText>>;
+      link: string | null;
+      urgent: boolean;
+      createdAt: Date;
+      readAt: Date | null;
+      deliverAt: Date | null;
+      deliveryTries: Generated<number>;
+    };
+  }
+}

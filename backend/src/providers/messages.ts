@@ -1,0 +1,8 @@
+export interface Mailer {
+  send(mail: { to: string; subject: string; text: string }): Promise<void>;
+}
+
+export interface TextSender {
+  /** `to` is in E.164. `id` stays the same across retries of one message. */
+  send(message: { id: string; to: string; text: string }): Promise<void>;
+}

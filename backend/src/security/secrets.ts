@@ -1,0 +1,19 @@
+import { createHash, createHmac, randomBytes, randomInt } from "node:crypto";
+
+export const randomSecret = (): string => randomBytes(32).toString("base64url");
+
+/** How a random secret is stored. Passwords need `hashPassword`. */
+export const digest = (secret: string): string =>
+  createHash("sha256").update(secret).digest("base64url");
+
+/** A separate key for each use of the server's one secret. */
+export const keyFor = (secret: string, purpose: string): Buffer =>
+  createHmac("sha256", secret).update(purpose).digest();
+
+// No 0, O, 1, I or L, which people misread.
+const READABLE = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
+
+export const readableCode = (length: number): string =>
+  Array.from({ length }, () =>
+    READABLE.charAt(randomInt(READABLE.length)),
+  ).join("");

@@ -1,0 +1,35 @@
+import { afterAll } from "vitest";
+import { readSettings, type Environment } from "../src/config/settings";
+import { assembleSandbox } from "../src/sandbox/sandbox";
+import { ADMIN, TestClient } from "./client";
+import { scratchStorage } from "./storage";
+
+/**
+ * A real sandbox server in this process. Sweeps run only when a test moves the clock through the client;
+ * `server.clock.moveTo` moves it without them, as if every job were late.
+ */
+export async function startTestServer(overrides: Environment = {}) {
+  const storage = await scratchStorage();
+  const environment = { ...storage.environment, ...overrides };
+  const server = await assembleSandbox(readSettings("sandbox", environment));
+  await server.services.staff.ensureFirstAdmin(ADMIN.password);
+  await server.listen();
+  async function stop() {
+    await server.stop();
+    await storage.remove();
+  }
+  return {
+    server,
+    environment,
+    client: new TestClient(server.url()),
+    db: server.platform.db,
+    stop,
+  };
+}
+
+/** One server for a test file: `const { client } = await useTestServer()` at its top. */
+export async function useTestServer(overrides: Environment = {}) {
+  const started = await startTestServer(overrides);
+  afterAll(started.stop);
+  return started;
+}

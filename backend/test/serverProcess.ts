@@ -1,0 +1,59 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { packagePath } from "../src/config/paths";
+import type { Environment } from "../src/config/settings";
+import { TestClient } from "./client";
+
+const FROM_SOURCE = [
+  "--import",
+  import.meta.resolve("tsx"),
+  packagePath("backend/src/cli.ts"),
+];
+const FROM_BUNDLE = [packagePath("backend/dist/server/cli.js")];
+const MOST_OUTPUT_KEPT = 2_000_000;
+
+/** Starts the real command and waits until it serves. It rejects, with the output, if the process ends first. */
+export async function spawnServer(
+  environment: Environment,
+  { command = "sandbox", built = false } = {},
+) {
+  const child = spawn(
+    process.execPath,
+    [...(built ? FROM_BUNDLE : FROM_SOURCE), command],
+    {
+      env: { PATH: process.env.PATH, ...environment },
+      stdio: ["ignore", "pipe", "pipe"],
+    },
+  );
+  const exited = once(child, "close").then(([code]) => code as number | null);
+  const killOnExit = () => child.kill("SIGKILL");
+  process.once("exit", killOnExit);
+  void exited.then(() => process.off("exit", killOnExit));
+  let output = "";
+  const url = await new Promise<string>((resolve, reject) => {
+    let address: string | undefined;
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.on("data", (chunk: Buffer) => {
+        if (output.length < MOST_OUTPUT_KEPT) output += chunk.toString();
+        address ??= /(http:\/\/127\.0\.0\.1:\d+)\/app\//.exec(output)?.[1];
+        if (address) resolve(address);
+      });
+    }
+    void exited.then((code) =>
+      reject(new Error(`The server exited with ${code}:\n${output}`)),
+    );
+  });
+  return {
+    url,
+    pid: child.pid!,
+    client: new TestClient(url),
+    output: () => output,
+    /** Returns the exit code. */
+    stop(signal: NodeJS.Signals = "SIGTERM") {
+      child.kill(signal);
+      return exited;
+    },
+  };
+}
+
+export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
