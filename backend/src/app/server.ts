@@ -7,7 +7,7 @@ import { createHttpServer } from "../http/server";
 import { Sweeper } from "../jobs/sweeper";
 import type { Platform } from "./platform";
 import { addRoutes, authenticators } from "./routes";
-import { createServices, sweepsOf, type Services } from "./services";
+import { createServices, lifecyclesOf, type Services } from "./services";
 
 export interface Server {
   platform: Platform;
@@ -28,13 +28,19 @@ export async function assembleServer(
   const { HOST, PORT, PUBLIC_URL } = parts.settings;
   const platform: Platform = { ...parts, publicUrl: () => PUBLIC_URL ?? url() };
   const services = createServices(platform);
-  const sweeper = new Sweeper(sweepsOf(services), platform.clock, platform.log);
+  const lifecycles = lifecyclesOf(services);
+  const sweeper = new Sweeper(
+    lifecycles.flatMap((service) => service.sweeps ?? []),
+    platform.clock,
+    platform.log,
+  );
   const http = createHttpServer(platform);
   const api = new Api(http, authenticators(services));
   await serveReference(http);
   await servePages(http, platform.settings);
   addRoutes(api, platform, services);
   await platform.bus.start();
+  for (const service of lifecycles) await service.start?.();
 
   function url(): string {
     const host = HOST === "0.0.0.0" || HOST === "::" ? "127.0.0.1" : HOST;
@@ -55,6 +61,7 @@ export async function assembleServer(
 
   async function stop(): Promise<void> {
     await Promise.all([http.close(), sweeper.stop()]);
+    for (const service of lifecycles) await service.stop?.();
     await platform.bus.stop();
     await platform.close();
   }

@@ -48,8 +48,14 @@ export function createServices(platform: Platform) {
 
 export type Services = ReturnType<typeof createServices>;
 
-/** A service that has work falling due lists it as its `sweeps`. */
-export const sweepsOf = (services: Services): Sweep[] =>
-  Object.values<object>(services).flatMap(
-    (service) => (service as { sweeps?: Sweep[] }).sweeps ?? [],
-  );
+/** What the server looks for on each service. */
+interface Lifecycle {
+  /** Awaited before the server listens. */
+  start?(): Promise<void>;
+  /** Awaited once the last request has been answered. */
+  stop?(): Promise<void> | void;
+  sweeps?: Sweep[];
+}
+
+export const lifecyclesOf = (services: Services): Lifecycle[] =>
+  Object.values<object>(services);
