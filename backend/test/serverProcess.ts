@@ -15,16 +15,16 @@ const MOST_OUTPUT_KEPT = 2_000_000;
 /** Starts the real command and waits until it serves. It rejects, with the output, if the process ends first. */
 export async function spawnServer(
   environment: Environment,
-  { command = "sandbox", built = false } = {},
+  {
+    command = "sandbox",
+    built = false,
+    program = built ? FROM_BUNDLE : FROM_SOURCE,
+  }: { command?: string; built?: boolean; program?: string[] } = {},
 ) {
-  const child = spawn(
-    process.execPath,
-    [...(built ? FROM_BUNDLE : FROM_SOURCE), command],
-    {
-      env: { PATH: process.env.PATH, ...environment },
-      stdio: ["ignore", "pipe", "pipe"],
-    },
-  );
+  const child = spawn(process.execPath, [...program, command], {
+    env: { PATH: process.env.PATH, ...environment },
+    stdio: ["ignore", "pipe", "pipe"],
+  });
   const exited = once(child, "close").then(([code]) => code as number | null);
   const killOnExit = () => child.kill("SIGKILL");
   process.once("exit", killOnExit);

@@ -24,7 +24,6 @@ export async function bundleServer(outdir: string) {
     target: "node20",
     charset: "utf8",
     external: Object.keys(manifest.dependencies),
-    banner: { js: "#!/usr/bin/env node" },
   });
   await chmod(serverBundle, 0o755);
 }

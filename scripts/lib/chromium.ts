@@ -13,7 +13,15 @@ export function findChromium(): string | undefined {
   ].find((path): path is string => path !== null && existsSync(path));
 }
 
-export const phoneScreen = {
+/** Chromium that can look up no name, so that tests and benchmarks stay on loopback. */
+export const chromiumOptions = (...args: string[]) => ({
+  executablePath: findChromium(),
+  args: ["--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1", ...args],
+});
+
+export const phoneInTokyo = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,
+  locale: "en-US",
+  timezoneId: "Asia/Tokyo",
 };

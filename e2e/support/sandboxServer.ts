@@ -1,0 +1,25 @@
+import type { Environment } from "../../backend/src/config/settings";
+import { spawnServer } from "../../backend/test/serverProcess";
+import { scratchStorage } from "../../backend/test/storage";
+
+/** The built server, as `npm start` runs it, on empty storage of its own. */
+export async function startSandboxServer(settings: Environment = {}) {
+  const storage = await scratchStorage();
+  const environment = { ...storage.environment, ...settings };
+  const server = await spawnServer(environment, { built: true }).catch(
+    async (error: unknown) => {
+      await storage.remove();
+      throw error;
+    },
+  );
+  return {
+    ...server,
+    environment,
+    async remove() {
+      await server.stop("SIGKILL");
+      await storage.remove();
+    },
+  };
+}
+
+export type SandboxServer = Awaited<ReturnType<typeof startSandboxServer>>;

@@ -1,0 +1,82 @@
+// Installs the package in an empty folder, as an operator would, and tries it.
+// With `--git` it installs the last commit from a git URL in place of `npm pack`'s tarball.
+import assert from "node:assert/strict";
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { pathToFileURL } from "node:url";
+import { authRoutes } from "@gym/contract/accounts/auth";
+import { globSync } from "tinyglobby";
+import { spawnServer } from "../backend/test/serverProcess";
+import manifest from "../package.json";
+import { npm } from "./lib/commands";
+import { projectRoot } from "./lib/project";
+
+const folder = mkdtempSync(join(tmpdir(), "gym-package-"));
+process.on("exit", () => rmSync(folder, { recursive: true, force: true }));
+
+async function pack(): Promise<string> {
+  await npm(["pack", "--silent", "--pack-destination", folder]);
+  return join(folder, readdirSync(folder)[0]!);
+}
+
+async function install(source: string) {
+  writeFileSync(join(folder, "package.json"), "{}");
+  await npm(["install", "--no-audit", "--no-fund", source], { cwd: folder });
+}
+
+function checkContents() {
+  const unwanted = globSync(
+    [
+      `${manifest.name}/**/*.{ts,tsx,map}`,
+      "{@gym/*,expo,react,typescript,vitest,esbuild}/package.json",
+    ],
+    {
+      cwd: join(folder, "node_modules"),
+      ignore: `${manifest.name}/node_modules/**`,
+    },
+  );
+  assert.deepEqual(unwanted, [], "Sources or development tools were installed");
+}
+
+async function fetchText(url: string | URL): Promise<string> {
+  const response = await fetch(url);
+  assert.equal(response.status, 200, `${url} answered ${response.status}`);
+  return response.text();
+}
+
+async function checkPage(url: string) {
+  const script = /<script[^>]* src="([^"]+)"/.exec(await fetchText(url))?.[1];
+  assert(script, `${url} has no script`);
+  const source = await fetchText(new URL(script, url));
+  assert(!source.startsWith("<"), `${script} is missing`);
+}
+
+async function checkSandbox() {
+  process.chdir(folder);
+  const { url, client, stop } = await spawnServer(
+    { PORT: "0" },
+    { program: [join(folder, "node_modules/.bin", manifest.name)] },
+  );
+  await fetchText(`${url}/health`);
+  for (const page of ["app", "staff", "gate"])
+    await checkPage(`${url}/${page}/`);
+  const { paths } = JSON.parse(await fetchText(`${url}/openapi.json`));
+  assert(authRoutes.signUp.path in paths, "The API reference lacks sign-up");
+
+  const body = {
+    name: "Member A",
+    birthDate: "1990-01-01",
+    email: "member-a@gym.example",
+    password: "five minutes a day",
+  };
+  const { member } = await client.call(authRoutes.signUp, { body });
+  assert.equal(member.email, body.email);
+  assert.equal(await stop(), 0, "The server did not stop cleanly");
+}
+
+const fromGit = process.argv.includes("--git");
+await install(fromGit ? `git+${pathToFileURL(projectRoot)}` : await pack());
+checkContents();
+await checkSandbox();
+console.log("✓ The installed package serves its pages and signs a member up.");
