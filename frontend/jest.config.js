@@ -1,0 +1,30 @@
+const UNCOMPILED_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "@reduxjs",
+  "react-redux",
+  "immer",
+  "make-plural",
+  "standard-navigation",
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ["<rootDir>/src"],
+  resolver: "react-native-worklets/jest/resolver",
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
+  moduleNameMapper: { "^@gym/contract/(.*)$": "<rootDir>/../contract/src/$1" },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNCOMPILED_PACKAGES.join("|")})`,
+  ],
+});
+
+module.exports = {
+  projects: ["ios", "android"].map(project),
+  testTimeout: 60_000,
+};

@@ -1,0 +1,91 @@
+import type { Page } from "@gym/contract/core/paging";
+import type { Route, RouteResponse } from "@gym/contract/core/route";
+import type { ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
+import type {
+  EndpointBuilder,
+  EndpointDefinitions,
+} from "@reduxjs/toolkit/query";
+import { api, type RouteQuery } from "./api";
+import type { CallArgument, RequestParts } from "./callRoute";
+import type { Failure } from "./failure";
+
+type Builder = EndpointBuilder<RouteQuery, string, "api">;
+type Dispatch = ThunkDispatch<never, unknown, UnknownAction>;
+
+interface ReadOptions {
+  provides?: string[];
+  /** False keeps the answer off the disk, and drops it once no screen shows it. */
+  saved?: boolean;
+}
+
+interface WriteOptions<R extends Route> {
+  invalidates?: string[];
+  /** For putting the answer straight into another endpoint's cache. */
+  onSuccess?: (answer: RouteResponse<R>, dispatch: Dispatch) => unknown;
+}
+
+function declared(tags: string[] = []) {
+  api.enhanceEndpoints({ addTagTypes: tags });
+  return tags;
+}
+
+const caching = ({ provides, saved = true }: ReadOptions) => ({
+  providesTags: declared(provides),
+  ...(!saved && { keepUnusedDataFor: 0 }),
+});
+
+function withCursor(input: unknown, cursor: string | null): RequestParts {
+  const parts = (input ?? {}) as RequestParts;
+  return { ...parts, query: { ...parts.query, cursor: cursor ?? undefined } };
+}
+
+const endpointsOn = (build: Builder) => ({
+  query: <R extends Route>(route: R, options: ReadOptions = {}) =>
+    build.query<RouteResponse<R>, CallArgument<R>>({
+      query: (input) => ({ route, input, saved: options.saved }),
+      ...caching(options),
+    }),
+
+  /** A list that is read a page at a time, by its `nextCursor`. */
+  pagedList: <R extends Route>(route: R, options: ReadOptions = {}) =>
+    build.infiniteQuery<RouteResponse<R>, CallArgument<R>, string | null>({
+      query: ({ queryArg, pageParam }) => ({
+        route,
+        input: withCursor(queryArg, pageParam),
+        saved: options.saved,
+      }),
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
+      },
+      ...caching(options),
+    }),
+
+  mutation<R extends Route>(
+    route: R,
+    { invalidates, onSuccess }: WriteOptions<R> = {},
+  ) {
+    const tags = declared(invalidates);
+    return build.mutation<RouteResponse<R>, CallArgument<R>>({
+      query: (input) => ({ route, input }),
+      // A refusal or a timeout may mean that our copy is stale. Offline, it is all we have.
+      invalidatesTags: (_answer, failure?: Failure) =>
+        failure?.kind === "offline" ? [] : tags,
+      async onQueryStarted(_input, { queryFulfilled, dispatch }) {
+        const result = await queryFulfilled.catch(() => null);
+        if (result) onSuccess?.(result.data, dispatch);
+      },
+    });
+  },
+});
+
+/** Declares a resource's endpoints from routes of the contract. Their names are shared by the whole app. */
+export const defineService = <Endpoints extends EndpointDefinitions>(
+  endpoints: (endpoint: ReturnType<typeof endpointsOn>) => Endpoints,
+) =>
+  api.injectEndpoints({ endpoints: (build) => endpoints(endpointsOn(build)) });
+
+/** The items of every loaded page of a `pagedList`. */
+export const itemsOf = <Item>(
+  data: { pages: Page<Item>[] } | undefined,
+): Item[] => data?.pages.flatMap((page) => page.items) ?? [];

@@ -1,0 +1,39 @@
+import { SECOND, SERVER_TIME_HEADER } from "@gym/contract/core/durations";
+import { create, isAxiosError, type AxiosResponse } from "axios";
+import { serverOrigin } from "../device/network";
+import { activeLanguage } from "../i18n/activeLanguage";
+import { observable } from "../utils/observable";
+import { toFailure } from "./failure";
+import { noteServerTime } from "./serverClock";
+
+/** Whether our server answered the last time it was asked. */
+export const online = observable(true);
+
+/** Rejects with a `Failure`. It carries no token: `callRoute` adds that. */
+export const httpClient = create({
+  baseURL: serverOrigin,
+  timeout: 15 * SECOND,
+  transitional: { clarifyTimeoutError: true },
+});
+
+/** The full address of a path on our server; a full address is left as it is. */
+export const serverUrl = (url: string) => httpClient.getUri({ url });
+
+function noteAnswer(response: AxiosResponse) {
+  const serverTime: unknown = response.headers[SERVER_TIME_HEADER];
+  noteServerTime(serverTime);
+  if (serverTime) online.set(true);
+  return response;
+}
+
+httpClient.interceptors.request.use((request) => {
+  request.headers.set("Accept-Language", activeLanguage.get());
+  return request;
+});
+
+httpClient.interceptors.response.use(noteAnswer, (error: unknown) => {
+  const failure = toFailure(error);
+  if (isAxiosError(error) && error.response) noteAnswer(error.response);
+  if (failure.kind === "offline") online.set(false);
+  return Promise.reject(failure);
+});

@@ -1,0 +1,175 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useContext, useState, type ReactNode } from "react";
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { haptics } from "../device/haptics";
+import { useGoBack } from "../hooks/useGoBack";
+import { useI18n } from "../i18n";
+import { size, space, stroke, useTheme } from "../theme";
+import { IconButton } from "./IconButton";
+import { Row, Stack } from "./Stack";
+import { Text } from "./Text";
+import { ToastOutlet } from "./Toast";
+
+export interface ScreenFrameProps {
+  title?: string;
+  overline?: string;
+  subtitle?: string;
+  /** The floating corner button. The default is `back`, or `none` on a tab. */
+  leave?: "back" | "close" | "none";
+  /** In place of going back. */
+  onLeave?: () => void;
+  /** Round buttons, top right. */
+  actions?: ReactNode;
+  /** Fills the top bar beside the corner button, and makes that bar solid. */
+  bar?: ReactNode;
+  /** Pinned under the content, above the keyboard. */
+  footer?: ReactNode;
+  /** Pull to refresh; the spinner shows until what it returns has settled. */
+  onRefresh?: () => unknown;
+}
+
+function usePullToRefresh(onRefresh: ScreenFrameProps["onRefresh"]) {
+  const { colors } = useTheme();
+  const [refreshing, setRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
+
+  const refresh = async () => {
+    haptics.light();
+    setRefreshing(true);
+    await Promise.allSettled([onRefresh()]);
+    setRefreshing(false);
+  };
+  return (
+    <RefreshControl
+      refreshing={refreshing}
+      onRefresh={() => void refresh()}
+      tintColor={colors.secondary}
+    />
+  );
+}
+
+type Content = (heading: ReactNode, scrolling: ScrollViewProps) => ReactNode;
+
+/** What `Screen` and `ListScreen` share: everything around the part that scrolls. */
+export function ScreenFrame({
+  title,
+  overline,
+  subtitle,
+  leave,
+  onLeave,
+  actions,
+  bar,
+  footer,
+  onRefresh,
+  children,
+}: ScreenFrameProps & { children: Content }) {
+  const { colors } = useTheme();
+  const { t } = useI18n();
+  const insets = useSafeAreaInsets();
+  const goBack = useGoBack();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const onTab = useContext(BottomTabBarHeightContext) !== undefined;
+
+  const corner = leave ?? (onTab ? "none" : "back");
+  const hasBar = corner !== "none" || Boolean(bar);
+  const floating = hasBar && !bar;
+  const homeBar = onTab ? 0 : insets.bottom;
+  const underContent = footer ? 0 : homeBar;
+
+  const heading = title !== undefined && (
+    <Row gap="md" style={styles.heading}>
+      <Stack gap="xs" grow>
+        {overline ? <Text variant="overline">{overline}</Text> : null}
+        <Text variant="title" heading={1}>
+          {title}
+        </Text>
+        {subtitle ? <Text color="secondary">{subtitle}</Text> : null}
+      </Stack>
+      {!hasBar && actions && <Row>{actions}</Row>}
+    </Row>
+  );
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[
+        styles.fill,
+        { backgroundColor: colors.page, paddingTop: insets.top },
+      ]}
+    >
+      <View role="main" style={styles.fill}>
+        {hasBar && (
+          <Row gap="lg" style={[styles.bar, floating && styles.floatingBar]}>
+            {corner !== "none" && (
+              <IconButton
+                icon={corner === "back" ? "chevron-back" : "close"}
+                label={t(`common.${corner}`)}
+                onPress={onLeave ?? goBack}
+              />
+            )}
+            <View style={styles.barMiddle}>{bar}</View>
+            {actions && <Row>{actions}</Row>}
+          </Row>
+        )}
+        <View style={styles.fill}>
+          {children(heading, {
+            refreshControl,
+            keyboardShouldPersistTaps: "handled",
+            contentContainerStyle: [
+              styles.content,
+              floating && styles.underFloatingBar,
+              { paddingBottom: space.xl + underContent },
+            ],
+          })}
+          <ToastOutlet bottom={underContent} />
+        </View>
+        {footer ? (
+          <Stack
+            gap="sm"
+            style={[
+              styles.footer,
+              {
+                borderColor: colors.hairline,
+                paddingBottom: Math.max(homeBar, space.lg),
+              },
+            ]}
+          >
+            {footer}
+          </Stack>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  bar: {
+    minHeight: size.target + space.md,
+    paddingTop: space.md,
+    paddingHorizontal: space.lg,
+    pointerEvents: "box-none",
+  },
+  floatingBar: { position: "absolute", top: 0, left: 0, right: 0, zIndex: 1 },
+  barMiddle: { flex: 1, pointerEvents: "box-none" },
+  content: {
+    flexGrow: 1,
+    gap: space.md,
+    paddingTop: space.gutter,
+    paddingHorizontal: space.gutter,
+  },
+  underFloatingBar: { paddingTop: space.md + size.target + space.lg },
+  heading: { marginBottom: space.xs },
+  footer: {
+    paddingTop: space.md,
+    paddingHorizontal: space.gutter,
+    borderTopWidth: stroke.hairline,
+  },
+});

@@ -1,0 +1,48 @@
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from "react-native";
+import {
+  maxFontScale,
+  typeScale,
+  useTheme,
+  type ColorName,
+  type TextVariant,
+} from "../theme";
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: "left" | "center" | "right";
+  /** Makes it a heading of this level for screen readers. */
+  heading?: 1 | 2 | 3;
+  /** For figures that change, so that they don't jiggle. */
+  tabular?: boolean;
+}
+
+export function Text({
+  variant = "body",
+  color,
+  align,
+  heading,
+  tabular,
+  style,
+  ...rest
+}: TextProps) {
+  const { colors } = useTheme();
+  const usualColor =
+    variant === "overline" || variant === "caption" ? "secondary" : "ink";
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxFontScale[variant]}
+      {...(heading && { role: "heading", "aria-level": heading })}
+      {...rest}
+      style={[
+        typeScale[variant],
+        { color: colors[color ?? usualColor], textAlign: align, flexShrink: 1 },
+        tabular && { fontVariant: ["tabular-nums"] },
+        style,
+      ]}
+    />
+  );
+}

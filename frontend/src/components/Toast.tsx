@@ -1,0 +1,56 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import { radius, shadow, space, useTheme } from "../theme";
+import { observable } from "../utils/observable";
+import { useAnnouncement } from "./InlineError";
+import { Text } from "./Text";
+
+const SHOWN_FOR_MS = 4000;
+
+const toast = observable<{ message: string } | null>(null);
+
+/** A brief confirmation. It follows the member to the next screen. */
+export const showToast = (message: string) => toast.set({ message });
+
+/** Each screen has one, since a phone's modal would cover one at the root. */
+export function ToastOutlet({ bottom }: { bottom: number }) {
+  const { colors } = useTheme();
+  const latest = toast.useValue();
+  const shown = useIsFocused() ? latest : null;
+  useAnnouncement(shown?.message);
+
+  useEffect(() => {
+    if (!shown) return;
+    const timer = setTimeout(() => toast.set(null), SHOWN_FOR_MS);
+    return () => clearTimeout(timer);
+  }, [shown]);
+
+  if (!shown) return null;
+  return (
+    <View
+      role="status"
+      style={[
+        styles.toast,
+        { bottom: bottom + space.lg, backgroundColor: colors.ink },
+      ]}
+    >
+      <Text variant="strong" color="onInk" align="center">
+        {shown.message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: "absolute",
+    alignSelf: "center",
+    maxWidth: "90%",
+    pointerEvents: "none",
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    borderRadius: radius.feature,
+    ...shadow.floating,
+  },
+});

@@ -1,0 +1,38 @@
+import { radius, space, typeScale, useTheme } from "../theme";
+import type { DateTimeInputProps } from "./dateTimeValue";
+
+export function DateTimeInput({
+  mode,
+  label,
+  value,
+  onChange,
+  min,
+  max,
+  invalid,
+}: DateTimeInputProps) {
+  const { colors } = useTheme();
+  return (
+    <input
+      type={mode}
+      aria-label={label}
+      aria-invalid={invalid}
+      value={value}
+      min={min}
+      max={max}
+      onChange={(event) => onChange(event.target.value)}
+      style={{
+        flex: 1,
+        alignSelf: "stretch",
+        minWidth: 0,
+        padding: space.md,
+        paddingLeft: space.lg,
+        border: "none",
+        borderRadius: radius.row,
+        background: "none",
+        color: value ? colors.ink : colors.secondary,
+        fontFamily: "system-ui, sans-serif",
+        fontSize: typeScale.input.fontSize,
+      }}
+    />
+  );
+}

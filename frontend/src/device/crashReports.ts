@@ -1,0 +1,3 @@
+export function reportError(error: unknown) {
+  console.error(error);
+}

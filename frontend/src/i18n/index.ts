@@ -1,0 +1,19 @@
+import type { Language } from "@gym/contract/core/language";
+import { createContext, useContext } from "react";
+import { formatsFor } from "./formats";
+import { translatorFor } from "./translate";
+
+export type { TextKey, Translate } from "./translate";
+export type { Formats } from "./formats";
+
+const toolsFor = (language: Language) => ({
+  language,
+  t: translatorFor(language),
+  format: formatsFor(language),
+});
+
+export const languageTools = { en: toolsFor("en"), ja: toolsFor("ja") };
+
+export const LanguageContext = createContext<Language>("en");
+
+export const useI18n = () => languageTools[useContext(LanguageContext)];

@@ -1,0 +1,33 @@
+import { account } from "./account";
+import { billing } from "./billing";
+import { body } from "./body";
+import { booking } from "./booking";
+import { common } from "./common";
+import { entry } from "./entry";
+import { gyms } from "./gyms";
+import { home } from "./home";
+import { inbox } from "./inbox";
+import { joining } from "./joining";
+import { meals } from "./meals";
+import { reminders } from "./reminders";
+import { rewards } from "./rewards";
+import { sync } from "./sync";
+import { training } from "./training";
+
+export const strings = {
+  account,
+  billing,
+  body,
+  booking,
+  common,
+  entry,
+  gyms,
+  home,
+  inbox,
+  joining,
+  meals,
+  reminders,
+  rewards,
+  sync,
+  training,
+};

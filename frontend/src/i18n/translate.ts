@@ -1,0 +1,39 @@
+import type { Language, WordingValues } from "@gym/contract/core/language";
+import { I18n } from "i18n-js";
+import { activeLanguage } from "./activeLanguage";
+import type { StringKey } from "./defineStrings";
+import { strings } from "./strings";
+
+type English = {
+  [Feature in keyof typeof strings]: (typeof strings)[Feature]["en"];
+};
+export type TextKey = StringKey<English>;
+export type Translate = (key: TextKey, values?: WordingValues) => string;
+
+const inLanguage = (language: Language) =>
+  Object.fromEntries(
+    Object.entries(strings).map(([feature, texts]) => [
+      feature,
+      texts[language],
+    ]),
+  );
+
+const i18n = new I18n({ en: inLanguage("en"), ja: inLanguage("ja") });
+i18n.pluralization.register("en", (_, count) => [
+  count === 0 ? "zero" : "",
+  count === 1 ? "one" : "other",
+  "other",
+]);
+i18n.pluralization.register("ja", (_, count) => [
+  count === 0 ? "zero" : "",
+  "other",
+]);
+
+export const translatorFor =
+  (locale: Language): Translate =>
+  (key, values) =>
+    i18n.t(key, { ...values, locale });
+
+/** For code outside components, which should use `useI18n`. */
+export const translate: Translate = (key, values) =>
+  translatorFor(activeLanguage.get())(key, values);

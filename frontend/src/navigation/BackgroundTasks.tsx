@@ -1,0 +1,43 @@
+import { useEffect, type ComponentType } from "react";
+import { useMeQuery } from "../api/memberService";
+import { useMembershipQuery } from "../api/membershipService";
+import { watchNotificationTaps } from "../device/notifications";
+import { useOpenLink } from "../hooks/useOpenLink";
+import { useMemberId, useStage } from "../store/session";
+
+/** Components that draw nothing and run for as long as a member is signed in. */
+const MEMBER_TASKS: Record<string, ComponentType> = {
+  NotificationTaps,
+  // Sending queued logs
+
+  // Scheduling reminders
+
+  // Importing steps
+};
+
+function NotificationTaps() {
+  const openLink = useOpenLink();
+  // The navigator takes links only once its own first effects have run.
+  useEffect(() => {
+    let stop: (() => void) | undefined;
+    const timer = setTimeout(() => (stop = watchNotificationTaps(openLink)));
+    return () => {
+      clearTimeout(timer);
+      stop?.();
+    };
+  }, [openLink]);
+  return null;
+}
+
+export function BackgroundTasks() {
+  const memberId = useMemberId();
+  const stage = useStage();
+  // The stage is read from the membership, so it must stay cached and current.
+  useMembershipQuery(undefined, { skip: !memberId });
+  useMeQuery(undefined, { skip: !memberId });
+
+  if (stage !== "member") return null;
+  return Object.entries(MEMBER_TASKS).map(([name, Task]) => (
+    <Task key={`${memberId}/${name}`} />
+  ));
+}

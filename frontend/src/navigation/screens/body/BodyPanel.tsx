@@ -1,0 +1,7 @@
+import { SectionHeader } from "../../../components";
+import { useI18n } from "../../../i18n";
+
+export function BodyPanel() {
+  const { t } = useI18n();
+  return <SectionHeader title={t("common.log.body")} />;
+}

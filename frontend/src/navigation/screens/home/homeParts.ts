@@ -1,0 +1,27 @@
+import type { ComponentType } from "react";
+
+/** Home's round buttons, left to right. */
+export const HOME_BUTTONS: Record<string, ComponentType> = {
+  // Inbox
+
+  // Account
+};
+
+/** Home's cards, top to bottom. One with nothing to show returns null. */
+export const HOME_CARDS: Record<string, ComponentType> = {
+  // Membership alert
+
+  // Entry QR
+
+  // Current visit
+
+  // Home gym's crowding
+
+  // Next booking
+
+  // Steps and weight
+
+  // Unfinished workout
+
+  // Daily challenge
+};

@@ -1,0 +1,23 @@
+import { combineSlices, configureStore } from "@reduxjs/toolkit";
+import { useDispatch, useSelector } from "react-redux";
+import { api } from "../api/api";
+import { savedSlice } from "./savedSlice";
+import { sessionSlice } from "./sessionSlice";
+
+/** A feature adds its own slice with `slice.injectInto(rootReducer)`. */
+export const rootReducer = combineSlices(api, sessionSlice, savedSlice);
+
+export const store = configureStore({
+  reducer: rootReducer,
+  // Both checks walk the whole cache on every action, which stalls a development build.
+  middleware: (defaults) =>
+    defaults({ immutableCheck: false, serializableCheck: false }).concat(
+      api.middleware,
+    ),
+  enhancers: (defaults) => defaults({ autoBatch: { type: "tick" } }),
+});
+
+export type RootState = ReturnType<typeof store.getState>;
+
+export const useAppDispatch = useDispatch.withTypes<typeof store.dispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();

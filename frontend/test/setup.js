@@ -1,0 +1,45 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-worklets", () =>
+  require("react-native-worklets/src/mock"),
+);
+jest.mock("expo-linking", () => ({ createURL: () => "conveniencegym://" }));
+jest.mock("expo-glass-effect", () => ({ isLiquidGlassAvailable: () => false }));
+jest.mock("expo-font", () => ({
+  isLoaded: () => true,
+  loadAsync: async () => {},
+}));
+jest.mock("expo-notifications", () => require("./fakeNotifications"));
+jest.mock("expo-secure-store", () => {
+  const items = new Map();
+  return {
+    items,
+    getItemAsync: jest.fn(async (key) => items.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void items.set(key, value)),
+    deleteItemAsync: jest.fn(async (key) => void items.delete(key)),
+  };
+});
+
+// The query cache's day-long timers must not keep Jest alive.
+const startTimer = global.setTimeout;
+global.setTimeout = (action, delay, ...rest) => {
+  const timer = startTimer(action, delay, ...rest);
+  if (delay > 60_000) timer.unref();
+  return timer;
+};
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  require("expo-secure-store").items.clear();
+  require("./fakeNotifications").reset();
+});
