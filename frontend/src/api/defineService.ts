@@ -10,7 +10,7 @@ import type { CallArgument, RequestParts } from "./callRoute";
 import type { Failure } from "./failure";
 
 type Builder = EndpointBuilder<RouteQuery, string, "api">;
-type Dispatch = ThunkDispatch<never, unknown, UnknownAction>;
+type Dispatch = ThunkDispatch<unknown, unknown, UnknownAction>;
 
 interface ReadOptions {
   provides?: string[];
