@@ -1,5 +1,6 @@
 import type { Settings } from "../config/settings";
 import type { Providers } from "../providers/providers";
+import { signedTextSender, smtpMailer } from "../providers/senders";
 import { readableCode } from "../security/secrets";
 import { systemClock } from "../time/clock";
 import { openFoundation } from "./platform";
@@ -7,8 +8,8 @@ import { assembleServer, type Server } from "./server";
 
 export async function startProduction(settings: Settings): Promise<Server> {
   const providers: Providers = {
-    mailer: null,
-    texts: null,
+    mailer: smtpMailer(settings),
+    texts: signedTextSender(settings),
   };
   const server = await assembleServer({
     ...(await openFoundation(settings)),

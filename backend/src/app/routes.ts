@@ -5,6 +5,7 @@ import { gateController } from "../gates/controller";
 import type { Api, Authenticators } from "../http/api";
 import { locationAdminController } from "../locations/adminController";
 import { membershipController } from "../membership/controller";
+import { inboxController } from "../notices/controller";
 import { staffController } from "../staff/controller";
 import { utcOffsetMinutes } from "../time/localDay";
 import type { Platform } from "./platform";
@@ -50,6 +51,7 @@ export function addRoutes(
   services: Services,
 ): void {
   serviceController(api, platform);
+  inboxController(api, services);
   staffController(api, services);
   locationAdminController(api, services);
 

@@ -5,6 +5,7 @@ import type { Sweep } from "../jobs/sweeper";
 import { LocationDirectory } from "../locations/directoryService";
 import { LocationService } from "../locations/service";
 import { MembershipService } from "../membership/service";
+import { DeliveryService } from "../notices/deliveryService";
 import { NoticeService } from "../notices/service";
 import { SignInService } from "../security/signInService";
 import { TryService } from "../security/tryService";
@@ -22,7 +23,8 @@ export function createServices(platform: Platform) {
   const members = new MemberService(platform, directory);
   const auth = new AuthService(platform, members, signIns, tries);
 
-  const notices = new NoticeService();
+  const notices = new NoticeService(platform, members);
+  const deliveries = new DeliveryService(platform);
 
   const memberships = new MembershipService(platform, members);
 
@@ -39,6 +41,7 @@ export function createServices(platform: Platform) {
     auth,
 
     notices,
+    deliveries,
 
     memberships,
 

@@ -60,6 +60,14 @@ export class Sweeper {
     await Promise.all(this.running.values());
   }
 
+  /** Runs what is due now in these sweeps, without waiting for their loops. */
+  async drain(sweeps: Sweep[]): Promise<void> {
+    for (const sweep of sweeps) {
+      await this.running.get(sweep);
+      while ((await this.runBatch(sweep)) > 0);
+    }
+  }
+
   private async earliest(until: Date) {
     await Promise.allSettled(this.running.values());
     const dues = await Promise.all(

@@ -1,4 +1,4 @@
-import type { Insertable } from "kysely";
+import { sql, type Insertable } from "kysely";
 import type { Db, Tables } from "../db/tables";
 
 // PostgreSQL takes 65,535 parameters in one statement.
@@ -14,4 +14,104 @@ export async function insertNotices(
       .values(notices.slice(from, from + ROWS_PER_INSERT))
       .execute();
   }
+}
+
+export function noticesOf(
+  db: Db,
+  memberId: string,
+  page?: { before?: number; limit: number },
+) {
+  let query = db
+    .selectFrom("notice")
+    .selectAll()
+    .where("memberId", "=", memberId)
+    .orderBy("id", "desc");
+  if (page?.before !== undefined) query = query.where("id", "<", page.before);
+  return (page ? query.limit(page.limit) : query).execute();
+}
+
+export async function countUnread(db: Db, memberId: string): Promise<number> {
+  const row = await db
+    .selectFrom("notice")
+    .select((query) => query.fn.countAll<number>().as("count"))
+    .where("memberId", "=", memberId)
+    .where("readAt", "is", null)
+    .executeTakeFirstOrThrow();
+  return row.count;
+}
+
+export async function markRead(
+  db: Db,
+  memberId: string,
+  upTo: number,
+  now: Date,
+): Promise<void> {
+  await db
+    .updateTable("notice")
+    .set({ readAt: now })
+    .where("memberId", "=", memberId)
+    .where("id", "<=", upTo)
+    .where("readAt", "is", null)
+    .execute();
+}
+
+export async function deleteNoticesOf(db: Db, memberId: string): Promise<void> {
+  await db.deleteFrom("notice").where("memberId", "=", memberId).execute();
+}
+
+export async function nextDelivery(db: Db): Promise<Date | null> {
+  return (
+    await db
+      .selectFrom("notice")
+      .select((query) => query.fn.min("deliverAt").as("due"))
+      .executeTakeFirstOrThrow()
+  ).due;
+}
+
+/** Takes due notices by setting their next try, which doubles from five minutes. A sender that dies loses nothing. */
+export async function claimDeliveries(db: Db, now: Date, limit: number) {
+  const claimed = await db
+    .with(
+      (cte) => cte("due").materialized(),
+      (query) =>
+        query
+          .selectFrom("notice")
+          .select("id")
+          .where("deliverAt", "<=", now)
+          .orderBy("deliverAt")
+          .limit(limit)
+          .forUpdate()
+          .skipLocked(),
+    )
+    .updateTable("notice")
+    .from(["due", "member"])
+    .set({
+      deliverAt: sql`${now}::timestamptz + interval '5 minutes' * 2 ^ delivery_tries`,
+      deliveryTries: sql`delivery_tries + 1`,
+    })
+    .whereRef("notice.id", "=", "due.id")
+    .whereRef("member.id", "=", "notice.memberId")
+    .returning([
+      "notice.id",
+      "texts",
+      "link",
+      "urgent",
+      "deliveryTries",
+      "email",
+      "emailVerified",
+      "phone",
+      "language",
+    ])
+    .execute();
+  return claimed.sort((a, b) => a.id - b.id);
+}
+
+export type Delivery = Awaited<ReturnType<typeof claimDeliveries>>[number];
+
+export async function finishDeliveries(db: Db, ids: number[]): Promise<void> {
+  await db
+    .updateTable("notice")
+    .set({ deliverAt: null })
+    .where(sql<boolean>`id = any(${ids})`)
+    .execute();
 }

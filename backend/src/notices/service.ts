@@ -1,5 +1,12 @@
 import type { Language } from "@gym/contract/core/language";
-import type { Db } from "../db/tables";
+import type { Page, PageRequest } from "@gym/contract/core/paging";
+import type { Notice } from "@gym/contract/notices/inbox";
+import type { Selectable } from "kysely";
+import { z } from "zod";
+import type { MemberService } from "../accounts/memberService";
+import type { Platform } from "../app/platform";
+import type { Db, Tables } from "../db/tables";
+import { readCursor, toPage } from "../http/paging";
 import * as repository from "./repository";
 import type { NoticeText } from "./tables";
 
@@ -14,7 +21,58 @@ export interface NewNotice {
   urgent?: boolean;
 }
 
+const presentIn =
+  (language: Language) =>
+  (row: Selectable<Tables["notice"]>): Notice => ({
+    id: row.id,
+    kind: row.kind,
+    ...row.texts[language],
+    link: row.link,
+    createdAt: row.createdAt.toISOString(),
+    read: row.readAt !== null,
+  });
+
 export class NoticeService {
+  constructor(
+    private readonly platform: Platform,
+    members: MemberService,
+  ) {
+    members.erasing.listen(repository.deleteNoticesOf);
+    members.exporting.listen(async (memberId) => {
+      const { language } = await members.get(memberId);
+      return {
+        notices: (await repository.noticesOf(platform.db, memberId)).map(
+          presentIn(language),
+        ),
+      };
+    });
+  }
+
+  async list(
+    memberId: string,
+    { limit, cursor }: PageRequest,
+    language: Language,
+  ): Promise<Page<Notice>> {
+    const rows = await repository.noticesOf(this.platform.db, memberId, {
+      before: readCursor(cursor, z.int()),
+      limit: limit + 1,
+    });
+    return toPage(rows, limit, (row) => row.id, presentIn(language));
+  }
+
+  countUnread(memberId: string): Promise<number> {
+    return repository.countUnread(this.platform.db, memberId);
+  }
+
+  markRead(memberId: string, upTo: number): Promise<void> {
+    return repository.markRead(
+      this.platform.db,
+      memberId,
+      upTo,
+      this.platform.clock.now(),
+    );
+  }
+
   /** Puts notices in the inbox, in the caller's transaction. E-mail or text follows once that commits. */
   send(db: Db, notices: NewNotice[]): Promise<void> {
     return repository.insertNotices(

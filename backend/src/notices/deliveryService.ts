@@ -1,0 +1,76 @@
+import type { Platform } from "../app/platform";
+import type { Sweep } from "../jobs/sweeper";
+import * as repository from "./repository";
+
+const BATCH = 20;
+// The waits double from five minutes, so the last try comes after about two days.
+const MOST_TRIES = 10;
+
+/** Mirrors the inbox by e-mail and text, at least once. */
+export class DeliveryService {
+  readonly sweeps: Sweep[] = [
+    {
+      name: "notice delivery",
+      nextDue: () => repository.nextDelivery(this.platform.db),
+      run: (now) => this.deliverDue(now),
+    },
+  ];
+
+  constructor(private readonly platform: Platform) {}
+
+  private async deliverDue(now: Date): Promise<number> {
+    const { db, log } = this.platform;
+    const due = await repository.claimDeliveries(db, now, BATCH);
+    const finished: number[] = [];
+    await Promise.all(
+      due.map(async (notice) => {
+        try {
+          await this.deliver(notice);
+          finished.push(notice.id);
+        } catch (error) {
+          // A mail server's refusal quotes the address, so only its code is logged.
+          const { name, code } = error as NodeJS.ErrnoException;
+          log.warn(
+            {
+              noticeId: notice.id,
+              tries: notice.deliveryTries,
+              reason: code ?? name,
+            },
+            "A notice could not be sent",
+          );
+          if (notice.deliveryTries >= MOST_TRIES) finished.push(notice.id);
+        }
+      }),
+    );
+    if (finished.length > 0) await repository.finishDeliveries(db, finished);
+    return due.length;
+  }
+
+  private async deliver({
+    id,
+    texts,
+    language,
+    link,
+    urgent,
+    email,
+    emailVerified,
+    phone,
+  }: repository.Delivery): Promise<void> {
+    const { mailer, texts: textSender } = this.platform.providers;
+    const { title, body } = texts[language];
+    const text = [
+      title,
+      body,
+      link && `${this.platform.publicUrl()}/app${link}`,
+    ]
+      .filter(Boolean)
+      .join("\n\n");
+    await Promise.all([
+      email && mailer?.send({ to: email, subject: title, text }),
+      phone &&
+        urgent &&
+        !(emailVerified && mailer) &&
+        textSender?.send({ id: `notice-${id}`, to: phone, text }),
+    ]);
+  }
+}

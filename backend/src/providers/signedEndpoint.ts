@@ -1,0 +1,49 @@
+import { SECOND } from "@gym/contract/core/durations";
+import { createHmac } from "node:crypto";
+import { systemClock } from "../time/clock";
+
+/** No usable answer came. The endpoint may or may not have acted. */
+export class EndpointFailure extends Error {}
+
+export const signatureOf = (
+  secret: string,
+  timestamp: string,
+  action: string,
+  body: string,
+): string =>
+  createHmac("sha256", secret)
+    .update(`${timestamp}.${action}.${body}`)
+    .digest("hex");
+
+/** An HTTP endpoint that the operator runs. docs/messages.md gives the signing scheme. */
+export class SignedEndpoint {
+  constructor(
+    private readonly url: string,
+    private readonly secret: string,
+    private readonly timeout = 10 * SECOND,
+  ) {}
+
+  /** Posts JSON to `<url>/<action>` and returns the JSON of a 2xx answer, unchecked. */
+  async post(action: string, payload: unknown): Promise<unknown> {
+    const body = JSON.stringify(payload);
+    const timestamp = String(Math.floor(systemClock.now().getTime() / SECOND));
+    try {
+      const response = await fetch(`${this.url.replace(/\/$/, "")}/${action}`, {
+        method: "POST",
+        headers: {
+          "content-type": "application/json",
+          "x-timestamp": timestamp,
+          "x-signature": signatureOf(this.secret, timestamp, action, body),
+        },
+        body,
+        redirect: "error",
+        signal: AbortSignal.timeout(this.timeout),
+      });
+      const answer = await response.text();
+      if (!response.ok) throw new Error(`status ${response.status}`);
+      return answer ? JSON.parse(answer) : null;
+    } catch (cause) {
+      throw new EndpointFailure(`No usable answer to ${action}`, { cause });
+    }
+  }
+}
