@@ -11,12 +11,20 @@ const config: ExpoConfig = {
   version: "1.0.0",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
   ios: {
     bundleIdentifier: applicationId,
     config: { usesNonExemptEncryption: false },
   },
-  android: { package: applicationId },
-  web: { output: "single" },
+  android: {
+    package: applicationId,
+    adaptiveIcon: {
+      foregroundImage: "./assets/mark-white-inset.png",
+      monochromeImage: "./assets/mark-white-inset.png",
+      backgroundColor: "#000000",
+    },
+  },
+  web: { output: "single", favicon: "./assets/icon.png" },
   experiments: { baseUrl: "/app" },
   plugins: [
     ["expo-build-properties", { android: { minSdkVersion: 26 } }],
@@ -33,7 +41,16 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    "expo-notifications",
+    ["expo-notifications", { icon: "./assets/mark-white.png" }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/mark-black.png",
+        imageWidth: 120,
+        backgroundColor: "#FAFAFA",
+        dark: { image: "./assets/mark-white.png", backgroundColor: "#0A0A0A" },
+      },
+    ],
     "@react-native-community/datetimepicker",
   ],
 };

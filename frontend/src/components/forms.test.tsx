@@ -1,0 +1,77 @@
+import { signUpSchema } from "@gym/contract/accounts/auth";
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { Button, FormDateField, FormTextField } from ".";
+import { renderScreen } from "../../test/render";
+import { useSchemaForm } from "../hooks/useSchemaForm";
+
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "Wheels",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+const schema = signUpSchema.pick({ name: true, birthDate: true });
+
+function Form({ save }) {
+  const form = useSchemaForm(schema, { name: "", birthDate: "" });
+  return (
+    <>
+      <FormTextField control={form.control} name="name" label="Name" />
+      <FormDateField
+        control={form.control}
+        name="birthDate"
+        label="Birth date"
+      />
+      <Button
+        label="Save"
+        onPress={form.handleSubmit((values) =>
+          form.showFieldErrors(save(values)),
+        )}
+      />
+    </>
+  );
+}
+
+const press = (name) =>
+  act(async () => fireEvent.press(screen.getByRole("button", { name })));
+
+async function pickBirthDate(date) {
+  await press("Birth date");
+  if (Platform.OS === "android") {
+    return act(async () =>
+      DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date),
+    );
+  }
+  await act(async () =>
+    screen.UNSAFE_getByType("Wheels").props.onValueChange({}, date),
+  );
+  await press("Done");
+}
+
+test.each([0, 23])(
+  "a date picked at hour %i is sent as that day, and both sides' errors show",
+  async (hour) => {
+    const save = jest.fn(() => ({
+      kind: "refused",
+      code: "under_age",
+      fields: { birthDate: "Too young." },
+    }));
+    renderScreen(<Form save={save} />);
+    await press("Save");
+    expect(screen.getAllByText("This is required.")[0]).toBeOnTheScreen();
+    expect(save).not.toHaveBeenCalled();
+
+    await act(async () =>
+      fireEvent.changeText(screen.getByLabelText("Name"), " Member A "),
+    );
+    await pickBirthDate(new Date(2009, 1, 11, hour, 30));
+    await press("Save");
+    expect(save).toHaveBeenCalledWith({
+      name: "Member A",
+      birthDate: "2009-02-11",
+    });
+    expect(screen.getByText("Too young.")).toBeOnTheScreen();
+  },
+);
