@@ -3,11 +3,7 @@ import reactHooks from "eslint-plugin-react-hooks";
 import { defineConfig, globalIgnores } from "eslint/config";
 import typescript from "typescript-eslint";
 
-const TESTS = [
-  "**/*.{test,spec}.{ts,tsx}",
-  "{backend,frontend}/test/**",
-  "frontend/src/test/**",
-];
+const TESTS = ["**/*.{test,spec}.{js,ts,tsx}", "{backend,frontend}/test/**"];
 
 // A later block replaces a rule's options and does not add to them, so each lists all its bans.
 const banImports = (files, patterns, ignores = []) => ({
@@ -108,6 +104,11 @@ export default defineConfig(
       "import/no-unresolved": "off",
       "@typescript-eslint/no-redeclare": "off",
     },
+  },
+  {
+    files: ["frontend/test/**", "frontend/**/*.test.js"],
+    // Jest supplies its globals, and an undefined name fails the test anyway.
+    rules: { "no-undef": "off" },
   },
   {
     files: ["staff/**/*.{ts,tsx}"],
