@@ -1,8 +1,10 @@
 import type { ComponentType } from "react";
+import { InboxButton } from "../inbox/InboxButton";
 
 /** Home's round buttons, left to right. */
 export const HOME_BUTTONS: Record<string, ComponentType> = {
   // Inbox
+  InboxButton,
 
   // Account
 };

@@ -1,1 +1,6 @@
-export const inboxScreens = {};
+import { defineScreen } from "../../defineScreen";
+import { InboxScreen } from "./InboxScreen";
+
+export const inboxScreens = {
+  Inbox: defineScreen("members", "inbox", () => InboxScreen),
+};

@@ -1,0 +1,68 @@
+import type { Notice } from "@gym/contract/notices/inbox";
+import { useEffect } from "react";
+import { itemsOf } from "../../../api/defineService";
+import {
+  useMarkNoticesReadMutation,
+  useNoticesInfiniteQuery,
+} from "../../../api/inboxService";
+import {
+  EmptyBox,
+  ListScreen,
+  Pill,
+  QueryView,
+  RowCard,
+  Text,
+} from "../../../components";
+import { useOpenLink } from "../../../hooks/useOpenLink";
+import { useI18n } from "../../../i18n";
+
+function NoticeCard({
+  notice: { title, body, link, createdAt, read },
+}: {
+  notice: Notice;
+}) {
+  const { t, format } = useI18n();
+  const openLink = useOpenLink();
+  return (
+    <RowCard
+      overline={format.dateTime(createdAt)}
+      title={title}
+      trailing={
+        read ? undefined : <Pill label={t("inbox.unread")} tone="ink" />
+      }
+      onPress={link ? () => openLink(link) : undefined}
+    >
+      <Text color="secondary">{body}</Text>
+    </RowCard>
+  );
+}
+
+export function InboxScreen() {
+  const { t } = useI18n();
+  const query = useNoticesInfiniteQuery();
+  const [markRead] = useMarkNoticesReadMutation();
+  const notices = itemsOf(query.data);
+  const newestUnread = notices.find((notice) => !notice.read)?.id;
+
+  // The list is not fetched again, so "New" stays in view until the next visit.
+  useEffect(() => {
+    if (newestUnread !== undefined)
+      void markRead({ body: { upTo: newestUnread } });
+  }, [markRead, newestUnread]);
+
+  return (
+    <ListScreen
+      title={t("inbox.title")}
+      data={notices}
+      keyExtractor={(notice) => String(notice.id)}
+      renderItem={({ item }) => <NoticeCard notice={item} />}
+      paging={query}
+      onRefresh={query.refetch}
+      empty={
+        <QueryView query={query}>
+          {() => <EmptyBox message={t("inbox.empty")} />}
+        </QueryView>
+      }
+    />
+  );
+}
