@@ -6,8 +6,10 @@ import type { Api, Authenticators } from "../http/api";
 import { locationAdminController } from "../locations/adminController";
 import { membershipController } from "../membership/controller";
 import { inboxController } from "../notices/controller";
+import { reminderController } from "../reminders/controller";
 import { staffController } from "../staff/controller";
 import { utcOffsetMinutes } from "../time/localDay";
+import { workoutController } from "../workouts/controller";
 import type { Platform } from "./platform";
 import type { Services } from "./services";
 
@@ -54,6 +56,9 @@ export function addRoutes(
   inboxController(api, services);
   staffController(api, services);
   locationAdminController(api, services);
+
+  workoutController(api, services);
+  reminderController(api, services);
 
   accountController(api, services);
 

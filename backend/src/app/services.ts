@@ -7,9 +7,11 @@ import { LocationService } from "../locations/service";
 import { MembershipService } from "../membership/service";
 import { DeliveryService } from "../notices/deliveryService";
 import { NoticeService } from "../notices/service";
+import { ReminderService } from "../reminders/service";
 import { SignInService } from "../security/signInService";
 import { TryService } from "../security/tryService";
 import { StaffService } from "../staff/service";
+import { WorkoutService } from "../workouts/service";
 import type { Platform } from "./platform";
 
 /** Builds each service after those that it calls. */
@@ -22,6 +24,9 @@ export function createServices(platform: Platform) {
 
   const members = new MemberService(platform, directory);
   const auth = new AuthService(platform, members, signIns, tries);
+
+  const workouts = new WorkoutService(platform, members);
+  const reminders = new ReminderService(platform, members);
 
   const notices = new NoticeService(platform, members);
   const deliveries = new DeliveryService(platform);
@@ -39,6 +44,9 @@ export function createServices(platform: Platform) {
 
     members,
     auth,
+
+    workouts,
+    reminders,
 
     notices,
     deliveries,

@@ -1,0 +1,58 @@
+import { z } from "zod";
+import { calendarDate, id, idParams } from "../core/fields";
+import { pageOf, pageQuery } from "../core/paging";
+import { defineRoute } from "../core/route";
+
+/** Both ends are days on the phone's calendar, and both are included. */
+export const logRangeQuery = z.object({
+  from: calendarDate.optional(),
+  to: calendarDate.optional(),
+  ...pageQuery(500, 1000),
+});
+export type LogRange = z.infer<typeof logRangeQuery>;
+
+/** The routes that every log has. `fields` is what the phone sends beside its `id`, and `record` what is listed. */
+export const defineLogRoutes = <
+  Fields extends z.ZodRawShape,
+  Record extends z.ZodType,
+>(
+  path: string,
+  noun: string,
+  fields: Fields,
+  record: Record,
+) => ({
+  list: defineRoute({
+    method: "GET",
+    path,
+    access: "member",
+    summary: `List each ${noun}, latest day first`,
+    query: logRangeQuery,
+    response: pageOf(record),
+  }),
+  create: defineRoute({
+    method: "POST",
+    path,
+    access: "member",
+    summary: `Log a ${noun}; the same id again gets 200 and changes nothing`,
+    body: z.object({ id, ...fields }),
+    response: record,
+    status: 201,
+  }),
+  correct: defineRoute({
+    method: "PUT",
+    path: `${path}/:id`,
+    access: "member",
+    summary: `Correct a ${noun}`,
+    params: idParams,
+    body: z.object(fields),
+    response: record,
+  }),
+  remove: defineRoute({
+    method: "DELETE",
+    path: `${path}/:id`,
+    access: "member",
+    summary: `Delete a ${noun}; sending it again does not bring it back`,
+    params: idParams,
+    status: 204,
+  }),
+});
