@@ -48,6 +48,10 @@ function isInstalled() {
 async function install() {
   if (isInstalled()) return;
   console.error("Installing packages (a minute or two the first time)…");
+  // On a terminal npm shows its own progress.
+  const progress = setInterval(() => {
+    if (!process.stderr.isTTY) console.error("  still installing");
+  }, 15_000);
   // The flags undo what an outer `npm pack --dry-run` or `npm install -g` passes down.
   const flags = `--no-save --include=dev --no-dry-run --no-global --location=project`;
   await node(
@@ -60,6 +64,7 @@ async function install() {
     ],
     { stdio: ["ignore", 2, 2] },
   );
+  clearInterval(progress);
 }
 
 /** npm signals only the shell between it and us, so we stop when that shell has gone. */
