@@ -21,7 +21,7 @@ export function useDayName() {
   return (day: string, today: string) => {
     const nearby = NEARBY[daysBetween(today, day) + 1];
     return nearby
-      ? `${t(nearby)}, ${format.day(day, "short")}`
+      ? `${t(nearby)} · ${format.day(day, "short")}`
       : format.day(day);
   };
 }

@@ -24,7 +24,7 @@ function Figure({ value, unit }: Omit<Metric, "label">) {
 /** Labels over values, side by side. */
 export function MetricsRow({ metrics }: { metrics: Metric[] }) {
   return (
-    <Row wrap align="flex-start" style={styles.row}>
+    <Row wrap gap="xl" align="flex-start" style={{ rowGap: space.md }}>
       {metrics.map(({ label, ...figure }) => (
         <Stack key={label} gap="xxs" style={styles.metric}>
           <Text variant="caption">{label}</Text>
@@ -52,7 +52,6 @@ export function StatTile({
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: space.xl, rowGap: space.md },
   metric: { maxWidth: "100%" },
   tile: {
     flex: 1,

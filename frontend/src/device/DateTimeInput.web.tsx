@@ -30,7 +30,8 @@ export function DateTimeInput({
         borderRadius: radius.row,
         background: "none",
         color: value ? colors.ink : colors.secondary,
-        fontFamily: "system-ui, sans-serif",
+        fontFamily:
+          '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Arial, sans-serif',
         fontSize: typeScale.input.fontSize,
       }}
     />

@@ -14,6 +14,7 @@ export function SandboxMark() {
 
   return (
     <View
+      role="complementary"
       style={[
         styles.mark,
         { top: top + space.xxs, backgroundColor: colors.pill },

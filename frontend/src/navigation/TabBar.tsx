@@ -17,50 +17,52 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useI18n();
 
   return (
-    <View
-      role="tablist"
-      style={[
-        styles.bar,
-        {
-          backgroundColor: colors.page,
-          borderColor: colors.hairline,
-          paddingBottom: insets.bottom,
-        },
-      ]}
-    >
-      {state.routes.map((route, index) => {
-        const { label, icon } = TABS[route.name as keyof typeof TABS];
-        const selected = index === state.index;
-        const color = selected ? "ink" : "secondary";
-        const open = () => {
-          navigation.emit({
-            type: "tabPress",
-            target: route.key,
-            canPreventDefault: true,
-          });
-          if (!selected) navigation.navigate(route.name, route.params);
-        };
-        return (
-          <Tappable
-            key={route.key}
-            role="tab"
-            aria-selected={selected}
-            aria-label={t(label)}
-            onPress={open}
-            style={styles.tab}
-          >
-            <Icon name={selected ? icon : `${icon}-outline`} color={color} />
-            <Text
-              variant="tiny"
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+    <View role="navigation">
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          {
+            backgroundColor: colors.page,
+            borderColor: colors.hairline,
+            paddingBottom: insets.bottom,
+          },
+        ]}
+      >
+        {state.routes.map((route, index) => {
+          const { label, icon } = TABS[route.name as keyof typeof TABS];
+          const selected = index === state.index;
+          const color = selected ? "ink" : "secondary";
+          const open = () => {
+            navigation.emit({
+              type: "tabPress",
+              target: route.key,
+              canPreventDefault: true,
+            });
+            if (!selected) navigation.navigate(route.name, route.params);
+          };
+          return (
+            <Tappable
+              key={route.key}
+              role="tab"
+              aria-selected={selected}
+              aria-label={t(label)}
+              onPress={open}
+              style={styles.tab}
             >
-              {t(label)}
-            </Text>
-          </Tappable>
-        );
-      })}
+              <Icon name={selected ? icon : `${icon}-outline`} color={color} />
+              <Text
+                variant="tiny"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+              >
+                {t(label)}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
     </View>
   );
 }

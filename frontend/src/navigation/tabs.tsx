@@ -1,4 +1,7 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from "@react-navigation/bottom-tabs";
 import { TabBar } from "./TabBar";
 import { GymSearchScreen } from "./screens/gyms/GymSearchScreen";
 import { HomeScreen } from "./screens/home/HomeScreen";
@@ -7,39 +10,41 @@ import { RewardsScreen } from "./screens/rewards/RewardsScreen";
 import { TrainScreen } from "./screens/training/TrainScreen";
 
 // Getters, so that a tab's code is evaluated only when it is first opened.
-export const Tabs = createBottomTabNavigator({
-  tabBar: (props) => <TabBar {...props} />,
-  screenOptions: { headerShown: false },
-  screens: {
-    Home: {
-      get screen() {
-        return HomeScreen;
-      },
-      linking: { path: "home", alias: [""] },
+const screens = {
+  Home: {
+    get screen() {
+      return HomeScreen;
     },
-    Gyms: {
-      get screen() {
-        return GymSearchScreen;
-      },
-      linking: "gyms",
-    },
-    Train: {
-      get screen() {
-        return TrainScreen;
-      },
-      linking: "train",
-    },
-    Log: {
-      get screen() {
-        return LogScreen;
-      },
-      linking: "log",
-    },
-    Rewards: {
-      get screen() {
-        return RewardsScreen;
-      },
-      linking: "rewards",
-    },
+    linking: { path: "home", alias: [""] },
   },
+  Gyms: {
+    get screen() {
+      return GymSearchScreen;
+    },
+    linking: "gyms",
+  },
+  Train: {
+    get screen() {
+      return TrainScreen;
+    },
+    linking: "train",
+  },
+  Log: {
+    get screen() {
+      return LogScreen;
+    },
+    linking: "log",
+  },
+  Rewards: {
+    get screen() {
+      return RewardsScreen;
+    },
+    linking: "rewards",
+  },
+};
+
+export const Tabs = createBottomTabNavigator({
+  tabBar: (props: BottomTabBarProps) => <TabBar {...props} />,
+  screenOptions: { headerShown: false },
+  screens,
 });
