@@ -1,6 +1,8 @@
 import { serviceRoutes } from "@gym/contract/core/service";
 import { sql } from "kysely";
 import { accountController } from "../accounts/controller";
+import { crowdingController } from "../crowding/controller";
+import { entryController } from "../entry/controller";
 import { gateController } from "../gates/controller";
 import type { Api, Authenticators } from "../http/api";
 import { locationAdminController } from "../locations/adminController";
@@ -65,4 +67,6 @@ export function addRoutes(
   membershipController(api, services);
 
   gateController(api, services);
+  entryController(api, services);
+  crowdingController(api, services);
 }

@@ -1,5 +1,10 @@
 import { AuthService } from "../accounts/authService";
 import { MemberService } from "../accounts/memberService";
+import { CrowdingService } from "../crowding/crowdingService";
+import { HeadcountService } from "../crowding/headcountService";
+import { WatchService } from "../crowding/watchService";
+import { EntryService } from "../entry/entryService";
+import { VisitService } from "../entry/visitService";
 import { GateService } from "../gates/service";
 import type { Sweep } from "../jobs/sweeper";
 import { LocationDirectory } from "../locations/directoryService";
@@ -34,6 +39,17 @@ export function createServices(platform: Platform) {
   const memberships = new MembershipService(platform, members);
 
   const gates = new GateService(platform, directory);
+  const headcount = new HeadcountService(platform, directory);
+  const crowding = new CrowdingService(platform, directory, gates, headcount);
+  const watches = new WatchService(platform, crowding, gates, headcount);
+  const entry = new EntryService(
+    platform,
+    directory,
+    gates,
+    headcount,
+    members,
+  );
+  const visits = new VisitService(platform, directory, headcount, members);
 
   return {
     signIns,
@@ -54,6 +70,11 @@ export function createServices(platform: Platform) {
     memberships,
 
     gates,
+    headcount,
+    crowding,
+    watches,
+    entry,
+    visits,
   };
 }
 

@@ -1,14 +1,56 @@
+import { SECOND } from "@gym/contract/core/durations";
+import type { GateIdentity } from "@gym/contract/entry/scan";
+import type { Gate } from "@gym/contract/staff/gates";
+import { EventEmitter } from "node:events";
 import type { Platform } from "../app/platform";
+import { found } from "../http/apiError";
 import type { Callers } from "../http/api";
 import type { LocationDirectory } from "../locations/directoryService";
 import { digest, randomSecret } from "../security/secrets";
 import * as repository from "./repository";
+import type { GateRow } from "./repository";
 
-export class GateService {
+const TOPIC = "gate";
+/** A busy gate's row is written this often, not at every scan. */
+const SAVE_EVERY = 20 * SECOND;
+
+export type GateCaller = Callers["gate"];
+
+const later = (a: Date | null, b: Date | null) =>
+  a && b && b > a ? b : (a ?? b);
+
+const inNewPeriod = (last: Date | null, now: Date) =>
+  !last ||
+  Math.floor(Number(last) / SAVE_EVERY) < Math.floor(Number(now) / SAVE_EVERY);
+
+const presentGate = (row: GateRow): Gate => ({
+  id: row.id,
+  locationId: row.locationId,
+  name: row.name,
+  createdAt: row.createdAt.toISOString(),
+  lastHeardAt: row.lastHeardAt?.toISOString() ?? null,
+  lastCountedAt: row.lastCountedAt?.toISOString() ?? null,
+  revokedAt: row.revokedAt?.toISOString() ?? null,
+});
+
+/** Every gate, in memory: its key, and when it last gave a sign of life. */
+export class GateService extends EventEmitter<{
+  changed: [locationId: string];
+}> {
+  private readonly byId = new Map<string, GateRow>();
+  private readonly byKeyHash = new Map<string, GateRow>();
+  private readonly byLocation = new Map<string, GateRow[]>();
+
   constructor(
     private readonly platform: Platform,
     private readonly directory: LocationDirectory,
-  ) {}
+  ) {
+    super();
+    platform.bus.subscribe(TOPIC, {
+      changed: (ids) => this.load(["id", ids]),
+      reload: () => this.load(),
+    });
+  }
 
   async create(
     locationId: string,
@@ -16,18 +58,115 @@ export class GateService {
   ): Promise<{ id: string; key: string }> {
     await this.directory.require(locationId);
     const key = randomSecret();
-    const id = await repository.insertGate(this.platform.db, {
+    const row = await repository.insertGate(this.platform.db, {
       locationId,
       name,
       keyHash: digest(key),
       createdAt: this.platform.clock.now(),
     });
-    return { id, key };
+    this.announce(row);
+    return { id: row.id, key };
   }
 
-  async identify(key: string): Promise<Callers["gate"] | null> {
-    return (
-      (await repository.findLiveGate(this.platform.db, digest(key))) ?? null
+  async revoke(id: string): Promise<Gate> {
+    const { db, clock } = this.platform;
+    const row = found(await repository.revokeGate(db, id, clock.now()));
+    return presentGate(this.announce(row));
+  }
+
+  /** A gate just made by another process is fetched. */
+  async identify(key: string): Promise<GateCaller | null> {
+    const keyHash = digest(key);
+    if (!this.byKeyHash.has(keyHash)) await this.load(["keyHash", [keyHash]]);
+    const gate = this.byKeyHash.get(keyHash);
+    if (!gate || gate.revokedAt) return null;
+    return { gateId: gate.id, locationId: gate.locationId };
+  }
+
+  async describe({ gateId, locationId }: GateCaller): Promise<GateIdentity> {
+    return {
+      id: gateId,
+      name: found(this.byId.get(gateId)).name,
+      locationId,
+      locationName: (await this.directory.require(locationId)).name,
+    };
+  }
+
+  /** Revoked ones too. */
+  async list(locationId: string): Promise<Gate[]> {
+    await this.directory.require(locationId);
+    await this.load(["locationId", [locationId]]);
+    return (this.byLocation.get(locationId) ?? []).map(presentGate);
+  }
+
+  /** A gym's gates that are not revoked, oldest first. */
+  liveAt(locationId: string): Readonly<GateRow>[] {
+    return (this.byLocation.get(locationId) ?? []).filter(
+      (gate) => !gate.revokedAt,
     );
+  }
+
+  async noteHeartbeat(gateId: string, now: Date): Promise<void> {
+    await this.save(gateId, now, now, null);
+  }
+
+  /** Never fails: the scan has been decided, and its answer must reach the door. */
+  async noteScan(gateId: string, now: Date, counted: boolean): Promise<void> {
+    const gate = this.byId.get(gateId);
+    if (!gate) return;
+    const due = inNewPeriod(
+      counted ? gate.lastCountedAt : gate.lastHeardAt,
+      now,
+    );
+    gate.lastHeardAt = later(gate.lastHeardAt, now);
+    if (counted) gate.lastCountedAt = later(gate.lastCountedAt, now);
+    if (!due) return;
+    await this.save(gateId, now, null, gate.lastCountedAt).catch(
+      (error: unknown) =>
+        this.platform.log.warn(
+          { err: error },
+          "A gate's last scan was not saved",
+        ),
+    );
+  }
+
+  private async save(
+    ...signs: [string, Date, Date | null, Date | null]
+  ): Promise<void> {
+    for (const row of await repository.saveSigns(this.platform.db, ...signs))
+      this.announce(row);
+  }
+
+  private async load(
+    filter?: Parameters<typeof repository.loadGates>[1],
+  ): Promise<void> {
+    for (const row of await repository.loadGates(this.platform.db, filter))
+      this.keep(row);
+  }
+
+  private announce(row: GateRow): GateRow {
+    this.platform.bus.publish(TOPIC, row.id);
+    return this.keep(row);
+  }
+
+  /** A gate's times only move forward, so rows may be taken in any order. */
+  private keep(row: GateRow): GateRow {
+    const gate = this.byId.get(row.id) ?? this.add(row);
+    gate.lastHeardAt = later(gate.lastHeardAt, row.lastHeardAt);
+    gate.lastHeartbeatAt = later(gate.lastHeartbeatAt, row.lastHeartbeatAt);
+    gate.lastCountedAt = later(gate.lastCountedAt, row.lastCountedAt);
+    gate.revokedAt ??= row.revokedAt;
+    this.emit("changed", gate.locationId);
+    return gate;
+  }
+
+  private add(row: GateRow): GateRow {
+    this.byId.set(row.id, row);
+    this.byKeyHash.set(row.keyHash, row);
+    this.byLocation.set(row.locationId, [
+      ...(this.byLocation.get(row.locationId) ?? []),
+      row,
+    ]);
+    return row;
   }
 }

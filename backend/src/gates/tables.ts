@@ -9,14 +9,9 @@ declare module "../db/tables" {
       keyHash: string;
       createdAt: Date;
       lastHeardAt: Date | null;
+      lastHeartbeatAt: Date | null;
+      lastCountedAt: Date | null;
       revokedAt: Date | null;
-    };
-    visit: {
-      id: Generated<string>;
-      memberId: string;
-      locationId: string;
-      entryAt: Date;
-      exitAt: Date | null;
     };
   }
 }

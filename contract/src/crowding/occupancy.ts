@@ -22,3 +22,15 @@ export function crowdLevel(count: number, capacity: number): CrowdLevel {
   if (share < 0.4) return "low";
   return share < 0.75 ? "medium" : "high";
 }
+
+/** What anyone may know of a count. In a gym so small that one or two people would move the level, that is hidden too. */
+export function publicCrowd(
+  count: number,
+  capacity: number,
+): { count: number | null; level: CrowdLevel } {
+  if (count < SMALLEST_PUBLIC_COUNT) return { count: null, level: "low" };
+  return { count, level: crowdLevel(count, capacity) };
+}
+
+export const isFresh = (heardAt: number, now: number): boolean =>
+  now - heardAt <= FRESH_FOR;

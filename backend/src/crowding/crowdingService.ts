@@ -1,0 +1,71 @@
+import { MINUTE } from "@gym/contract/core/durations";
+import {
+  crowdLevel,
+  isFresh,
+  publicCrowd,
+  type Occupancy,
+} from "@gym/contract/crowding/occupancy";
+import type { ExactOccupancy } from "@gym/contract/staff/gates";
+import type { Platform } from "../app/platform";
+import type { GateService } from "../gates/service";
+import { found } from "../http/apiError";
+import type { LocationDirectory } from "../locations/directoryService";
+import type { HeadcountService } from "./headcountService";
+
+const toMinute = (at: number | null) =>
+  at === null ? null : new Date(at - (at % MINUTE)).toISOString();
+
+function earliest(times: (Date | null)[]): number | null {
+  const known = times.filter((time) => time !== null).map(Number);
+  return known.length > 0 ? Math.min(...known) : null;
+}
+
+/** How crowded each gym is, from memory. An unknown gym is 404. */
+export class CrowdingService {
+  constructor(
+    private readonly platform: Platform,
+    private readonly directory: LocationDirectory,
+    private readonly gates: GateService,
+    private readonly headcount: HeadcountService,
+  ) {}
+
+  /** For staff and for the server's own records. */
+  exactOccupancy(locationId: string): ExactOccupancy {
+    const { count, capacity, fresh, heardAt } = this.read(locationId);
+    const level = fresh ? crowdLevel(count, capacity) : null;
+    return { count, capacity, level, updatedAt: toMinute(heardAt) };
+  }
+
+  /** While the count is hidden, the time comes from heartbeats alone: a scan would move it. */
+  publicOccupancy(locationId: string): Occupancy {
+    const { now, gates, count, capacity, fresh, heardAt } =
+      this.read(locationId);
+    const heartbeats = gates.map((gate) => gate.lastHeartbeatAt);
+    if (!fresh) {
+      const updatedAt = toMinute(earliest(heartbeats));
+      return { count: null, capacity, level: null, updatedAt };
+    }
+    const crowd = publicCrowd(count, capacity);
+    const shownAt =
+      crowd.count === null
+        ? earliest(heartbeats.filter((at) => isFresh(Number(at), now)))
+        : heardAt;
+    return {
+      count: crowd.count,
+      capacity,
+      level: crowd.level,
+      updatedAt: toMinute(shownAt ?? now),
+    };
+  }
+
+  /** The count is only as fresh as the quietest gate in use. */
+  private read(locationId: string) {
+    const { capacity } = found(this.directory.get(locationId));
+    const now = this.platform.clock.now().getTime();
+    const gates = this.gates.liveAt(locationId);
+    const heardAt = earliest(gates.map((gate) => gate.lastHeardAt));
+    const fresh = heardAt !== null && isFresh(heardAt, now);
+    const count = this.headcount.count(locationId, now);
+    return { now, gates, count, capacity, fresh, heardAt };
+  }
+}

@@ -1,0 +1,54 @@
+import { commonErrors } from "@gym/contract/core/errors";
+import type { FastifyReply } from "fastify";
+import type { OutgoingHttpHeaders, ServerResponse } from "node:http";
+import { ApiError } from "../http/apiError";
+
+const MOST_STREAMS = 50_000;
+/** Beyond what the operating system holds for it. A watcher this far behind is cut off, and catches up by reconnecting. */
+export const MOST_UNSENT_BYTES = 64 * 1024;
+
+export function sendEvent(response: ServerResponse, data: unknown): void {
+  if (response.writableEnded) return;
+  if (response.writableLength > MOST_UNSENT_BYTES) response.destroy();
+  else response.write(`data: ${JSON.stringify(data)}\n\n`);
+}
+
+/** The open server-sent event streams of one server. */
+export class EventStreams {
+  private readonly responses = new Set<ServerResponse>();
+  private closing = false;
+
+  /** `subscribe` starts sending, and returns the way to stop. */
+  open(
+    reply: FastifyReply,
+    subscribe: (send: (data: unknown) => void) => () => void,
+  ): FastifyReply {
+    if (this.closing || this.responses.size >= MOST_STREAMS)
+      throw new ApiError(commonErrors.unavailable);
+    const response = reply.hijack().raw;
+    if (response.destroyed) return reply;
+    response.writeHead(200, {
+      ...(reply.getHeaders() as OutgoingHttpHeaders),
+      "content-type": "text/event-stream",
+      "cache-control": "no-store, no-transform",
+      "x-accel-buffering": "no",
+    });
+    this.responses.add(response);
+    const unsubscribe = subscribe((data) => sendEvent(response, data));
+    response.once("close", () => {
+      this.responses.delete(response);
+      unsubscribe();
+    });
+    return reply;
+  }
+
+  /** A stream never ends by itself, and would hold up a shutdown for ever. */
+  closeAll(): void {
+    this.closing = true;
+    for (const response of this.responses) {
+      const { socket } = response;
+      response.end();
+      socket?.destroy();
+    }
+  }
+}

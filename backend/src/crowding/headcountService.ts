@@ -1,0 +1,111 @@
+import { SECOND } from "@gym/contract/core/durations";
+import { EventEmitter } from "node:events";
+import type { Platform } from "../app/platform";
+import type { LocationDirectory } from "../locations/directoryService";
+import { readOpenVisits } from "./headcountRepository";
+import { Roster } from "./roster";
+
+const TOPIC = "headcount";
+const GYMS_PER_READ = 100;
+/** A process that is killed just after a commit tells nobody, so each second some gyms are read again regardless. */
+const AUDIT_EVERY = SECOND;
+
+type Change = [locationId: string, apply: (roster: Roster) => void];
+
+/** Every gym's open visits, in memory. This process's own changes apply at once; another's are read back. */
+export class HeadcountService extends EventEmitter<{
+  changed: [locationId: string];
+}> {
+  private readonly rosters = new Map<string, Roster>();
+  private readonly outdated = new Set<string>();
+  private reading: Promise<void> = Promise.resolve();
+  /** What changed here during the read in flight, which may be too early to have seen it. */
+  private changesDuringRead: Change[] | null = null;
+  private auditTimer?: NodeJS.Timeout;
+  private auditFrom = 0;
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly directory: LocationDirectory,
+  ) {
+    super();
+    platform.bus.subscribe(TOPIC, {
+      changed: (ids) => this.reload(ids),
+      reload: () => this.reload(),
+    });
+  }
+
+  start(): Promise<void> {
+    this.auditTimer = setInterval(() => this.audit(), AUDIT_EVERY).unref();
+    return Promise.resolve();
+  }
+
+  async stop(): Promise<void> {
+    clearInterval(this.auditTimer);
+    await this.reading;
+  }
+
+  count(locationId: string, now: number): number {
+    return this.rosters.get(locationId)?.count(now) ?? 0;
+  }
+
+  /** Call once the visit has committed. */
+  opened(locationId: string, visitId: string, entryAt: Date): void {
+    this.change(locationId, (roster) => roster.add(visitId, Number(entryAt)));
+  }
+
+  closed(locationId: string, visitId: string): void {
+    this.change(locationId, (roster) => roster.remove(visitId));
+  }
+
+  /** Reads run one at a time, so an older one never overwrites a newer. */
+  reload(ids = this.directory.all().map(({ id }) => id)): Promise<void> {
+    for (const id of ids) this.outdated.add(id);
+    const read = this.reading.then(() => this.readOutdated());
+    this.reading = read.catch(() => undefined);
+    return read;
+  }
+
+  private change(...change: Change): void {
+    const [locationId, apply] = change;
+    const roster = this.rosters.get(locationId) ?? new Roster();
+    this.rosters.set(locationId, roster);
+    apply(roster);
+    this.changesDuringRead?.push(change);
+    this.platform.bus.publish(TOPIC, locationId);
+    this.emit("changed", locationId);
+  }
+
+  private async readOutdated(): Promise<void> {
+    const ids = [...this.outdated];
+    this.outdated.clear();
+    while (ids.length > 0) await this.read(ids.splice(0, GYMS_PER_READ));
+  }
+
+  private async read(ids: string[]): Promise<void> {
+    const changes: Change[] = (this.changesDuringRead = []);
+    try {
+      const rows = await readOpenVisits(this.platform.db, ids);
+      const entries = new Map(rows.map((row) => [row.locationId, row.entries]));
+      const fresh = new Map(ids.map((id) => [id, new Roster(entries.get(id))]));
+      for (const [id, roster] of fresh) {
+        for (const [changedId, apply] of changes)
+          if (changedId === id) apply(roster);
+        this.rosters.set(id, roster);
+        this.emit("changed", id);
+      }
+    } finally {
+      this.changesDuringRead = null;
+    }
+  }
+
+  private audit(): void {
+    if (this.changesDuringRead) return;
+    const gyms = this.directory.all();
+    if (this.auditFrom >= gyms.length) this.auditFrom = 0;
+    const turn = gyms.slice(this.auditFrom, (this.auditFrom += GYMS_PER_READ));
+    this.reload(turn.map(({ id }) => id)).catch((error: unknown) =>
+      this.platform.log.warn({ err: error }, "The counts could not be checked"),
+    );
+  }
+}

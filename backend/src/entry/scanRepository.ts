@@ -1,0 +1,124 @@
+import type { Direction, ScanReason } from "@gym/contract/entry/scan";
+import type { Standing } from "@gym/contract/membership/state";
+import { prepared } from "../db/prepared";
+import type { Db } from "../db/tables";
+import { closing } from "./visitRepository";
+
+type VersionedStanding = Standing & { version: number };
+
+/** Replaces the member's code, and reads their membership in the same trip. */
+export const replaceCode = prepared<
+  [memberId: string, nonce: string, now: Date],
+  VersionedStanding
+>(
+  "replace_entry_code",
+  `with issued as (
+     insert into entry_token (member_id, nonce, issued_at, used) values ($1, $2, $3, false)
+     on conflict (member_id) do update set nonce = $2, issued_at = $3, used = false
+   )
+   select state, ends_at, version from membership where member_id = $1`,
+);
+
+export interface Passage {
+  openedId: string | null;
+  closedId: string | null;
+  closedLocationId: string | null;
+}
+
+/**
+ * A whole scan in one statement: spends the code, closes any open visit, opens one on the way in, and keeps the answer.
+ * No row comes back, and nothing changes, if the code is not the live one or the membership's version has moved.
+ *
+ * The later steps test columns of `spent`, not parameters: otherwise PostgreSQL would plan the statement anew each time.
+ * `opened` reads `closed` so that the old visit is shut before the unique index sees the new one.
+ */
+export const spendCode = prepared<
+  [
+    memberId: string,
+    nonce: string,
+    membershipVersion: number,
+    now: string,
+    direction: Direction,
+    locationId: string,
+    fingerprint: string | null,
+    reason: ScanReason,
+  ],
+  Passage
+>(
+  "spend_entry_code",
+  `with spent as (
+     update entry_token set used = true, last_scan_at = $4, last_direction = $5
+     where member_id = $1 and nonce = $2 and not used
+       and (select version from membership where member_id = $1) = $3
+       and not exists (select from gate_scan where fingerprint = $7)
+     returning last_direction = 'in' as entering, $7::text as fingerprint
+   ), closed as (
+     update visit set ${closing("$4", "case when entering then 'reentry' else 'gate' end")}
+     from spent where member_id = $1 and exit_at is null
+     returning id, location_id
+   ), opened as (
+     insert into visit (member_id, location_id, entry_at)
+     select $1, $6, $4 from spent where entering and (select count(*) from closed) >= 0
+     returning id
+   ), answered as (
+     insert into gate_scan (fingerprint, reason, scanned_at)
+     select fingerprint, $8, $4 from spent where fingerprint is not null
+   )
+   select opened.id as opened_id, closed.id as closed_id, closed.location_id as closed_location_id
+   from spent left join opened on true left join closed on true`,
+);
+
+export interface ScanFacts extends VersionedStanding {
+  nonce: string | null;
+  used: boolean | null;
+  earlierReason: ScanReason | null;
+}
+
+export const readScanFacts = prepared<
+  [memberId: string, fingerprint: string | null],
+  ScanFacts
+>(
+  "read_scan_facts",
+  `select m.state, m.ends_at, m.version, t.nonce, t.used,
+     (select reason from gate_scan where fingerprint = $2) as earlier_reason
+   from membership m left join entry_token t using (member_id)
+   where m.member_id = $1`,
+);
+
+/** Returns the answer that stands, which is an earlier one if a copy of the scan got there first. */
+export const keepRefusal = prepared<
+  [fingerprint: string, reason: ScanReason, now: Date],
+  { reason: ScanReason }
+>(
+  "keep_scan_refusal",
+  `insert into gate_scan (fingerprint, reason, scanned_at) values ($1, $2, $3)
+   on conflict (fingerprint) do update set reason = gate_scan.reason
+   returning reason`,
+);
+
+export async function oldestAnswer(db: Db): Promise<Date | null> {
+  const { at } = await db
+    .selectFrom("gateScan")
+    .select((eb) => eb.fn.min<Date | null>("scannedAt").as("at"))
+    .executeTakeFirstOrThrow();
+  return at;
+}
+
+export async function forgetAnswers(db: Db, until: Date): Promise<number> {
+  const old = db
+    .selectFrom("gateScan")
+    .select("fingerprint")
+    .where("scannedAt", "<=", until)
+    .limit(5000)
+    .forUpdate()
+    .skipLocked();
+  const { numDeletedRows } = await db
+    .deleteFrom("gateScan")
+    .where("fingerprint", "in", old)
+    .executeTakeFirstOrThrow();
+  return Number(numDeletedRows);
+}
+
+export async function deleteCode(db: Db, memberId: string): Promise<void> {
+  await db.deleteFrom("entryToken").where("memberId", "=", memberId).execute();
+}

@@ -1,0 +1,26 @@
+import type { Direction, ScanReason } from "@gym/contract/entry/scan";
+import type { VisitEnding } from "@gym/contract/entry/visit";
+import type { Generated } from "kysely";
+
+declare module "../db/tables" {
+  interface Tables {
+    entryToken: {
+      memberId: string;
+      nonce: string;
+      issuedAt: Date;
+      used: boolean;
+      lastScanAt: Date | null;
+      lastDirection: Direction | null;
+    };
+    gateScan: { fingerprint: string; reason: ScanReason; scannedAt: Date };
+    visit: {
+      id: Generated<string>;
+      memberId: string;
+      locationId: string;
+      entryAt: Date;
+      /** A row may still be open past its four hours, until the sweep comes. */
+      exitAt: Date | null;
+      closedBy: VisitEnding | null;
+    };
+  }
+}

@@ -1,0 +1,88 @@
+import type { Direction } from "@gym/contract/entry/scan";
+import { LONGEST_VISIT, type VisitEnding } from "@gym/contract/entry/visit";
+import type { Selectable } from "kysely";
+import { prepared } from "../db/prepared";
+import type { Db, Tables } from "../db/tables";
+
+export type VisitRow = Selectable<Tables["visit"]>;
+type ClosedVisit = Pick<VisitRow, "id" | "locationId">;
+
+const TIMEOUT = `entry_at + interval '${LONGEST_VISIT} milliseconds'`;
+
+/** The assignments that close a visit at the SQL value `at`, or at its timeout if that came first. */
+export const closing = (at: string, by: string) => `
+  exit_at = least(greatest(${at}, entry_at), ${TIMEOUT}),
+  closed_by = case when ${TIMEOUT} <= ${at} then 'timeout' else ${by} end`;
+
+const closeWhere = <Key>(name: string, condition: string) =>
+  prepared<[key: Key, at: Date, by: VisitEnding], ClosedVisit>(
+    name,
+    `update visit set ${closing("$2::timestamptz", "$3::text")}
+     where exit_at is null and ${condition}
+     returning id, location_id`,
+  );
+
+export const closeById = closeWhere<string>("close_visit", "id = $1");
+export const closeOfMember = closeWhere<string>(
+  "close_member_visit",
+  "member_id = $1",
+);
+export const closeAtGym = closeWhere<string>(
+  "close_gym_visits",
+  "location_id = $1",
+);
+export const closeEnteredBy = closeWhere<Date>(
+  "close_old_visits",
+  `id = any(array(
+     select id from visit where exit_at is null and entry_at <= $1
+     order by entry_at limit 1000 for update skip locked))`,
+);
+
+export async function oldestOpenEntry(db: Db): Promise<Date | undefined> {
+  const oldest = await db
+    .selectFrom("visit")
+    .select("entryAt")
+    .where("exitAt", "is", null)
+    .orderBy("entryAt")
+    .limit(1)
+    .executeTakeFirst();
+  return oldest?.entryAt;
+}
+
+const visitsOf = (db: Db, memberId: string) =>
+  db.selectFrom("visit").selectAll().where("memberId", "=", memberId);
+
+export const findVisit = (db: Db, memberId: string, id: string) =>
+  visitsOf(db, memberId).where("id", "=", id).executeTakeFirst();
+
+/** Newest first; all of them without a `limit`. */
+export function listVisits(
+  db: Db,
+  memberId: string,
+  limit?: number,
+  before?: [entryAt: Date, id: string],
+): Promise<VisitRow[]> {
+  let visits = visitsOf(db, memberId)
+    .orderBy("entryAt", "desc")
+    .orderBy("id", "desc");
+  if (before)
+    visits = visits.where((eb) =>
+      eb(eb.refTuple("entryAt", "id"), "<", eb.tuple(...before)),
+    );
+  return (limit ? visits.limit(limit) : visits).execute();
+}
+
+/** Asked every second or so while a member's code is on screen. */
+export const readPresence = prepared<
+  [memberId: string],
+  (VisitRow | { id: null }) & {
+    lastScanAt: Date | null;
+    lastDirection: Direction | null;
+  }
+>(
+  "read_presence",
+  `select v.id, v.member_id, v.location_id, v.entry_at, v.exit_at, v.closed_by, t.last_scan_at, t.last_direction
+   from (select $1::uuid as member_id) me
+   left join visit v on v.member_id = me.member_id and v.exit_at is null
+   left join entry_token t on t.member_id = me.member_id`,
+);

@@ -1,0 +1,148 @@
+import { id, instant } from "@gym/contract/core/fields";
+import type { Page, PageRequest } from "@gym/contract/core/paging";
+import {
+  LONGEST_VISIT,
+  type Presence,
+  type Visit,
+} from "@gym/contract/entry/visit";
+import { z } from "zod";
+import type { MemberService } from "../accounts/memberService";
+import type { Platform } from "../app/platform";
+import type { HeadcountService } from "../crowding/headcountService";
+import { afterCommit } from "../db/transaction";
+import { found } from "../http/apiError";
+import { readCursor, toPage } from "../http/paging";
+import type { Sweep } from "../jobs/sweeper";
+import type { LocationDirectory } from "../locations/directoryService";
+import { after } from "../time/clock";
+import { utcOffsetMinutes } from "../time/localDay";
+import * as repository from "./visitRepository";
+import type { VisitRow } from "./visitRepository";
+
+const cursorKey = z.tuple([instant.transform((at) => new Date(at)), id]);
+
+/** The visit as of `now`, however late the sweep is. */
+function settled(row: VisitRow, now: Date): VisitRow {
+  const timeout = after(row.entryAt, LONGEST_VISIT);
+  if (row.exitAt || timeout > now) return row;
+  return { ...row, exitAt: timeout, closedBy: "timeout" };
+}
+
+/** Visits once the gate has opened them: reading them, and every way to close one but a scan. */
+export class VisitService {
+  readonly sweeps: Sweep[] = [
+    {
+      name: "overlong visits",
+      nextDue: async () => {
+        const oldest = await repository.oldestOpenEntry(this.platform.db);
+        return oldest ? after(oldest, LONGEST_VISIT) : null;
+      },
+      run: async (now) =>
+        this.uncount(
+          await repository.closeEnteredBy(
+            this.platform.db,
+            after(now, -LONGEST_VISIT),
+            now,
+            "timeout",
+          ),
+        ),
+    },
+  ];
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly directory: LocationDirectory,
+    private readonly headcount: HeadcountService,
+    members: MemberService,
+  ) {
+    members.exporting.listen(async (memberId) => ({
+      visits: (await repository.listVisits(platform.db, memberId)).map((row) =>
+        this.present(row),
+      ),
+    }));
+    members.erasing.listen(async (tx, memberId, now) => {
+      const closed = await repository.closeOfMember(
+        tx,
+        memberId,
+        now,
+        "member",
+      );
+      afterCommit(tx, () => this.uncount(closed));
+    });
+  }
+
+  async presence(memberId: string): Promise<Presence> {
+    const rows = await repository.readPresence(this.platform.db, memberId);
+    const row = found(rows[0]);
+    const visit = row.id === null ? null : this.present(row);
+    const { lastScanAt: at, lastDirection: direction } = row;
+    return {
+      visit: visit?.exitAt ? null : visit,
+      lastScan: at && direction && { at: at.toISOString(), direction },
+    };
+  }
+
+  async list(
+    memberId: string,
+    { limit, cursor }: PageRequest,
+  ): Promise<Page<Visit>> {
+    const rows = await repository.listVisits(
+      this.platform.db,
+      memberId,
+      limit + 1,
+      readCursor(cursor, cursorKey),
+    );
+    return toPage(
+      rows,
+      limit,
+      (row) => [row.entryAt, row.id],
+      (row) => this.present(row),
+    );
+  }
+
+  /** It names the visit, so that an "I've left" sent late never closes a later one. */
+  async leave(
+    memberId: string,
+    visitId: string,
+    leftAt?: Date,
+  ): Promise<Visit> {
+    const { db, clock } = this.platform;
+    const read = async () =>
+      this.present(found(await repository.findVisit(db, memberId, visitId)));
+    const visit = await read();
+    if (visit.exitAt) return visit;
+    const now = clock.now();
+    const at = leftAt && leftAt < now ? leftAt : now;
+    this.uncount(await repository.closeById(db, visitId, at, "member"));
+    return read();
+  }
+
+  /** Returns how many visits it closed. */
+  async emptyGym(locationId: string): Promise<number> {
+    const { db, clock } = this.platform;
+    await this.directory.require(locationId);
+    return this.uncount(
+      await repository.closeAtGym(db, locationId, clock.now(), "staff"),
+    );
+  }
+
+  private uncount(closed: Pick<VisitRow, "id" | "locationId">[]): number {
+    for (const visit of closed)
+      this.headcount.closed(visit.locationId, visit.id);
+    return closed.length;
+  }
+
+  private present(row: VisitRow): Visit {
+    const { exitAt, closedBy } = settled(row, this.platform.clock.now());
+    const gym = found(this.directory.get(row.locationId));
+    return {
+      id: row.id,
+      locationId: gym.id,
+      locationName: gym.name,
+      entryAt: row.entryAt.toISOString(),
+      exitAt: exitAt?.toISOString() ?? null,
+      closedBy,
+      utcOffsetMinutes: utcOffsetMinutes(gym.timeZone, row.entryAt),
+    };
+  }
+}

@@ -1,0 +1,42 @@
+import { crowdingRoutes } from "@gym/contract/crowding/live";
+import { gateRoutes, type Direction } from "@gym/contract/entry/scan";
+import { entryRoutes } from "@gym/contract/entry/visit";
+import { gateAdminRoutes } from "@gym/contract/staff/gates";
+import type { NewLocation } from "@gym/contract/staff/locations";
+import type { Bearer, TestClient } from "./client";
+
+export const codeOf = async (client: TestClient, member: Bearer) =>
+  (await client.call(entryRoutes.issueCode, { as: member })).token;
+
+/** A new gate at a gym, used as a real one would be. */
+export async function makeDoor(client: TestClient, locationId: string) {
+  const gate = await client.makeGate(locationId);
+  const params = { locationId };
+  const scan = (token: string, direction: Direction = "in", scanId?: string) =>
+    client.call(gateRoutes.scan, {
+      as: gate,
+      body: { token, direction, scanId },
+    });
+  const pass = (direction: Direction, members: Bearer[]) =>
+    Promise.all(
+      members.map(async (member) =>
+        scan(await codeOf(client, member), direction),
+      ),
+    );
+  return {
+    ...gate,
+    locationId,
+    scan,
+    enter: (...members: Bearer[]) => pass("in", members),
+    exit: (...members: Bearer[]) => pass("out", members),
+    heartbeat: () => client.call(gateRoutes.heartbeat, { as: gate }),
+    occupancy: () => client.call(crowdingRoutes.occupancy, { params }),
+    count: async () =>
+      (await client.call(gateAdminRoutes.exactOccupancy, { params })).count,
+  };
+}
+
+export const makeGymWithDoor = async (
+  client: TestClient,
+  fields: Partial<NewLocation> = {},
+) => makeDoor(client, (await client.makeGym(fields)).id);
