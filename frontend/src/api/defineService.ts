@@ -1,4 +1,4 @@
-import type { Page } from "@gym/contract/core/paging";
+import { wholePage, type Page } from "@gym/contract/core/paging";
 import type { Route, RouteResponse } from "@gym/contract/core/route";
 import type { ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
 import type {
@@ -57,6 +57,28 @@ const endpointsOn = (build: Builder) => ({
       infiniteQueryOptions: {
         initialPageParam: null,
         getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
+      },
+      ...caching(options),
+    }),
+
+  /** A short list, such as a month of logs, with all its pages read at once. */
+  wholeList: <R extends Route>(route: R, options: ReadOptions = {}) =>
+    build.query<RouteResponse<R>, CallArgument<R>>({
+      async queryFn(input, _api, _extra, fetch) {
+        const items: unknown[] = [];
+        let cursor: string | null = null;
+        do {
+          const { data, error } = await fetch({
+            route,
+            input: withCursor(input, cursor),
+            saved: options.saved,
+          });
+          if (error) return { error };
+          const page = data as Page<unknown>;
+          items.push(...page.items);
+          cursor = page.nextCursor;
+        } while (cursor);
+        return { data: wholePage(items) as RouteResponse<R> };
       },
       ...caching(options),
     }),

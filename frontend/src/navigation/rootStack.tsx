@@ -15,6 +15,7 @@ import { joiningScreens } from "./screens/joining/routes";
 import { mealsScreens } from "./screens/meals/routes";
 import { remindersScreens } from "./screens/reminders/routes";
 import { rewardsScreens } from "./screens/rewards/routes";
+import { syncScreens } from "./screens/sync/routes";
 import { trainingScreens } from "./screens/training/routes";
 import { Tabs } from "./tabs";
 
@@ -32,6 +33,7 @@ const screens = {
   ...gymsScreens,
   ...trainingScreens,
   ...remindersScreens,
+  ...syncScreens,
   ...bodyScreens,
   ...mealsScreens,
   ...rewardsScreens,

@@ -7,6 +7,7 @@ import { GymSearchScreen } from "./screens/gyms/GymSearchScreen";
 import { HomeScreen } from "./screens/home/HomeScreen";
 import { LogScreen } from "./screens/log/LogScreen";
 import { RewardsScreen } from "./screens/rewards/RewardsScreen";
+import { SyncPill } from "./screens/sync/SyncPill";
 import { TrainScreen } from "./screens/training/TrainScreen";
 
 // Getters, so that a tab's code is evaluated only when it is first opened.
@@ -44,7 +45,12 @@ const screens = {
 };
 
 export const Tabs = createBottomTabNavigator({
-  tabBar: (props: BottomTabBarProps) => <TabBar {...props} />,
+  tabBar: (props: BottomTabBarProps) => (
+    <>
+      <SyncPill />
+      <TabBar {...props} />
+    </>
+  ),
   screenOptions: { headerShown: false },
   screens,
 });

@@ -1,1 +1,6 @@
-export const remindersScreens = {};
+import { defineScreen } from "../../defineScreen";
+import { RemindersScreen } from "./RemindersScreen";
+
+export const remindersScreens = {
+  Reminders: defineScreen("members", "reminders", () => RemindersScreen),
+};

@@ -1,0 +1,22 @@
+import {
+  reminderRoutes,
+  type ReminderSettings,
+} from "@gym/contract/reminders/reminders";
+import type { UnknownAction } from "@reduxjs/toolkit";
+import { defineService } from "./defineService";
+
+const reminderService = defineService((endpoint) => ({
+  reminders: endpoint.query(reminderRoutes.settings),
+  saveReminders: endpoint.mutation(reminderRoutes.save, {
+    onSuccess: (settings, dispatch) =>
+      void dispatch(remindersReceived(settings)),
+  }),
+}));
+
+function remindersReceived(value: ReminderSettings): UnknownAction {
+  return reminderService.util.upsertQueryEntries([
+    { endpointName: "reminders", arg: undefined, value },
+  ]);
+}
+
+export const { useRemindersQuery, useSaveRemindersMutation } = reminderService;

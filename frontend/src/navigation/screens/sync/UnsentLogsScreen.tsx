@@ -1,0 +1,98 @@
+import { useState } from "react";
+import {
+  Button,
+  ConfirmSheet,
+  ListScreen,
+  Notice,
+  Row,
+  RowCard,
+  Text,
+} from "../../../components";
+import { useI18n } from "../../../i18n";
+import { isWaiting, type LogChange } from "../../../store/logQueue/changes";
+import { kindOf } from "../../../store/logQueue/logKinds";
+import { logQueue } from "../../../store/logQueue/queue";
+import { discardChange, retryChange } from "../../../store/logQueue/sending";
+import { SyncMark } from "./SyncMark";
+
+export function UnsentLogsScreen() {
+  const { t } = useI18n();
+  const changes = logQueue.useValue();
+  const [discarding, setDiscarding] = useState<LogChange | null>(null);
+
+  const discard = () => {
+    if (discarding) void discardChange(discarding);
+    setDiscarding(null);
+  };
+
+  return (
+    <>
+      <ListScreen
+        title={t("sync.title")}
+        subtitle={changes.some(isWaiting) ? t("sync.explanation") : undefined}
+        data={[
+          ...changes.filter((change) => !isWaiting(change)),
+          ...changes.filter(isWaiting),
+        ]}
+        keyExtractor={({ key }) => key}
+        renderItem={({ item }) => (
+          <ChangeCard change={item} onDiscard={() => setDiscarding(item)} />
+        )}
+        empty={
+          <Notice
+            icon="cloud-done-outline"
+            title={t("sync.empty.title")}
+            message={t("sync.empty.message")}
+          />
+        }
+      />
+      <ConfirmSheet
+        danger
+        visible={discarding !== null}
+        title={t("sync.discard.title")}
+        message={t("sync.discard.message")}
+        confirmLabel={t("sync.discard.action")}
+        onConfirm={discard}
+        onClose={() => setDiscarding(null)}
+      />
+    </>
+  );
+}
+
+function ChangeCard({
+  change,
+  onDiscard,
+}: {
+  change: LogChange;
+  onDiscard: () => void;
+}) {
+  const { t, format } = useI18n();
+  return (
+    <RowCard
+      overline={format.day(change.log.date)}
+      title={t(kindOf(change).label)}
+      detail={t(`sync.actions.${change.action}`)}
+      trailing={<SyncMark state={isWaiting(change) ? "waiting" : "setAside"} />}
+    >
+      {!isWaiting(change) && (
+        <>
+          <Text color="dangerText">{change.setAside}</Text>
+          <Row wrap justify="flex-end">
+            <Button
+              small
+              variant="dangerText"
+              label={t("sync.discard.action")}
+              onPress={onDiscard}
+            />
+            <Button
+              small
+              variant="outlined"
+              label={t("common.retry")}
+              onPress={() => void retryChange(change)}
+            />
+          </Row>
+        </>
+      )}
+    </RowCard>
+  );
+}
