@@ -4,9 +4,12 @@ import {
   type authRoutes,
   type SignedIn,
 } from "@gym/contract/accounts/auth";
+import type { CodeSent } from "@gym/contract/accounts/contact";
+import type { Member } from "@gym/contract/accounts/member";
 import type { RouteInput } from "@gym/contract/core/route";
 import type { Platform } from "../app/platform";
 import { violates } from "../db/failures";
+import type { Db } from "../db/tables";
 import { transact } from "../db/transaction";
 import { ApiError, found } from "../http/apiError";
 import type { Client } from "../http/client";
@@ -18,70 +21,193 @@ import {
   type TryService,
 } from "../security/tryService";
 import { localDayAt } from "../time/localDay";
-import { presentMember, type MemberService } from "./memberService";
+import type { CodeService, Spend } from "./codeService";
+import {
+  presentMember,
+  type MemberService,
+  type NewMember,
+} from "./memberService";
+import { NOTHING_TO_RESET } from "./messages";
+import { recipientOf } from "./recipient";
 import * as repository from "./repository";
 
-type SignUp = RouteInput<typeof authRoutes.signUp>["body"];
-type LogIn = RouteInput<typeof authRoutes.logIn>["body"];
+type Body<Name extends keyof typeof authRoutes> = RouteInput<
+  (typeof authRoutes)[Name]
+>["body"];
 
+const WRONG_SIGN_IN_CODE = { ...authErrors.wrong_code, status: 401 };
+
+/** The ways in: signing up, signing in and resetting a password. */
 export class AuthService {
   constructor(
     private readonly platform: Platform,
     private readonly members: MemberService,
     private readonly signIns: SignInService,
     private readonly tries: TryService,
+    private readonly codes: CodeService,
   ) {}
 
-  async signUp(
-    { password, ...person }: SignUp,
+  async signUp(body: Body<"signUp">, client: Client): Promise<SignedIn> {
+    const { clock, settings } = this.platform;
+    const person = {
+      name: body.name,
+      birthDate: body.birthDate,
+      language: client.language,
+    };
+    const today = localDayAt(settings.CHAIN_TIME_ZONE, clock.now()).date;
+    if (!isAdultOn(person.birthDate, today))
+      throw new ApiError(authErrors.under_age, { field: "birthDate" });
+    if ("email" in body) {
+      await this.assertEmailFree(body.email, client);
+      const passwordHash = await hashPassword(body.password);
+      return this.register(
+        { ...person, email: body.email, passwordHash },
+        client,
+      );
+    }
+    const to = recipientOf(body, settings);
+    const spend = await this.codes.check({ purpose: "signIn", to }, body.code);
+    return this.register({ ...person, phone: to.address }, client, spend);
+  }
+
+  logIn(body: Body<"logIn">, client: Client): Promise<SignedIn> {
+    return "email" in body
+      ? this.logInByPassword(body, client)
+      : this.logInByPhone(body, client);
+  }
+
+  sendPhoneCode(
+    body: Body<"sendPhoneCode">,
+    client: Client,
+  ): Promise<CodeSent> {
+    const to = recipientOf(body, this.platform.settings);
+    return this.codes.send({ purpose: "signIn", to }, client);
+  }
+
+  async sendResetCode(
+    body: Body<"sendResetCode">,
+    client: Client,
+  ): Promise<CodeSent> {
+    const { db, settings } = this.platform;
+    const member = await repository.findMember(db, "email", body.email);
+    const to = recipientOf(body, settings);
+    return this.codes.send(
+      { purpose: "reset", to },
+      client,
+      member ? undefined : NOTHING_TO_RESET,
+    );
+  }
+
+  async resetPassword(
+    body: Body<"resetPassword">,
     client: Client,
   ): Promise<SignedIn> {
-    const { db, clock, settings } = this.platform;
-    if (
-      !isAdultOn(
-        person.birthDate,
-        localDayAt(settings.CHAIN_TIME_ZONE, clock.now()).date,
-      )
-    )
-      throw new ApiError(authErrors.under_age, { field: "birthDate" });
-    const passwordHash = await hashPassword(password);
+    const { db, settings } = this.platform;
+    const to = recipientOf(body, settings);
+    const spend = await this.codes.check({ purpose: "reset", to }, body.code);
+    const passwordHash = await hashPassword(body.password);
+    return transact(db, async (tx) => {
+      await spend(tx);
+      const member = await repository.lockMember(tx, "email", body.email);
+      if (!member) throw new ApiError(authErrors.wrong_code, { field: "code" });
+      const row = await repository.updateMember(tx, member.id, {
+        passwordHash,
+        emailVerified: true,
+      });
+      await this.signIns.revoke(tx, member.id);
+      await this.tries.forget(tx, accountLimit(body.email));
+      return this.admit(tx, presentMember(found(row)), client);
+    });
+  }
+
+  /** Limited, because the answer tells who is a member. */
+  private async assertEmailFree(email: string, client: Client): Promise<void> {
+    const free = await this.tries.countingFailures(
+      [{ ...addressLimit(`of sign-ups ${client.address}`), most: 1000 }],
+      async () =>
+        (await repository.findMember(this.platform.db, "email", email))
+          ? null
+          : true,
+    );
+    if (!free)
+      throw new ApiError(authErrors.account_exists, { field: "email" });
+  }
+
+  private async register(
+    person: NewMember,
+    client: Client,
+    spend?: Spend,
+  ): Promise<SignedIn> {
     try {
-      return await transact(db, async (tx) => {
-        const member = found(
-          (
-            await this.members.create(tx, [
-              { ...person, passwordHash, language: client.language },
-            ])
-          )[0],
-        );
-        return {
-          ...(await this.signIns.open(tx, "member", member.id, client.device)),
-          member,
-        };
+      return await transact(this.platform.db, async (tx) => {
+        await spend?.(tx);
+        const [member] = await this.members.create(tx, [person]);
+        return this.admit(tx, found(member), client);
       });
     } catch (error) {
-      throw violates(error, "uq_member_email")
-        ? new ApiError(authErrors.account_exists, { field: "email" })
+      const field = person.email ? "email" : "phone";
+      throw violates(error, `uq_member_${field}`)
+        ? new ApiError(authErrors.account_exists, { field })
         : error;
     }
   }
 
-  async logIn({ email, password }: LogIn, client: Client): Promise<SignedIn> {
+  private async logInByPassword(
+    { email, password }: { email: string; password: string },
+    client: Client,
+  ): Promise<SignedIn> {
     const { db } = this.platform;
-    const row = await this.tries.countingFailures(
+    const checkedHash = await this.tries.countingFailures(
       [accountLimit(email), addressLimit(client.address)],
       async () => {
-        const candidate = await repository.findMember(db, "email", email);
-        return (await passwordMatches(candidate?.passwordHash, password)) &&
-          candidate
-          ? candidate
+        const stored = (await repository.findMember(db, "email", email))
+          ?.passwordHash;
+        return (await passwordMatches(stored, password)) && stored
+          ? stored
           : null;
       },
     );
-    if (!row) throw new ApiError(authErrors.wrong_credentials);
-    return {
-      ...(await this.signIns.open(db, "member", row.id, client.device)),
-      member: presentMember(row),
-    };
+    if (!checkedHash) throw new ApiError(authErrors.wrong_credentials);
+    return transact(db, async (tx) => {
+      // Read again, or a sign-in would outlive a reset or a deletion that came while the password was being checked.
+      const member = await repository.lockMember(tx, "email", email);
+      if (member?.passwordHash !== checkedHash)
+        throw new ApiError(authErrors.wrong_credentials);
+      return this.admit(tx, presentMember(member), client);
+    });
+  }
+
+  private async logInByPhone(
+    body: { phone: string; code: string },
+    client: Client,
+  ): Promise<SignedIn> {
+    const { db, settings } = this.platform;
+    const to = recipientOf(body, settings);
+    const spend = await this.codes.check(
+      { purpose: "signIn", to },
+      body.code,
+      WRONG_SIGN_IN_CODE,
+    );
+    return transact(db, async (tx) => {
+      await spend(tx);
+      const member = await repository.lockMember(tx, "phone", to.address);
+      // The code shows that the number is the caller's, so they may be told.
+      if (!member) throw new ApiError(authErrors.no_account);
+      return this.admit(tx, presentMember(member), client);
+    });
+  }
+
+  private async admit(
+    tx: Db,
+    member: Member,
+    client: Client,
+  ): Promise<SignedIn> {
+    const tokens = await this.signIns.open(
+      tx,
+      "member",
+      member.id,
+      client.device,
+    );
+    return { ...tokens, member };
   }
 }

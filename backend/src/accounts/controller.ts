@@ -1,18 +1,27 @@
 import { authRoutes } from "@gym/contract/accounts/auth";
+import { credentialRoutes } from "@gym/contract/accounts/credentials";
 import { memberRoutes } from "@gym/contract/accounts/member";
+import { privacyRoutes } from "@gym/contract/accounts/privacy";
+import { wholePage } from "@gym/contract/core/paging";
 import type { Services } from "../app/services";
 import type { Api } from "../http/api";
 import { clientOf } from "../http/client";
 
-export function accountController(
-  api: Api,
-  { auth, signIns, members }: Services,
-): void {
+function addAuthRoutes(api: Api, { auth, signIns }: Services): void {
   api.handle(authRoutes.signUp, ({ body, request }) =>
     auth.signUp(body, clientOf(request)),
   );
   api.handle(authRoutes.logIn, ({ body, request }) =>
     auth.logIn(body, clientOf(request)),
+  );
+  api.handle(authRoutes.sendPhoneCode, ({ body, request }) =>
+    auth.sendPhoneCode(body, clientOf(request)),
+  );
+  api.handle(authRoutes.sendResetCode, ({ body, request }) =>
+    auth.sendResetCode(body, clientOf(request)),
+  );
+  api.handle(authRoutes.resetPassword, ({ body, request }) =>
+    auth.resetPassword(body, clientOf(request)),
   );
   api.handle(authRoutes.refresh, ({ body }) =>
     signIns.refresh("member", body.refreshToken),
@@ -20,8 +29,45 @@ export function accountController(
   api.handle(authRoutes.logOut, ({ body }) =>
     signIns.close("member", body.refreshToken),
   );
+}
+
+function addCredentialRoutes(api: Api, { credentials }: Services): void {
+  api.handle(credentialRoutes.sendIdentityCode, ({ memberId, request }) =>
+    credentials.sendIdentityCode(memberId, clientOf(request)),
+  );
+  api.handle(credentialRoutes.changePassword, ({ body, ...caller }) =>
+    credentials.changePassword(caller, body),
+  );
+  api.handle(credentialRoutes.sendContactCode, ({ memberId, body, request }) =>
+    credentials.sendContactCode(memberId, body, clientOf(request)),
+  );
+  api.handle(credentialRoutes.confirmContact, ({ memberId, body }) =>
+    credentials.confirmContact(memberId, body),
+  );
+  api.handle(credentialRoutes.devices, async (caller) =>
+    wholePage(await credentials.devices(caller)),
+  );
+  api.handle(credentialRoutes.signOutDevice, ({ memberId, params }) =>
+    credentials.signOutDevice(memberId, params.id),
+  );
+  api.handle(credentialRoutes.signOutOtherDevices, (caller) =>
+    credentials.signOutOtherDevices(caller),
+  );
+}
+
+export function accountController(api: Api, services: Services): void {
+  const { members, privacy } = services;
+  addAuthRoutes(api, services);
+  addCredentialRoutes(api, services);
   api.handle(memberRoutes.me, ({ memberId }) => members.get(memberId));
   api.handle(memberRoutes.changeMe, ({ memberId, body }) =>
     members.change(memberId, body),
+  );
+  api.handle(privacyRoutes.exportData, (caller) => privacy.exportData(caller));
+  api.handle(privacyRoutes.deletionPreview, async ({ memberId }) => ({
+    paidDaysGivenUp: await privacy.paidDaysLeft(memberId),
+  }));
+  api.handle(privacyRoutes.deleteAccount, ({ memberId, body }) =>
+    privacy.deleteAccount(memberId, body),
   );
 }

@@ -1,4 +1,5 @@
 import type { Member, MemberChanges } from "@gym/contract/accounts/member";
+import { REFERRAL_CODE_LENGTH } from "@gym/contract/referrals/referral";
 import { Hook } from "../app/hook";
 import type { Platform } from "../app/platform";
 import type { Db } from "../db/tables";
@@ -18,6 +19,7 @@ export const presentMember = (row: repository.MemberRow): Member => ({
   email: row.email,
   emailVerified: row.emailVerified,
   phone: row.phone,
+  hasPassword: row.passwordHash !== null,
   name: row.name,
   birthDate: row.birthDate,
   homeLocationId: row.homeLocationId,
@@ -35,6 +37,11 @@ export class MemberService {
   readonly exporting = new Hook<[memberId: string], Record<string, unknown>>();
   /** Runs inside the transaction that deletes an account. Each feature removes what it holds on the member. */
   readonly erasing = new Hook<[tx: Db, memberId: string, now: Date]>();
+  /** Runs inside the transaction in which a member gives a friend's code, or takes it back with "". Answers whose it is. */
+  readonly redeeming = new Hook<
+    [tx: Db, memberId: string, code: string],
+    string | null
+  >();
 
   constructor(
     private readonly platform: Platform,
@@ -48,7 +55,7 @@ export class MemberService {
         tx,
         members.map((member) => ({
           ...member,
-          referralCode: readableCode(9),
+          referralCode: readableCode(REFERRAL_CODE_LENGTH),
           createdAt,
         })),
       );
@@ -66,11 +73,25 @@ export class MemberService {
     );
   }
 
-  async change(memberId: string, changes: MemberChanges): Promise<Member> {
+  async change(
+    memberId: string,
+    { referredByCode, ...changes }: MemberChanges,
+  ): Promise<Member> {
     if (changes.homeLocationId)
       await this.directory.require(changes.homeLocationId);
-    return presentMember(
-      found(await repository.updateMember(this.platform.db, memberId, changes)),
-    );
+    return transact(this.platform.db, async (tx) => {
+      const [referredBy] =
+        referredByCode === undefined
+          ? []
+          : await this.redeeming.run(tx, memberId, referredByCode ?? "");
+      return presentMember(
+        found(
+          await repository.updateMember(tx, memberId, {
+            ...changes,
+            referredBy,
+          }),
+        ),
+      );
+    });
   }
 }

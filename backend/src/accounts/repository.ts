@@ -4,17 +4,30 @@ import type { Db, Tables } from "../db/tables";
 export type MemberRow = Selectable<Tables["member"]>;
 export type NewMemberRow = Insertable<Tables["member"]>;
 
-export function findMember(
-  db: Db,
-  by: "id" | "email" | "phone" | "referralCode",
-  value: string,
-): Promise<MemberRow | undefined> {
-  return db
+type MemberKey = "id" | "email" | "phone";
+
+const liveMember = (db: Db, by: MemberKey, value: string) =>
+  db
     .selectFrom("member")
     .selectAll()
     .where(by, "=", value)
-    .where("deletedAt", "is", null)
-    .executeTakeFirst();
+    .where("deletedAt", "is", null);
+
+export function findMember(
+  db: Db,
+  by: MemberKey,
+  value: string,
+): Promise<MemberRow | undefined> {
+  return liveMember(db, by, value).executeTakeFirst();
+}
+
+/** Holds off other changes to the member until the transaction ends, but not rows that only refer to them. */
+export function lockMember(
+  tx: Db,
+  by: MemberKey,
+  value: string,
+): Promise<MemberRow | undefined> {
+  return liveMember(tx, by, value).forNoKeyUpdate().executeTakeFirst();
 }
 
 export function insertMembers(
@@ -36,4 +49,29 @@ export function updateMember(
     .where("deletedAt", "is", null)
     .returningAll()
     .executeTakeFirst();
+}
+
+/** Leaves a row that says nothing about the person, for their payments and visits to refer to. */
+export async function blankMember(
+  tx: Db,
+  id: string,
+  now: Date,
+): Promise<void> {
+  await tx
+    .updateTable("member")
+    .set({
+      email: null,
+      emailVerified: false,
+      phone: null,
+      passwordHash: null,
+      name: "",
+      birthDate: "1900-01-01",
+      homeLocationId: null,
+      referralCode: id,
+      referredBy: null,
+      dailyKcalTarget: 0,
+      deletedAt: now,
+    })
+    .where("id", "=", id)
+    .execute();
 }

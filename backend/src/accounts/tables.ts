@@ -20,5 +20,11 @@ declare module "../db/tables" {
       createdAt: Date;
       deletedAt: Date | null;
     };
+    oneTimeCode: {
+      key: string;
+      hash: string;
+      wrongTries: number;
+      expiresAt: Date;
+    };
   }
 }

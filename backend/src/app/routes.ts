@@ -9,6 +9,7 @@ import { locationAdminController } from "../locations/adminController";
 import { membershipController } from "../membership/controller";
 import { inboxController } from "../notices/controller";
 import { reminderController } from "../reminders/controller";
+import { referralController } from "../referrals/controller";
 import { staffController } from "../staff/controller";
 import { utcOffsetMinutes } from "../time/localDay";
 import { workoutController } from "../workouts/controller";
@@ -31,7 +32,10 @@ export function authenticators({
   };
 }
 
-function serviceController(api: Api, { db, settings, clock }: Platform): void {
+function serviceController(
+  api: Api,
+  { db, settings, clock, providers }: Platform,
+): void {
   api.handle(serviceRoutes.health, async () => {
     await sql`select 1`.execute(db);
     return { status: "ok" as const };
@@ -46,6 +50,8 @@ function serviceController(api: Api, { db, settings, clock }: Platform): void {
     timeZone: settings.CHAIN_TIME_ZONE,
     utcOffsetMinutes: utcOffsetMinutes(settings.CHAIN_TIME_ZONE, clock.now()),
     helpPhone: settings.HELP_PHONE ?? null,
+    sendsMail: providers.mailer !== null,
+    sendsTexts: providers.texts !== null,
   }));
 }
 
@@ -63,6 +69,7 @@ export function addRoutes(
   reminderController(api, services);
 
   accountController(api, services);
+  referralController(api, services);
 
   membershipController(api, services);
 

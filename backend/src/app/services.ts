@@ -1,10 +1,13 @@
 import { AuthService } from "../accounts/authService";
+import { CodeService } from "../accounts/codeService";
+import { CredentialService } from "../accounts/credentialService";
 import { MemberService } from "../accounts/memberService";
 import { CrowdingService } from "../crowding/crowdingService";
 import { HeadcountService } from "../crowding/headcountService";
 import { WatchService } from "../crowding/watchService";
 import { EntryService } from "../entry/entryService";
 import { VisitService } from "../entry/visitService";
+import { PrivacyService } from "../accounts/privacyService";
 import { GateService } from "../gates/service";
 import type { Sweep } from "../jobs/sweeper";
 import { LocationDirectory } from "../locations/directoryService";
@@ -13,6 +16,7 @@ import { MembershipService } from "../membership/service";
 import { DeliveryService } from "../notices/deliveryService";
 import { NoticeService } from "../notices/service";
 import { ReminderService } from "../reminders/service";
+import { ReferralService } from "../referrals/service";
 import { SignInService } from "../security/signInService";
 import { TryService } from "../security/tryService";
 import { StaffService } from "../staff/service";
@@ -28,7 +32,9 @@ export function createServices(platform: Platform) {
   const locations = new LocationService(platform, directory);
 
   const members = new MemberService(platform, directory);
-  const auth = new AuthService(platform, members, signIns, tries);
+  const codes = new CodeService(platform, tries);
+  const auth = new AuthService(platform, members, signIns, tries, codes);
+  const credentials = new CredentialService(platform, signIns, tries, codes);
 
   const workouts = new WorkoutService(platform, members);
   const reminders = new ReminderService(platform, members);
@@ -51,6 +57,20 @@ export function createServices(platform: Platform) {
   );
   const visits = new VisitService(platform, directory, headcount, members);
 
+  const privacy = new PrivacyService(
+    platform,
+    members,
+    credentials,
+    signIns,
+    memberships,
+  );
+  const referrals = new ReferralService(
+    platform,
+    members,
+    memberships,
+    notices,
+  );
+
   return {
     signIns,
     tries,
@@ -59,7 +79,11 @@ export function createServices(platform: Platform) {
     locations,
 
     members,
+    codes,
     auth,
+    credentials,
+    privacy,
+    referrals,
 
     workouts,
     reminders,

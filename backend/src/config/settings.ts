@@ -1,3 +1,4 @@
+import { countryCode } from "@gym/contract/accounts/phone";
 import { fieldMessages } from "@gym/contract/core/fieldMessages";
 import { email, newPassword } from "@gym/contract/core/fields";
 import { timeZoneName } from "@gym/contract/locations/location";
@@ -45,6 +46,20 @@ const settingsSchema = z.object({
   MAIL_FROM: z.string().optional(),
   TEXT_GATEWAY_URL: webUrl.optional(),
   TEXT_GATEWAY_SECRET: secret.optional(),
+
+  PHONE_COUNTRIES: z
+    .string()
+    .transform((list) =>
+      list
+        .trim()
+        .toUpperCase()
+        .split(/[\s,]+/),
+    )
+    .pipe(z.array(countryCode))
+    .prefault("JP"),
+  CODE_RESEND_SECONDS: whole(1, 3600).default(60),
+  CODES_PER_RECIPIENT: whole(1, 1000).default(5),
+  CODES_PER_DAY: whole(1, 100_000_000).default(20_000),
 });
 
 export type Settings = z.infer<typeof settingsSchema> & { mode: Mode };

@@ -10,6 +10,16 @@ export const digest = (secret: string): string =>
 export const keyFor = (secret: string, purpose: string): Buffer =>
   createHmac("sha256", secret).update(purpose).digest();
 
+/** Stands for a guessable value, such as an address or a short code, which a plain digest would give away. */
+export const keyedHash = (
+  secret: string,
+  purpose: string,
+  value: string,
+): string =>
+  createHmac("sha256", keyFor(secret, purpose))
+    .update(value)
+    .digest("base64url");
+
 // No 0, O, 1, I or L, which people misread.
 const READABLE = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
 

@@ -36,6 +36,14 @@ export async function addTry(
   return row.count;
 }
 
+export async function removeTry(db: Db, key: string): Promise<void> {
+  await db
+    .updateTable("tryCounter")
+    .set({ count: sql`greatest(count - 1, 0)` })
+    .where("key", "=", key)
+    .execute();
+}
+
 export async function forgetTries(db: Db, key: string): Promise<void> {
   await db.deleteFrom("tryCounter").where("key", "=", key).execute();
 }

@@ -1,11 +1,12 @@
 import { MINUTE } from "@gym/contract/core/durations";
-import { commonErrors } from "@gym/contract/core/errors";
-import { createHmac } from "node:crypto";
+import { commonErrors, type ErrorKind } from "@gym/contract/core/errors";
 import type { Platform } from "../app/platform";
 import type { Db } from "../db/tables";
 import { ApiError } from "../http/apiError";
+import { expirySweep } from "../jobs/expirySweep";
+import type { Sweep } from "../jobs/sweeper";
 import { after } from "../time/clock";
-import { keyFor } from "./secrets";
+import { keyedHash } from "./secrets";
 import * as repository from "./tryRepository";
 
 export interface Limit {
@@ -13,6 +14,8 @@ export interface Limit {
   key: string;
   most: number;
   within: number;
+  /** What `spend` refuses with, when "too many tries" says too little. */
+  refusal?: ErrorKind;
 }
 
 export const accountLimit = (account: string): Limit => ({
@@ -30,10 +33,10 @@ export const addressLimit = (address: string): Limit => ({
 
 /** Limits on tries. They are kept in the database, so that they hold across processes, and age with the injected clock. */
 export class TryService {
-  private readonly hashKey: Buffer;
+  readonly sweeps: Sweep[];
 
   constructor(private readonly platform: Platform) {
-    this.hashKey = keyFor(platform.secret, "try counter");
+    this.sweeps = [expirySweep(platform.db, "tryCounter")];
   }
 
   /** Counts a try, and refuses it when it passes a limit. */
@@ -46,7 +49,8 @@ export class TryService {
         now,
         after(now, limit.within),
       );
-      if (count > limit.most) throw new ApiError(commonErrors.too_many_tries);
+      if (count > limit.most)
+        throw new ApiError(limit.refusal ?? commonErrors.too_many_tries);
     }
   }
 
@@ -62,6 +66,12 @@ export class TryService {
       ? this.spend(this.platform.db, limits)
       : this.assertRoom(limits));
     return result;
+  }
+
+  /** Takes back a try that came to nothing through no fault of the caller's. */
+  async giveBack(db: Db, limits: Limit[]): Promise<void> {
+    for (const limit of limits)
+      await repository.removeTry(db, this.storedKey(limit));
   }
 
   forget(db: Db, limit: Limit): Promise<void> {
@@ -81,6 +91,6 @@ export class TryService {
 
   // Keys name people and addresses, which are not to be kept.
   private storedKey({ key }: Limit): string {
-    return createHmac("sha256", this.hashKey).update(key).digest("base64url");
+    return keyedHash(this.platform.secret, "try counter", key);
   }
 }

@@ -8,6 +8,7 @@ import {
   text,
 } from "../core/fields";
 import { defineRoute } from "../core/route";
+import { codeSentSchema, oneTimeCode, phoneNumber } from "./contact";
 import { memberName, memberSchema } from "./member";
 
 export const tokenPairSchema = z.object({
@@ -22,10 +23,21 @@ export type SignedIn = z.infer<typeof signedInSchema>;
 export const passwordLoginSchema = z.object({ email, password: givenPassword });
 export const refreshSchema = z.object({ refreshToken: text(500) });
 
-export const signUpSchema = z.object({
-  name: memberName,
-  birthDate: calendarDate,
+export const phoneLoginSchema = z.object({
+  phone: phoneNumber,
+  code: oneTimeCode,
+});
+
+const personSchema = z.object({ name: memberName, birthDate: calendarDate });
+export const emailSignUpSchema = personSchema.extend({
   email,
+  password: newPassword,
+});
+export const phoneSignUpSchema = personSchema.extend(phoneLoginSchema.shape);
+
+export const passwordResetSchema = z.object({
+  email,
+  code: oneTimeCode,
   password: newPassword,
 });
 
@@ -35,7 +47,7 @@ export const authRoutes = {
     path: "/auth/signup",
     access: "public",
     summary: "Create an account",
-    body: signUpSchema,
+    body: z.union([emailSignUpSchema, phoneSignUpSchema]),
     response: signedInSchema,
     status: 201,
   }),
@@ -44,7 +56,33 @@ export const authRoutes = {
     path: "/auth/login",
     access: "public",
     summary: "Sign in",
-    body: passwordLoginSchema,
+    body: z.union([passwordLoginSchema, phoneLoginSchema]),
+    response: signedInSchema,
+  }),
+  sendPhoneCode: defineRoute({
+    method: "POST",
+    path: "/auth/phone-code",
+    access: "public",
+    summary: "Text a code for signing up or signing in",
+    body: z.object({ phone: phoneNumber }),
+    response: codeSentSchema,
+    status: 202,
+  }),
+  sendResetCode: defineRoute({
+    method: "POST",
+    path: "/auth/reset-code",
+    access: "public",
+    summary: "E-mail a code for resetting a password",
+    body: z.object({ email }),
+    response: codeSentSchema,
+    status: 202,
+  }),
+  resetPassword: defineRoute({
+    method: "POST",
+    path: "/auth/reset-password",
+    access: "public",
+    summary: "Set a new password with a code, and sign in on this device alone",
+    body: passwordResetSchema,
     response: signedInSchema,
   }),
   refresh: defineRoute({
@@ -80,5 +118,40 @@ export const authErrors = defineErrors({
     status: 401,
     en: "Those details don't match an account.",
     ja: "入力された情報に一致するアカウントがありません。",
+  },
+  no_account: {
+    status: 401,
+    en: "There is no account with this number yet. Join to make one.",
+    ja: "この電話番号のアカウントはまだありません。新規入会からお進みください。",
+  },
+  wrong_code: {
+    status: 422,
+    en: "That code is wrong or has expired. Check it, or ask for a new one.",
+    ja: "コードが違うか、有効期限が切れています。ご確認いただくか、再送してください。",
+  },
+  code_sent_recently: {
+    status: 429,
+    en: "We sent a code a moment ago. Use that one, or wait a little for another.",
+    ja: "先ほどコードをお送りしました。そちらを入力するか、少し待ってから再送してください。",
+  },
+  too_many_codes: {
+    status: 429,
+    en: "That is as many codes as we can send today. Please try again tomorrow.",
+    ja: "本日お送りできるコードの上限に達しました。明日もう一度お試しください。",
+  },
+  country_not_served: {
+    status: 422,
+    en: "We can't text numbers in that country. Please use e-mail.",
+    ja: "この国の電話番号にはSMSを送信できません。メールアドレスをご利用ください。",
+  },
+  channel_not_set_up: {
+    status: 422,
+    en: "We can't send codes that way. Please contact us for help.",
+    ja: "この方法ではコードをお送りできません。サポートまでお問い合わせください。",
+  },
+  code_not_sent: {
+    status: 503,
+    en: "We couldn't send the code. Please try again.",
+    ja: "コードを送信できませんでした。もう一度お試しください。",
   },
 });

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { calendarDate, id, instant, text } from "../core/fields";
 import { LANGUAGES } from "../core/language";
 import { defineRoute } from "../core/route";
+import { referralCode } from "../referrals/referral";
 
 export const memberName = text(80);
 
@@ -10,6 +11,7 @@ export const memberSchema = z.object({
   email: z.string().nullable(),
   emailVerified: z.boolean(),
   phone: z.string().nullable(),
+  hasPassword: z.boolean(),
   name: z.string(),
   birthDate: calendarDate,
   homeLocationId: id.nullable(),
@@ -25,6 +27,11 @@ export const memberChangesSchema = z
   .object({
     name: memberName,
     homeLocationId: id,
+    referredByCode: referralCode
+      .nullable()
+      .describe(
+        "A friend's code, before the first payment; empty takes it back",
+      ),
     dailyKcalTarget: z.int().min(800).max(6000),
     language: z.enum(LANGUAGES),
   })

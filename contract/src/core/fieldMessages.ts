@@ -65,13 +65,26 @@ export function issueMessage(
   }
 }
 
+const missingFields = (issues: z.core.$ZodIssue[]) =>
+  issues.filter((issue) => issue.code === "invalid_type").length;
+
+/** A body that may take several shapes is judged as the one it comes closest to. */
+function closestShape(issue: z.core.$ZodIssue): z.core.$ZodIssue[] {
+  if (issue.code !== "invalid_union" || issue.path.length > 0) return [issue];
+  return (
+    [...issue.errors].sort(
+      (a, b) => missingFields(a) - missingFields(b),
+    )[0] ?? [issue]
+  );
+}
+
 /** The first message for each field, keyed by its dotted path. */
 export function fieldMessages(
   issues: readonly z.core.$ZodIssue[],
   language: Language,
 ): Record<string, string> {
   const messages = new Map<string, string>();
-  for (const issue of issues) {
+  for (const issue of issues.flatMap(closestShape)) {
     const path = issue.path.join(".");
     if (!messages.has(path)) messages.set(path, issueMessage(issue, language));
   }

@@ -13,6 +13,8 @@ export const configSchema = z.object({
     .describe("The chain's zone, for age, billing dates and games"),
   utcOffsetMinutes: z.int(),
   helpPhone: z.string().nullable(),
+  sendsMail: z.boolean(),
+  sendsTexts: z.boolean(),
 });
 export type ServiceConfig = z.infer<typeof configSchema>;
 

@@ -1,0 +1,217 @@
+import { authRoutes } from "@gym/contract/accounts/auth";
+import { memberRoutes } from "@gym/contract/accounts/member";
+import { DAY, HOUR, MINUTE } from "@gym/contract/core/durations";
+import { expect, onTestFinished, test, vi } from "vitest";
+import {
+  codeSentTo,
+  freshEmail,
+  freshPhone,
+  messagesTo,
+  PERSON,
+  signUpByEmail,
+  signUpByPhone,
+} from "../../test/accounts";
+import { useTestServer } from "../../test/server";
+import { after } from "../time/clock";
+
+const { client, server, db } = await useTestServer({
+  CODES_PER_DAY: "260",
+  LOG_LEVEL: "silent",
+});
+const pass = (time) => server.clock.moveTo(after(server.clock.now(), time));
+const ask = (phone) =>
+  client.send(authRoutes.sendPhoneCode, { body: { phone } });
+const logIn = (phone, code) =>
+  client.send(authRoutes.logIn, { body: { phone, code } });
+const otherThan = (code) => (code === "000000" ? "000001" : "000000");
+
+async function memberWithCode() {
+  const { phone } = await signUpByPhone(client);
+  await pass(MINUTE);
+  await ask(phone);
+  return { phone, code: await codeSentTo(client, phone) };
+}
+
+test("national, international and full-width spellings are one number", async () => {
+  const { id, phone } = await signUpByPhone(client, "+819012345678");
+  for (const spelling of [
+    "090-1234-5678",
+    "+81 90 1234 5678",
+    "０９０ー１２３４−５６７８",
+    "＋８１　９０　１２３４　５６７８",
+  ]) {
+    await pass(MINUTE);
+    expect((await ask(spelling)).status).toBe(202);
+    const { body } = await logIn(spelling, await codeSentTo(client, phone));
+    expect(body.member).toMatchObject({
+      id,
+      phone,
+      email: null,
+      hasPassword: false,
+    });
+  }
+});
+
+test("a code works once, even when sent in parallel, and is not stored", async () => {
+  const { phone, code } = await memberWithCode();
+  const stored = JSON.stringify(
+    await db.selectFrom("oneTimeCode").selectAll().execute(),
+  );
+  expect(stored).not.toMatch(new RegExp(`${code}|${phone.slice(1)}`));
+  const answers = await Promise.all([1, 2, 3, 4].map(() => logIn(phone, code)));
+  expect(answers.map(({ status }) => status).sort()).toEqual([
+    200, 401, 401, 401,
+  ]);
+});
+
+test.each([
+  [4, 200],
+  [5, 401],
+])("after %i wrong tries the right code gets %i", async (tries, status) => {
+  const { phone, code } = await memberWithCode();
+  await Promise.all(
+    Array.from({ length: tries }, () => logIn(phone, otherThan(code))),
+  );
+  expect((await logIn(phone, code)).status).toBe(status);
+});
+
+test.each([
+  [9, 200],
+  [10, 401],
+])("after %i minutes a code gets %i", async (minutes, status) => {
+  const { phone, code } = await memberWithCode();
+  await pass(minutes * MINUTE);
+  expect((await logIn(phone, code)).status).toBe(status);
+});
+
+test("a code refused at the wrong door still opens the right one", async () => {
+  const known = await memberWithCode();
+  expect(
+    (await client.send(authRoutes.signUp, { body: { ...PERSON, ...known } }))
+      .body.code,
+  ).toBe("account_exists");
+  expect((await logIn(known.phone, known.code)).status).toBe(200);
+
+  const phone = freshPhone();
+  await ask(phone);
+  const code = await codeSentTo(client, phone);
+  expect(await logIn(phone, code)).toMatchObject({
+    status: 401,
+    body: { code: "no_account" },
+  });
+  expect(
+    (await client.send(authRoutes.signUp, { body: { ...PERSON, phone, code } }))
+      .status,
+  ).toBe(201);
+});
+
+test("a recipient gets one code a minute and five a day", async () => {
+  const phone = freshPhone();
+  for (let sent = 0; sent < 5; sent++) {
+    const answers = await Promise.all([ask(phone), ask(phone)]);
+    expect(answers.map(({ status }) => status).sort()).toEqual([202, 429]);
+    await pass(MINUTE);
+  }
+  expect((await ask(phone)).body.code).toBe("too_many_codes");
+  expect(await messagesTo(client, phone)).toHaveLength(5);
+  await pass(DAY);
+  expect((await ask(phone)).status).toBe(202);
+});
+
+test("numbers of other countries get no text", async () => {
+  expect(await ask("+44 7400 123456")).toMatchObject({
+    status: 422,
+    body: { code: "country_not_served" },
+  });
+  expect(await messagesTo(client, "+447400123456")).toEqual([]);
+});
+
+test("a code that could not be sent uses up no allowance", async () => {
+  const phone = freshPhone();
+  vi.spyOn(server.outbox, "send").mockRejectedValueOnce(new Error("down"));
+  expect(await ask(phone)).toMatchObject({
+    status: 503,
+    body: { code: "code_not_sent" },
+  });
+  expect((await ask(phone)).status).toBe(202);
+});
+
+test("with no text sender set up, the caller is told so", async () => {
+  const { providers } = server.platform;
+  providers.texts = null;
+  onTestFinished(() => void (providers.texts = server.outbox));
+  expect((await ask(freshPhone())).body.code).toBe("channel_not_set_up");
+});
+
+test("asking for a reset answers alike for members and strangers", async () => {
+  const answersFor = async (email) => {
+    const reset = () =>
+      client.send(authRoutes.sendResetCode, { body: { email } });
+    const answers = [
+      await reset(),
+      await reset(),
+      await client.send(authRoutes.resetPassword, {
+        body: {
+          email,
+          code: otherThan(await codeSentTo(client, email)),
+          password: "a new password",
+        },
+      }),
+    ];
+    return JSON.stringify(
+      answers.map(({ status, body }) => [status, body]),
+    ).replaceAll(email, "");
+  };
+  const stranger = freshEmail();
+  expect(await answersFor(stranger)).toBe(
+    await answersFor((await signUpByEmail(client)).email),
+  );
+  expect(await codeSentTo(client, stranger)).toBe("");
+});
+
+test("a reset replaces the password, lifts a lock and signs other devices out", async () => {
+  const member = await signUpByEmail(client);
+  const { email } = member;
+  const statusWith = async (password) =>
+    (await client.send(authRoutes.logIn, { body: { email, password } })).status;
+  await Promise.all(Array.from({ length: 10 }, () => statusWith("wrong")));
+  await client.call(authRoutes.sendResetCode, { body: { email } });
+  const body = {
+    email,
+    code: await codeSentTo(client, email),
+    password: "a new password",
+  };
+  const signedIn = await client.call(authRoutes.resetPassword, { body });
+  expect(await client.call(memberRoutes.me, { as: signedIn })).toMatchObject({
+    id: member.id,
+    emailVerified: true,
+  });
+  expect((await client.send(memberRoutes.me, { as: member })).status).toBe(401);
+  expect(await statusWith(member.password)).toBe(401);
+  expect(await statusWith(body.password)).toBe(200);
+  expect((await client.send(authRoutes.resetPassword, { body })).status).toBe(
+    422,
+  );
+});
+
+test("200 people behind one address all get codes, up to the day's total", async () => {
+  await pass(DAY);
+  const statuses = async (first, count) =>
+    (
+      await Promise.all(
+        Array.from({ length: count }, (_, n) =>
+          ask(`+8180${10_000_000 + first + n}`),
+        ),
+      )
+    ).map(({ status }) => status);
+  expect(new Set(await statuses(0, 200))).toEqual(new Set([202]));
+  expect(
+    (await statuses(200, 70)).filter((status) => status === 202),
+  ).toHaveLength(60);
+}, 60_000);
+
+test("dead codes and counters are cleared away", async () => {
+  await client.moveClock(after(await client.now(), DAY + 2 * HOUR));
+  expect(await db.selectFrom("oneTimeCode").selectAll().execute()).toEqual([]);
+  expect(await db.selectFrom("tryCounter").selectAll().execute()).toEqual([]);
+});

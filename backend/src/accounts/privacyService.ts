@@ -1,0 +1,54 @@
+import type { Proof } from "@gym/contract/accounts/credentials";
+import { DAY } from "@gym/contract/core/durations";
+import { grantsAccess } from "@gym/contract/membership/state";
+import type { Platform } from "../app/platform";
+import { transact } from "../db/transaction";
+import type { Callers } from "../http/api";
+import { found } from "../http/apiError";
+import type { MembershipService } from "../membership/service";
+import type { SignInService } from "../security/signInService";
+import type { CredentialService } from "./credentialService";
+import type { MemberService } from "./memberService";
+import * as repository from "./repository";
+
+/** Taking one's data out, and deleting the account. Each feature does its own part through a hook. */
+export class PrivacyService {
+  constructor(
+    private readonly platform: Platform,
+    private readonly members: MemberService,
+    private readonly credentials: CredentialService,
+    private readonly signIns: SignInService,
+    private readonly memberships: MembershipService,
+  ) {}
+
+  async exportData(caller: Callers["member"]) {
+    const account = {
+      exportedAt: this.platform.clock.now().toISOString(),
+      member: await this.members.get(caller.memberId),
+      devices: await this.credentials.devices(caller),
+    };
+    const parts = await this.members.exporting.run(caller.memberId);
+    return { ...account, ...Object.fromEntries(parts.flatMap(Object.entries)) };
+  }
+
+  /** A day that has begun counts, so that the warning never understates. */
+  async paidDaysLeft(memberId: string): Promise<number> {
+    const { state, currentPeriodEnd } = await this.memberships.get(memberId);
+    if (!grantsAccess(state) || !currentPeriodEnd) return 0;
+    const left =
+      Date.parse(currentPeriodEnd) - Number(this.platform.clock.now());
+    return Math.max(0, Math.ceil(left / DAY));
+  }
+
+  async deleteAccount(memberId: string, proof: Proof): Promise<void> {
+    const spend = await this.credentials.prove(memberId, proof);
+    await transact(this.platform.db, async (tx) => {
+      await spend(tx);
+      found(await repository.lockMember(tx, "id", memberId));
+      const now = this.platform.clock.now();
+      await this.members.erasing.run(tx, memberId, now);
+      await this.signIns.revoke(tx, memberId);
+      await repository.blankMember(tx, memberId, now);
+    });
+  }
+}

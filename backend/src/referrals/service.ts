@@ -1,0 +1,160 @@
+import type { Member } from "@gym/contract/accounts/member";
+import { id, instant } from "@gym/contract/core/fields";
+import type { Page, PageRequest } from "@gym/contract/core/paging";
+import {
+  referralErrors,
+  type Invitation,
+  type Referral,
+  type ReferralOffer,
+} from "@gym/contract/referrals/referral";
+import { DateTime } from "luxon";
+import { z } from "zod";
+import type { MemberService } from "../accounts/memberService";
+import type { Platform } from "../app/platform";
+import type { Db } from "../db/tables";
+import { ApiError } from "../http/apiError";
+import { readCursor, toPage } from "../http/paging";
+import { expirySweep } from "../jobs/expirySweep";
+import type { Sweep } from "../jobs/sweeper";
+import type { MembershipService } from "../membership/service";
+import type { NoticeService } from "../notices/service";
+import { keyedHash } from "../security/secrets";
+import * as repository from "./repository";
+
+const FORMER_MEMBER_MEMORY = { months: 12 };
+const cursorSchema = z.tuple([instant, id]);
+
+type Contacts = Pick<Member, "email" | "phone">;
+
+const presentReferral = (row: repository.ReferralRow): Referral => ({
+  id: row.id,
+  state: row.state,
+  createdAt: row.createdAt.toISOString(),
+  rewardedAt: row.rewardedAt?.toISOString() ?? null,
+  credit: row.credit,
+});
+
+const refuse = (code: keyof typeof referralErrors) =>
+  new ApiError(referralErrors[code], { field: "referredByCode" });
+
+export class ReferralService {
+  readonly sweeps: Sweep[];
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly members: MemberService,
+    readonly memberships: MembershipService,
+    readonly notices: NoticeService,
+  ) {
+    this.sweeps = [expirySweep(platform.db, "formerMember")];
+    members.redeeming.listen((...args) => this.redeem(...args));
+    members.erasing.listen((...args) => this.erase(...args));
+    members.exporting.listen(async (memberId) => ({
+      referrals: (await repository.referralsBy(platform.db, memberId)).map(
+        presentReferral,
+      ),
+    }));
+  }
+
+  async list(
+    memberId: string,
+    { limit, cursor }: PageRequest,
+  ): Promise<Page<Referral>> {
+    const rows = await repository.referralsBy(this.platform.db, memberId, {
+      limit: limit + 1,
+      before: readCursor(cursor, cursorSchema),
+    });
+    return toPage(
+      rows,
+      limit,
+      (row) => [row.createdAt, row.id],
+      presentReferral,
+    );
+  }
+
+  async invitation(memberId: string): Promise<Invitation> {
+    const { REFERRAL_CREDIT: credit, CURRENCY: currency } =
+      this.platform.settings;
+    const code = (await this.members.get(memberId)).referralCode;
+    const link = `${this.platform.publicUrl()}/app/join?referralCode=${code}`;
+    return { code, link, credit, currency };
+  }
+
+  async check(memberId: string, code: string): Promise<ReferralOffer> {
+    const { db, settings } = this.platform;
+    await this.assertUnpaid(db, memberId);
+    await this.ownerOf(db, code, memberId);
+    const returning = await this.isReturning(
+      db,
+      await this.members.get(memberId),
+    );
+    return {
+      credit: returning ? 0 : settings.REFERRAL_CREDIT,
+      currency: settings.CURRENCY,
+    };
+  }
+
+  private async redeem(
+    tx: Db,
+    memberId: string,
+    code: string,
+  ): Promise<string | null> {
+    await this.assertUnpaid(tx, memberId);
+    await repository.deletePending(tx, memberId);
+    if (code === "") return null;
+    const referrerId = await this.ownerOf(tx, code, memberId);
+    if (!(await this.isReturning(tx, await this.members.get(memberId, tx))))
+      await repository.insertPending(tx, {
+        referrerId,
+        referredId: memberId,
+        createdAt: this.platform.clock.now(),
+      });
+    return referrerId;
+  }
+
+  private async erase(tx: Db, memberId: string, now: Date): Promise<void> {
+    const paid = await repository.hasEverPaid(tx, memberId);
+    await repository.deletePending(tx, memberId);
+    if (!paid) return;
+    await repository.rememberFormerMember(
+      tx,
+      this.keysOf(await this.members.get(memberId, tx)),
+      DateTime.fromJSDate(now, { zone: this.platform.settings.CHAIN_TIME_ZONE })
+        .plus(FORMER_MEMBER_MEMORY)
+        .toJSDate(),
+    );
+  }
+
+  private async assertUnpaid(db: Db, memberId: string): Promise<void> {
+    if (await repository.hasEverPaid(db, memberId))
+      throw refuse("referral_too_late");
+  }
+
+  private async ownerOf(
+    db: Db,
+    code: string,
+    memberId: string,
+  ): Promise<string> {
+    const owner = await repository.findCodeOwner(db, code);
+    if (!owner) throw refuse("unknown_referral_code");
+    if (owner.id === memberId || owner.referredBy === memberId)
+      throw refuse("own_referral_code");
+    return owner.id;
+  }
+
+  private isReturning(db: Db, contacts: Contacts): Promise<boolean> {
+    return repository.isFormerMember(
+      db,
+      this.keysOf(contacts),
+      this.platform.clock.now(),
+    );
+  }
+
+  private keysOf({ email, phone }: Contacts): string[] {
+    return [email, phone].flatMap((address) =>
+      address
+        ? [keyedHash(this.platform.secret, "former member", address)]
+        : [],
+    );
+  }
+}
