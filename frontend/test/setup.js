@@ -19,6 +19,11 @@ jest.mock("expo-font", () => ({
   isLoaded: () => true,
   loadAsync: async () => {},
 }));
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "Wheels",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock("expo-notifications", () => require("./fakeNotifications"));
 jest.mock("expo-secure-store", () => {
   const items = new Map();

@@ -6,12 +6,6 @@ import { Button, FormDateField, FormTextField } from ".";
 import { renderScreen } from "../../test/render";
 import { useSchemaForm } from "../hooks/useSchemaForm";
 
-jest.mock("@react-native-community/datetimepicker", () => ({
-  __esModule: true,
-  default: "Wheels",
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 const schema = signUpSchema.pick({ name: true, birthDate: true });
 
 function Form({ save }) {
