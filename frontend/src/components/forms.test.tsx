@@ -1,12 +1,13 @@
-import { signUpSchema } from "@gym/contract/accounts/auth";
+import { calendarDate, text } from "@gym/contract/core/fields";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
+import { z } from "zod";
 import { Button, FormDateField, FormTextField } from ".";
 import { renderScreen } from "../../test/render";
 import { useSchemaForm } from "../hooks/useSchemaForm";
 
-const schema = signUpSchema.pick({ name: true, birthDate: true });
+const schema = z.object({ name: text(80), birthDate: calendarDate });
 
 function Form({ save }) {
   const form = useSchemaForm(schema, { name: "", birthDate: "" });
