@@ -13,6 +13,7 @@ export { FormDateField, FormTextField } from "./FormFields";
 export { Icon, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";
 export { InlineError } from "./InlineError";
+export { LiveCrowd } from "./LiveCrowd";
 export { MetricsRow, StatTile } from "./Metrics";
 export { MonthCalendar } from "./MonthCalendar";
 export { EmptyBox, IconDisc, Notice } from "./Notice";

@@ -3,6 +3,7 @@ import { billing } from "./billing";
 import { body } from "./body";
 import { booking } from "./booking";
 import { common } from "./common";
+import { crowding } from "./crowding";
 import { entry } from "./entry";
 import { gyms } from "./gyms";
 import { home } from "./home";
@@ -20,6 +21,7 @@ export const strings = {
   body,
   booking,
   common,
+  crowding,
   entry,
   gyms,
   home,

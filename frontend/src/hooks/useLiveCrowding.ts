@@ -1,0 +1,45 @@
+import { MINUTE, SECOND } from "@gym/contract/core/durations";
+import { isFresh, type Occupancy } from "@gym/contract/crowding/occupancy";
+import { useCallback, useEffect } from "react";
+import { readings, watchCrowding } from "../api/liveCrowding";
+import { useOnScreen } from "./useOnScreen";
+import { useServerNow } from "./useServerNow";
+
+/** A watched gym is heard from more often than this, so an older reading is left over from an earlier screen. */
+const LEFT_OVER_AFTER = 2 * MINUTE;
+
+/** A phone that has lost its link ages the reading by itself. */
+function asOf(occupancy: Occupancy, now: number): Occupancy {
+  const { level, updatedAt } = occupancy;
+  if (!level || (updatedAt && isFresh(Date.parse(updatedAt), now)))
+    return occupancy;
+  return { ...occupancy, count: null, level: null };
+}
+
+/**
+ * Watches the gyms while the screen is in view. The function it returns gives a gym's crowding: the
+ * live reading, else `fallback` (such as a search row's), and with no level once that is stale.
+ */
+export function useLiveCrowding(locationIds: readonly string[]) {
+  const known = readings.useValue();
+  const now = useServerNow(5 * SECOND);
+  const watched = useOnScreen() ? locationIds.join(",") : "";
+
+  useEffect(
+    () => (watched ? watchCrowding(watched.split(",")) : undefined),
+    [watched],
+  );
+
+  return useCallback(
+    (locationId: string, fallback?: Occupancy): Occupancy | undefined => {
+      const reading = known[locationId];
+      const leftOver =
+        reading &&
+        now - reading.receivedAt > LEFT_OVER_AFTER &&
+        (fallback?.updatedAt ?? "") > (reading.occupancy.updatedAt ?? "");
+      const occupancy = reading && !leftOver ? reading.occupancy : fallback;
+      return occupancy && asOf(occupancy, now);
+    },
+    [known, now],
+  );
+}
