@@ -4,6 +4,7 @@ import { accountController } from "../accounts/controller";
 import { crowdingController } from "../crowding/controller";
 import { entryController } from "../entry/controller";
 import { gateController } from "../gates/controller";
+import { gymSearchController } from "../gymSearch/controller";
 import type { Api, Authenticators } from "../http/api";
 import { locationAdminController } from "../locations/adminController";
 import { membershipController } from "../membership/controller";
@@ -64,6 +65,7 @@ export function addRoutes(
   inboxController(api, services);
   staffController(api, services);
   locationAdminController(api, services);
+  gymSearchController(api, services);
 
   workoutController(api, services);
   reminderController(api, services);

@@ -9,6 +9,7 @@ import { EntryService } from "../entry/entryService";
 import { VisitService } from "../entry/visitService";
 import { PrivacyService } from "../accounts/privacyService";
 import { GateService } from "../gates/service";
+import { GymSearchService } from "../gymSearch/service";
 import type { Sweep } from "../jobs/sweeper";
 import { LocationDirectory } from "../locations/directoryService";
 import { LocationService } from "../locations/service";
@@ -71,6 +72,8 @@ export function createServices(platform: Platform) {
     notices,
   );
 
+  const gymSearch = new GymSearchService(platform, directory, crowding);
+
   return {
     signIns,
     tries,
@@ -99,6 +102,8 @@ export function createServices(platform: Platform) {
     watches,
     entry,
     visits,
+
+    gymSearch,
   };
 }
 

@@ -1,0 +1,15 @@
+import { wholePage } from "@gym/contract/core/paging";
+import { locationRoutes } from "@gym/contract/locations/search";
+import type { Services } from "../app/services";
+import type { Api } from "../http/api";
+
+export function gymSearchController(api: Api, { gymSearch }: Services): void {
+  api.handle(locationRoutes.search, ({ query }) => gymSearch.search(query));
+  api.handle(locationRoutes.pins, ({ query }) =>
+    wholePage(gymSearch.pins(query)),
+  );
+  api.handle(locationRoutes.get, ({ params }) => gymSearch.detail(params.id));
+  api.handle(locationRoutes.quieter, async ({ params }) => ({
+    gym: await gymSearch.quieterThan(params.id),
+  }));
+}

@@ -1,0 +1,178 @@
+import type { Page } from "@gym/contract/core/paging";
+import { CROWD_LEVELS } from "@gym/contract/crowding/occupancy";
+import type { GymLocation } from "@gym/contract/locations/location";
+import type {
+  GymDetail,
+  GymFilters,
+  GymPin,
+  GymSearchQuery,
+  GymStatus,
+  GymSummary,
+} from "@gym/contract/locations/search";
+import { z } from "zod";
+import type { Platform } from "../app/platform";
+import type { CrowdingService } from "../crowding/crowdingService";
+import { remembered } from "../app/remembered";
+import { readCursor, toPage } from "../http/paging";
+import type { LocationDirectory } from "../locations/directoryService";
+import { openStateAt, type OpenState } from "../locations/openingHours";
+import { utcOffsetMinutes } from "../time/localDay";
+import {
+  GymIndex,
+  type NearbyGym,
+  type NearbyOptions,
+  type Position,
+} from "./gymIndex";
+import { searchText, searchWords } from "./searchText";
+
+/** Further than this, another gym is no alternative. */
+const ALTERNATIVE_WITHIN_KM = 20;
+
+const rowsSkipped = z.int32().min(0);
+
+const indexOf = remembered(
+  (locations: readonly GymLocation[]) => new GymIndex(locations),
+);
+
+const textOf = remembered(({ name, area }: GymLocation) =>
+  searchText(`${name} ${area}`),
+);
+
+const nextChangeOf = remembered(({ changesAt }: OpenState, zone: string) =>
+  changesAt === null
+    ? null
+    : {
+        at: new Date(changesAt).toISOString(),
+        utcOffsetMinutes: utcOffsetMinutes(zone, changesAt),
+      },
+);
+
+function matcher({ q = "", facility, openNow }: GymFilters, now: number) {
+  const words = searchWords(q);
+  return (location: GymLocation): boolean =>
+    words.every((word) => textOf(location).includes(word)) &&
+    (!facility || location.facilities.some(({ type }) => type === facility)) &&
+    (!openNow || openStateAt(location, now).open);
+}
+
+/** The public view of the gyms, answered from memory. */
+export class GymSearchService {
+  constructor(
+    private readonly platform: Platform,
+    private readonly directory: LocationDirectory,
+    private readonly crowding: CrowdingService,
+  ) {}
+
+  nearest(position: Position, options: NearbyOptions): NearbyGym[] {
+    return indexOf(this.directory.all()).nearest(position, options);
+  }
+
+  search(query: GymSearchQuery): Page<GymSummary> {
+    const { lat, lng, limit } = query;
+    const now = this.now();
+    const accept = matcher(query, now);
+    const skipped = readCursor(query.cursor, rowsSkipped) ?? 0;
+    const wanted = skipped + limit + 1;
+    const matches =
+      lat === undefined || lng === undefined
+        ? this.oldest(wanted, accept)
+        : this.nearest({ lat, lng }, { limit: wanted, accept });
+    return toPage<(typeof matches)[number], GymSummary>(
+      matches.slice(skipped),
+      limit,
+      () => skipped + limit,
+      ({ location, distanceKm }) => this.summary(location, distanceKm, now),
+    );
+  }
+
+  pins(filters: GymFilters): GymPin[] {
+    const now = this.now();
+    return this.directory
+      .all()
+      .filter(matcher(filters, now))
+      .map((location) => ({
+        id: location.id,
+        name: location.name,
+        lat: location.lat,
+        lng: location.lng,
+        openNow: openStateAt(location, now).open,
+      }));
+  }
+
+  async detail(id: string): Promise<GymDetail> {
+    const location = await this.directory.require(id);
+    const now = this.now();
+    return {
+      ...location,
+      ...this.status(location, now),
+      utcOffsetMinutes: utcOffsetMinutes(location.timeZone, now),
+    };
+  }
+
+  /** In place of a closed gym, any open one will do that is not known to be busy. */
+  async quieterThan(id: string): Promise<GymSummary | null> {
+    const location = await this.directory.require(id);
+    const now = this.now();
+    const { openNow, occupancy } = this.status(location, now);
+    const quieter = CROWD_LEVELS.slice(
+      0,
+      CROWD_LEVELS.indexOf(occupancy.level ?? "low"),
+    );
+    if (openNow && quieter.length === 0) return null;
+    const [nearby] = this.nearest(location, {
+      limit: 1,
+      withinKm: ALTERNATIVE_WITHIN_KM,
+      accept: (other) => {
+        if (!openStateAt(other, now).open) return false;
+        const { level } = this.crowding.publicOccupancy(other.id);
+        return openNow ? !!level && quieter.includes(level) : level !== "high";
+      },
+    });
+    return nearby
+      ? this.summary(nearby.location, nearby.distanceKm, now)
+      : null;
+  }
+
+  private now(): number {
+    return this.platform.clock.now().getTime();
+  }
+
+  private oldest(limit: number, accept: (location: GymLocation) => boolean) {
+    const matches = [];
+    for (const location of this.directory.all()) {
+      if (accept(location)) matches.push({ location, distanceKm: null });
+      if (matches.length === limit) break;
+    }
+    return matches;
+  }
+
+  private status(location: GymLocation, now: number): GymStatus {
+    const state = openStateAt(location, now);
+    return {
+      openNow: state.open,
+      nextChange: nextChangeOf(state, location.timeZone),
+      occupancy: this.crowding.publicOccupancy(location.id),
+    };
+  }
+
+  private summary(
+    location: GymLocation,
+    distanceKm: number | null,
+    now: number,
+  ): GymSummary {
+    const { id, name, area, lat, lng, simulated } = location;
+    const { openNow, nextChange, occupancy } = this.status(location, now);
+    return {
+      id,
+      name,
+      area,
+      lat,
+      lng,
+      simulated,
+      distanceKm,
+      openNow,
+      nextChange,
+      occupancy,
+    };
+  }
+}
