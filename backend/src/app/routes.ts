@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import { accountController } from "../accounts/controller";
 import { crowdingController } from "../crowding/controller";
 import { entryController } from "../entry/controller";
+import { bookingController } from "../booking/controller";
 import { gateController } from "../gates/controller";
 import { gymSearchController } from "../gymSearch/controller";
 import type { Api, Authenticators } from "../http/api";
@@ -69,6 +70,8 @@ export function addRoutes(
 
   workoutController(api, services);
   reminderController(api, services);
+
+  bookingController(api, services);
 
   accountController(api, services);
   referralController(api, services);

@@ -2,6 +2,12 @@ import { AuthService } from "../accounts/authService";
 import { CodeService } from "../accounts/codeService";
 import { CredentialService } from "../accounts/credentialService";
 import { MemberService } from "../accounts/memberService";
+import { ClosureService } from "../booking/closureService";
+import { PlacementService } from "../booking/placementService";
+import { ReleaseService } from "../booking/releaseService";
+import { BookingService } from "../booking/service";
+import { SlotService } from "../booking/slotService";
+import { WaitService } from "../booking/waitService";
 import { CrowdingService } from "../crowding/crowdingService";
 import { HeadcountService } from "../crowding/headcountService";
 import { WatchService } from "../crowding/watchService";
@@ -58,6 +64,33 @@ export function createServices(platform: Platform) {
   );
   const visits = new VisitService(platform, directory, headcount, members);
 
+  const slots = new SlotService(platform, directory);
+  const placement = new PlacementService(platform, directory, slots);
+  const waits = new WaitService(platform, directory, placement, notices);
+  const releases = new ReleaseService(
+    platform,
+    slots,
+    waits,
+    notices,
+    memberships,
+  );
+  const bookings = new BookingService(
+    platform,
+    directory,
+    placement,
+    releases,
+    waits,
+    members,
+  );
+  const closures = new ClosureService(
+    platform,
+    directory,
+    locations,
+    slots,
+    waits,
+    notices,
+  );
+
   const privacy = new PrivacyService(
     platform,
     members,
@@ -93,6 +126,12 @@ export function createServices(platform: Platform) {
 
     notices,
     deliveries,
+
+    slots,
+    waits,
+    releases,
+    bookings,
+    closures,
 
     memberships,
 

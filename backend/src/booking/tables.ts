@@ -1,3 +1,5 @@
+import type { Booking, CancelCause } from "@gym/contract/booking/bookings";
+import type { BookableType } from "@gym/contract/locations/location";
 import type { Generated } from "kysely";
 
 declare module "../db/tables" {
@@ -8,8 +10,29 @@ declare module "../db/tables" {
       facilityId: string;
       startAt: Date;
       endAt: Date;
-      state: "booked" | "cancelled" | "attended" | "no_show";
+      state: Booking["state"];
+      cancelledFor: CancelCause | null;
+      releaseAt: Date | null;
+      moves: Generated<number>;
       createdAt: Date;
+    };
+    bookingGuard: { memberId: string; version: number };
+    bookingWait: {
+      id: Generated<string>;
+      position: Generated<number>;
+      memberId: string;
+      locationId: string;
+      type: BookableType;
+      startAt: Date;
+      endAt: Date;
+      lapsesAt: Date;
+    };
+    facilityOutage: {
+      id: Generated<string>;
+      facilityId: string;
+      startAt: Date;
+      endAt: Date;
+      note: string;
     };
   }
 }

@@ -1,6 +1,7 @@
 import type { Facility, GymLocation } from "@gym/contract/locations/location";
 import { EventEmitter } from "node:events";
 import type { Platform } from "../app/platform";
+import type { Db } from "../db/tables";
 import { found } from "../http/apiError";
 import * as repository from "./repository";
 
@@ -53,6 +54,11 @@ export class LocationDirectory extends EventEmitter<{
         location.facilities.find((facility) => facility.id === id),
       ),
     };
+  }
+
+  /** The gym as a transaction sees it, or 404. It is not kept, since it may never commit. */
+  async readFrom(db: Db, id: string): Promise<GymLocation> {
+    return found((await repository.loadLocations(db, [id]))[0]);
   }
 
   async reload(ids?: string[]): Promise<void> {

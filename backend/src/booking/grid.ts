@@ -1,0 +1,147 @@
+import type { Slot, SlotTime } from "@gym/contract/booking/slots";
+import { MINUTE } from "@gym/contract/core/durations";
+import {
+  SLOT_MINUTES,
+  type Facility,
+  type FacilityType,
+  type GymLocation,
+} from "@gym/contract/locations/location";
+import { LRUCache } from "lru-cache";
+import { openSpansOn, type Span } from "../locations/openingHours";
+import {
+  addDays,
+  localDay,
+  localDayAt,
+  utcOffsetMinutes,
+} from "../time/localDay";
+
+export const LONGEST_SLOT = Math.max(...SLOT_MINUTES) * MINUTE;
+
+/** A span in which a booth is booked or, with no booking, out of order. */
+export interface Busy extends Span {
+  facilityId: string;
+  bookingId: string | null;
+}
+
+export interface Cell extends Span {
+  time: SlotTime;
+}
+
+/** What decides which slots there are and which are free. */
+export interface Timetable {
+  gym: GymLocation;
+  booths: Facility[];
+  busy: Busy[];
+  now: number;
+  /** How many days are open for booking, counting today. */
+  days: number;
+}
+
+export const overlaps = (a: Span, b: Span): boolean =>
+  a.start < b.end && b.start < a.end;
+
+export const boothsOf = (gym: GymLocation, type: FacilityType): Facility[] =>
+  gym.facilities.filter((booth) => booth.bookable && booth.type === type);
+
+export const slotTime = (zone: string, { start, end }: Span): SlotTime => ({
+  startAt: new Date(start).toISOString(),
+  endAt: new Date(end).toISOString(),
+  date: localDayAt(zone, start).date,
+  utcOffsetMinutes: utcOffsetMinutes(zone, start),
+});
+
+// Every gym in a zone shares these, which spares each request a hundred date conversions.
+const grids = new LRUCache<string, Cell[]>({ max: 1000 });
+
+/** Steps by elapsed time from local midnight, so a day on which the clocks change has fewer or more cells. */
+export function gridOf(zone: string, date: string, minutes: number): Cell[] {
+  const key = `${zone} ${date} ${minutes}`;
+  const known = grids.get(key);
+  if (known) return known;
+  const day = localDay(zone, date);
+  const length = minutes * MINUTE;
+  const cells: Cell[] = [];
+  for (let start = day.start; start + length <= day.end; start += length) {
+    const span = { start, end: start + length };
+    cells.push({ ...span, time: slotTime(zone, span) });
+  }
+  grids.set(key, cells);
+  return cells;
+}
+
+export const liesWithin = (spans: Span[], { start, end }: Span): boolean =>
+  spans.some((span) => span.start <= start && end <= span.end);
+
+/** `busy` holds this booth's spans alone. */
+export function boothState(
+  busy: Busy[],
+  cell: Span,
+): "free" | "taken" | "out_of_order" {
+  let taken = false;
+  for (const span of busy) {
+    if (!overlaps(span, cell)) continue;
+    if (span.bookingId === null) return "out_of_order";
+    taken = true;
+  }
+  return taken ? "taken" : "free";
+}
+
+export function isTooFarAhead(
+  { gym, now, days }: Timetable,
+  date: string,
+): boolean {
+  return date >= addDays(localDayAt(gym.timeZone, now).date, days);
+}
+
+export function bookableDates({ gym, now, days }: Timetable): string[] {
+  const today = localDayAt(gym.timeZone, now).date;
+  return Array.from({ length: days }, (_, offset) => addDays(today, offset));
+}
+
+/** A day's slots, one for each time at which a booth in service starts one. */
+export function slotsOn(timetable: Timetable, date: string): Slot[] {
+  if (isTooFarAhead(timetable, date)) return [];
+  const { gym, booths, now } = timetable;
+  const day = localDay(gym.timeZone, date);
+  const open = openSpansOn(gym, date);
+  const slots = new Map<string, Slot>();
+  for (const booth of booths) {
+    const busy = timetable.busy.filter(
+      (span) => span.facilityId === booth.id && overlaps(span, day),
+    );
+    for (const cell of gridOf(gym.timeZone, date, booth.slotMinutes)) {
+      if (!liesWithin(open, cell)) continue;
+      const state = cell.start <= now ? "past" : boothState(busy, cell);
+      if (state === "out_of_order") continue;
+      const { startAt, endAt, utcOffsetMinutes } = cell.time;
+      const freeCount = state === "free" ? 1 : 0;
+      const known = slots.get(startAt);
+      // The first free booth is the one that a booking gets, so the slot has its length.
+      if (known && (known.state === "free" || state !== "free"))
+        known.freeCount += freeCount;
+      else
+        slots.set(startAt, {
+          startAt,
+          endAt,
+          date,
+          utcOffsetMinutes,
+          state,
+          freeCount,
+        });
+    }
+  }
+  const list = [...slots.values()];
+  return booths.length > 1
+    ? list.sort((a, b) => (a.startAt < b.startAt ? -1 : 1))
+    : list;
+}
+
+/** Earliest first, worked out a day at a time. */
+export function* freeSlots(
+  timetable: Timetable,
+  dates = bookableDates(timetable),
+): Generator<SlotTime, undefined> {
+  for (const date of dates)
+    for (const { state, freeCount: _, ...time } of slotsOn(timetable, date))
+      if (state === "free") yield time;
+}

@@ -1,0 +1,104 @@
+import type { Booking } from "@gym/contract/booking/bookings";
+import { commonErrors } from "@gym/contract/core/errors";
+import type { BookableType } from "@gym/contract/locations/location";
+import type { Platform } from "../app/platform";
+import type { Db } from "../db/tables";
+import { ApiError, found } from "../http/apiError";
+import type { LocationDirectory } from "../locations/directoryService";
+import { decide, type Refusal, type Situation, type Wish } from "./decision";
+import { toBooking } from "./fragments";
+import { boothsOf } from "./grid";
+import * as repository from "./placementRepository";
+import type { SlotService } from "./slotService";
+
+// A try is lost only to another's success, so a few are enough.
+const MOST_TRIES = 30;
+
+export type Placement = Refusal | { booking: Booking; isNew: boolean };
+
+/** Gives a member a slot: one read, a pure decision, and one write that is refused if anything read has changed. */
+export class PlacementService {
+  constructor(
+    private readonly platform: Platform,
+    private readonly directory: LocationDirectory,
+    private readonly slots: SlotService,
+  ) {}
+
+  async place(db: Db, wish: Wish): Promise<Placement> {
+    for (let tries = 0; tries < MOST_TRIES; tries++) {
+      const situation = await this.read(db, wish);
+      const decision = decide(wish, situation, tries && Math.random());
+      if ("refusal" in decision) return decision;
+      if ("held" in decision) return { booking: decision.held, isNew: false };
+      const { gym, now } = situation.timetable;
+      const { booth, cell } = decision.seat;
+      const write: repository.GuardedWrite = [
+        wish.memberId,
+        situation.memberVersion,
+        gym.id,
+        gym.version,
+        wish.type,
+        booth.id,
+        cell.time.startAt,
+        cell.time.endAt,
+      ];
+      const [placed] = await (wish.movingId
+        ? repository.moveBooking(db, ...write, wish.movingId)
+        : repository.insertBooking(db, ...write, new Date(now).toISOString()));
+      if (!placed) continue;
+      this.slots.changed(db, gym.id, wish.type);
+      const booking: Booking = {
+        id: placed.id,
+        memberId: wish.memberId,
+        facilityId: booth.id,
+        facilityName: booth.name,
+        locationId: gym.id,
+        locationName: gym.name,
+        type: wish.type as BookableType,
+        ...cell.time,
+        state: "booked",
+        cancelledFor: null,
+      };
+      return { booking, isNew: true };
+    }
+    throw new ApiError(commonErrors.unavailable);
+  }
+
+  async read(
+    db: Db,
+    { memberId, locationId, type, start, facilityId, movingId }: Wish,
+  ): Promise<Situation & { memberVersion: number }> {
+    const now = this.platform.clock.now();
+    for (;;) {
+      const [row] = await repository.readFacts(
+        db,
+        memberId,
+        locationId,
+        type,
+        new Date(start).toISOString(),
+        now.toISOString(),
+      );
+      const { state, endsAt, gymVersion, memberVersion, ...facts } =
+        found(row).facts;
+      let gym = this.directory.get(locationId);
+      if (gym?.version !== gymVersion)
+        gym = await this.directory.readFrom(db, locationId);
+      // It was edited once more between the two reads.
+      if (gym.version !== gymVersion) continue;
+      return {
+        memberVersion,
+        standing: { state, endsAt: endsAt === null ? null : new Date(endsAt) },
+        bookings: facts.bookings.map(toBooking),
+        timetable: {
+          gym,
+          booths: boothsOf(gym, type).filter(
+            ({ id }) => id === (facilityId ?? id),
+          ),
+          busy: facts.busy.filter(({ bookingId }) => bookingId !== movingId),
+          now: now.getTime(),
+          days: this.platform.settings.BOOKING_DAYS,
+        },
+      };
+    }
+  }
+}

@@ -1,0 +1,123 @@
+import type { FacilityOffer, Slot, SlotDay } from "@gym/contract/booking/slots";
+import { MINUTE } from "@gym/contract/core/durations";
+import {
+  BOOKABLE_TYPES,
+  type BookableType,
+  type FacilityType,
+  type GymLocation,
+} from "@gym/contract/locations/location";
+import { LRUCache } from "lru-cache";
+import type { Platform } from "../app/platform";
+import type { Db } from "../db/tables";
+import { afterCommit } from "../db/transaction";
+import type { LocationDirectory } from "../locations/directoryService";
+import {
+  bookableDates,
+  boothsOf,
+  freeSlots,
+  slotsOn,
+  type Busy,
+  type Timetable,
+} from "./grid";
+import * as repository from "./placementRepository";
+
+const TOPIC = "slots";
+// Six kinds at 4,000 gyms.
+const MOST_KEPT = 24_000;
+// Only a process that dies between its commit and its announcement leaves the others wrong.
+const KEPT_FOR = 5 * MINUTE;
+
+const keyOf = (locationId: string, type: FacilityType) =>
+  `${locationId} ${type}`;
+
+/** Lists slots from memory. What is busy at a gym is read once and dropped at each change. */
+export class SlotService {
+  private readonly known = new LRUCache<
+    string,
+    { gymVersion: number; busy: Promise<Busy[]> }
+  >({ max: MOST_KEPT, ttl: KEPT_FOR, ttlResolution: 1000 });
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly directory: LocationDirectory,
+  ) {
+    platform.bus.subscribe(TOPIC, {
+      changed: (keys) => keys.forEach((key) => this.known.delete(key)),
+      reload: () => this.known.clear(),
+    });
+  }
+
+  async ofFacility(id: string, date: string): Promise<Slot[]> {
+    const { location, facility } = await this.directory.requireFacility(id);
+    const timetable = await this.timetable(location, facility.type);
+    const booths = timetable.booths.filter((booth) => booth.id === id);
+    return slotsOn({ ...timetable, booths }, date);
+  }
+
+  async ofGym(id: string, type: FacilityType, date: string): Promise<Slot[]> {
+    const gym = await this.directory.require(id);
+    return slotsOn(await this.timetable(gym, type), date);
+  }
+
+  async days(id: string, type: BookableType): Promise<SlotDay[]> {
+    const gym = await this.directory.require(id);
+    const timetable = await this.timetable(gym, type);
+    return bookableDates(timetable).map((date) => {
+      const slots = slotsOn(timetable, date);
+      const freeCount = slots.filter(({ state }) => state === "free").length;
+      if (slots.length > 0) return { date, state: "open", freeCount };
+      const inHours = slotsOn({ ...timetable, busy: [] }, date).length > 0;
+      return { date, state: inHours ? "out_of_order" : "closed", freeCount };
+    });
+  }
+
+  async offers(id: string): Promise<FacilityOffer[]> {
+    const gym = await this.directory.require(id);
+    const types = BOOKABLE_TYPES.filter((type) => boothsOf(gym, type).length);
+    return Promise.all(
+      types.map(async (type) => {
+        const timetable = await this.timetable(gym, type);
+        const nextFree = freeSlots(timetable).next().value ?? null;
+        return { type, boothCount: timetable.booths.length, nextFree };
+      }),
+    );
+  }
+
+  /** Given a transaction, it reads that and not the memory. */
+  async timetable(
+    gym: GymLocation,
+    type: FacilityType,
+    tx?: Db,
+  ): Promise<Timetable> {
+    const { clock, settings } = this.platform;
+    const booths = boothsOf(gym, type);
+    const busy = await (tx ? this.read(tx, gym, type) : this.recall(gym, type));
+    const now = clock.now().getTime();
+    return { gym, booths, busy, now, days: settings.BOOKING_DAYS };
+  }
+
+  /** Call with the write that takes or frees a slot. An edit of the gym needs no call, since it moves the gym's version. */
+  changed(db: Db, locationId: string, type: FacilityType): void {
+    const key = keyOf(locationId, type);
+    afterCommit(db, () => {
+      this.known.delete(key);
+      this.platform.bus.publish(TOPIC, key);
+    });
+  }
+
+  private recall(gym: GymLocation, type: FacilityType): Promise<Busy[]> {
+    const key = keyOf(gym.id, type);
+    const entry = this.known.get(key);
+    if (entry?.gymVersion === gym.version) return entry.busy;
+    const busy = this.read(this.platform.db, gym, type);
+    this.known.set(key, { gymVersion: gym.version, busy });
+    busy.catch(() => this.known.delete(key));
+    return busy;
+  }
+
+  private async read(db: Db, gym: GymLocation, type: FacilityType) {
+    const now = this.platform.clock.now();
+    const [row] = await repository.readBusy(db, gym.id, type, now);
+    return row?.busy ?? [];
+  }
+}

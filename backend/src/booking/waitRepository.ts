@@ -1,0 +1,136 @@
+import type { BookableType } from "@gym/contract/locations/location";
+import { sql, type Insertable } from "kysely";
+import type { Db, Tables } from "../db/tables";
+import type { Span } from "../locations/openingHours";
+import { LONGEST_SLOT } from "./grid";
+
+const PLACE = sql<number>`(
+  select count(*) from booking_wait ahead
+  where (ahead.location_id, ahead.type, ahead.start_at) = (w.location_id, w.type, w.start_at) and ahead.position <= w.position
+)`;
+
+export function liveWaitsOf(db: Db, memberId: string, now: Date) {
+  return db
+    .selectFrom("bookingWait as w")
+    .innerJoin("location", "location.id", "w.locationId")
+    .selectAll("w")
+    .select(["location.name as locationName", "timeZone", PLACE.as("place")])
+    .where("memberId", "=", memberId)
+    .where("lapsesAt", ">", now)
+    .orderBy("startAt")
+    .execute();
+}
+export type WaitRow = Awaited<ReturnType<typeof liveWaitsOf>>[number];
+
+/** Asking again changes the notice and keeps the place in line. */
+export async function saveWait(
+  db: Db,
+  wait: Insertable<Tables["bookingWait"]>,
+): Promise<string> {
+  const row = await db
+    .insertInto("bookingWait")
+    .values(wait)
+    .onConflict((conflict) =>
+      conflict
+        .constraint("uq_booking_wait")
+        .doUpdateSet({ lapsesAt: wait.lapsesAt }),
+    )
+    .returning("id")
+    .executeTakeFirstOrThrow();
+  return row.id;
+}
+
+export interface FreedSpan extends Span {
+  type: BookableType;
+}
+
+/** Locks the line for a span that has freed, or every line at the gym, first come first. */
+export function lockLine(
+  tx: Db,
+  locationId: string,
+  now: Date,
+  freed?: FreedSpan,
+) {
+  const line = tx
+    .selectFrom("bookingWait")
+    .selectAll()
+    .where("locationId", "=", locationId)
+    .where("lapsesAt", ">", now)
+    .orderBy("position")
+    .forUpdate();
+  if (!freed) return line.execute();
+  return line
+    .where("type", "=", freed.type)
+    .where("startAt", ">", new Date(freed.start - LONGEST_SLOT))
+    .where("startAt", "<", new Date(freed.end))
+    .execute();
+}
+
+export async function lockWaitsOf(tx: Db, memberId: string): Promise<void> {
+  await tx
+    .selectFrom("bookingWait")
+    .select("id")
+    .where("memberId", "=", memberId)
+    .forUpdate()
+    .execute();
+}
+
+/** Makes a cancellation of any booking around this start wait for the transaction, so that it sees the new wait. */
+export async function pinBookings(
+  tx: Db,
+  locationId: string,
+  type: BookableType,
+  start: number,
+): Promise<void> {
+  await tx
+    .selectFrom("booking")
+    .innerJoin("facility", "facility.id", "facilityId")
+    .select("booking.id")
+    .where("locationId", "=", locationId)
+    .where("type", "=", type)
+    .where("state", "<>", "cancelled")
+    .where("startAt", "<", new Date(start + LONGEST_SLOT))
+    .where("startAt", ">", new Date(start - LONGEST_SLOT))
+    .forShare("booking")
+    .execute();
+}
+
+export async function deleteWait(db: Db, memberId: string, id: string) {
+  const { numDeletedRows } = await db
+    .deleteFrom("bookingWait")
+    .where("id", "=", id)
+    .where("memberId", "=", memberId)
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0n;
+}
+
+export async function deleteWaitsFrom(db: Db, memberId: string, from: Date) {
+  await db
+    .deleteFrom("bookingWait")
+    .where("memberId", "=", memberId)
+    .where("startAt", ">=", from)
+    .execute();
+}
+
+export async function earliestLapse(db: Db): Promise<Date | null> {
+  const row = await db
+    .selectFrom("bookingWait")
+    .select(({ fn }) => fn.min<Date | null>("lapsesAt").as("at"))
+    .executeTakeFirst();
+  return row?.at ?? null;
+}
+
+export async function deleteLapsed(db: Db, now: Date): Promise<number> {
+  const lapsed = db
+    .selectFrom("bookingWait")
+    .select("id")
+    .where("lapsesAt", "<=", now)
+    .limit(500)
+    .forUpdate()
+    .skipLocked();
+  const { numDeletedRows } = await db
+    .deleteFrom("bookingWait")
+    .where("id", "in", lapsed)
+    .executeTakeFirstOrThrow();
+  return Number(numDeletedRows);
+}

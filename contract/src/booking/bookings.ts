@@ -1,0 +1,156 @@
+import { z } from "zod";
+import { says } from "../core/fieldMessages";
+import { id, idParams, instant } from "../core/fields";
+import { pageOf, pageQuery } from "../core/paging";
+import { defineRoute } from "../core/route";
+import { FACILITY_TYPES } from "../locations/location";
+import { USUAL_NOTICE_MINUTES } from "./limits";
+import { bookableType, slotTimeSchema } from "./slots";
+
+const gymSlot = {
+  ...slotTimeSchema.shape,
+  locationId: id,
+  locationName: z.string(),
+  type: bookableType,
+};
+
+export const bookingSchema = z.object({
+  id,
+  memberId: id,
+  facilityId: id,
+  facilityName: z.string(),
+  ...gymSlot,
+  state: z.enum(["booked", "cancelled", "attended", "no_show"]),
+  cancelledFor: z
+    .enum(["member", "closure", "out_of_order", "membership"])
+    .nullable()
+    .describe("Why it was cancelled"),
+});
+export type Booking = z.infer<typeof bookingSchema>;
+export type CancelCause = NonNullable<Booking["cancelledFor"]>;
+
+const waitSchema = z.object({
+  id,
+  ...gymSlot,
+  noticeMinutes: z.int(),
+  place: z.int().describe("1 for the first in line"),
+});
+export type Wait = z.infer<typeof waitSchema>;
+
+const holdingsSchema = z.object({
+  bookings: z
+    .array(bookingSchema)
+    .describe("Those that count towards a limit, earliest first"),
+  waits: z.array(waitSchema),
+  membershipEndsAt: instant.nullable(),
+});
+export type Holdings = z.infer<typeof holdingsSchema>;
+
+const newBookingSchema = z
+  .object({
+    startAt: instant,
+    facilityId: id.optional(),
+    locationId: id.optional(),
+    type: z.enum(FACILITY_TYPES).optional(),
+  })
+  .refine((body) => body.facilityId ?? (body.locationId && body.type), {
+    path: ["facilityId"],
+    ...says({
+      en: "Give a facility, or a gym and a kind.",
+      ja: "設備、または店舗と種類を指定してください。",
+    }),
+  });
+export type NewBooking = z.infer<typeof newBookingSchema>;
+
+const moveSchema = z.object({
+  startAt: instant,
+  locationId: id.optional().describe("The same gym when left out"),
+});
+export type BookingMove = z.infer<typeof moveSchema>;
+
+const newWaitSchema = z.object({
+  locationId: id,
+  type: bookableType,
+  startAt: instant,
+  noticeMinutes: z
+    .int()
+    .min(0)
+    .max(USUAL_NOTICE_MINUTES)
+    .default(USUAL_NOTICE_MINUTES)
+    .describe("The slot is taken only if it frees at least this long before"),
+});
+export type NewWait = z.infer<typeof newWaitSchema>;
+
+const bookingQuery = z.object({
+  scope: z.enum(["upcoming", "history", "all"]).default("upcoming"),
+  ...pageQuery(),
+});
+export type BookingQuery = z.infer<typeof bookingQuery>;
+
+export const bookingRoutes = {
+  book: defineRoute({
+    method: "POST",
+    path: "/bookings",
+    access: "member",
+    summary: "Book a slot; one that the member already holds answers 200",
+    body: newBookingSchema,
+    response: bookingSchema,
+    status: 201,
+  }),
+  bookings: defineRoute({
+    method: "GET",
+    path: "/bookings",
+    access: "member",
+    summary: "Upcoming bookings, earliest first, or others, latest first",
+    query: bookingQuery,
+    response: pageOf(bookingSchema),
+  }),
+  holdings: defineRoute({
+    method: "GET",
+    path: "/bookings/held",
+    access: "member",
+    summary: "The bookings and waits that the member's limits count",
+    response: holdingsSchema,
+  }),
+  cancel: defineRoute({
+    method: "DELETE",
+    path: "/bookings/:id",
+    access: "member",
+    summary: "Cancel a booking that has not started",
+    params: idParams,
+    response: bookingSchema,
+  }),
+  move: defineRoute({
+    method: "POST",
+    path: "/bookings/:id/move",
+    access: "member",
+    summary: "Move a booking: the new slot is won or the old one is kept",
+    params: idParams,
+    body: moveSchema,
+    response: bookingSchema,
+  }),
+  calendarFile: defineRoute({
+    method: "GET",
+    path: "/bookings/:id/calendar",
+    access: "member",
+    summary: "A booking as an iCalendar (.ics) file",
+    params: idParams,
+  }),
+  wait: defineRoute({
+    method: "POST",
+    path: "/waits",
+    access: "member",
+    summary: "Wait for a taken slot; a repeat keeps the place in line",
+    body: newWaitSchema,
+    response: waitSchema,
+    status: 201,
+  }),
+  stopWaiting: defineRoute({
+    method: "DELETE",
+    path: "/waits/:id",
+    access: "member",
+    summary: "Stop waiting for a slot",
+    params: idParams,
+    status: 204,
+  }),
+};
