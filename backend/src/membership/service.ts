@@ -1,43 +1,82 @@
-import type { Membership } from "@gym/contract/membership/membership";
+import type { Language } from "@gym/contract/core/language";
+import {
+  billingErrors,
+  CANCEL_REASONS,
+  type Cancellation,
+  type Membership,
+  type Offer,
+} from "@gym/contract/membership/membership";
 import {
   grantsAccess,
   standingErrors,
   stateAt,
-  type Standing,
+  type MembershipState,
 } from "@gym/contract/membership/state";
-import { DateTime } from "luxon";
 import type { MemberService } from "../accounts/memberService";
-import { Hook } from "../app/hook";
 import type { Platform } from "../app/platform";
 import type { Db } from "../db/tables";
 import { ApiError, found } from "../http/apiError";
+import type { SavedCard } from "../providers/paymentGateway";
+import type { Account, Leaving } from "./account";
+import type { ChargeService } from "./chargeService";
+import type { LedgerService } from "./ledgerService";
+import { eraseCards } from "./paymentRepository";
+import { presentMembership, presentOffer } from "./present";
 import * as repository from "./repository";
+import type { MembershipRow, PaymentRow } from "./tables";
 
-export interface StandingChange extends Standing {
-  memberId: string;
-  at: Date;
+export type { StandingChange } from "./ledgerService";
+
+export function assertRunning(state: MembershipState): void {
+  if (state === "pending_payment") throw new ApiError(billingErrors.not_joined);
+  if (state === "ended") throw new ApiError(billingErrors.membership_ended);
+}
+
+function leavingOf({ reason, note }: Cancellation, staffId?: string): Leaving {
+  const listed = CANCEL_REASONS.find((known) => known === reason);
+  const words = listed ? [note] : [reason, note];
+  return {
+    reason: listed ?? (reason ? "other" : null),
+    note: words.filter(Boolean).join("\n") || null,
+    staffId: staffId ?? null,
+  };
 }
 
 export class MembershipService {
   /** Runs inside the transaction that changes a membership's state, after its row is written and its version has moved. */
-  readonly changing = new Hook<[tx: Db, change: StandingChange]>();
+  readonly changing: LedgerService["changing"];
+  /** Runs inside the transaction that records a member's first payment: once ever, and never on rejoining. */
+  readonly firstPaid: LedgerService["firstPaid"];
 
   constructor(
     private readonly platform: Platform,
+    private readonly ledger: LedgerService,
+    private readonly charges: ChargeService,
     members: MemberService,
   ) {
+    this.changing = ledger.changing;
+    this.firstPaid = ledger.firstPaid;
     members.creating.listen(repository.insertPending);
+    members.exporting.listen(async (memberId) => ({
+      membership: await this.get(memberId),
+      membershipHistory: await this.history(memberId),
+    }));
+    members.erasing.listen((tx, memberId) => this.erase(tx, memberId));
   }
 
-  async get(memberId: string): Promise<Membership> {
-    const row = found(
-      await repository.findMembership(this.platform.db, memberId),
-    );
-    return {
-      state: stateAt(row, this.platform.clock.now()),
-      startedAt: row.startedAt?.toISOString() ?? null,
-      currentPeriodEnd: row.currentPeriodEnd?.toISOString() ?? null,
-    };
+  async get(memberId: string, db = this.platform.db): Promise<Membership> {
+    return this.present(found(await repository.findMembership(db, memberId)));
+  }
+
+  async offer(memberId: string, language: Language): Promise<Offer> {
+    const { db, clock } = this.platform;
+    const row = found(await repository.findMembership(db, memberId));
+    return presentOffer(row, this.ledger.plan, clock.now(), language);
+  }
+
+  /** Every change of state, oldest first. */
+  history(memberId: string) {
+    return repository.listEvents(this.platform.db, memberId);
   }
 
   /** Refuses with 403 unless the membership is active or cancel_scheduled. */
@@ -47,16 +86,77 @@ export class MembershipService {
       throw new ApiError(standingErrors.membership_inactive);
   }
 
-  /** Starts new members' first period now, for the sandbox. */
-  startFirstPeriods(db: Db, memberIds: string[]): Promise<void> {
-    const now = this.platform.clock.now();
-    return repository.startPeriods(
-      db,
-      memberIds,
-      now,
-      DateTime.fromJSDate(now, { zone: this.platform.settings.CHAIN_TIME_ZONE })
-        .plus({ months: 1 })
-        .toJSDate(),
+  /** `staffId` is given when staff cancel for the member. */
+  async cancel(
+    memberId: string,
+    cancellation: Cancellation = {},
+    staffId?: string,
+  ): Promise<Membership> {
+    const cancel = (account: Account) => {
+      if (!account.allows("cancelled")) assertRunning(account.row.state);
+      account.cancel(leavingOf(cancellation, staffId));
+    };
+    const { result: renewal, row } = await this.ledger.change(
+      memberId,
+      (account): PaymentRow | void => {
+        const { pending } = account;
+        if (pending?.kind === "renewal" && !pending.unwanted) return pending;
+        cancel(account);
+      },
     );
+    if (!renewal) return this.present(row);
+    // Either the renewal is stopped, or its month is kept. With no answer, it is refunded if it lands.
+    await this.charges.withdraw(renewal);
+    return this.present((await this.ledger.change(memberId, cancel)).row);
+  }
+
+  async resume(memberId: string): Promise<Membership> {
+    const { row } = await this.ledger.change(memberId, (account) => {
+      const { state } = account.row;
+      assertRunning(state);
+      if (account.allows("resumed")) account.resume();
+      else if (state !== "active")
+        throw new ApiError(billingErrors.not_cancelled);
+    });
+    return this.present(row);
+  }
+
+  /** The credit comes off the member's next bills. */
+  addCredit(tx: Db, memberId: string, amount: number): Promise<void> {
+    return repository.addCredit(tx, memberId, amount);
+  }
+
+  /** For the sandbox: records new members' first period as paid now, with no notice. Returns those payments. */
+  startFirstPeriods(
+    tx: Db,
+    memberIds: string[],
+    card: SavedCard,
+  ): Promise<PaymentRow[]> {
+    return this.ledger.changeEach(
+      memberIds,
+      (account) => {
+        const payment = account.openByMember(card);
+        account.settle(payment.id, { status: "succeeded" });
+        account.news.length = 0;
+        return payment;
+      },
+      tx,
+    );
+  }
+
+  /** For the demo chain's visitors: active for ever, with no bills and no notices. */
+  startUnbilled(tx: Db, memberIds: string[]): Promise<void> {
+    const now = this.platform.clock.now();
+    return repository.activateUnbilled(tx, memberIds, now);
+  }
+
+  private async erase(tx: Db, memberId: string): Promise<void> {
+    await this.ledger.change(memberId, (account) => account.erase(), tx);
+    await eraseCards(tx, memberId);
+    await repository.eraseNotes(tx, memberId);
+  }
+
+  private present(row: MembershipRow): Membership {
+    return presentMembership(row, this.ledger.plan, this.platform.clock.now());
   }
 }

@@ -1,14 +1,93 @@
 import { z } from "zod";
-import { instant } from "../core/fields";
+import { defineErrors } from "../core/errors";
+import { id, instant, optionalText, text } from "../core/fields";
 import { defineRoute } from "../core/route";
+import { cardSummarySchema, cardToken } from "./card";
+import { DECLINE_REASONS } from "./payments";
 import { MEMBERSHIP_STATES } from "./state";
 
+const chargeSchema = z.object({
+  at: instant,
+  amount: z.int(),
+  creditUsed: z.int(),
+});
+
 export const membershipSchema = z.object({
+  id,
+  memberId: id,
   state: z.enum(MEMBERSHIP_STATES),
   startedAt: instant.nullable(),
   currentPeriodEnd: instant.nullable(),
+  endsAt: instant
+    .nullable()
+    .describe("When it ends if nothing more happens, or when it ended"),
+  price: z.int().describe("The monthly fee agreed at joining"),
+  currency: z.string(),
+  credit: z.int().describe("Comes off the next bills"),
+  nextCharge: chargeSchema
+    .nullable()
+    .describe("The next renewal or, while suspended, the next retry"),
+  card: cardSummarySchema.extend({ expiresSoon: z.boolean() }).nullable(),
+  declineReason: z.enum(DECLINE_REASONS).nullable(),
+  termsVersion: z.string().nullable(),
+  termsAcceptedAt: instant.nullable(),
+  paymentCustomerRef: z.string(),
+  paymentSubscriptionRef: z.string(),
+  utcOffsetMinutes: z.int().describe("Of the chain's zone, at the period's end"),
 });
 export type Membership = z.infer<typeof membershipSchema>;
+
+export const offerSchema = z.object({
+  price: z.int(),
+  currency: z.string(),
+  today: chargeSchema,
+  next: chargeSchema,
+  utcOffsetMinutes: z.int(),
+  terms: z.object({
+    version: z.string(),
+    clauses: z.array(z.object({ title: z.string(), body: z.string() })),
+  }),
+});
+export type Offer = z.infer<typeof offerSchema>;
+
+const paymentRequest = z.object({
+  cardToken: cardToken
+    .optional()
+    .describe("Left out to pay with the card on file"),
+  shown: z
+    .object({ price: z.int(), termsVersion: text(40) })
+    .optional()
+    .describe("The offer that the member saw; 409 if it has changed"),
+});
+export type PaymentRequest = z.infer<typeof paymentRequest>;
+
+export const CANCEL_REASONS = [
+  "no_time",
+  "too_expensive",
+  "moving",
+  "too_crowded",
+  "health",
+  "other",
+] as const;
+export type CancelReason = (typeof CANCEL_REASONS)[number];
+export const MOST_NOTE_LENGTH = 500;
+
+export const cancellationSchema = z.object({
+  reason: optionalText(MOST_NOTE_LENGTH)
+    .nullish()
+    .describe(`One of ${CANCEL_REASONS.join(", ")}; other text becomes a note`),
+  note: optionalText(MOST_NOTE_LENGTH).nullish(),
+});
+export type Cancellation = z.infer<typeof cancellationSchema>;
+
+/** The facts that come with `verification_needed`. */
+export const verificationSchema = z.object({
+  paymentId: id,
+  verificationUrl: z.string(),
+});
+export type Verification = z.infer<typeof verificationSchema>;
+
+const change = { access: "member", response: membershipSchema } as const;
 
 export const membershipRoutes = {
   membership: defineRoute({
@@ -18,4 +97,116 @@ export const membershipRoutes = {
     summary: "The member's membership",
     response: membershipSchema,
   }),
+  offer: defineRoute({
+    method: "GET",
+    path: "/membership/offer",
+    access: "member",
+    summary: "What paying now would charge, today and next, and the terms",
+    response: offerSchema,
+  }),
+  join: defineRoute({
+    ...change,
+    method: "POST",
+    path: "/membership",
+    summary: "Join or rejoin; a repeat charges nothing",
+    body: paymentRequest,
+  }),
+  recover: defineRoute({
+    ...change,
+    method: "POST",
+    path: "/membership/recover",
+    summary: "Pay for a suspended membership, which starts a new period",
+    body: paymentRequest,
+  }),
+  confirm: defineRoute({
+    ...change,
+    method: "POST",
+    path: "/membership/confirm",
+    summary: "Learn how a payment ended after its 3-D Secure step",
+    body: z.object({ paymentId: id }),
+  }),
+  verified: defineRoute({
+    method: "GET",
+    path: "/membership/verified",
+    access: "public",
+    summary: "The page to which a bank returns the member after 3-D Secure",
+  }),
+  changeCard: defineRoute({
+    ...change,
+    method: "PUT",
+    path: "/membership/card",
+    summary: "Replace the card on file, charging nothing",
+    body: z.object({ cardToken }),
+  }),
+  cancel: defineRoute({
+    ...change,
+    method: "POST",
+    path: "/membership/cancel",
+    summary: "Cancel at the period's end, or at once while suspended",
+    body: cancellationSchema,
+  }),
+  resume: defineRoute({
+    ...change,
+    method: "POST",
+    path: "/membership/resume",
+    summary: "Undo a cancellation before the period ends",
+  }),
 };
+
+export const billingErrors = defineErrors({
+  card_declined: {
+    status: 402,
+    en: "{why} Nothing was charged. Please try another card.",
+    ja: "{why}請求は発生していません。別のカードをお試しください。",
+  },
+  verification_needed: {
+    status: 402,
+    en: "Your bank wants to confirm this payment.",
+    ja: "カード会社による本人認証が必要です。",
+  },
+  card_refused: {
+    status: 422,
+    en: "We can't use this card. Check its details, or try another.",
+    ja: "このカードはご利用いただけません。入力内容を確認するか、別のカードをお試しください。",
+  },
+  card_needed: {
+    status: 422,
+    en: "Enter a card to pay with.",
+    ja: "お支払いに使うカードを入力してください。",
+  },
+  payment_pending: {
+    status: 409,
+    en: "We're still confirming your payment. Try again in a moment: you won't be charged twice.",
+    ja: "お支払いを確認しています。少し待ってからもう一度お試しください。二重に請求されることはありません。",
+  },
+  offer_changed: {
+    status: 409,
+    en: "The price or the terms have just changed. Please check them again. Nothing was charged.",
+    ja: "料金または規約が変更されました。もう一度ご確認ください。請求は発生していません。",
+  },
+  not_joined: {
+    status: 409,
+    en: "You haven't started a membership yet.",
+    ja: "まだ入会手続きが完了していません。",
+  },
+  membership_ended: {
+    status: 409,
+    en: "This membership has ended. You can rejoin at any time.",
+    ja: "会員期間は終了しました。いつでも再入会できます。",
+  },
+  not_cancelled: {
+    status: 409,
+    en: "There is no cancellation to undo.",
+    ja: "取り消せる退会手続きはありません。",
+  },
+  not_refundable: {
+    status: 409,
+    en: "This payment took no money, so there is nothing to refund.",
+    ja: "このお支払いは請求されていないため、返金できません。",
+  },
+  gateway_unavailable: {
+    status: 503,
+    en: "We can't reach the card service just now. Please try again in a moment.",
+    ja: "決済サービスに接続できません。少し待ってからもう一度お試しください。",
+  },
+});

@@ -1,0 +1,180 @@
+import { MINUTE } from "@gym/contract/core/durations";
+import { membershipRoutes } from "@gym/contract/membership/membership";
+import pMap from "p-map";
+import type { Platform } from "../app/platform";
+import { transact } from "../db/transaction";
+import type { Sweep } from "../jobs/sweeper";
+import type {
+  ChargeOutcome,
+  PaymentGateway,
+} from "../providers/paymentGateway";
+import { after } from "../time/clock";
+import { isByMember } from "./account";
+import type { LedgerService } from "./ledgerService";
+import * as payments from "./paymentRepository";
+import * as repository from "./repository";
+import type { PaymentRow } from "./tables";
+
+const BATCH_SIZE = 250;
+const AT_ONCE = { concurrency: 25 };
+const MEMBER_WAITS_AT_MOST = 15 * MINUTE;
+const UNKNOWN: ChargeOutcome = { status: "processing" };
+
+type Ask = (payment: PaymentRow) => Promise<ChargeOutcome>;
+
+/** Talks to the gateway about attempts that the ledger already holds, always outside a transaction. */
+export class ChargeService {
+  readonly sweeps: Sweep[] = [
+    {
+      name: "renewals",
+      nextDue: () => repository.earliestDue(this.platform.db),
+      run: (now) => this.renewDue(now),
+    },
+    {
+      name: "unsettled payments",
+      nextDue: () => payments.earliestCheck(this.platform.db),
+      run: (now) => this.checkDue(now),
+    },
+  ];
+  private readonly gateway: PaymentGateway;
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly ledger: LedgerService,
+  ) {
+    this.gateway = platform.providers.payments;
+  }
+
+  /** Sends a new attempt and records how it went. */
+  send(payment: PaymentRow): Promise<void> {
+    return this.settle([payment], this.charge);
+  }
+
+  /** Learns and records how an earlier attempt went. */
+  check(payment: PaymentRow): Promise<void> {
+    return this.settle([payment], this.lookUp);
+  }
+
+  /** Stops an attempt unless it has gone through, and records which. */
+  withdraw(payment: PaymentRow): Promise<void> {
+    return this.settle([payment], this.callOff);
+  }
+
+  async refund({ id, memberId }: PaymentRow): Promise<void> {
+    const { db, clock } = this.platform;
+    const isDone = await this.gateway.refund(id).then(
+      () => true,
+      (error: unknown) => this.report(id, error),
+    );
+    if (!isDone) return;
+    await transact(db, async (tx) => {
+      const [row] = await repository.lockMemberships(tx, [memberId]);
+      const at = clock.now();
+      const payment = await payments.markRefunded(tx, id, at);
+      if (row && payment)
+        await this.ledger.tell(tx, [
+          { row, news: [{ kind: "refunded", payment, at }] },
+        ]);
+    });
+  }
+
+  private async renewDue(now: Date): Promise<number> {
+    const opened = await this.ledger.changeDue(now, BATCH_SIZE, (account) =>
+      account.doDueWork(),
+    );
+    await this.settle(
+      opened.filter((payment) => payment !== null),
+      this.charge,
+    );
+    return opened.length;
+  }
+
+  private async checkDue(now: Date): Promise<number> {
+    const due = await payments.claimChecks(this.platform.db, now, BATCH_SIZE);
+    const inState = (state: string) => due.filter((one) => one.state === state);
+    await this.settle(inState("pending"), this.lookUp);
+    await pMap(inState("paid"), (payment) => this.refund(payment), AT_ONCE);
+    return due.length;
+  }
+
+  private async settle(attempts: PaymentRow[], ask: Ask): Promise<void> {
+    const outcomes = new Map<string, [string, ChargeOutcome]>();
+    await pMap(
+      attempts,
+      async (payment) => {
+        const outcome = await this.outcomeOf(payment, ask);
+        if (outcome.status !== "processing")
+          outcomes.set(payment.memberId, [payment.id, outcome]);
+      },
+      AT_ONCE,
+    );
+    if (outcomes.size === 0) return;
+    await this.ledger.changeEach([...outcomes.keys()], (account) => {
+      const answer = outcomes.get(account.row.memberId);
+      if (answer) account.settle(...answer);
+    });
+  }
+
+  private async outcomeOf(payment: PaymentRow, ask: Ask) {
+    // Credit covers the whole bill, so the gateway never hears of it.
+    if (payment.amount === 0) return { status: "succeeded" } as const;
+    try {
+      const outcome = await ask(payment);
+      return outcome.status === "verifying" && !isByMember(payment)
+        ? await this.failUnverified(payment)
+        : outcome;
+    } catch (error) {
+      this.report(payment.id, error);
+      return UNKNOWN;
+    }
+  }
+
+  private readonly charge: Ask = async (payment) => {
+    const { id: key, card, amount, currency } = payment;
+    if (!card) return { status: "declined", reason: "declined" };
+    try {
+      return await this.gateway.charge({
+        key,
+        customer: payment.memberId,
+        subscription: payment.membershipId,
+        card: card.ref,
+        amount,
+        currency,
+        returnUrl: isByMember(payment)
+          ? `${this.platform.publicUrl()}${membershipRoutes.verified.path}`
+          : null,
+      });
+    } catch (error) {
+      this.report(key, error);
+      return (await this.gateway.lookUp(key)) ?? UNKNOWN;
+    }
+  };
+
+  /** A charge that never arrived is sent again, under the same key. */
+  private readonly lookUp: Ask = async (payment) => {
+    const isAbandoned =
+      isByMember(payment) &&
+      after(payment.createdAt, MEMBER_WAITS_AT_MOST) <=
+        this.platform.clock.now();
+    if (payment.unwanted || isAbandoned) return this.callOff(payment);
+    return (await this.gateway.lookUp(payment.id)) ?? this.charge(payment);
+  };
+
+  private readonly callOff: Ask = ({ id }) => this.gateway.cancel(id);
+
+  /** Nobody is there to answer the bank during a renewal. */
+  private async failUnverified(payment: PaymentRow): Promise<ChargeOutcome> {
+    const outcome = await this.callOff(payment);
+    return outcome.status === "cancelled"
+      ? { status: "declined", reason: "not_verified" }
+      : outcome;
+  }
+
+  private report(paymentId: string, error: unknown): false {
+    this.platform.log.warn(
+      { paymentId, reason: (error as Error).message },
+      "The payment gateway gave no usable answer; it will be asked again",
+    );
+    return false;
+  }
+}

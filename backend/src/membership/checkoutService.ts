@@ -1,0 +1,152 @@
+import { HOUR } from "@gym/contract/core/durations";
+import { commonErrors } from "@gym/contract/core/errors";
+import {
+  billingErrors,
+  type Membership,
+  type PaymentRequest,
+} from "@gym/contract/membership/membership";
+import { DECLINE_WORDING } from "@gym/contract/membership/payments";
+import { grantsAccess } from "@gym/contract/membership/state";
+import type { Platform } from "../app/platform";
+import { ApiError, found } from "../http/apiError";
+import type { SavedCard } from "../providers/paymentGateway";
+import { after } from "../time/clock";
+import { isByMember, priceFor, type Account } from "./account";
+import type { ChargeService } from "./chargeService";
+import type { LedgerService } from "./ledgerService";
+import { countFailuresSince, findPayments } from "./paymentRepository";
+import { assertRunning, type MembershipService } from "./service";
+import type { PaymentRow } from "./tables";
+import { TERMS_VERSION } from "./terms";
+
+// Keeps a sign-up from being used to try out stolen cards.
+const MOST_FAILURES_AN_HOUR = 10;
+const MOST_ATTEMPTS_WAITED_FOR = 3;
+
+interface Order {
+  purpose: "join" | "recover";
+  card: SavedCard | null;
+  shown: PaymentRequest["shown"];
+}
+
+/** The payments that a member makes in person: joining, rejoining and recovering. */
+export class CheckoutService {
+  constructor(
+    private readonly platform: Platform,
+    private readonly ledger: LedgerService,
+    private readonly charges: ChargeService,
+    private readonly memberships: MembershipService,
+  ) {}
+
+  async join(memberId: string, request: PaymentRequest): Promise<Membership> {
+    const membership = await this.memberships.get(memberId);
+    if (grantsAccess(membership.state)) return membership;
+    return this.pay(memberId, "join", request);
+  }
+
+  recover(memberId: string, request: PaymentRequest): Promise<Membership> {
+    return this.pay(memberId, "recover", request);
+  }
+
+  async confirm(memberId: string, paymentId: string): Promise<Membership> {
+    const payment = await this.reread(paymentId);
+    found(payment.memberId === memberId ? payment : null);
+    if (payment.state === "pending") await this.charges.check(payment);
+    return this.answerFor(await this.reread(paymentId));
+  }
+
+  async changeCard(memberId: string, cardToken: string): Promise<Membership> {
+    const card = await this.saveCard(memberId, cardToken);
+    await this.ledger.change(memberId, (account) => {
+      found(account.row.erased ? null : account);
+      account.setCard(card);
+    });
+    return this.memberships.get(memberId);
+  }
+
+  private async pay(
+    memberId: string,
+    purpose: Order["purpose"],
+    { cardToken, shown }: PaymentRequest,
+  ): Promise<Membership> {
+    await this.assertFewFailures(memberId);
+    const card = cardToken ? await this.saveCard(memberId, cardToken) : null;
+    for (let waited = 0; waited < MOST_ATTEMPTS_WAITED_FOR; waited++) {
+      const { result: step } = await this.ledger.change(memberId, (account) =>
+        this.nextStep(account, { purpose, card, shown }),
+      );
+      if (!step) return this.memberships.get(memberId);
+      await this.charges[step.action](step.payment);
+      const payment = await this.reread(step.payment.id);
+      if (step.isOurs) return this.answerFor(payment);
+      if (payment.state === "pending" && !payment.verificationUrl) break;
+    }
+    throw new ApiError(billingErrors.payment_pending);
+  }
+
+  /** A new attempt opens only when no other is in flight; until then the step is to finish that one. */
+  private nextStep(account: Account, { purpose, card, shown }: Order) {
+    const { row, pending } = account;
+    found(row.erased ? null : row);
+    if (grantsAccess(row.state)) {
+      // A retry got there first, but the member still wants the new card.
+      if (purpose === "recover" && card) account.setCard(card);
+      return null;
+    }
+    if (purpose === "recover") assertRunning(row.state);
+    const paidWith = card ?? row.card;
+    if (!paidWith)
+      throw new ApiError(billingErrors.card_needed, { field: "cardToken" });
+    if (pending) return stepFor(pending, paidWith);
+    const { price } = priceFor(row, this.ledger.plan);
+    if (shown && (shown.price !== price || shown.termsVersion !== TERMS_VERSION))
+      throw new ApiError(billingErrors.offer_changed);
+    const payment = account.openByMember(paidWith);
+    return { action: "send", payment, isOurs: true } as const;
+  }
+
+  private answerFor(payment: PaymentRow): Promise<Membership> {
+    const { id, state, failure, verificationUrl } = payment;
+    if (failure)
+      throw new ApiError(billingErrors.card_declined, {
+        values: (language) => ({ why: DECLINE_WORDING[failure][language] }),
+      });
+    if (payment.unwanted) throw new ApiError(billingErrors.membership_ended);
+    if (state !== "pending") return this.memberships.get(payment.memberId);
+    if (!verificationUrl) throw new ApiError(billingErrors.payment_pending);
+    throw new ApiError(billingErrors.verification_needed, {
+      facts: { paymentId: id, verificationUrl },
+    });
+  }
+
+  private async saveCard(memberId: string, cardToken: string) {
+    const { providers, log } = this.platform;
+    const card = await providers.payments
+      .saveCard(memberId, cardToken)
+      .catch((error: Error) => {
+        log.warn({ reason: error.message }, "A card could not be saved");
+        throw new ApiError(billingErrors.gateway_unavailable);
+      });
+    if (card) return card;
+    throw new ApiError(billingErrors.card_refused, { field: "cardToken" });
+  }
+
+  private async assertFewFailures(memberId: string): Promise<void> {
+    const { db, clock } = this.platform;
+    const since = after(clock.now(), -HOUR);
+    if ((await countFailuresSince(db, memberId, since)) >= MOST_FAILURES_AN_HOUR)
+      throw new ApiError(commonErrors.too_many_tries);
+  }
+
+  private async reread(paymentId: string): Promise<PaymentRow> {
+    return found((await findPayments(this.platform.db, [paymentId]))[0]);
+  }
+}
+
+/** A repeat of the request in flight shares its answer. Another card replaces a payment left at the bank's page. */
+function stepFor(payment: PaymentRow, card: SavedCard) {
+  const isOurs =
+    isByMember(payment) && !payment.unwanted && payment.card?.ref === card.ref;
+  const action = payment.verificationUrl && !isOurs ? "withdraw" : "check";
+  return { action, payment, isOurs } as const;
+}

@@ -1,0 +1,136 @@
+import type { Standing } from "@gym/contract/membership/state";
+import { isDeepStrictEqual } from "node:util";
+import { Hook } from "../app/hook";
+import type { Platform } from "../app/platform";
+import type { Db } from "../db/tables";
+import { transact } from "../db/transaction";
+import { found } from "../http/apiError";
+import type { NoticeService } from "../notices/service";
+import { Account, type News, type Plan } from "./account";
+import { findPayments } from "./paymentRepository";
+import * as repository from "./repository";
+import { dueTime } from "./schedule";
+import type { MembershipRow } from "./tables";
+import { noticeOf } from "./wording";
+
+export interface StandingChange extends Standing {
+  memberId: string;
+  at: Date;
+}
+
+/** Locks memberships, lets their `Account`s decide, and writes all that follows in the same transaction. */
+export class LedgerService {
+  readonly changing = new Hook<[tx: Db, change: StandingChange]>();
+  readonly firstPaid = new Hook<[tx: Db, memberId: string, at: Date]>();
+  readonly plan: Plan;
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly notices: NoticeService,
+  ) {
+    const { MONTHLY_FEE, CURRENCY, CHAIN_TIME_ZONE } = platform.settings;
+    this.plan = {
+      price: MONTHLY_FEE,
+      currency: CURRENCY,
+      zone: CHAIN_TIME_ZONE,
+    };
+  }
+
+  async change<Result>(
+    memberId: string,
+    decide: (account: Account) => Result,
+    db = this.platform.db,
+  ): Promise<{ result: Result; row: MembershipRow }> {
+    const [changed] = await this.changeEach(
+      [memberId],
+      (account) => ({ result: decide(account), row: account.row }),
+      db,
+    );
+    return found(changed);
+  }
+
+  changeEach<Result>(
+    memberIds: string[],
+    decide: (account: Account) => Result,
+    db = this.platform.db,
+  ): Promise<Result[]> {
+    return transact(db, async (tx) =>
+      this.apply(tx, await repository.lockMemberships(tx, memberIds), decide),
+    );
+  }
+
+  changeDue<Result>(
+    now: Date,
+    limit: number,
+    decide: (account: Account) => Result,
+  ): Promise<Result[]> {
+    return transact(this.platform.db, async (tx) =>
+      this.apply(tx, await repository.lockDue(tx, now, limit), decide),
+    );
+  }
+
+  tell(tx: Db, told: { row: MembershipRow; news: News[] }[]): Promise<void> {
+    const setting = {
+      zone: this.plan.zone,
+      publicUrl: this.platform.publicUrl(),
+    };
+    return this.notices.send(
+      tx,
+      told
+        .filter(({ row }) => !row.erased)
+        .flatMap(({ row, news }) =>
+          news.map((item) => noticeOf(row.memberId, item, setting)),
+        ),
+    );
+  }
+
+  private async apply<Result>(
+    tx: Db,
+    rows: MembershipRow[],
+    decide: (account: Account) => Result,
+  ): Promise<Result[]> {
+    const pending = await findPayments(
+      tx,
+      rows.flatMap((row) => row.pendingPaymentId ?? []),
+    );
+    const pendingOf = new Map(pending.map((one) => [one.memberId, one]));
+    // Read once the locks are held, so that waiting for one cannot backdate a decision.
+    const now = this.platform.clock.now();
+    const accounts = rows.map(
+      (row) =>
+        new Account(row, pendingOf.get(row.memberId) ?? null, this.plan, now),
+    );
+    const results = accounts.map(decide);
+    await this.write(tx, accounts);
+    await this.runHooks(tx, accounts);
+    return results;
+  }
+
+  private async write(tx: Db, accounts: Account[]): Promise<void> {
+    for (const { row } of accounts) row.dueAt = dueTime(row);
+    const changed = accounts
+      .filter(({ row, before }) => !isDeepStrictEqual(row, before))
+      .map(({ row }) => ({ ...row, version: row.version + 1 }));
+    await repository.saveMemberships(tx, changed);
+    await repository.savePayments(
+      tx,
+      accounts.flatMap(({ payments }) => [...payments]),
+    );
+    await repository.insertEvents(
+      tx,
+      accounts.flatMap(({ events }) => events),
+    );
+    await this.tell(tx, accounts);
+  }
+
+  private async runHooks(tx: Db, accounts: Account[]): Promise<void> {
+    for (const { row, events } of accounts) {
+      const latest = events.at(-1);
+      if (!latest) continue;
+      const { memberId, state, endsAt } = row;
+      await this.changing.run(tx, { memberId, state, endsAt, at: latest.at });
+      if (latest.event === "joined")
+        await this.firstPaid.run(tx, memberId, latest.at);
+    }
+  }
+}

@@ -1,0 +1,97 @@
+import { sql } from "kysely";
+import type { Db } from "../db/tables";
+import type { PaymentRow } from "./tables";
+
+export async function findPayments(
+  db: Db,
+  ids: string[],
+): Promise<PaymentRow[]> {
+  if (ids.length === 0) return [];
+  return db
+    .selectFrom("payment")
+    .selectAll()
+    .where("id", "=", sql<string>`any(${ids})`)
+    .execute();
+}
+
+export function listPayments(
+  db: Db,
+  memberId: string,
+  { limit, before }: { limit?: number; before?: number } = {},
+) {
+  let query = db
+    .selectFrom("payment")
+    .selectAll()
+    .where("memberId", "=", memberId)
+    .orderBy("attempt", "desc");
+  if (before !== undefined) query = query.where("attempt", "<", before);
+  return (limit === undefined ? query : query.limit(limit)).execute();
+}
+
+export async function countFailuresSince(
+  db: Db,
+  memberId: string,
+  since: Date,
+): Promise<number> {
+  const { count } = await db
+    .selectFrom("payment")
+    .select((row) => row.fn.countAll<number>().as("count"))
+    .where("memberId", "=", memberId)
+    .where("state", "=", "failed")
+    .where("createdAt", ">", since)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function earliestCheck(db: Db): Promise<Date | null> {
+  const { due } = await db
+    .selectFrom("payment")
+    .select((row) => row.fn.min("checkAt").as("due"))
+    .executeTakeFirstOrThrow();
+  return due;
+}
+
+/** Takes the payments that are due a check, and puts their next one off by half their age: 30 seconds to an hour. */
+export async function claimChecks(db: Db, now: Date, limit: number) {
+  const { rows } = await sql<PaymentRow>`
+    update payment
+    set check_at = ${now}::timestamptz + least(interval '1 hour', greatest(interval '30 seconds',
+      (${now}::timestamptz - coalesce(refund_requested_at, created_at)) / 2))
+    where id = any(array(
+      select id from payment where check_at <= ${now} order by check_at limit ${limit} for update skip locked))
+    returning *`.execute(db);
+  return rows;
+}
+
+export async function requestRefund(
+  db: Db,
+  id: string,
+  now: Date,
+): Promise<void> {
+  await db
+    .updateTable("payment")
+    .set({ refundRequestedAt: now, checkAt: now })
+    .where("id", "=", id)
+    .where("state", "=", "paid")
+    .where("refundRequestedAt", "is", null)
+    .execute();
+}
+
+/** Returns the payment only to the caller that changed it. */
+export function markRefunded(db: Db, id: string, now: Date) {
+  return db
+    .updateTable("payment")
+    .set({ state: "refunded", refundedAt: now, checkAt: null })
+    .where("id", "=", id)
+    .where("state", "=", "paid")
+    .returningAll()
+    .executeTakeFirst();
+}
+
+export async function eraseCards(db: Db, memberId: string): Promise<void> {
+  await db
+    .updateTable("payment")
+    .set({ card: null })
+    .where("memberId", "=", memberId)
+    .execute();
+}

@@ -1,0 +1,63 @@
+import type { Page, PageRequest } from "@gym/contract/core/paging";
+import { billingErrors } from "@gym/contract/membership/membership";
+import type { Payment } from "@gym/contract/membership/payments";
+import { z } from "zod";
+import type { MemberService } from "../accounts/memberService";
+import type { Platform } from "../app/platform";
+import { ApiError, found } from "../http/apiError";
+import { readCursor, toPage } from "../http/paging";
+import type { ChargeService } from "./chargeService";
+import * as repository from "./paymentRepository";
+import { presentPayment } from "./present";
+import type { PaymentRow } from "./tables";
+
+/** Receipts and refunds. */
+export class PaymentService {
+  constructor(
+    private readonly platform: Platform,
+    private readonly charges: ChargeService,
+    members: MemberService,
+  ) {
+    members.exporting.listen(async (memberId) => ({
+      payments: (await repository.listPayments(platform.db, memberId)).map(
+        this.present,
+      ),
+    }));
+  }
+
+  async list(
+    memberId: string,
+    { limit, cursor }: PageRequest,
+  ): Promise<Page<Payment>> {
+    const rows = await repository.listPayments(this.platform.db, memberId, {
+      limit: limit + 1,
+      before: readCursor(cursor, z.int32()),
+    });
+    return toPage(rows, limit, (row) => row.attempt, this.present);
+  }
+
+  async get(memberId: string, paymentId: string): Promise<Payment> {
+    const payment = await this.require(paymentId);
+    return this.present(found(payment.memberId === memberId ? payment : null));
+  }
+
+  /** Gives the money back and leaves the membership as it is. If the gateway is down, `refundPending` stays set until a sweep gets through. */
+  async refund(paymentId: string): Promise<Payment> {
+    const payment = await this.require(paymentId);
+    if (payment.state === "refunded") return this.present(payment);
+    if (payment.state !== "paid" || payment.amount === 0)
+      throw new ApiError(billingErrors.not_refundable);
+    const { db, clock } = this.platform;
+    await repository.requestRefund(db, paymentId, clock.now());
+    await this.charges.refund(payment);
+    return this.present(await this.require(paymentId));
+  }
+
+  private async require(paymentId: string): Promise<PaymentRow> {
+    const rows = await repository.findPayments(this.platform.db, [paymentId]);
+    return found(rows[0]);
+  }
+
+  private readonly present = (row: PaymentRow) =>
+    presentPayment(row, this.platform.settings.CHAIN_TIME_ZONE);
+}

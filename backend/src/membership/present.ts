@@ -1,0 +1,97 @@
+import type { Language } from "@gym/contract/core/language";
+import type { CardSummary } from "@gym/contract/membership/card";
+import type { Membership, Offer } from "@gym/contract/membership/membership";
+import { billAfterCredit } from "@gym/contract/membership/money";
+import type { Payment } from "@gym/contract/membership/payments";
+import { stateAt } from "@gym/contract/membership/state";
+import { utcOffsetMinutes } from "../time/localDay";
+import { priceFor, type Plan } from "./account";
+import { cardWarningTime, periodEnd } from "./schedule";
+import type { MembershipRow, PaymentRow } from "./tables";
+import { termsIn } from "./terms";
+
+const iso = (at: Date | null) => at?.toISOString() ?? null;
+
+// Leaves out the gateway's reference.
+const summarise = ({ brand, last4, expMonth, expYear }: CardSummary) => ({
+  brand,
+  last4,
+  expMonth,
+  expYear,
+});
+
+const charge = (at: Date, price: number, credit: number) => ({
+  at: at.toISOString(),
+  ...billAfterCredit(price, credit),
+});
+
+export function presentMembership(
+  row: MembershipRow,
+  plan: Plan,
+  now: Date,
+): Membership {
+  const state = stateAt(row, now);
+  const { price, currency } = priceFor({ ...row, state }, plan);
+  const { card, credit } = row;
+  const chargeAt = state === "ended" ? null : row.chargeAt;
+  return {
+    id: row.id,
+    memberId: row.memberId,
+    state,
+    startedAt: iso(row.startedAt),
+    currentPeriodEnd: iso(row.currentPeriodEnd),
+    endsAt: iso(row.endsAt ?? row.endedAt),
+    price,
+    currency,
+    credit,
+    nextCharge: chargeAt && charge(chargeAt, price, credit),
+    card: card && {
+      ...summarise(card),
+      expiresSoon: cardWarningTime(card, plan.zone) <= now,
+    },
+    declineReason: state === "suspended" ? row.declineReason : null,
+    termsVersion: row.termsVersion,
+    termsAcceptedAt: iso(row.termsAcceptedAt),
+    paymentCustomerRef: row.memberId,
+    paymentSubscriptionRef: row.id,
+    utcOffsetMinutes: utcOffsetMinutes(plan.zone, row.currentPeriodEnd ?? now),
+  };
+}
+
+export function presentOffer(
+  row: MembershipRow,
+  plan: Plan,
+  now: Date,
+  language: Language,
+): Offer {
+  const state = stateAt(row, now);
+  const { price, currency } = priceFor({ ...row, state }, plan);
+  const today = charge(now, price, row.credit);
+  const renewal = periodEnd(now, 1, plan.zone);
+  return {
+    price,
+    currency,
+    today,
+    next: charge(renewal, price, row.credit - today.creditUsed),
+    utcOffsetMinutes: utcOffsetMinutes(plan.zone, renewal),
+    terms: termsIn(language),
+  };
+}
+
+export const presentPayment = (row: PaymentRow, zone: string): Payment => ({
+  id: row.id,
+  kind: row.kind,
+  state: row.state,
+  amount: row.amount,
+  price: row.price,
+  creditUsed: row.creditUsed,
+  currency: row.currency,
+  card: row.card && summarise(row.card),
+  failure: row.failure,
+  periodStart: iso(row.periodStart),
+  periodEnd: iso(row.periodEnd),
+  refundPending: row.state === "paid" && row.refundRequestedAt !== null,
+  refundedAt: iso(row.refundedAt),
+  createdAt: row.createdAt.toISOString(),
+  utcOffsetMinutes: utcOffsetMinutes(zone, row.createdAt),
+});
