@@ -1,6 +1,8 @@
 import type { Settings } from "../config/settings";
+import { HttpGateway } from "../providers/httpGateway";
 import type { Providers } from "../providers/providers";
 import { signedTextSender, smtpMailer } from "../providers/senders";
+import { SignedEndpoint } from "../providers/signedEndpoint";
 import { readableCode } from "../security/secrets";
 import { systemClock } from "../time/clock";
 import { openFoundation } from "./platform";
@@ -8,6 +10,12 @@ import { assembleServer, type Server } from "./server";
 
 export async function startProduction(settings: Settings): Promise<Server> {
   const providers: Providers = {
+    payments: new HttpGateway(
+      new SignedEndpoint(
+        settings.PAYMENT_GATEWAY_URL!,
+        settings.PAYMENT_GATEWAY_SECRET!,
+      ),
+    ),
     mailer: smtpMailer(settings),
     texts: signedTextSender(settings),
   };

@@ -19,6 +19,10 @@ import { GymSearchService } from "../gymSearch/service";
 import type { Sweep } from "../jobs/sweeper";
 import { LocationDirectory } from "../locations/directoryService";
 import { LocationService } from "../locations/service";
+import { ChargeService } from "../membership/chargeService";
+import { CheckoutService } from "../membership/checkoutService";
+import { LedgerService } from "../membership/ledgerService";
+import { PaymentService } from "../membership/paymentService";
 import { MembershipService } from "../membership/service";
 import { DeliveryService } from "../notices/deliveryService";
 import { NoticeService } from "../notices/service";
@@ -49,7 +53,11 @@ export function createServices(platform: Platform) {
   const notices = new NoticeService(platform, members);
   const deliveries = new DeliveryService(platform);
 
-  const memberships = new MembershipService(platform, members);
+  const ledger = new LedgerService(platform, notices);
+  const charges = new ChargeService(platform, ledger);
+  const memberships = new MembershipService(platform, ledger, charges, members);
+  const checkout = new CheckoutService(platform, ledger, charges, memberships);
+  const payments = new PaymentService(platform, charges, members);
 
   const gates = new GateService(platform, directory);
   const headcount = new HeadcountService(platform, directory);
@@ -133,7 +141,10 @@ export function createServices(platform: Platform) {
     bookings,
     closures,
 
+    charges,
     memberships,
+    checkout,
+    payments,
 
     gates,
     headcount,

@@ -193,7 +193,11 @@ export class Account {
     if (payment.kind === "renewal")
       this.news.push({ kind: "paid", payment, at: payment.createdAt });
     else
-      this.news.push({ kind: isJoin ? "joined" : "recovered", payment, at: now });
+      this.news.push({
+        kind: isJoin ? "joined" : "recovered",
+        payment,
+        at: now,
+      });
   }
 
   private agreeTo({ price, currency, termsVersion, createdAt }: PaymentRow) {

@@ -99,7 +99,10 @@ export class CheckoutService {
       throw new ApiError(billingErrors.card_needed, { field: "cardToken" });
     if (pending) return stepFor(pending, paidWith);
     const { price } = priceFor(row, this.ledger.plan);
-    if (shown && (shown.price !== price || shown.termsVersion !== TERMS_VERSION))
+    if (
+      shown &&
+      (shown.price !== price || shown.termsVersion !== TERMS_VERSION)
+    )
       throw new ApiError(billingErrors.offer_changed);
     const payment = account.openByMember(paidWith);
     return { action: "send", payment, isOurs: true } as const;
@@ -134,7 +137,9 @@ export class CheckoutService {
   private async assertFewFailures(memberId: string): Promise<void> {
     const { db, clock } = this.platform;
     const since = after(clock.now(), -HOUR);
-    if ((await countFailuresSince(db, memberId, since)) >= MOST_FAILURES_AN_HOUR)
+    if (
+      (await countFailuresSince(db, memberId, since)) >= MOST_FAILURES_AN_HOUR
+    )
       throw new ApiError(commonErrors.too_many_tries);
   }
 

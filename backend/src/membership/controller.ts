@@ -6,7 +6,10 @@ import { languageOf } from "../http/language";
 import { sendPlainPage } from "../http/plainPage";
 
 const BACK_TO_APP = {
-  en: { title: "Thank you", text: "You can close this and go back to the app." },
+  en: {
+    title: "Thank you",
+    text: "You can close this and go back to the app.",
+  },
   ja: {
     title: "ありがとうございました",
     text: "この画面を閉じて、アプリに戻ってください。",

@@ -1,4 +1,9 @@
-import { phrase, type Language, type Wording, type WordingValues } from "@gym/contract/core/language";
+import {
+  phrase,
+  type Language,
+  type Wording,
+  type WordingValues,
+} from "@gym/contract/core/language";
 import { moneyInWords } from "@gym/contract/membership/money";
 import { DECLINE_WORDING } from "@gym/contract/membership/payments";
 import type { NewNotice } from "../notices/service";

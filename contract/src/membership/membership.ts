@@ -33,7 +33,9 @@ export const membershipSchema = z.object({
   termsAcceptedAt: instant.nullable(),
   paymentCustomerRef: z.string(),
   paymentSubscriptionRef: z.string(),
-  utcOffsetMinutes: z.int().describe("Of the chain's zone, at the period's end"),
+  utcOffsetMinutes: z
+    .int()
+    .describe("Of the chain's zone, at the period's end"),
 });
 export type Membership = z.infer<typeof membershipSchema>;
 

@@ -1,12 +1,7 @@
 import type { MembershipState } from "./state";
 
 export type Trigger =
-  | "paid"
-  | "declined"
-  | "cancelled"
-  | "resumed"
-  | "lapsed"
-  | "erased";
+  "paid" | "declined" | "cancelled" | "resumed" | "lapsed" | "erased";
 
 /** Every way in which a membership's state can move. `lapsed` is its `endsAt` passing. */
 export const TRANSITIONS: Record<

@@ -1,0 +1,73 @@
+import { text } from "@gym/contract/core/fields";
+import { cardSummarySchema } from "@gym/contract/membership/card";
+import { DECLINE_REASONS } from "@gym/contract/membership/payments";
+import { z } from "zod";
+import type {
+  ChargeOutcome,
+  ChargeRequest,
+  PaymentGateway,
+  SavedCard,
+} from "./paymentGateway";
+import { EndpointFailure, type SignedEndpoint } from "./signedEndpoint";
+
+const cardAnswer = z.object({
+  card: cardSummarySchema.extend({ ref: text(500) }).nullable(),
+});
+
+const chargeAnswer = z.discriminatedUnion("status", [
+  z.object({ status: z.enum(["succeeded", "cancelled", "processing"]) }),
+  z.object({
+    status: z.literal("declined"),
+    reason: z.enum(DECLINE_REASONS).catch("declined"),
+  }),
+  z.object({
+    status: z.literal("verifying"),
+    verificationUrl: z.url({ protocol: /^https?$/ }).max(4000),
+  }),
+]);
+const notFound = z.object({ status: z.literal("not_found") });
+const refundAnswer = z.object({ status: z.literal("refunded") });
+
+/** The operator's gateway, over the signed protocol of docs/payments.md. */
+export class HttpGateway implements PaymentGateway {
+  constructor(private readonly endpoint: SignedEndpoint) {}
+
+  async saveCard(customer: string, token: string): Promise<SavedCard | null> {
+    const request = { customer, cardToken: token };
+    return (await this.ask("save-card", request, "cardToken", cardAnswer)).card;
+  }
+
+  charge(request: ChargeRequest): Promise<ChargeOutcome> {
+    return this.ask("charge", request, "key", chargeAnswer);
+  }
+
+  async lookUp(key: string): Promise<ChargeOutcome | null> {
+    const shape = chargeAnswer.or(notFound);
+    const answer = await this.ask("look-up", { key }, "key", shape);
+    return answer.status === "not_found" ? null : answer;
+  }
+
+  cancel(key: string): Promise<ChargeOutcome> {
+    return this.ask("cancel", { key }, "key", chargeAnswer);
+  }
+
+  async refund(key: string): Promise<void> {
+    await this.ask("refund", { key }, "key", refundAnswer);
+  }
+
+  /** An answer must repeat the `echoed` field, so that one meant for another request is never believed. */
+  private async ask<Request extends object, Answer>(
+    action: string,
+    request: Request,
+    echoed: keyof Request & string,
+    shape: z.ZodType<Answer>,
+  ): Promise<Answer> {
+    const answer = await this.endpoint.post(action, request);
+    const parsed = shape.safeParse(answer);
+    if (parsed.success && (answer as Request)[echoed] === request[echoed])
+      return parsed.data;
+    throw new EndpointFailure(
+      `The answer to ${action} does not fit its request`,
+    );
+  }
+}

@@ -1,0 +1,80 @@
+import { authRoutes } from "@gym/contract/accounts/auth";
+import { MINUTE } from "@gym/contract/core/durations";
+import { TEST_CARDS } from "@gym/contract/membership/card";
+import { membershipRoutes } from "@gym/contract/membership/membership";
+import { paymentRoutes } from "@gym/contract/membership/payments";
+import {
+  sandboxBillingRoutes,
+  type BillingOutcome,
+} from "@gym/contract/sandbox/billing";
+import { randomUUID } from "node:crypto";
+import type { TestClient } from "./client";
+
+export interface Payer {
+  id: string;
+  accessToken: string;
+  refreshToken: string;
+}
+
+/** Someone who has signed up and not yet paid. */
+export async function makeProspect(client: TestClient) {
+  const email = `prospect-${randomUUID()}@gym.example`;
+  const password = "a password for tests";
+  const { member, ...tokens } = await client.call(authRoutes.signUp, {
+    body: { name: "Member A", birthDate: "1990-01-01", email, password },
+  });
+  return { id: member.id, email, password, member, ...tokens };
+}
+
+export async function testCardToken(
+  client: TestClient,
+  kind: keyof typeof TEST_CARDS = "good",
+  expiry = { expMonth: 12, expYear: 2099 },
+): Promise<string> {
+  const { cardToken } = await client.call(sandboxBillingRoutes.cardTokens, {
+    body: { number: TEST_CARDS[kind], cvc: "123", ...expiry },
+  });
+  return cardToken;
+}
+
+/** One member's billing, as the app and the sandbox's controls see it. */
+export function billingOf(client: TestClient, as: Payer) {
+  const billing = {
+    membership: () => client.call(membershipRoutes.membership, { as }),
+    join: (cardToken?: string) =>
+      client.send(membershipRoutes.join, { as, body: { cardToken } }),
+    recover: (cardToken?: string) =>
+      client.send(membershipRoutes.recover, { as, body: { cardToken } }),
+    confirm: (paymentId: string) =>
+      client.send(membershipRoutes.confirm, { as, body: { paymentId } }),
+    cancel: (reason?: string) =>
+      client.send(membershipRoutes.cancel, { as, body: { reason } }),
+    resume: () => client.send(membershipRoutes.resume, { as }),
+    /** Newest first. */
+    payments: async () =>
+      (await client.call(paymentRoutes.payments, { as })).items,
+    charges: async () =>
+      (
+        await client.call(sandboxBillingRoutes.charges, {
+          query: { memberId: as.id },
+        })
+      ).items,
+    setOutcome: (outcome: BillingOutcome) =>
+      client.call(sandboxBillingRoutes.billing, {
+        body: { memberId: as.id, outcome },
+      }),
+    /** Moves the clock to just after the period's end. */
+    async passPeriodEnd() {
+      const { currentPeriodEnd } = await billing.membership();
+      const end = Date.parse(currentPeriodEnd!);
+      await client.moveClock(new Date(end + MINUTE), as);
+    },
+    /** Declines the next renewal, moving the clock to it. Charges then work again. */
+    async suspend() {
+      await billing.setOutcome("decline");
+      await billing.passPeriodEnd();
+      await billing.setOutcome("succeed");
+    },
+  };
+  return billing;
+}
