@@ -1,0 +1,73 @@
+import { sql } from "kysely";
+import type { Db, Tables } from "../db/tables";
+import type { LogKey } from "../logs/repository";
+
+export async function insertPhoto(db: Db, row: Tables["photo"]): Promise<void> {
+  await db.insertInto("photo").values(row).execute();
+}
+
+const photosOf = (db: Db, memberId: string) =>
+  db
+    .selectFrom("photo")
+    .select(["id", "createdAt"])
+    .where("memberId", "=", memberId);
+
+export const findPhoto = (db: Db, memberId: string, id: string) =>
+  photosOf(db, memberId).where("id", "=", id).executeTakeFirst();
+
+export const listPhotos = (db: Db, memberId: string) =>
+  photosOf(db, memberId).orderBy("createdAt").execute();
+
+const review = (db: Db, memberId: string, reviewAt: Date) =>
+  db.updateTable("photo").set({ reviewAt }).where("memberId", "=", memberId);
+
+export async function reviewAllPhotos(db: Db, memberId: string, at: Date) {
+  await review(db, memberId, at).execute();
+}
+
+export async function reviewPhotoOfMeal(db: Db, meal: LogKey, at: Date) {
+  const photoRef = db
+    .selectFrom("meal")
+    .select("photoRef")
+    .where("memberId", "=", meal.memberId)
+    .where("id", "=", meal.id);
+  await review(db, meal.memberId, at)
+    .where(sql`id::text`, "=", photoRef)
+    .execute();
+}
+
+export async function nextReview(db: Db): Promise<Date | null> {
+  const first = await db
+    .selectFrom("photo")
+    .select("reviewAt")
+    .where("reviewAt", "is not", null)
+    .orderBy("reviewAt")
+    .limit(1)
+    .executeTakeFirst();
+  return first?.reviewAt ?? null;
+}
+
+export function claimDueReviews(tx: Db, now: Date, limit: number) {
+  const isShown = sql<boolean>`exists (
+    select from meal where meal.member_id = photo.member_id and meal.photo_ref = photo.id::text)`;
+  return tx
+    .selectFrom("photo")
+    .select(["id", isShown.as("isShown")])
+    .where("reviewAt", "<=", now)
+    .limit(limit)
+    .forUpdate()
+    .skipLocked()
+    .execute();
+}
+
+export async function keepPhoto(db: Db, id: string): Promise<void> {
+  await db
+    .updateTable("photo")
+    .set({ reviewAt: null })
+    .where("id", "=", id)
+    .execute();
+}
+
+export async function deletePhoto(db: Db, id: string): Promise<void> {
+  await db.deleteFrom("photo").where("id", "=", id).execute();
+}

@@ -1,0 +1,94 @@
+import { DAY } from "@gym/contract/core/durations";
+import { routeUrl } from "@gym/contract/core/route";
+import { photoRoutes } from "@gym/contract/meals/photos";
+import { randomUUID } from "node:crypto";
+import type { MemberService } from "../accounts/memberService";
+import type { Platform } from "../app/platform";
+import { transact } from "../db/transaction";
+import { found } from "../http/apiError";
+import type { Sweep } from "../jobs/sweeper";
+import type { MembershipService } from "../membership/service";
+import { PhotoStore } from "../providers/photoStore";
+import type { TryService } from "../security/tryService";
+import { after } from "../time/clock";
+import { cleanPhoto } from "./cleanPhoto";
+import * as repository from "./photoRepository";
+
+const UPLOADS_A_DAY = 100;
+/** Long, because the meal may wait on a phone with no connection. */
+const UNUSED_KEPT_FOR = 30 * DAY;
+const REVIEW_BATCH = 100;
+
+export class PhotoService {
+  private readonly store: PhotoStore;
+
+  readonly sweeps: Sweep[] = [
+    {
+      name: "unused photos",
+      nextDue: () => repository.nextReview(this.platform.db),
+      run: (now) => this.deleteUnused(now),
+    },
+  ];
+
+  constructor(
+    private readonly platform: Platform,
+    members: MemberService,
+    private readonly memberships: MembershipService,
+    private readonly tries: TryService,
+  ) {
+    this.store = new PhotoStore(platform.settings.DATA_DIR);
+    members.exporting.listen((memberId) => this.exported(memberId));
+    // Files cannot be rolled back, so the sweep deletes them once the erasure has committed.
+    members.erasing.listen(repository.reviewAllPhotos);
+  }
+
+  /** `receive` is called only for a member who may upload. */
+  async add(memberId: string, receive: () => Promise<Buffer>): Promise<string> {
+    const { db, clock } = this.platform;
+    await this.memberships.assertAccess(memberId);
+    await this.tries.spend(db, [
+      { key: `photo uploads ${memberId}`, most: UPLOADS_A_DAY, within: DAY },
+    ]);
+    const jpeg = await cleanPhoto(await receive());
+    const id = randomUUID();
+    const createdAt = clock.now();
+    const reviewAt = after(createdAt, UNUSED_KEPT_FOR);
+    // The row comes first, so that a crash leaves no file that the sweep cannot find.
+    await repository.insertPhoto(db, { id, memberId, createdAt, reviewAt });
+    await this.store.write(id, jpeg);
+    return id;
+  }
+
+  async read(memberId: string, photoRef: string): Promise<Buffer> {
+    found(await repository.findPhoto(this.platform.db, memberId, photoRef));
+    return found(await this.store.read(photoRef));
+  }
+
+  private async exported(memberId: string) {
+    const rows = await repository.listPhotos(this.platform.db, memberId);
+    return {
+      photos: rows.map(({ id: photoRef, createdAt }) => ({
+        photoRef,
+        createdAt: createdAt.toISOString(),
+        url:
+          this.platform.publicUrl() +
+          routeUrl(photoRoutes.download, { photoRef }),
+      })),
+    };
+  }
+
+  private deleteUnused(now: Date): Promise<number> {
+    return transact(this.platform.db, async (tx) => {
+      const due = await repository.claimDueReviews(tx, now, REVIEW_BATCH);
+      for (const { id, isShown } of due) {
+        if (isShown) {
+          await repository.keepPhoto(tx, id);
+          continue;
+        }
+        await this.store.remove(id);
+        await repository.deletePhoto(tx, id);
+      }
+      return due.length;
+    });
+  }
+}

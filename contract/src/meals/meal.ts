@@ -1,0 +1,38 @@
+import { z } from "zod";
+import { calendarDate, id, instant, optionalText, text } from "../core/fields";
+import { defineLogRoutes } from "../logs/logRoutes";
+
+export const MOST_MEAL_ITEMS = 50;
+
+export const foodName = text(120);
+export const grams = z.number().min(0).max(5000);
+export const kcal = z.number().min(0).max(10_000);
+
+export const mealItemSchema = z.object({
+  name: foodName,
+  grams,
+  kcal,
+  proteinG: grams.default(0),
+  fatG: grams.default(0),
+  carbG: grams.default(0),
+});
+export type MealItem = z.infer<typeof mealItemSchema>;
+
+const fields = {
+  eatenAt: instant,
+  date: calendarDate.optional(),
+  photoRef: optionalText(200).nullable().default(null),
+  items: z.array(mealItemSchema).min(1).max(MOST_MEAL_ITEMS),
+};
+
+/** The server adds up `totalKcal` from the items, whatever was sent. */
+const mealSchema = z.object({
+  id,
+  ...fields,
+  date: calendarDate,
+  totalKcal: z.int(),
+});
+export type Meal = z.infer<typeof mealSchema>;
+export type SentMeal = Omit<Meal, "date" | "totalKcal"> & { date?: string };
+
+export const mealRoutes = defineLogRoutes("/meals", "meal", fields, mealSchema);

@@ -1,0 +1,59 @@
+import { z } from "zod";
+import { SECOND } from "../core/durations";
+import { defineErrors } from "../core/errors";
+import { id } from "../core/fields";
+import { defineRoute } from "../core/route";
+import { mealItemSchema } from "./meal";
+
+export const MOST_PHOTO_MEGABYTES = 10;
+export const MOST_PHOTO_MEGAPIXELS = 50;
+/** The longer side of a stored photo, in pixels. */
+export const PHOTO_SIDE = 1024;
+export const RECOGNITION_TIMEOUT = 25 * SECOND;
+
+export const photoErrors = defineErrors({
+  not_a_photo: {
+    status: 422,
+    en: "That file isn't a photo we can open. Use a JPEG, PNG or WebP image.",
+    ja: "このファイルは開けません。JPEG、PNG、WebP の画像を選んでください。",
+  },
+  photo_too_large: {
+    status: 413,
+    en: `A photo may be up to ${MOST_PHOTO_MEGABYTES} MB and ${MOST_PHOTO_MEGAPIXELS} megapixels.`,
+    ja: `写真は ${MOST_PHOTO_MEGABYTES} MB、${MOST_PHOTO_MEGAPIXELS} メガピクセルまでです。`,
+  },
+  recognition_failed: {
+    status: 422,
+    en: "We couldn't read this photo",
+    ja: "この写真を読み取れませんでした",
+  },
+});
+
+const photoSchema = z.object({ photoRef: id });
+
+export const photoRoutes = {
+  upload: defineRoute({
+    method: "POST",
+    path: "/media",
+    access: "member",
+    summary: `Upload a meal photo as one multipart file: JPEG, PNG or WebP, up to ${MOST_PHOTO_MEGABYTES} MB and ${MOST_PHOTO_MEGAPIXELS} megapixels`,
+    response: photoSchema,
+    status: 201,
+  }),
+  download: defineRoute({
+    method: "GET",
+    path: "/media/:photoRef",
+    access: "member",
+    summary: "One's own photo, as a JPEG with no metadata",
+    params: photoSchema,
+  }),
+  recognize: defineRoute({
+    method: "POST",
+    path: "/meals/recognize",
+    access: "member",
+    summary:
+      "Estimate the foods in one's own photo; 422 `recognition_failed` when unsure",
+    body: photoSchema,
+    response: z.object({ items: z.array(mealItemSchema) }),
+  }),
+};
