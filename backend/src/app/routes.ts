@@ -8,6 +8,8 @@ import { gateController } from "../gates/controller";
 import { gymSearchController } from "../gymSearch/controller";
 import type { Api, Authenticators } from "../http/api";
 import { locationAdminController } from "../locations/adminController";
+import { bodyController } from "../body/controller";
+import { mealController } from "../meals/mealController";
 import { membershipController } from "../membership/controller";
 import { inboxController } from "../notices/controller";
 import { reminderController } from "../reminders/controller";
@@ -72,6 +74,9 @@ export function addRoutes(
   reminderController(api, services);
 
   bookingController(api, services);
+
+  bodyController(api, services);
+  mealController(api, services);
 
   accountController(api, services);
   referralController(api, services);

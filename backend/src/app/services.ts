@@ -31,6 +31,10 @@ import { ReferralService } from "../referrals/service";
 import { SignInService } from "../security/signInService";
 import { TryService } from "../security/tryService";
 import { StaffService } from "../staff/service";
+import { BodyMetricService } from "../body/metricService";
+import { StepService } from "../body/stepService";
+import { MealService } from "../meals/mealService";
+import { PhotoService } from "../meals/photoService";
 import { WorkoutService } from "../workouts/service";
 import type { Platform } from "./platform";
 
@@ -99,6 +103,11 @@ export function createServices(platform: Platform) {
     notices,
   );
 
+  const bodyMetrics = new BodyMetricService(platform, members);
+  const steps = new StepService(platform, members);
+  const meals = new MealService(platform, members);
+  const photos = new PhotoService(platform, members, memberships, tries);
+
   const privacy = new PrivacyService(
     platform,
     members,
@@ -131,6 +140,11 @@ export function createServices(platform: Platform) {
 
     workouts,
     reminders,
+
+    bodyMetrics,
+    steps,
+    meals,
+    photos,
 
     notices,
     deliveries,

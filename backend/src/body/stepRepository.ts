@@ -13,7 +13,11 @@ export async function replaceSteps(
     .onConflict((conflict) =>
       conflict
         .columns(["memberId", "date", "source"])
-        .doUpdateSet({ steps, receivedAt, timelySteps: timelySteps ?? undefined })
+        .doUpdateSet({
+          steps,
+          receivedAt,
+          timelySteps: timelySteps ?? undefined,
+        })
         .where("stepDay.steps", "!=", steps),
     )
     .execute();

@@ -25,7 +25,9 @@ export function macroShares(items: MealItem[]): Record<Macro, number> | null {
   };
   // The points lost in rounding down go to the largest remainders.
   const lost = 100 - shares.proteinG - shares.fatG - shares.carbG;
-  const byRemainder = [...MACROS].sort((a, b) => (exact(b) % 1) - (exact(a) % 1));
+  const byRemainder = [...MACROS].sort(
+    (a, b) => (exact(b) % 1) - (exact(a) % 1),
+  );
   for (const macro of byRemainder.slice(0, lost)) shares[macro] += 1;
   return shares;
 }
