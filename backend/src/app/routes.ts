@@ -5,6 +5,7 @@ import { crowdingController } from "../crowding/controller";
 import { entryController } from "../entry/controller";
 import { bookingController } from "../booking/controller";
 import { gateController } from "../gates/controller";
+import { forecastController } from "../forecast/controller";
 import { gymSearchController } from "../gymSearch/controller";
 import type { Api, Authenticators } from "../http/api";
 import { locationAdminController } from "../locations/adminController";
@@ -69,6 +70,7 @@ export function addRoutes(
   staffController(api, services);
   locationAdminController(api, services);
   gymSearchController(api, services);
+  forecastController(api, services);
 
   workoutController(api, services);
   reminderController(api, services);

@@ -14,6 +14,8 @@ import { WatchService } from "../crowding/watchService";
 import { EntryService } from "../entry/entryService";
 import { VisitService } from "../entry/visitService";
 import { PrivacyService } from "../accounts/privacyService";
+import { ForecastService } from "../forecast/forecastService";
+import { CrowdHistoryService } from "../forecast/historyService";
 import { GateService } from "../gates/service";
 import { GymSearchService } from "../gymSearch/service";
 import type { Sweep } from "../jobs/sweeper";
@@ -123,6 +125,8 @@ export function createServices(platform: Platform) {
   );
 
   const gymSearch = new GymSearchService(platform, directory, crowding);
+  const crowdHistory = new CrowdHistoryService(platform, directory, crowding);
+  const forecast = new ForecastService(platform, directory, crowdHistory);
 
   return {
     signIns,
@@ -168,6 +172,8 @@ export function createServices(platform: Platform) {
     visits,
 
     gymSearch,
+    crowdHistory,
+    forecast,
   };
 }
 

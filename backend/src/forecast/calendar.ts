@@ -14,6 +14,13 @@ export interface LocalHour {
 
 export type Calendar = (at: number) => LocalHour;
 
+export const SATURDAY = 5;
+const SUNDAY = 6;
+
+/** People come on a public holiday much as they do on a Sunday. */
+export const weekdayLike = ({ weekday, holiday }: LocalHour): number =>
+  holiday ? SUNDAY : weekday;
+
 async function loadCalendar(zone: string): Promise<Calendar> {
   // Its data is large, and a server need not wait for it to start.
   const { default: Holidays } = await import("date-holidays");

@@ -1,0 +1,109 @@
+import { DAY, HOUR, MINUTE } from "@gym/contract/core/durations";
+import { FRESH_FOR } from "@gym/contract/crowding/occupancy";
+import type { GymLocation } from "@gym/contract/locations/location";
+import { EventEmitter } from "node:events";
+import type { Platform } from "../app/platform";
+import type { CrowdingService } from "../crowding/crowdingService";
+import type { Db } from "../db/tables";
+import { afterCommit, transact } from "../db/transaction";
+import type { Sweep } from "../jobs/sweeper";
+import type { LocationDirectory } from "../locations/directoryService";
+import { after } from "../time/clock";
+import { openShare, startOfHour } from "./hours";
+import * as repository from "./repository";
+import type { HourlyCount, Reading } from "./repository";
+
+export const HISTORY_KEPT_FOR = 26 * 7 * DAY;
+const CHECK_EVERY = 5 * MINUTE;
+const TOPIC = "crowd history";
+
+/** Each gym's hourly mean count, for the open hours throughout which its gates were live. */
+export class CrowdHistoryService extends EventEmitter<{ changed: [] }> {
+  /** Due only while some gym is live, so a clock jump steps through ten minutes of it at most. */
+  readonly sweeps: Sweep[] = [
+    {
+      name: "crowd history",
+      nextDue: () => this.nextCheck(),
+      run: (now) => transact(this.platform.db, (tx) => this.check(tx, now)),
+    },
+  ];
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly directory: LocationDirectory,
+    private readonly crowding: CrowdingService,
+  ) {
+    super();
+    const tell = () => void this.emit("changed");
+    platform.bus.subscribe(TOPIC, { changed: tell, reload: tell });
+  }
+
+  /** The finished hours of about the last `span` milliseconds, oldest first. */
+  async read(locationId: string, span: number): Promise<Reading[]> {
+    const { db, clock } = this.platform;
+    const now = clock.now();
+    const hours = await repository.readHours(db, locationId, after(now, -span));
+    return hours.filter(({ at }) => at < startOfHour(now));
+  }
+
+  async latestHour(locationId: string): Promise<Date | null> {
+    const latest = (await this.read(locationId, HISTORY_KEPT_FOR)).at(-1);
+    return latest ? new Date(latest.at) : null;
+  }
+
+  /** Replaces whatever was stored for these hours. */
+  async store(hours: HourlyCount[], db = this.platform.db): Promise<void> {
+    await repository.saveHours(db, hours);
+    afterCommit(db, () => {
+      this.emit("changed");
+      this.platform.bus.publish(TOPIC, "stored");
+    });
+  }
+
+  private readonly isLive = ({ id }: GymLocation) =>
+    this.crowding.exactOccupancy(id).level !== null;
+
+  private async nextCheck(): Promise<Date | null> {
+    const last = await repository.lastCheck(this.platform.db);
+    if (last) return after(last, CHECK_EVERY - (last.getTime() % CHECK_EVERY));
+    return this.directory.all().some(this.isLive) ? new Date(0) : null;
+  }
+
+  /** A gym that is not live, or was not checked in time, starts its coverage again. */
+  private async check(tx: Db, now: Date): Promise<number> {
+    const before = await repository.takeCoverage(tx);
+    const coveredSince = new Map(
+      before
+        .filter(({ checkedAt }) => after(checkedAt, FRESH_FOR) >= now)
+        .map(({ locationId, since }) => [locationId, since.getTime()]),
+    );
+    const live = this.directory.all().filter(this.isLive);
+    const since = ({ id }: GymLocation) =>
+      coveredSince.get(id) ?? now.getTime();
+    const thisHour = startOfHour(now);
+    const lastHour = thisHour - HOUR;
+    const covered = live.filter(
+      (gym) => since(gym) <= lastHour && openShare(gym, lastHour) > 0,
+    );
+    if (covered.length > 0) await this.record(tx, covered, new Date(lastHour));
+    await repository.insertCoverage(
+      tx,
+      live.map((gym) => ({
+        locationId: gym.id,
+        since: new Date(Math.max(since(gym), thisHour)),
+        checkedAt: now,
+      })),
+    );
+    return Math.max(before.length, live.length);
+  }
+
+  private async record(tx: Db, gyms: GymLocation[], at: Date): Promise<void> {
+    const means = await repository.meanCounts(tx, at);
+    const ids = gyms.map(({ id }) => id);
+    await this.store(
+      ids.map((id) => ({ locationId: id, at, count: means.get(id) ?? 0 })),
+      tx,
+    );
+    await repository.deleteDaysBefore(tx, ids, after(at, -HISTORY_KEPT_FOR));
+  }
+}

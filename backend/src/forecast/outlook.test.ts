@@ -1,0 +1,172 @@
+import { DAY, HOUR, MINUTE } from "@gym/contract/core/durations";
+import { outlookRoutes } from "@gym/contract/crowding/outlook";
+import { everyDay } from "@gym/contract/locations/openHours";
+import { locationAdminRoutes } from "@gym/contract/staff/locations";
+import { describe, expect, test } from "vitest";
+import { makeGymWithDoor } from "../../test/door";
+import { useTestServer } from "../../test/server";
+import { hoursFrom } from "./hours";
+
+const { client, server, db } = await useTestServer();
+const { crowdHistory, forecast } = server.services;
+
+/** A Wednesday, weeks from any holiday. */
+const at = (time, day = "2040-07-04") => Date.parse(`${day}T${time}+09:00`);
+const outlookOf = ({ id }) =>
+  client.call(outlookRoutes.get, { params: { id } });
+const eveningPeak = (hour) =>
+  ({ 17: 20, 18: 35, 19: 35, 20: 20, 21: 10 })[hour] ?? 5;
+
+async function gymWithHistory(days, countAt, fields = {}) {
+  const gym = await client.makeGym(fields);
+  await crowdHistory.store(
+    hoursFrom(at("15:00") - days * DAY, days * 24).map((start, index) => ({
+      locationId: gym.id,
+      at: new Date(start),
+      count: countAt((15 + index) % 24, index),
+    })),
+  );
+  return gym;
+}
+
+describe("the outlook", () => {
+  test("shows the usual week, today so far, a day ahead and the quietest hours", async () => {
+    await client.moveClock(new Date(at("15:20")));
+    const gym = await gymWithHistory(28, eveningPeak);
+    const outlook = await outlookOf(gym);
+
+    expect(outlook.usual.tue.slice(16, 19)).toEqual([
+      { level: "low", fill: 3 },
+      { level: "medium", fill: 11 },
+      { level: "high", fill: 18 },
+    ]);
+    expect(outlook.soFar.map(({ hour }) => hour)).toEqual([
+      ...Array(15).keys(),
+    ]);
+    expect(outlook.forecast).toHaveLength(25);
+    expect(outlook.forecast[3]).toMatchObject({
+      startAt: new Date(at("18:00")).toISOString(),
+      date: "2040-07-04",
+      hour: 18,
+      utcOffsetMinutes: 540,
+      level: "high",
+    });
+    expect(outlook.quietest.slice(0, 2).map(({ hour }) => hour)).toEqual([
+      16, 21,
+    ]);
+    expect(
+      await forecast.expectedLevel(gym.id, at("17:30", "2040-07-12")),
+    ).toBe("medium");
+  });
+
+  test("is empty for a gym with a week of history, until more is stored", async () => {
+    const gym = await gymWithHistory(7, eveningPeak);
+    expect(await outlookOf(gym)).toEqual({
+      usual: null,
+      soFar: [],
+      forecast: [],
+      quietest: [],
+    });
+    expect(await forecast.expectedLevel(gym.id, at("18:00"))).toBeNull();
+
+    await crowdHistory.store(
+      hoursFrom(at("15:00") - 14 * DAY, 7 * 24).map((start) => ({
+        locationId: gym.id,
+        at: new Date(start),
+        count: 9,
+      })),
+    );
+    expect((await outlookOf(gym)).usual).not.toBeNull();
+  });
+
+  test("follows new hours and closed dates, and suggests no hour that is partly closed", async () => {
+    const gym = await gymWithHistory(28, eveningPeak);
+    await outlookOf(gym);
+    await client.call(locationAdminRoutes.changeLocation, {
+      params: { id: gym.id },
+      body: {
+        openHours: everyDay({ open: "10:00", close: "21:30" }),
+        closedDates: ["2040-07-05"],
+      },
+    });
+    const outlook = await outlookOf(gym);
+    expect(outlook.forecast.map(({ hour }) => hour)).toEqual([
+      15, 16, 17, 18, 19, 20, 21,
+    ]);
+    expect(outlook.quietest.map(({ hour }) => hour).sort()).toEqual([
+      16, 17, 20,
+    ]);
+    expect(outlook.usual.thu.filter(Boolean)).toHaveLength(12);
+  });
+
+  test.each([4, 40])(
+    "is the same whatever happened below four people, at a capacity of %d",
+    async (capacity) => {
+      const withNights = (count) =>
+        gymWithHistory(
+          28,
+          (hour, index) => (hour < 15 ? count(index) : eveningPeak(hour)),
+          { capacity },
+        );
+      const empty = await outlookOf(await withNights(() => 0));
+      expect(
+        await outlookOf(await withNights((index) => (index % 5) * 0.99)),
+      ).toEqual(empty);
+      expect(empty.soFar[3]).toMatchObject({ level: "low", fill: 1 });
+    },
+  );
+});
+
+describe("the history", () => {
+  const recorded = async ({ locationId }) =>
+    (await crowdHistory.read(locationId, DAY)).map((hour) => [
+      hour.at,
+      Number(hour.count.toFixed(1)),
+    ]);
+
+  test("holds the mean count of each open hour in which the gates were live", async () => {
+    await client.moveClock(new Date(at("15:55")));
+    const [steady, broken, closed] = await Promise.all([
+      makeGymWithDoor(client),
+      makeGymWithDoor(client),
+      makeGymWithDoor(client, {
+        openHours: everyDay({ open: "06:00", close: "17:00" }),
+      }),
+    ]);
+    const [stays, leaves] = await client.makeMembers(2);
+
+    for (let now = at("15:55"); now <= at("18:00"); now += 5 * MINUTE) {
+      await client.moveClock(new Date(now), stays, leaves);
+      await steady.heartbeat();
+      await closed.heartbeat();
+      if (now < at("16:20") || now > at("16:40")) await broken.heartbeat();
+      if (now === at("15:55")) await steady.enter(stays, leaves);
+      if (now === at("16:30")) await steady.exit(leaves);
+      await server.sweeper.catchUp(server.clock.now());
+    }
+
+    expect(await recorded(steady)).toEqual([
+      [at("16:00"), 1.5],
+      [at("17:00"), 1],
+    ]);
+    expect(await recorded(broken)).toEqual([[at("17:00"), 0]]);
+    expect(await recorded(closed)).toEqual([[at("16:00"), 0]]);
+  });
+
+  test("skips an hour that the server was not there to watch, and years in which no gate spoke", async () => {
+    const door = await makeGymWithDoor(client);
+    await door.heartbeat();
+    await server.sweeper.catchUp(server.clock.now());
+    await server.clock.moveTo(new Date(at("18:00") + 2 * HOUR));
+    await door.heartbeat();
+    await client.moveClock("2045-01-01T00:00Z");
+
+    const days = await db
+      .selectFrom("crowdDay")
+      .selectAll()
+      .where("locationId", "=", door.locationId)
+      .execute();
+    expect(days).toEqual([]);
+    expect(await crowdHistory.sweeps[0].nextDue()).toBeNull();
+  });
+});

@@ -1,0 +1,103 @@
+import { HOUR } from "@gym/contract/core/durations";
+import {
+  publicCrowd,
+  SMALLEST_PUBLIC_COUNT,
+} from "@gym/contract/crowding/occupancy";
+import {
+  FILL_STEPS,
+  type CrowdHour,
+  type CrowdOutlook,
+  type CrowdPoint,
+} from "@gym/contract/crowding/outlook";
+import type { GymLocation } from "@gym/contract/locations/location";
+import { WEEKDAYS, type Weekday } from "@gym/contract/locations/openHours";
+import { setImmediate as letOthersRun } from "node:timers/promises";
+import { localDayAt, utcOffsetMinutes } from "../time/localDay";
+import type { Calendar } from "./calendar";
+import { Forecaster } from "./forecaster";
+import { hoursFrom, openShare } from "./hours";
+import type { Reading } from "./repository";
+import type { UsualWeek } from "./usualWeek";
+
+const HOURS_AHEAD = 24;
+const HOURS_COMPARED = 6;
+const HOURS_SUGGESTED = 3;
+const READINGS_PER_TURN = 500;
+
+/** Every count in the hidden band becomes the same one, so that nothing worked out from it can tell them apart. */
+export const banded = (count: number): number =>
+  count < SMALLEST_PUBLIC_COUNT ? SMALLEST_PUBLIC_COUNT / 2 : count;
+
+export function crowdPoint(count: number, capacity: number): CrowdPoint {
+  const { level, count: shown } = publicCrowd(count, capacity);
+  const steps = Math.floor(((shown ?? 0) * FILL_STEPS) / capacity);
+  return { level, fill: Math.min(FILL_STEPS, steps + 1) };
+}
+
+interface Sources {
+  gym: GymLocation;
+  calendar: Calendar;
+  readings: Reading[];
+  usual: UsualWeek;
+  thisHour: number;
+}
+
+/** Pauses often: learning half a year in one go would hold up the gates. */
+async function forecastHours({ gym, calendar, readings, thisHour }: Sources) {
+  const forecaster = new Forecaster(calendar);
+  for (const [index, { at, count }] of readings.entries()) {
+    if (index % READINGS_PER_TURN === 0) await letOthersRun();
+    forecaster.observe(at, count);
+  }
+  const hours: Reading[] = [];
+  for (const at of hoursFrom(thisHour, HOURS_AHEAD + 1)) {
+    await letOthersRun();
+    if (openShare(gym, at) > 0)
+      hours.push({ at, count: banded(forecaster.predict(at)) });
+  }
+  return hours;
+}
+
+/** Hours that the gym no longer keeps are left out. */
+function usualByWeekday({ gym, calendar, usual, thisHour }: Sources) {
+  const weekly = { ...gym, closedDates: [] };
+  const days = Object.fromEntries(
+    WEEKDAYS.map((day) => [day, new Array(24).fill(null)]),
+  ) as Record<Weekday, (CrowdPoint | null)[]>;
+  // Two weeks, so that an hour which the clocks skip in one is met in the other.
+  for (const at of hoursFrom(thisHour, 14 * 24)) {
+    const { weekday, hour } = calendar(at);
+    const count = usual[weekday * 24 + hour];
+    if (count !== undefined && openShare(weekly, at) > 0)
+      days[WEEKDAYS[weekday]!][hour] = crowdPoint(count, gym.capacity);
+  }
+  return days;
+}
+
+export async function outlookFrom(sources: Sources): Promise<CrowdOutlook> {
+  const { gym, calendar, readings, thisHour } = sources;
+  const present = ({ at, count }: Reading): CrowdHour => {
+    const { date, hour } = calendar(at);
+    return {
+      ...crowdPoint(count, gym.capacity),
+      startAt: new Date(at).toISOString(),
+      utcOffsetMinutes: utcOffsetMinutes(gym.timeZone, at),
+      date,
+      hour,
+    };
+  };
+  const today = localDayAt(gym.timeZone, thisHour + HOUR / 2);
+  const forecast = await forecastHours(sources);
+  return {
+    usual: usualByWeekday(sources),
+    soFar: readings.filter(({ at }) => at >= today.start).map(present),
+    forecast: forecast.map(present),
+    quietest: forecast
+      // An hour that is partly closed only looks quiet.
+      .filter(({ at }) => at > thisHour && openShare(gym, at) === 1)
+      .slice(0, HOURS_COMPARED)
+      .map(present)
+      .sort((a, b) => a.fill - b.fill)
+      .slice(0, HOURS_SUGGESTED),
+  };
+}

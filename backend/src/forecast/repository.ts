@@ -1,0 +1,119 @@
+import { HOUR } from "@gym/contract/core/durations";
+import { LONGEST_VISIT } from "@gym/contract/entry/visit";
+import { sql } from "kysely";
+import type { Db } from "../db/tables";
+import type { Coverage } from "./tables";
+
+export interface HourlyCount {
+  locationId: string;
+  /** The start of a UTC hour. */
+  at: Date;
+  count: number;
+}
+
+export interface Reading {
+  at: number;
+  count: number;
+}
+
+const utcDay = (at: Date) => at.toISOString().slice(0, 10);
+
+/** Oldest first, from the start of `from`'s UTC day. */
+export async function readHours(
+  db: Db,
+  locationId: string,
+  from: Date,
+): Promise<Reading[]> {
+  const days = await db
+    .selectFrom("crowdDay")
+    .select(["day", "counts"])
+    .where("locationId", "=", locationId)
+    .where("day", ">=", utcDay(from))
+    .orderBy("day")
+    .execute();
+  return days.flatMap(({ day, counts }) => {
+    const midnight = Date.parse(day);
+    return counts.flatMap((count, hour) =>
+      count === null ? [] : { at: midnight + hour * HOUR, count },
+    );
+  });
+}
+
+/** Leaves the days' other hours as they are. */
+export async function saveHours(db: Db, hours: HourlyCount[]): Promise<void> {
+  const days = new Map<
+    string,
+    { id: string; day: string; counts: unknown[] }
+  >();
+  for (const { locationId: id, at, count } of hours) {
+    const day = utcDay(at);
+    const row = days.get(id + day) ?? { id, day, counts: new Array(24) };
+    row.counts[at.getUTCHours()] = count;
+    days.set(id + day, row);
+  }
+  await sql`
+    insert into crowd_day (location_id, day, counts)
+    select id, day, counts
+    from jsonb_to_recordset(${JSON.stringify([...days.values()])}) as given (id uuid, day date, counts real[])
+    order by id, day
+    on conflict (location_id, day) do update set counts = array(
+      select coalesce(fresh, kept)
+      from unnest(excluded.counts, crowd_day.counts) with ordinality as pair (fresh, kept, position)
+      order by position
+    )`.execute(db);
+}
+
+export async function deleteDaysBefore(
+  db: Db,
+  locationIds: string[],
+  before: Date,
+): Promise<void> {
+  await db
+    .deleteFrom("crowdDay")
+    .where(sql<boolean>`location_id = any(${locationIds})`)
+    .where("day", "<", utcDay(before))
+    .execute();
+}
+
+/** The mean number inside during one hour, for each gym that had anyone. */
+export async function meanCounts(
+  db: Db,
+  start: Date,
+): Promise<Map<string, number>> {
+  const end = new Date(start.getTime() + HOUR);
+  const { rows } = await sql<{ locationId: string; mean: number }>`
+    select location_id, sum(greatest(0, extract(epoch from
+      least(exit_at, entry_at + ${LONGEST_VISIT} * interval '1 millisecond', ${end}) - greatest(entry_at, ${start})
+    ))) / 3600 as mean
+    from visit
+    where (exit_at > ${start} or exit_at is null) and entry_at < ${end}
+    group by location_id`.execute(db);
+  return new Map(rows.map(({ locationId, mean }) => [locationId, mean]));
+}
+
+export async function lastCheck(db: Db): Promise<Date | null> {
+  const row = await db
+    .selectFrom("crowdCoverage")
+    .select("checkedAt")
+    .orderBy("checkedAt", "desc")
+    .limit(1)
+    .executeTakeFirst();
+  return row?.checkedAt ?? null;
+}
+
+/** Empties the table and holds it for this transaction, which then writes it anew. */
+export async function takeCoverage(tx: Db): Promise<Coverage[]> {
+  await sql`select pg_advisory_xact_lock(hashtext('crowd coverage'))`.execute(
+    tx,
+  );
+  return tx.deleteFrom("crowdCoverage").returningAll().execute();
+}
+
+export async function insertCoverage(tx: Db, rows: Coverage[]): Promise<void> {
+  await sql`
+    insert into crowd_coverage (location_id, since, checked_at)
+    select * from jsonb_to_recordset(${JSON.stringify(rows)})
+      as given ("locationId" uuid, since timestamptz, "checkedAt" timestamptz)`.execute(
+    tx,
+  );
+}

@@ -1,0 +1,12 @@
+export interface Coverage {
+  locationId: string;
+  since: Date;
+  checkedAt: Date;
+}
+
+declare module "../db/tables" {
+  interface Tables {
+    crowdDay: { locationId: string; day: string; counts: (number | null)[] };
+    crowdCoverage: Coverage;
+  }
+}
