@@ -7,6 +7,7 @@ import { store } from "../store/store";
 import { api } from "./api";
 import { callRoute, type CallInput } from "./callRoute";
 import { credentials, saveCredentials } from "./credentials";
+import { defineService } from "./defineService";
 import { toFailure } from "./failure";
 import { httpClient } from "./httpClient";
 import { memberReceived } from "./memberService";
@@ -48,10 +49,24 @@ const authService = api.injectEndpoints({
       queryFn: (input: CallInput<typeof authRoutes.logIn>) =>
         enter(callRoute(authRoutes.logIn, input)),
     }),
+    resetPassword: build.mutation({
+      queryFn: (input: CallInput<typeof authRoutes.resetPassword>) =>
+        enter(callRoute(authRoutes.resetPassword, input)),
+    }),
   }),
 });
 
-export const { useSignUpMutation, useSignInMutation } = authService;
+export const {
+  useSignUpMutation,
+  useSignInMutation,
+  useResetPasswordMutation,
+} = authService;
+
+export const { useSendPhoneCodeMutation, useSendResetCodeMutation } =
+  defineService((endpoint) => ({
+    sendPhoneCode: endpoint.mutation(authRoutes.sendPhoneCode),
+    sendResetCode: endpoint.mutation(authRoutes.sendResetCode),
+  }));
 
 /** Signs out at once, online or not; the server is told if it can be reached. */
 export async function signOut() {

@@ -22,6 +22,8 @@ interface StepFrameProps extends PropsWithChildren {
   /** To the step before. Without it, Back leaves the screen. */
   onBack?: () => void;
   leave?: "back" | "close" | "none";
+  /** Round buttons, top right. */
+  actions?: ReactNode;
   /** The pinned button; its label is "Continue" unless given. */
   action: Omit<ButtonProps, "label"> & { label?: string };
   /** Pinned above the button, where a failure is sure to be seen. */

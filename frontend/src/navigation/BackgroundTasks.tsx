@@ -4,12 +4,16 @@ import { useMembershipQuery } from "../api/membershipService";
 import { watchNotificationTaps } from "../device/notifications";
 import { useOpenLink } from "../hooks/useOpenLink";
 import { useMemberId, useStage } from "../store/session";
+import { ReturnAfterJoining } from "./onboarding/ReturnAfterJoining";
+import { MessageLanguage } from "./screens/account/MessageLanguage";
 import { VisitReminders } from "./screens/reminders/VisitReminders";
 import { LogSending } from "./screens/sync/LogSending";
 
 /** Components that draw nothing and run for as long as a member is signed in. */
 const MEMBER_TASKS: Record<string, ComponentType> = {
   NotificationTaps,
+  ReturnAfterJoining,
+  MessageLanguage,
   // Sending queued logs
   LogSending,
 

@@ -13,6 +13,7 @@ import { gymsScreens } from "./screens/gyms/routes";
 import { inboxScreens } from "./screens/inbox/routes";
 import { joiningScreens } from "./screens/joining/routes";
 import { mealsScreens } from "./screens/meals/routes";
+import { referralScreens } from "./screens/referral/routes";
 import { remindersScreens } from "./screens/reminders/routes";
 import { rewardsScreens } from "./screens/rewards/routes";
 import { syncScreens } from "./screens/sync/routes";
@@ -26,6 +27,7 @@ const screens = {
   Tabs: { screen: Tabs, if: useIsMember },
   ...joiningScreens,
   ...accountScreens,
+  ...referralScreens,
   ...billingScreens,
   ...inboxScreens,
   ...bookingScreens,

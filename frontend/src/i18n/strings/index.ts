@@ -10,6 +10,7 @@ import { home } from "./home";
 import { inbox } from "./inbox";
 import { joining } from "./joining";
 import { meals } from "./meals";
+import { referral } from "./referral";
 import { reminders } from "./reminders";
 import { rewards } from "./rewards";
 import { sync } from "./sync";
@@ -28,6 +29,7 @@ export const strings = {
   inbox,
   joining,
   meals,
+  referral,
   reminders,
   rewards,
   sync,

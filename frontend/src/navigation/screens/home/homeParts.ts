@@ -1,4 +1,6 @@
 import type { ComponentType } from "react";
+import { AccountButton } from "../account/AccountButton";
+import { VerifyEmailCard } from "../account/VerifyEmailCard";
 import { InboxButton } from "../inbox/InboxButton";
 
 /** Home's round buttons, left to right. */
@@ -7,6 +9,7 @@ export const HOME_BUTTONS: Record<string, ComponentType> = {
   InboxButton,
 
   // Account
+  AccountButton,
 };
 
 /** Home's cards, top to bottom. One with nothing to show returns null. */
@@ -26,4 +29,6 @@ export const HOME_CARDS: Record<string, ComponentType> = {
   // Unfinished workout
 
   // Daily challenge
+
+  VerifyEmailCard,
 };

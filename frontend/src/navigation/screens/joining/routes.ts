@@ -1,9 +1,17 @@
 import { defineScreen } from "../../defineScreen";
+import { ResetPasswordScreen } from "./ResetPasswordScreen";
+import { SignInScreen } from "./SignInScreen";
 import { SignUpScreen } from "./SignUpScreen";
 import { WelcomeScreen } from "./WelcomeScreen";
 
-// These two come first: the stack falls back on the first screen that its user may see.
+// The first two come first: the stack falls back on the first screen that its user may see.
 export const joiningScreens = {
   Welcome: defineScreen("guests", "welcome", () => WelcomeScreen),
   SignUp: defineScreen("prospects", "join", () => SignUpScreen),
+  SignIn: defineScreen("guests", "sign-in", () => SignInScreen),
+  ResetPassword: defineScreen(
+    "guests",
+    "reset-password",
+    () => ResetPasswordScreen,
+  ),
 };

@@ -1,0 +1,9 @@
+import { MINUTE } from "@gym/contract/core/durations";
+
+export async function saveFile(name: string, mimeType: string, text: string) {
+  const link = document.createElement("a");
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.download = name;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), MINUTE);
+}

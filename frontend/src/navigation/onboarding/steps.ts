@@ -1,0 +1,17 @@
+import type { ComponentType } from "react";
+import { DetailsStep } from "./DetailsStep";
+import { HomeGymStep } from "./HomeGymStep";
+
+export interface SignUpStepProps {
+  /** Counted from 1. */
+  step: number;
+  total: number;
+  onBack?: () => void;
+  onNext: () => void;
+}
+
+/** Each draws its own `StepFrame`. */
+export const SIGN_UP_STEPS: ComponentType<SignUpStepProps>[] = [
+  DetailsStep,
+  HomeGymStep,
+];

@@ -1,0 +1,15 @@
+import type { ComponentType } from "react";
+import type { IconName } from "../../../components";
+import type { TextKey } from "../../../i18n";
+
+/** Groups at the top of Account, shown to members only. */
+export const ACCOUNT_SECTIONS: Record<string, ComponentType> = {
+  // Membership
+};
+
+/** Rows that lead from Account to other features' screens, shown to members only. */
+export const ACCOUNT_LINKS: { label: TextKey; icon: IconName; path: string }[] =
+  [
+    { label: "account.reminders", icon: "alarm-outline", path: "/reminders" },
+    { label: "referral.title", icon: "people-outline", path: "/referral" },
+  ];

@@ -1,0 +1,6 @@
+import { defineScreen } from "../../defineScreen";
+import { ReferralScreen } from "./ReferralScreen";
+
+export const referralScreens = {
+  Referral: defineScreen("members", "referral", () => ReferralScreen),
+};
