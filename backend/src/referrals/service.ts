@@ -19,6 +19,7 @@ import type { Sweep } from "../jobs/sweeper";
 import type { MembershipService } from "../membership/service";
 import type { NoticeService } from "../notices/service";
 import { keyedHash } from "../security/secrets";
+import { rewardNotice } from "./notices";
 import * as repository from "./repository";
 
 const FORMER_MEMBER_MEMORY = { months: 12 };
@@ -43,8 +44,8 @@ export class ReferralService {
   constructor(
     private readonly platform: Platform,
     private readonly members: MemberService,
-    readonly memberships: MembershipService,
-    readonly notices: NoticeService,
+    private readonly memberships: MembershipService,
+    private readonly notices: NoticeService,
   ) {
     this.sweeps = [expirySweep(platform.db, "formerMember")];
     members.redeeming.listen((...args) => this.redeem(...args));
@@ -54,6 +55,7 @@ export class ReferralService {
         presentReferral,
       ),
     }));
+    memberships.firstPaid.listen((...args) => this.reward(...args));
   }
 
   async list(
@@ -110,6 +112,27 @@ export class ReferralService {
         createdAt: this.platform.clock.now(),
       });
     return referrerId;
+  }
+
+  private async reward(tx: Db, memberId: string, at: Date): Promise<void> {
+    const referral = await repository.findPending(tx, memberId);
+    if (!referral) return;
+    // They may have changed to a remembered address since giving the code.
+    if (await this.isReturning(tx, referral))
+      return repository.deletePending(tx, memberId);
+    const { REFERRAL_CREDIT: credit, CURRENCY: currency } =
+      this.platform.settings;
+    await repository.markRewarded(tx, referral.id, credit, at);
+    if (credit === 0) return;
+    const earners = referral.referrerDeletedAt
+      ? [memberId]
+      : [memberId, referral.referrerId];
+    for (const earner of earners)
+      await this.memberships.addCredit(tx, earner, credit);
+    await this.notices.send(
+      tx,
+      earners.map((earner) => rewardNotice(earner, { credit, currency }, at)),
+    );
   }
 
   private async erase(tx: Db, memberId: string, now: Date): Promise<void> {
