@@ -1,1 +1,10 @@
-export const bookingScreens = {};
+import { defineScreen } from "../../defineScreen";
+import { BookingScreen } from "./BookingScreen";
+import { FindSlotScreen } from "./FindSlotScreen";
+import { MyBookingsScreen } from "./MyBookingsScreen";
+
+export const bookingScreens = {
+  Booking: defineScreen("everyone", "book", () => BookingScreen),
+  FindSlot: defineScreen("everyone", "find-slot", () => FindSlotScreen),
+  MyBookings: defineScreen("members", "bookings", () => MyBookingsScreen),
+};

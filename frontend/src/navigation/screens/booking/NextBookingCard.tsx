@@ -1,0 +1,52 @@
+import { MINUTE } from "@gym/contract/core/durations";
+import { useNavigation } from "@react-navigation/native";
+import { useHoldingsQuery } from "../../../api/bookingService";
+import { Button, Card, Row, RowCard, Text } from "../../../components";
+import { useServerNow } from "../../../hooks/useServerNow";
+import { useI18n } from "../../../i18n";
+import { space } from "../../../theme";
+import { KindChips } from "./components/KindChips";
+import { stillOn } from "./offers";
+import { useGymOrHome } from "./useGymOrHome";
+import { kindsAt } from "./useSlotChoice";
+import { useSlotWords } from "./useSlotWords";
+
+/** Home's way into booking: the next one, and one press to any kind at the home gym. */
+export function NextBookingCard() {
+  const { t } = useI18n();
+  const words = useSlotWords();
+  const navigation = useNavigation();
+  const now = useServerNow(MINUTE);
+  const [next] = stillOn(useHoldingsQuery().data?.bookings ?? [], now);
+  const { gym } = useGymOrHome();
+  const kinds = kindsAt(gym);
+  const showBookings = () => navigation.navigate("MyBookings");
+  const zoneNote = next && words.zoneNote(next);
+
+  return (
+    <>
+      {next && (
+        <RowCard
+          overline={t("booking.home.next")}
+          title={`${words.kind(next.type)} · ${words.when(next)}`}
+          detail={`${next.locationName} · ${next.facilityName}`}
+          onPress={showBookings}
+        >
+          {zoneNote ? <Text variant="caption">{zoneNote}</Text> : null}
+        </RowCard>
+      )}
+      <Card style={{ gap: space.xs, paddingBottom: space.xs }}>
+        <Text variant="overline" heading={2}>
+          {gym && kinds.length > 0 ? t("booking.home.bookAt", { gym: gym.name }) : t("booking.title")}
+        </Text>
+        {kinds.length > 0 && (
+          <KindChips kinds={kinds} onChange={(type) => navigation.navigate("Booking", { type })} />
+        )}
+        <Row wrap gap="none" justify="space-between" style={{ marginHorizontal: -space.lg }}>
+          <Button variant="text" icon="search" label={t("booking.find.title")} onPress={() => navigation.navigate("FindSlot")} />
+          <Button variant="text" icon="list" label={t("booking.mine.title")} onPress={showBookings} />
+        </Row>
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import type { SlotDay } from "@gym/contract/booking/slots";
+import { useEffect, useRef, useState } from "react";
+import { StyleSheet, type ScrollView } from "react-native";
+import { ChipRow } from "../../../../components";
+import { useReduceMotion } from "../../../../hooks/useReduceMotion";
+import { useI18n } from "../../../../i18n";
+import { size, space } from "../../../../theme";
+import { weekdayOf } from "../../../../utils/dates";
+import { Tile } from "./Tile";
+
+const DAYS_KEPT_BEHIND = 2;
+
+interface DayStripProps {
+  days: SlotDay[];
+  value: string;
+  onChange: (date: string) => void;
+}
+
+/** Every day open for booking, with how much is free. It scrolls to keep the chosen day in view. */
+export function DayStrip({ days, value, onChange }: DayStripProps) {
+  const { t, format } = useI18n();
+  const strip = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const animated = !useReduceMotion();
+  const index = days.findIndex(({ date }) => date === value);
+  const x = (Math.max(0, index - DAYS_KEPT_BEHIND) * width) / days.length;
+  useEffect(() => strip.current?.scrollTo({ x, animated }), [x, animated]);
+
+  function summary({ state, freeCount }: SlotDay) {
+    if (state !== "open") return t(`booking.days.${state}`);
+    return freeCount > 0
+      ? t("booking.days.free", { count: freeCount })
+      : t("booking.days.full");
+  }
+
+  return (
+    <ChipRow ref={strip} label={t("booking.day")} onContentSizeChange={setWidth}>
+      {days.map((day) => (
+        <Tile
+          key={day.date}
+          overline={format.weekday(weekdayOf(day.date))}
+          title={String(Number(day.date.slice(-2)))}
+          detail={summary(day)}
+          label={`${format.day(day.date)}, ${summary(day)}`}
+          look={day.freeCount > 0 ? "open" : "shut"}
+          selected={day.date === value}
+          onPress={() => onChange(day.date)}
+          style={styles.day}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { minWidth: size.option, paddingVertical: space.sm },
+});

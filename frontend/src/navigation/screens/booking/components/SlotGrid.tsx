@@ -1,0 +1,100 @@
+import { Fragment, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Button, Text } from "../../../../components";
+import { useI18n } from "../../../../i18n";
+import { space } from "../../../../theme";
+import type { ListedSlot, Offer } from "../offers";
+import { groupByDayPart } from "../slotTimes";
+import { useSlotWords } from "../useSlotWords";
+import { Tile } from "./Tile";
+
+const LOOKS = {
+  free: "open",
+  taken: "shut",
+  past: "gone",
+  yours: "own",
+  waiting: "own",
+} as const;
+const LARGE_TEXT = 1.3;
+
+interface SlotGridProps {
+  slots: ListedSlot[];
+  offer: (slot: ListedSlot) => Offer;
+  chosen?: ListedSlot;
+  onChoose: (slot: ListedSlot) => void;
+}
+
+/** A day's slots by time of day. It opens at the first part of the day that has anything for the member. */
+export function SlotGrid({ slots, offer, chosen, onChoose }: SlotGridProps) {
+  const { t } = useI18n();
+  const words = useSlotWords();
+  const width = useWindowDimensions().fontScale > LARGE_TEXT ? "50%" : "25%";
+  const groups = groupByDayPart(slots);
+
+  function stateOf(slot: ListedSlot) {
+    const { step } = offer(slot);
+    return step === "yours" || step === "waiting" || step === "past"
+      ? step
+      : slot.state;
+  }
+
+  // Decided once, so that the grid does not jump when a slot is taken.
+  const [folded, setFolded] = useState(() => {
+    const matters = (slot: ListedSlot) =>
+      slot === chosen || !["past", "taken"].includes(stateOf(slot));
+    const first = groups.findIndex((group) => group.slots.some(matters));
+    return Math.max(0, first);
+  });
+
+  return (
+    <>
+      {folded > 0 && (
+        <Button
+          variant="text"
+          icon="chevron-up"
+          label={t("booking.showEarlier")}
+          onPress={() => setFolded(0)}
+          style={styles.earlier}
+        />
+      )}
+      {groups.slice(folded).map((group) => (
+        <Fragment key={group.part}>
+          <Text variant="overline" heading={2}>
+            {t(`booking.parts.${group.part}`)}
+          </Text>
+          <View style={styles.grid}>
+            {group.slots.map((slot) => {
+              const state = stateOf(slot);
+              const [time, word] = [words.time(slot), t(`booking.slot.${state}`)];
+              return (
+                <View key={slot.startAt} style={[styles.cell, { width }]}>
+                  <Tile
+                    title={time}
+                    detail={word}
+                    label={`${time}, ${word}`}
+                    look={LOOKS[state]}
+                    selected={slot === chosen}
+                    onPress={() => onChoose(slot)}
+                    style={styles.fill}
+                  />
+                </View>
+              );
+            })}
+          </View>
+        </Fragment>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  earlier: { marginVertical: -space.sm },
+  grid: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    margin: -space.xs,
+    marginBottom: space.xs,
+  },
+  cell: { padding: space.xs },
+  fill: { flexGrow: 1 },
+});

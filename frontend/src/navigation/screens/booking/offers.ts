@@ -1,0 +1,74 @@
+import type { Booking, Holdings, Wait } from "@gym/contract/booking/bookings";
+import {
+  hasStarted,
+  isUpcoming,
+  limitOn,
+  MOST_WAITS,
+  outlastsMembership,
+  type Limit,
+} from "@gym/contract/booking/limits";
+import type { Slot, SlotTime } from "@gym/contract/booking/slots";
+import type { BookableType } from "@gym/contract/locations/location";
+
+export interface GymSlot extends SlotTime {
+  locationId: string;
+  locationName: string;
+  type: BookableType;
+}
+
+export type ListedSlot = GymSlot & Pick<Slot, "state">;
+
+/** What a member can do with a slot. */
+export type Offer =
+  | { step: "book" | "wait" | "past" }
+  | { step: "move"; booking: Booking; limit?: Limit }
+  | { step: "yours" }
+  | { step: "waiting"; wait: Wait }
+  | { step: "blocked"; limit: Limit | { code: "wait_limit" } };
+
+export const NOTHING_HELD: Holdings = {
+  bookings: [],
+  waits: [],
+  membershipEndsAt: null,
+};
+
+const isAt = (slot: GymSlot) => (other: GymSlot) =>
+  other.locationId === slot.locationId &&
+  other.type === slot.type &&
+  other.startAt === slot.startAt;
+
+function offerWhenTaken(slot: GymSlot, holdings: Holdings): Offer {
+  const wait = holdings.waits.find(isAt(slot));
+  if (wait) return { step: "waiting", wait };
+  if (outlastsMembership(slot, holdings.membershipEndsAt))
+    return { step: "blocked", limit: { code: "past_membership_end" } };
+  return holdings.waits.length < MOST_WAITS
+    ? { step: "wait" }
+    : { step: "blocked", limit: { code: "wait_limit" } };
+}
+
+export function offerFor(
+  slot: ListedSlot,
+  holdings: Holdings,
+  now: number,
+  moving?: Booking,
+): Offer {
+  if (holdings.bookings.some(isAt(slot))) return { step: "yours" };
+  if (slot.state === "past" || hasStarted(slot, now)) return { step: "past" };
+  if (slot.state === "taken") return offerWhenTaken(slot, holdings);
+  const limitWithout = (booking?: Booking) =>
+    limitOn(slot, { ...holdings, now, movingId: booking?.id });
+  const limit = limitWithout(moving);
+  if (!limit)
+    return moving ? { step: "move", booking: moving } : { step: "book" };
+  const inTheWay = !moving && "booking" in limit ? limit.booking : undefined;
+  return inTheWay?.type === slot.type &&
+    isUpcoming(inTheWay, now) &&
+    !limitWithout(inTheWay)
+    ? { step: "move", booking: inTheWay, limit }
+    : { step: "blocked", limit };
+}
+
+/** The bookings that are still to come or under way. */
+export const stillOn = (bookings: Booking[], now: number): Booking[] =>
+  bookings.filter(({ endAt }) => Date.parse(endAt) > now);

@@ -1,0 +1,93 @@
+import type { Booking } from "@gym/contract/booking/bookings";
+import { isUpcoming } from "@gym/contract/booking/limits";
+import { SECOND } from "@gym/contract/core/durations";
+import { grantsAccess } from "@gym/contract/membership/state";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useHoldingsQuery } from "../../../api/bookingService";
+import { useMembershipQuery } from "../../../api/membershipService";
+import type { ButtonProps } from "../../../components";
+import { useOnScreen } from "../../../hooks/useOnScreen";
+import { useServerNow } from "../../../hooks/useServerNow";
+import { useI18n } from "../../../i18n";
+import { useStage } from "../../../store/session";
+import { NOTHING_HELD, offerFor, type GymSlot, type ListedSlot } from "./offers";
+
+/** What the sheet asks the member to confirm. It stays as opened, so that Retry repeats the same request. */
+export interface Intent {
+  step: "book" | "move" | "wait";
+  slot: GymSlot;
+  booking?: Booking;
+}
+
+/** Options for a query that is to stay current while its screen is in front. */
+export const useLive = (seconds: number) => ({
+  pollingInterval: useOnScreen() ? seconds * SECOND : 0,
+});
+
+/** From a slot on any screen to the one thing that can be done with it. */
+export function useBookingFlow(moveId?: string) {
+  const { t } = useI18n();
+  const navigation = useNavigation();
+  const now = useServerNow(5 * SECOND);
+  const isMember = useStage() === "member";
+  const skip = !isMember;
+  const { data: holdings = NOTHING_HELD } = useHoldingsQuery(undefined, {
+    skip,
+    ...useLive(20),
+  });
+  const membership = useMembershipQuery(undefined, { skip }).data;
+  const lockedOut = membership !== undefined && !grantsAccess(membership.state);
+  const moving = holdings.bookings.find(
+    (booking) => booking.id === moveId && isUpcoming(booking, now),
+  );
+  const [sheet, setSheet] = useState<{ intent?: Intent; opened: number; visible: boolean }>({
+    opened: 0,
+    visible: false,
+  });
+
+  const offer = (slot: ListedSlot) => offerFor(slot, holdings, now, moving);
+  const showBookings = () =>
+    navigation.navigate("MyBookings", undefined, { pop: true });
+
+  function join({ locationId, type, date, startAt }: GymSlot) {
+    const query = new URLSearchParams({ locationId, type, date, startAt });
+    navigation.navigate("SignUp", { returnTo: `/book?${query}` });
+  }
+
+  function action(slot: ListedSlot): ButtonProps {
+    const offered = offer(slot);
+    const { step } = offered;
+    const disabled = step === "past";
+    if (!isMember)
+      return { label: t("booking.offer.join"), onPress: () => join(slot), disabled };
+    if (step === "yours" || step === "waiting" || step === "blocked")
+      return { label: t("booking.offer.view"), variant: "outlined", onPress: showBookings };
+    const intent: Intent = {
+      step: step === "past" ? "book" : step,
+      slot,
+      booking: "booking" in offered ? offered.booking : undefined,
+    };
+    return {
+      label: t(`booking.offer.${intent.step}`),
+      variant: step === "wait" ? "outlined" : "filled",
+      disabled: disabled || lockedOut,
+      onPress: () =>
+        setSheet(({ opened }) => ({ intent, opened: opened + 1, visible: true })),
+    };
+  }
+
+  return {
+    isMember,
+    lockedOut,
+    moving,
+    now,
+    offer,
+    action,
+    showBookings,
+    sheet,
+    closeSheet: () => setSheet((shown) => ({ ...shown, visible: false })),
+  };
+}
+
+export type BookingFlow = ReturnType<typeof useBookingFlow>;

@@ -1,0 +1,63 @@
+import type { GymLocation } from "@gym/contract/locations/location";
+import { BOOKABLE_TYPES } from "@gym/contract/locations/location";
+import { skipToken } from "@reduxjs/toolkit/query";
+import { useState } from "react";
+import { useGymSlotsQuery, useSlotDaysQuery } from "../../../api/bookingService";
+import type { ListedSlot } from "./offers";
+import { useLive, type BookingFlow } from "./useBookingFlow";
+
+export interface SlotChoice {
+  type?: string;
+  date?: string;
+  startAt?: string;
+}
+
+export const kindsAt = (gym: GymLocation | undefined) =>
+  BOOKABLE_TYPES.filter((type) =>
+    gym?.facilities.some((booth) => booth.bookable && booth.type === type),
+  );
+
+/** The picker's kind, day and slot. Whatever has not been chosen falls to the first that is free. */
+export function useSlotChoice(
+  gym: GymLocation | undefined,
+  wanted: SlotChoice,
+  flow: BookingFlow,
+) {
+  const kinds = kindsAt(gym);
+  const asked = flow.moving?.type ?? wanted.type;
+  const type = kinds.find((kind) => kind === asked) ?? kinds[0];
+  const daysQuery = useSlotDaysQuery(
+    gym && type ? { params: { id: gym.id }, query: { type } } : skipToken,
+    useLive(10),
+  );
+  const days = daysQuery.currentData?.items ?? [];
+  const dayOn = (date?: string) => days.find((each) => each.date === date);
+
+  // Remembered, so that the day does not change under the member when it fills up.
+  const [opened, setOpened] = useState<SlotChoice>({});
+  const firstFree = days.find(({ freeCount }) => freeCount > 0) ?? days[0];
+  if (firstFree && opened.type !== type) setOpened({ type, date: firstFree.date });
+  const day = dayOn(wanted.date) ?? dayOn(opened.date) ?? firstFree;
+
+  const slotsQuery = useGymSlotsQuery(
+    gym && type && day
+      ? { params: { id: gym.id }, query: { type, date: day.date } }
+      : skipToken,
+    useLive(3),
+  );
+  const slots: ListedSlot[] =
+    gym && type
+      ? (slotsQuery.currentData?.items ?? []).map((slot) => ({
+          ...slot,
+          type,
+          locationId: gym.id,
+          locationName: gym.name,
+        }))
+      : [];
+  const ahead = slots.filter((slot) => flow.offer(slot).step !== "past");
+  const slot =
+    ahead.find(({ startAt }) => startAt === wanted.startAt) ??
+    ahead.find(({ state }) => state === "free");
+
+  return { kinds, type, daysQuery, days, day, slotsQuery, slots, slot };
+}

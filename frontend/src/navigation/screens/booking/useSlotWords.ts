@@ -1,0 +1,58 @@
+import { MOST_UPCOMING, MOST_WAITS } from "@gym/contract/booking/limits";
+import type { SlotTime } from "@gym/contract/booking/slots";
+import { MINUTE } from "@gym/contract/core/durations";
+import type { BookableType } from "@gym/contract/locations/location";
+import { useDayName } from "../../../components";
+import { useServerNow } from "../../../hooks/useServerNow";
+import { useI18n } from "../../../i18n";
+import { dayOf } from "../../../utils/dates";
+import type { Offer } from "./offers";
+import { differsFromPhone, zoneOf } from "./slotTimes";
+
+/** Puts slots into words, on the gym's clock. */
+export function useSlotWords() {
+  const { t, format } = useI18n();
+  const dayName = useDayName();
+  const now = useServerNow(MINUTE);
+
+  const marked = (text: string, slot: SlotTime) =>
+    slot.repeatedHour ? `${text} ${zoneOf(slot)}` : text;
+  const kind = (type: BookableType) => t(`common.facility.${type}`);
+  const day = (slot: SlotTime) =>
+    dayName(slot.date, dayOf(now, slot.utcOffsetMinutes));
+  const time = (slot: SlotTime) =>
+    marked(format.time(slot.startAt, slot.utcOffsetMinutes), slot);
+
+  function reason(offer: Offer): string | undefined {
+    if (offer.step === "yours") return t("booking.offer.yours");
+    if (offer.step === "waiting")
+      return t("booking.offer.waiting", { place: offer.wait.place });
+    const limit = "limit" in offer ? offer.limit : undefined;
+    if (!limit) return undefined;
+    return t(`booking.limits.${limit.code}`, {
+      most: limit.code === "wait_limit" ? MOST_WAITS : MOST_UPCOMING,
+      ...("booking" in limit && {
+        kind: kind(limit.booking.type).toLowerCase(),
+        day: format.day(limit.booking.date, "long"),
+        time: time(limit.booking),
+      }),
+    });
+  }
+
+  return {
+    kind,
+    day,
+    time,
+    reason,
+    when: (slot: SlotTime) => `${day(slot)} · ${time(slot)}`,
+    span: (slot: SlotTime) =>
+      marked(
+        format.timeRange(slot.startAt, slot.endAt, slot.utcOffsetMinutes),
+        slot,
+      ),
+    zoneNote: (slot: SlotTime) =>
+      differsFromPhone(slot)
+        ? t("booking.gymTime", { zone: zoneOf(slot) })
+        : undefined,
+  };
+}
