@@ -3,6 +3,7 @@ import { CodeService } from "../accounts/codeService";
 import { CredentialService } from "../accounts/credentialService";
 import { MemberService } from "../accounts/memberService";
 import { ClosureService } from "../booking/closureService";
+import { FinderService } from "../booking/finderService";
 import { PlacementService } from "../booking/placementService";
 import { ReleaseService } from "../booking/releaseService";
 import { BookingService } from "../booking/service";
@@ -127,6 +128,7 @@ export function createServices(platform: Platform) {
   const gymSearch = new GymSearchService(platform, directory, crowding);
   const crowdHistory = new CrowdHistoryService(platform, directory, crowding);
   const forecast = new ForecastService(platform, directory, crowdHistory);
+  const slotFinder = new FinderService(directory, slots, gymSearch, forecast);
 
   return {
     signIns,
@@ -158,6 +160,7 @@ export function createServices(platform: Platform) {
     releases,
     bookings,
     closures,
+    slotFinder,
 
     charges,
     memberships,

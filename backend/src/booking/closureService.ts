@@ -1,4 +1,4 @@
-import type { SlotTime } from "@gym/contract/booking/slots";
+import { nearestSlots } from "@gym/contract/booking/slotTimes";
 import type { GymLocation } from "@gym/contract/locations/location";
 import type { NewOutage, Outage } from "@gym/contract/staff/bookings";
 import { locationAdminErrors } from "@gym/contract/staff/locations";
@@ -18,7 +18,6 @@ import type { SlotService } from "./slotService";
 import type { WaitService } from "./waitService";
 import { noticeAbout } from "./wording";
 
-const ALTERNATIVES_OFFERED = 3;
 const ALREADY_OVER = {
   en: "This span is already over.",
   ja: "この期間はすでに終了しています。",
@@ -46,14 +45,6 @@ function whatHits(booking: BookingRow, gym: GymLocation, outages: OutageRow[]) {
         overlaps(booking, { start: +startAt, end: +endAt }),
     );
   return inService ? null : "out_of_order";
-}
-
-function closestTo(start: number, free: SlotTime[]): SlotTime[] {
-  const gap = ({ startAt }: SlotTime) => Math.abs(Date.parse(startAt) - start);
-  return [...free]
-    .sort((a, b) => gap(a) - gap(b))
-    .slice(0, ALTERNATIVES_OFFERED)
-    .sort((a, b) => a.startAt.localeCompare(b.startAt));
 }
 
 /** Out-of-order spans, and what any edit of a gym does to its bookings and waits. */
@@ -145,7 +136,7 @@ export class ClosureService {
               : "booking_out_of_order",
             booking,
             now,
-            closestTo(booking.start, free),
+            nearestSlots(free, booking.start),
           ),
         );
       await this.notices.send(tx, notices);

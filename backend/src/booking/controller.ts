@@ -6,7 +6,7 @@ import type { Services } from "../app/services";
 import type { Api } from "../http/api";
 import { languageOf } from "../http/language";
 
-function slotController(api: Api, { slots }: Services): void {
+function slotController(api: Api, { slots, slotFinder }: Services): void {
   api.handle(slotRoutes.facilitySlots, ({ params, query }) =>
     slots.ofFacility(params.id, query.date).then(wholePage),
   );
@@ -18,6 +18,9 @@ function slotController(api: Api, { slots }: Services): void {
   );
   api.handle(slotRoutes.offers, ({ params }) =>
     slots.offers(params.id).then(wholePage),
+  );
+  api.handle(slotRoutes.findSlots, ({ query }) =>
+    slotFinder.find(query).then(wholePage),
   );
 }
 

@@ -7,6 +7,7 @@ import {
   type GymLocation,
 } from "@gym/contract/locations/location";
 import { LRUCache } from "lru-cache";
+import { DateTime } from "luxon";
 import { openSpansOn, type Span } from "../locations/openingHours";
 import {
   addDays,
@@ -43,12 +44,19 @@ export const overlaps = (a: Span, b: Span): boolean =>
 export const boothsOf = (gym: GymLocation, type: FacilityType): Facility[] =>
   gym.facilities.filter((booth) => booth.bookable && booth.type === type);
 
-export const slotTime = (zone: string, { start, end }: Span): SlotTime => ({
-  startAt: new Date(start).toISOString(),
-  endAt: new Date(end).toISOString(),
-  date: localDayAt(zone, start).date,
-  utcOffsetMinutes: utcOffsetMinutes(zone, start),
-});
+export function slotTime(zone: string, { start, end }: Span): SlotTime {
+  const { date, steadyOffset } = localDayAt(zone, start);
+  const isRepeated =
+    steadyOffset === null &&
+    DateTime.fromMillis(start, { zone }).getPossibleOffsets().length > 1;
+  return {
+    startAt: new Date(start).toISOString(),
+    endAt: new Date(end).toISOString(),
+    date,
+    utcOffsetMinutes: utcOffsetMinutes(zone, start),
+    ...(isRepeated && { repeatedHour: true }),
+  };
+}
 
 // Every gym in a zone shares these, which spares each request a hundred date conversions.
 const grids = new LRUCache<string, Cell[]>({ max: 1000 });
@@ -113,7 +121,7 @@ export function slotsOn(timetable: Timetable, date: string): Slot[] {
       if (!liesWithin(open, cell)) continue;
       const state = cell.start <= now ? "past" : boothState(busy, cell);
       if (state === "out_of_order") continue;
-      const { startAt, endAt, utcOffsetMinutes } = cell.time;
+      const { startAt, endAt, utcOffsetMinutes, repeatedHour } = cell.time;
       const freeCount = state === "free" ? 1 : 0;
       const known = slots.get(startAt);
       // The first free booth is the one that a booking gets, so the slot has its length.
@@ -125,6 +133,7 @@ export function slotsOn(timetable: Timetable, date: string): Slot[] {
           endAt,
           date,
           utcOffsetMinutes,
+          repeatedHour,
           state,
           freeCount,
         });

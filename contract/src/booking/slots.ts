@@ -13,6 +13,10 @@ export const slotTimeSchema = z.object({
   endAt: instant,
   date: calendarDate.describe("The day on which it starts, at the gym"),
   utcOffsetMinutes: z.int(),
+  repeatedHour: z
+    .literal(true)
+    .optional()
+    .describe("The gym's clocks show this time twice, as they go back"),
 });
 export type SlotTime = z.infer<typeof slotTimeSchema>;
 

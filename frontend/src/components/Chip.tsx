@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from "react";
+import type { ComponentPropsWithRef } from "react";
 import {
   ScrollView,
   StyleSheet,
@@ -64,9 +64,11 @@ export function Chip({
 export function ChipRow({
   label,
   children,
-}: PropsWithChildren<{ label: string }>) {
+  ...scrolling
+}: { label: string } & Pick<ComponentPropsWithRef<typeof ScrollView>, "children" | "ref" | "onContentSizeChange">) {
   return (
     <ScrollView
+      {...scrolling}
       horizontal
       role="group"
       aria-label={label}

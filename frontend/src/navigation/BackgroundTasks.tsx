@@ -6,6 +6,7 @@ import { useOpenLink } from "../hooks/useOpenLink";
 import { useMemberId, useStage } from "../store/session";
 import { ReturnAfterJoining } from "./onboarding/ReturnAfterJoining";
 import { MessageLanguage } from "./screens/account/MessageLanguage";
+import { BookingReminders } from "./screens/booking/BookingReminders";
 import { VisitReminders } from "./screens/reminders/VisitReminders";
 import { LogSending } from "./screens/sync/LogSending";
 
@@ -19,6 +20,7 @@ const MEMBER_TASKS: Record<string, ComponentType> = {
 
   // Scheduling reminders
   VisitReminders,
+  BookingReminders,
 
   // Importing steps
 };

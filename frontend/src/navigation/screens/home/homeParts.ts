@@ -1,6 +1,7 @@
 import type { ComponentType } from "react";
 import { AccountButton } from "../account/AccountButton";
 import { VerifyEmailCard } from "../account/VerifyEmailCard";
+import { NextBookingCard } from "../booking/NextBookingCard";
 import { InboxButton } from "../inbox/InboxButton";
 
 /** Home's round buttons, left to right. */
@@ -23,6 +24,7 @@ export const HOME_CARDS: Record<string, ComponentType> = {
   // Home gym's crowding
 
   // Next booking
+  NextBookingCard,
 
   // Steps and weight
 
