@@ -302,7 +302,9 @@ describe("hours and clocks", () => {
       { startAt: "2041-10-27T00:00:00.000Z", utcOffsetMinutes: 120 },
       { startAt: "2041-10-27T01:00:00.000Z", utcOffsetMinutes: 60 },
     ]);
-    expect(autumn.filter((slot) => slot.repeatedHour)).toEqual(autumn.slice(4, 8));
+    expect(autumn.filter((slot) => slot.repeatedHour)).toEqual(
+      autumn.slice(4, 8),
+    );
     for (const { startAt } of twice)
       expect(
         outcomeOf(await gym.book(await client.makeMember(), startAt)),

@@ -1,8 +1,8 @@
 import type { Booking } from "@gym/contract/booking/bookings";
 import type { Language } from "@gym/contract/core/language";
+import { FACILITY_NAMES } from "@gym/contract/locations/facilityNames";
 import type { GymLocation } from "@gym/contract/locations/location";
 import ical, { ICalEventStatus } from "ical-generator";
-import { KIND_NAMES } from "./wording";
 
 // The library escapes line feeds, but a lone carriage return also ends a line for some readers.
 const oneLine = (text: string) => text.replace(/\p{Cc}+/gu, " ");
@@ -21,7 +21,7 @@ export function calendarFile(
     start: new Date(booking.startAt),
     end: new Date(booking.endAt),
     summary: oneLine(
-      `${KIND_NAMES[booking.type][language]} · ${booking.facilityName}`,
+      `${FACILITY_NAMES[language][booking.type]} · ${booking.facilityName}`,
     ),
     location: {
       title: oneLine(`${gym.name}, ${gym.area}`),

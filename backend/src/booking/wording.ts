@@ -1,21 +1,9 @@
 import type { SlotTime } from "@gym/contract/booking/slots";
-import {
-  phrase,
-  type Language,
-  type Wording,
-} from "@gym/contract/core/language";
+import { phrase, type Language } from "@gym/contract/core/language";
+import { FACILITY_NAMES } from "@gym/contract/locations/facilityNames";
 import type { BookableType } from "@gym/contract/locations/location";
 import type { NewNotice } from "../notices/service";
 import { dateTimeInWords } from "../time/wording";
-
-export const KIND_NAMES: Record<BookableType, Wording> = {
-  self_esthetic: { en: "Self beauty", ja: "セルフエステ" },
-  hair_removal: { en: "Hair removal", ja: "セルフ脱毛" },
-  whitening: { en: "Whitening", ja: "ホワイトニング" },
-  nail: { en: "Nail", ja: "セルフネイル" },
-  massage_chair: { en: "Massage chair", ja: "マッサージチェア" },
-  golf: { en: "Golf", ja: "ゴルフ" },
-};
 
 const CANCELLED = {
   en: "Your booking was cancelled",
@@ -90,7 +78,7 @@ export function noticeAbout(
     const inWords = (instant: string | number) =>
       dateTimeInWords(new Date(instant), timeZone, language);
     const values = {
-      kind: KIND_NAMES[type][language],
+      kind: FACILITY_NAMES[language][type],
       gym: subject.locationName,
       when: inWords(subject.start),
       times: (alternatives ?? [])

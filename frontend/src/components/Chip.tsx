@@ -65,7 +65,10 @@ export function ChipRow({
   label,
   children,
   ...scrolling
-}: { label: string } & Pick<ComponentPropsWithRef<typeof ScrollView>, "children" | "ref" | "onContentSizeChange">) {
+}: { label: string } & Pick<
+  ComponentPropsWithRef<typeof ScrollView>,
+  "children" | "ref" | "onContentSizeChange"
+>) {
   return (
     <ScrollView
       {...scrolling}

@@ -139,7 +139,8 @@ export const booking = defineStrings({
       nearGym: "Near %{gym}",
       nearMe: "Near me",
       noPlace: "Share your location, or choose a gym, to search nearby.",
-      noPosition: "Your location isn't available, so choose a gym to start from.",
+      noPosition:
+        "Your location isn't available, so choose a gym to start from.",
       results: "Earliest free",
       none: "Nothing is free nearby at that time. Try another day or time.",
       km: "%{km} km",

@@ -1,3 +1,4 @@
+import { FACILITY_NAMES } from "@gym/contract/locations/facilityNames";
 import { defineStrings } from "../defineStrings";
 
 export const common = defineStrings({
@@ -59,15 +60,7 @@ export const common = defineStrings({
       message: "This link is old or mistyped.",
       action: "Go to the start",
     },
-    facility: {
-      machines: "Machines",
-      self_esthetic: "Self-esthetic",
-      hair_removal: "Hair removal",
-      whitening: "Whitening",
-      nail: "Nail care",
-      massage_chair: "Massage chair",
-      golf: "Golf",
-    },
+    facility: FACILITY_NAMES.en,
     crowd: {
       low: "Low",
       medium: "Medium",
@@ -143,15 +136,7 @@ export const common = defineStrings({
       message: "リンクが古いか、間違っているようです。",
       action: "最初の画面へ",
     },
-    facility: {
-      machines: "マシン",
-      self_esthetic: "セルフエステ",
-      hair_removal: "セルフ脱毛",
-      whitening: "ホワイトニング",
-      nail: "セルフネイル",
-      massage_chair: "マッサージチェア",
-      golf: "ゴルフ",
-    },
+    facility: FACILITY_NAMES.ja,
     crowd: {
       low: "空いています",
       medium: "やや混雑",

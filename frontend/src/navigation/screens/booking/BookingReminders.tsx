@@ -4,7 +4,10 @@ import { useHoldingsQuery } from "../../../api/bookingService";
 import { useRemindersQuery } from "../../../api/reminderService";
 import { clockOffset } from "../../../api/serverClock";
 import { reportError } from "../../../device/crashReports";
-import { notificationPermission, setNotifications } from "../../../device/notifications";
+import {
+  notificationPermission,
+  setNotifications,
+} from "../../../device/notifications";
 import { usePermission } from "../../../hooks/usePermission";
 import { useI18n } from "../../../i18n";
 
@@ -13,7 +16,8 @@ const LEAD = 30 * MINUTE;
 /** Keeps the phone's reminders equal to the server's bookings, wherever those were made, moved or cancelled. */
 export function BookingReminders() {
   const { t, format } = useI18n();
-  const bookings = useHoldingsQuery(undefined, { pollingInterval: 5 * MINUTE }).data?.bookings;
+  const bookings = useHoldingsQuery(undefined, { pollingInterval: 5 * MINUTE })
+    .data?.bookings;
   const wanted = useRemindersQuery().data?.bookingReminder;
   const { state: permission } = usePermission(notificationPermission);
   // The phone rings by its own clock, which may be wrong.
@@ -26,9 +30,16 @@ export function BookingReminders() {
         kind: t(`common.facility.${booking.type}`),
         time: format.time(booking.startAt, booking.utcOffsetMinutes),
       }),
-      body: t("booking.reminder.body", { gym: booking.locationName, booth: booking.facilityName }),
+      body: t("booking.reminder.body", {
+        gym: booking.locationName,
+        booth: booking.facilityName,
+      }),
       link: "/bookings",
-      when: { at: new Date(Date.parse(booking.startAt) - LEAD - phoneLag).toISOString() },
+      when: {
+        at: new Date(
+          Date.parse(booking.startAt) - LEAD - phoneLag,
+        ).toISOString(),
+      },
     }));
     setNotifications("booking", wanted ? planned : []).catch(reportError);
   }, [bookings, wanted, permission, phoneLag, t, format]);

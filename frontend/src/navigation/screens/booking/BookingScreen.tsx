@@ -1,4 +1,7 @@
-import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from "@react-navigation/native";
 import {
   Banner,
   EmptyBox,
@@ -8,7 +11,6 @@ import {
   Text,
 } from "../../../components";
 import { useI18n } from "../../../i18n";
-import { MembershipNotice } from "../billing/MembershipNotice";
 import { ChooseGym } from "./components/ChooseGym";
 import { KindChips } from "./components/KindChips";
 import { SlotFooter } from "./components/SlotFooter";
@@ -19,7 +21,8 @@ import { useGymOrHome } from "./useGymOrHome";
 import { useSlotChoice, type SlotChoice } from "./useSlotChoice";
 import { useSlotWords } from "./useSlotWords";
 
-type Params = (SlotChoice & { locationId?: string; moveId?: string }) | undefined;
+type Params =
+  (SlotChoice & { locationId?: string; moveId?: string }) | undefined;
 
 export function BookingScreen({ route }: StaticScreenProps<Params>) {
   const { t } = useI18n();
@@ -32,7 +35,8 @@ export function BookingScreen({ route }: StaticScreenProps<Params>) {
   const { type, slot } = choice;
   const { moving } = flow;
 
-  const choose = (changes: SlotChoice) => navigation.setParams(changes as never);
+  const choose = (changes: SlotChoice) =>
+    navigation.setParams(changes as never);
   const findElsewhere = () =>
     navigation.navigate("FindSlot", { type, locationId: gym?.id, moveId });
 
@@ -76,9 +80,17 @@ export function BookingScreen({ route }: StaticScreenProps<Params>) {
       title={t(moving ? "booking.moveTitle" : "booking.title")}
       actions={
         <>
-          <IconButton icon="search" label={t("booking.find.title")} onPress={findElsewhere} />
+          <IconButton
+            icon="search"
+            label={t("booking.find.title")}
+            onPress={findElsewhere}
+          />
           {flow.isMember && (
-            <IconButton icon="list" label={t("booking.mine.title")} onPress={flow.showBookings} />
+            <IconButton
+              icon="list"
+              label={t("booking.mine.title")}
+              onPress={flow.showBookings}
+            />
           )}
         </>
       }
@@ -92,7 +104,6 @@ export function BookingScreen({ route }: StaticScreenProps<Params>) {
         )
       }
     >
-      {flow.lockedOut && <MembershipNotice />}
       {isUnknown ? (
         <ChooseGym message={t("booking.noGym")} />
       ) : (

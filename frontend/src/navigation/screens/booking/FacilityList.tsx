@@ -1,4 +1,7 @@
-import type { BookableType, GymLocation } from "@gym/contract/locations/location";
+import type {
+  BookableType,
+  GymLocation,
+} from "@gym/contract/locations/location";
 import { useNavigation } from "@react-navigation/native";
 import { Fragment } from "react";
 import { useFacilityOffersQuery } from "../../../api/bookingService";
@@ -13,7 +16,8 @@ export function FacilityList({ gym }: { gym: GymLocation }) {
   const { t } = useI18n();
   const words = useSlotWords();
   const navigation = useNavigation();
-  const offers = useFacilityOffersQuery({ params: { id: gym.id } }, useLive(30)).currentData?.items;
+  const offers = useFacilityOffersQuery({ params: { id: gym.id } }, useLive(30))
+    .currentData?.items;
   const bookable = kindsAt(gym);
   const types = [...new Set(gym.facilities.map(({ type }) => type))];
 
@@ -36,7 +40,13 @@ export function FacilityList({ gym }: { gym: GymLocation }) {
               <Stack gap="xxs" grow>
                 <Text variant="row">{t(`common.facility.${type}`)}</Text>
                 <Text variant="caption">
-                  {kind ? nextFree(kind) : t(type === "machines" ? "booking.noBooking" : "booking.notBookable")}
+                  {kind
+                    ? nextFree(kind)
+                    : t(
+                        type === "machines"
+                          ? "booking.noBooking"
+                          : "booking.notBookable",
+                      )}
                 </Text>
               </Stack>
               {kind && (
@@ -45,7 +55,9 @@ export function FacilityList({ gym }: { gym: GymLocation }) {
                   variant="outlined"
                   label={t("booking.book")}
                   aria-label={t("booking.bookKind", { kind: words.kind(kind) })}
-                  onPress={() => navigation.navigate("Booking", { locationId: gym.id, type })}
+                  onPress={() =>
+                    navigation.navigate("Booking", { locationId: gym.id, type })
+                  }
                 />
               )}
             </Row>

@@ -1,5 +1,8 @@
 import { BOOKABLE_TYPES } from "@gym/contract/locations/location";
-import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from "@react-navigation/native";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
 import { useFoundSlotsQuery } from "../../../api/bookingService";
@@ -18,7 +21,6 @@ import { usePosition } from "../../../hooks/usePosition";
 import { useToday } from "../../../hooks/useToday";
 import { useI18n } from "../../../i18n";
 import { addDays } from "../../../utils/dates";
-import { MembershipNotice } from "../billing/MembershipNotice";
 import { ChooseGym } from "./components/ChooseGym";
 import { FoundSlotRow } from "./components/FoundSlotRow";
 import { KindChips } from "./components/KindChips";
@@ -30,7 +32,8 @@ import { useSlotWords } from "./useSlotWords";
 
 const DAYS_OFFERED = 7;
 
-type Params = { type?: string; locationId?: string; moveId?: string } | undefined;
+type Params =
+  { type?: string; locationId?: string; moveId?: string } | undefined;
 
 export function FindSlotScreen({ route }: StaticScreenProps<Params>) {
   const { t } = useI18n();
@@ -52,11 +55,22 @@ export function FindSlotScreen({ route }: StaticScreenProps<Params>) {
     BOOKABLE_TYPES[0];
   const nearMe = prefersHere || isUnknown;
   const centre = nearMe ? position : gym && {};
-  const search = { type, locationId: gym?.id, date, ...centre, ...(part && DAY_PARTS[part]) };
-  const results = useFoundSlotsQuery(centre ? { query: search } : skipToken, useLive(15));
+  const search = {
+    type,
+    locationId: gym?.id,
+    date,
+    ...centre,
+    ...(part && DAY_PARTS[part]),
+  };
+  const results = useFoundSlotsQuery(
+    centre ? { query: search } : skipToken,
+    useLive(15),
+  );
   const first = results.currentData?.items[0];
   const zoneNote = first && words.zoneNote(first);
-  const days = Array.from({ length: DAYS_OFFERED }, (_, n) => addDays(today, n));
+  const days = Array.from({ length: DAYS_OFFERED }, (_, n) =>
+    addDays(today, n),
+  );
 
   function searchNearMe() {
     setPrefersHere(true);
@@ -66,9 +80,16 @@ export function FindSlotScreen({ route }: StaticScreenProps<Params>) {
   function list() {
     if (nearMe && !position && !locating) {
       const canAsk = permission === "askable" && !failed;
-      return <ChooseGym message={t(canAsk ? "booking.find.noPlace" : "booking.find.noPosition")} />;
+      return (
+        <ChooseGym
+          message={t(
+            canAsk ? "booking.find.noPlace" : "booking.find.noPosition",
+          )}
+        />
+      );
     }
-    if (!nearMe && !gym) return <QueryView query={gymQuery}>{() => null}</QueryView>;
+    if (!nearMe && !gym)
+      return <QueryView query={gymQuery}>{() => null}</QueryView>;
     return (
       <QueryView query={results}>
         {({ items }) =>
@@ -76,7 +97,11 @@ export function FindSlotScreen({ route }: StaticScreenProps<Params>) {
             <EmptyBox message={t("booking.find.none")} />
           ) : (
             items.map((found) => (
-              <FoundSlotRow key={found.locationId + found.startAt} found={found} flow={flow} />
+              <FoundSlotRow
+                key={found.locationId + found.startAt}
+                found={found}
+                flow={flow}
+              />
             ))
           )
         }
@@ -85,8 +110,10 @@ export function FindSlotScreen({ route }: StaticScreenProps<Params>) {
   }
 
   return (
-    <Screen title={t("booking.find.title")} overline={flow.moving && t("booking.moveTitle")}>
-      {flow.lockedOut && <MembershipNotice />}
+    <Screen
+      title={t("booking.find.title")}
+      overline={flow.moving && t("booking.moveTitle")}
+    >
       <KindChips
         kinds={flow.moving ? [type] : BOOKABLE_TYPES}
         value={type}
@@ -104,14 +131,18 @@ export function FindSlotScreen({ route }: StaticScreenProps<Params>) {
           ))}
         </ChipRow>
         <ChipRow label={t("booking.find.time")}>
-          {[undefined, ...PART_NAMES.slice(1), ...PART_NAMES.slice(0, 1)].map((name) => (
-            <Chip
-              key={name ?? "any"}
-              label={t(name ? `booking.parts.${name}` : "booking.find.anyTime")}
-              selected={name === part}
-              onPress={() => setPart(name)}
-            />
-          ))}
+          {[undefined, ...PART_NAMES.slice(1), ...PART_NAMES.slice(0, 1)].map(
+            (name) => (
+              <Chip
+                key={name ?? "any"}
+                label={t(
+                  name ? `booking.parts.${name}` : "booking.find.anyTime",
+                )}
+                selected={name === part}
+                onPress={() => setPart(name)}
+              />
+            ),
+          )}
         </ChipRow>
         <ChipRow label={t("booking.find.where")}>
           {gym && (

@@ -1,9 +1,16 @@
 import type { Booking, Holdings } from "@gym/contract/booking/bookings";
-import { hasStarted, isUpcoming, MOST_UPCOMING } from "@gym/contract/booking/limits";
+import {
+  hasStarted,
+  isUpcoming,
+  MOST_UPCOMING,
+} from "@gym/contract/booking/limits";
 import { SECOND } from "@gym/contract/core/durations";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { useBookingListInfiniteQuery, useHoldingsQuery } from "../../../api/bookingService";
+import {
+  useBookingListInfiniteQuery,
+  useHoldingsQuery,
+} from "../../../api/bookingService";
 import { refreshShownData } from "../../../api/connection";
 import { itemsOf } from "../../../api/defineService";
 import { useRemindersQuery } from "../../../api/reminderService";
@@ -73,7 +80,11 @@ export function MyBookingsScreen() {
           onCancel={() => askToCancel(booking)}
         />
       ))}
-      {current.length > 0 ? <ReminderHint /> : <EmptyBox message={t("booking.mine.none")} />}
+      {current.length > 0 ? (
+        <ReminderHint />
+      ) : (
+        <EmptyBox message={t("booking.mine.none")} />
+      )}
       {waits.length > 0 && <SectionHeader title={t("booking.mine.waits")} />}
       {waits.map((wait) => (
         <WaitRow key={wait.id} wait={wait} />
@@ -87,7 +98,11 @@ export function MyBookingsScreen() {
         title={t("booking.mine.title")}
         onRefresh={refreshShownData}
         actions={
-          <IconButton icon="search" label={t("booking.find.title")} onPress={() => navigation.navigate("FindSlot")} />
+          <IconButton
+            icon="search"
+            label={t("booking.find.title")}
+            onPress={() => navigation.navigate("FindSlot")}
+          />
         }
         header={
           <>
@@ -104,9 +119,20 @@ export function MyBookingsScreen() {
             {() => <EmptyBox message={t("booking.mine.noHistory")} />}
           </QueryView>
         }
-        footer={<Button label={t("booking.title")} onPress={() => navigation.navigate("Booking")} />}
+        footer={
+          <Button
+            label={t("booking.title")}
+            onPress={() => navigation.navigate("Booking")}
+          />
+        }
       />
-      {cancelling && <CancelSheet booking={cancelling} visible={asking} onClose={() => setAsking(false)} />}
+      {cancelling && (
+        <CancelSheet
+          booking={cancelling}
+          visible={asking}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </>
   );
 }

@@ -37,14 +37,34 @@ export function NextBookingCard() {
       )}
       <Card style={{ gap: space.xs, paddingBottom: space.xs }}>
         <Text variant="overline" heading={2}>
-          {gym && kinds.length > 0 ? t("booking.home.bookAt", { gym: gym.name }) : t("booking.title")}
+          {gym && kinds.length > 0
+            ? t("booking.home.bookAt", { gym: gym.name })
+            : t("booking.title")}
         </Text>
         {kinds.length > 0 && (
-          <KindChips kinds={kinds} onChange={(type) => navigation.navigate("Booking", { type })} />
+          <KindChips
+            kinds={kinds}
+            onChange={(type) => navigation.navigate("Booking", { type })}
+          />
         )}
-        <Row wrap gap="none" justify="space-between" style={{ marginHorizontal: -space.lg }}>
-          <Button variant="text" icon="search" label={t("booking.find.title")} onPress={() => navigation.navigate("FindSlot")} />
-          <Button variant="text" icon="list" label={t("booking.mine.title")} onPress={showBookings} />
+        <Row
+          wrap
+          gap="none"
+          justify="space-between"
+          style={{ marginHorizontal: -space.lg }}
+        >
+          <Button
+            variant="text"
+            icon="search"
+            label={t("booking.find.title")}
+            onPress={() => navigation.navigate("FindSlot")}
+          />
+          <Button
+            variant="text"
+            icon="list"
+            label={t("booking.mine.title")}
+            onPress={showBookings}
+          />
         </Row>
       </Card>
     </>

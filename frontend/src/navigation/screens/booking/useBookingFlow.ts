@@ -11,7 +11,12 @@ import { useOnScreen } from "../../../hooks/useOnScreen";
 import { useServerNow } from "../../../hooks/useServerNow";
 import { useI18n } from "../../../i18n";
 import { useStage } from "../../../store/session";
-import { NOTHING_HELD, offerFor, type GymSlot, type ListedSlot } from "./offers";
+import {
+  NOTHING_HELD,
+  offerFor,
+  type GymSlot,
+  type ListedSlot,
+} from "./offers";
 
 /** What the sheet asks the member to confirm. It stays as opened, so that Retry repeats the same request. */
 export interface Intent {
@@ -41,7 +46,11 @@ export function useBookingFlow(moveId?: string) {
   const moving = holdings.bookings.find(
     (booking) => booking.id === moveId && isUpcoming(booking, now),
   );
-  const [sheet, setSheet] = useState<{ intent?: Intent; opened: number; visible: boolean }>({
+  const [sheet, setSheet] = useState<{
+    intent?: Intent;
+    opened: number;
+    visible: boolean;
+  }>({
     opened: 0,
     visible: false,
   });
@@ -60,9 +69,17 @@ export function useBookingFlow(moveId?: string) {
     const { step } = offered;
     const disabled = step === "past";
     if (!isMember)
-      return { label: t("booking.offer.join"), onPress: () => join(slot), disabled };
+      return {
+        label: t("booking.offer.join"),
+        onPress: () => join(slot),
+        disabled,
+      };
     if (step === "yours" || step === "waiting" || step === "blocked")
-      return { label: t("booking.offer.view"), variant: "outlined", onPress: showBookings };
+      return {
+        label: t("booking.offer.view"),
+        variant: "outlined",
+        onPress: showBookings,
+      };
     const intent: Intent = {
       step: step === "past" ? "book" : step,
       slot,
@@ -73,7 +90,11 @@ export function useBookingFlow(moveId?: string) {
       variant: step === "wait" ? "outlined" : "filled",
       disabled: disabled || lockedOut,
       onPress: () =>
-        setSheet(({ opened }) => ({ intent, opened: opened + 1, visible: true })),
+        setSheet(({ opened }) => ({
+          intent,
+          opened: opened + 1,
+          visible: true,
+        })),
     };
   }
 

@@ -2,15 +2,14 @@ import type { GymLocation } from "@gym/contract/locations/location";
 import { BOOKABLE_TYPES } from "@gym/contract/locations/location";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
-import { useGymSlotsQuery, useSlotDaysQuery } from "../../../api/bookingService";
+import {
+  useGymSlotsQuery,
+  useSlotDaysQuery,
+} from "../../../api/bookingService";
 import type { ListedSlot } from "./offers";
 import { useLive, type BookingFlow } from "./useBookingFlow";
 
-export interface SlotChoice {
-  type?: string;
-  date?: string;
-  startAt?: string;
-}
+export type SlotChoice = { type?: string; date?: string; startAt?: string };
 
 export const kindsAt = (gym: GymLocation | undefined) =>
   BOOKABLE_TYPES.filter((type) =>
@@ -36,7 +35,8 @@ export function useSlotChoice(
   // Remembered, so that the day does not change under the member when it fills up.
   const [opened, setOpened] = useState<SlotChoice>({});
   const firstFree = days.find(({ freeCount }) => freeCount > 0) ?? days[0];
-  if (firstFree && opened.type !== type) setOpened({ type, date: firstFree.date });
+  if (firstFree && opened.type !== type)
+    setOpened({ type, date: firstFree.date });
   const day = dayOn(wanted.date) ?? dayOn(opened.date) ?? firstFree;
 
   const slotsQuery = useGymSlotsQuery(

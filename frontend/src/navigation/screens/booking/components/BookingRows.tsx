@@ -2,7 +2,14 @@ import type { Booking, Wait } from "@gym/contract/booking/bookings";
 import { MINUTE } from "@gym/contract/core/durations";
 import { useNavigation } from "@react-navigation/native";
 import { useStopWaitingMutation } from "../../../../api/bookingService";
-import { Button, Pill, RetryBanner, Row, RowCard, Text } from "../../../../components";
+import {
+  Button,
+  Pill,
+  RetryBanner,
+  Row,
+  RowCard,
+  Text,
+} from "../../../../components";
 import { useI18n } from "../../../../i18n";
 import { useSlotWords } from "../useSlotWords";
 
@@ -15,11 +22,23 @@ export function WaitRow({ wait }: { wait: Wait }) {
   const until = format.dateTime(lapsesAt, wait.utcOffsetMinutes);
 
   return (
-    <RowCard overline={words.when(wait)} title={words.kind(wait.type)} detail={wait.locationName}>
-      <Text variant="label">{t("booking.mine.place", { place: wait.place, until })}</Text>
+    <RowCard
+      overline={words.when(wait)}
+      title={words.kind(wait.type)}
+      detail={wait.locationName}
+    >
+      <Text variant="label">
+        {t("booking.mine.place", { place: wait.place, until })}
+      </Text>
       <RetryBanner error={error} onRetry={stop} busy={isLoading} />
       <Row>
-        <Button small variant="outlined" label={t("booking.mine.stop")} busy={isLoading} onPress={stop} />
+        <Button
+          small
+          variant="outlined"
+          label={t("booking.mine.stop")}
+          busy={isLoading}
+          onPress={stop}
+        />
       </Row>
     </RowCard>
   );
@@ -36,9 +55,16 @@ export function HistoryRow({ booking }: { booking: Booking }) {
       : t(`booking.states.${state}`);
 
   return (
-    <RowCard overline={words.when(booking)} title={words.kind(type)} detail={booking.locationName}>
+    <RowCard
+      overline={words.when(booking)}
+      title={words.kind(type)}
+      detail={booking.locationName}
+    >
       <Row wrap justify="space-between">
-        <Pill label={outcome} icon={state === "attended" ? "checkmark" : undefined} />
+        <Pill
+          label={outcome}
+          icon={state === "attended" ? "checkmark" : undefined}
+        />
         <Button
           small
           variant="outlined"

@@ -12,6 +12,9 @@ export function ChooseGym({ message }: { message: string }) {
       ? navigation.navigate("Tabs", { screen: "Gyms" }, { pop: true })
       : navigation.navigate("BrowseGyms", undefined, { pop: true });
   return (
-    <EmptyBox message={message} action={{ label: t("booking.chooseGym"), onPress }} />
+    <EmptyBox
+      message={message}
+      action={{ label: t("booking.chooseGym"), onPress }}
+    />
   );
 }

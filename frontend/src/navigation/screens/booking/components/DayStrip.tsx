@@ -34,7 +34,11 @@ export function DayStrip({ days, value, onChange }: DayStripProps) {
   }
 
   return (
-    <ChipRow ref={strip} label={t("booking.day")} onContentSizeChange={setWidth}>
+    <ChipRow
+      ref={strip}
+      label={t("booking.day")}
+      onContentSizeChange={setWidth}
+    >
       {days.map((day) => (
         <Tile
           key={day.date}

@@ -4,7 +4,13 @@ import { useI18n } from "../../../../i18n";
 import type { BookingFlow } from "../useBookingFlow";
 import { useSlotWords } from "../useSlotWords";
 
-export function FoundSlotRow({ found, flow }: { found: FoundSlot; flow: BookingFlow }) {
+export function FoundSlotRow({
+  found,
+  flow,
+}: {
+  found: FoundSlot;
+  flow: BookingFlow;
+}) {
   const { t, format } = useI18n();
   const words = useSlotWords();
   const slot = { ...found, state: "free" as const };
@@ -23,7 +29,14 @@ export function FoundSlotRow({ found, flow }: { found: FoundSlot; flow: BookingF
       overline={words.day(slot)}
       title={words.span(slot)}
       detail={facts.filter(Boolean).join(" · ")}
-      trailing={<Button {...action} small variant="outlined" style={{ maxWidth: "45%" }} />}
+      trailing={
+        <Button
+          {...action}
+          small
+          variant="outlined"
+          style={{ maxWidth: "45%" }}
+        />
+      }
     >
       {reason ? <Text variant="label">{reason}</Text> : null}
     </RowCard>

@@ -21,7 +21,8 @@ export function LostRace({ intent, flow, onChoose }: LostRaceProps) {
     params: { id: locationId },
     query: { type, date },
   });
-  const canWait = flow.offer({ ...intent.slot, state: "taken" }).step === "wait";
+  const canWait =
+    flow.offer({ ...intent.slot, state: "taken" }).step === "wait";
   const isOpenToThem = (slot: ListedSlot) =>
     slot.startAt !== startAt && flow.offer(slot).step === intent.step;
 
@@ -38,7 +39,11 @@ export function LostRace({ intent, flow, onChoose }: LostRaceProps) {
           return (
             <>
               <Text color="secondary" role="alert">
-                {t(nearest.length > 0 ? "booking.sheet.lostMessage" : "booking.sheet.lostNone")}
+                {t(
+                  nearest.length > 0
+                    ? "booking.sheet.lostMessage"
+                    : "booking.sheet.lostNone",
+                )}
               </Text>
               {nearest.map((slot) => (
                 <RowCard
@@ -52,7 +57,9 @@ export function LostRace({ intent, flow, onChoose }: LostRaceProps) {
           );
         }}
       </QueryView>
-      {intent.booking && <Text variant="caption">{t("booking.sheet.kept")}</Text>}
+      {intent.booking && (
+        <Text variant="caption">{t("booking.sheet.kept")}</Text>
+      )}
       {canWait && (
         <Button
           variant="text"

@@ -65,7 +65,10 @@ export function SlotGrid({ slots, offer, chosen, onChoose }: SlotGridProps) {
           <View style={styles.grid}>
             {group.slots.map((slot) => {
               const state = stateOf(slot);
-              const [time, word] = [words.time(slot), t(`booking.slot.${state}`)];
+              const [time, word] = [
+                words.time(slot),
+                t(`booking.slot.${state}`),
+              ];
               return (
                 <View key={slot.startAt} style={[styles.cell, { width }]}>
                   <Tile

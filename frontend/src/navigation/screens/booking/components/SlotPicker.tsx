@@ -1,9 +1,4 @@
-import {
-  DateRow,
-  EmptyBox,
-  QueryView,
-  Text,
-} from "../../../../components";
+import { DateRow, EmptyBox, QueryView, Text } from "../../../../components";
 import { useI18n } from "../../../../i18n";
 import type { BookingFlow } from "../useBookingFlow";
 import type { SlotChoice, useSlotChoice } from "../useSlotChoice";
@@ -36,7 +31,9 @@ export function SlotPicker({ choice, flow, onChoose }: SlotPickerProps) {
         today={today}
         min={today}
         max={days.at(-1)?.date}
-        marked={days.filter((each) => each.freeCount > 0).map(({ date }) => date)}
+        marked={days
+          .filter((each) => each.freeCount > 0)
+          .map(({ date }) => date)}
       />
       <DayStrip days={days} value={day.date} onChange={chooseDay} />
       {zoneNote ? <Text variant="caption">{zoneNote}</Text> : null}

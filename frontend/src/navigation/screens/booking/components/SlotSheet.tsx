@@ -78,7 +78,11 @@ function OpenSheet({ flow, first }: { flow: BookingFlow; first: Intent }) {
     setFailure(error && toFailure(error));
     if (error) {
       if (toFailure(error).code === "slot_free")
-        setIntent({ step: flow.moving ? "move" : "book", slot, booking: flow.moving });
+        setIntent({
+          step: flow.moving ? "move" : "book",
+          slot,
+          booking: flow.moving,
+        });
       return;
     }
     haptics.success();
@@ -110,7 +114,11 @@ function OpenSheet({ flow, first }: { flow: BookingFlow; first: Intent }) {
       onClose={flow.closeSheet}
       footer={
         !lost && (
-          <Button label={t(CONFIRM_LABELS[step])} busy={busy} onPress={confirm} />
+          <Button
+            label={t(CONFIRM_LABELS[step])}
+            busy={busy}
+            onPress={confirm}
+          />
         )
       }
     >
@@ -125,7 +133,10 @@ function OpenSheet({ flow, first }: { flow: BookingFlow; first: Intent }) {
               <Text variant="overline">{t("booking.sheet.notice")}</Text>
               <Segmented
                 label={t("booking.sheet.notice")}
-                options={notices.map((value) => ({ value, label: noticeLabel(value) }))}
+                options={notices.map((value) => ({
+                  value,
+                  label: noticeLabel(value),
+                }))}
                 value={notice}
                 onChange={setNotice}
               />

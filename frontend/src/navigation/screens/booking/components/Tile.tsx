@@ -6,8 +6,18 @@ import { radius, size, space, stroke, useTheme } from "../../../../theme";
 const LOOKS = {
   open: { fill: "card", border: "border", text: "ink", detail: "secondary" },
   own: { fill: "card", border: "ink", text: "ink", detail: "ink" },
-  shut: { fill: "separator", border: "separator", text: "onPill", detail: "onPill" },
-  gone: { fill: "page", border: "page", text: "secondary", detail: "secondary" },
+  shut: {
+    fill: "separator",
+    border: "separator",
+    text: "onPill",
+    detail: "onPill",
+  },
+  gone: {
+    fill: "page",
+    border: "page",
+    text: "secondary",
+    detail: "secondary",
+  },
   chosen: { fill: "ink", border: "ink", text: "onInk", detail: "onInk" },
 } as const;
 
@@ -26,7 +36,16 @@ interface TileProps {
 }
 
 /** A day or a slot to choose. */
-export function Tile({ overline, title, detail, label, look, selected, onPress, style }: TileProps) {
+export function Tile({
+  overline,
+  title,
+  detail,
+  label,
+  look,
+  selected,
+  onPress,
+  style,
+}: TileProps) {
   const { colors } = useTheme();
   const shade = LOOKS[selected ? "chosen" : look];
   const choose = () => {
@@ -42,7 +61,10 @@ export function Tile({ overline, title, detail, label, look, selected, onPress, 
       onPress={choose}
       style={[
         styles.tile,
-        { backgroundColor: colors[shade.fill], borderColor: colors[shade.border] },
+        {
+          backgroundColor: colors[shade.fill],
+          borderColor: colors[shade.border],
+        },
         style,
       ]}
     >

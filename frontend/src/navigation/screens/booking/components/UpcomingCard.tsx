@@ -12,7 +12,7 @@ import {
   Row,
   Text,
 } from "../../../../components";
-import { shareFile } from "../../../../device/shareFile";
+import { saveFile } from "../../../../device/saveFile";
 import { useI18n } from "../../../../i18n";
 import { useSlotWords } from "../useSlotWords";
 
@@ -22,7 +22,11 @@ interface UpcomingCardProps {
   onCancel: () => void;
 }
 
-export function UpcomingCard({ booking, started, onCancel }: UpcomingCardProps) {
+export function UpcomingCard({
+  booking,
+  started,
+  onCancel,
+}: UpcomingCardProps) {
   const { t } = useI18n();
   const words = useSlotWords();
   const navigation = useNavigation();
@@ -33,7 +37,7 @@ export function UpcomingCard({ booking, started, onCancel }: UpcomingCardProps) 
   function addToCalendar() {
     setError(undefined);
     fetchCalendarFile(id)
-      .then((text) => shareFile({ name: `booking-${date}.ics`, type: "text/calendar", text }))
+      .then((text) => saveFile(`booking-${date}.ics`, "text/calendar", text))
       .catch(setError);
   }
 
@@ -47,7 +51,11 @@ export function UpcomingCard({ booking, started, onCancel }: UpcomingCardProps) 
         started ? (
           <Pill tone="ink" label={t("booking.mine.now")} />
         ) : (
-          <IconButton icon="calendar-outline" label={t("booking.mine.calendar")} onPress={addToCalendar} />
+          <IconButton
+            icon="calendar-outline"
+            label={t("booking.mine.calendar")}
+            onPress={addToCalendar}
+          />
         )
       }
     >
@@ -65,9 +73,20 @@ export function UpcomingCard({ booking, started, onCancel }: UpcomingCardProps) 
             small
             variant="outlined"
             label={t("booking.mine.move")}
-            onPress={() => navigation.navigate("Booking", { locationId, type, date, moveId: id })}
+            onPress={() =>
+              navigation.navigate("Booking", {
+                locationId,
+                type,
+                date,
+                moveId: id,
+              })
+            }
           />
-          <Button variant="dangerText" label={t("common.cancel")} onPress={onCancel} />
+          <Button
+            variant="dangerText"
+            label={t("common.cancel")}
+            onPress={onCancel}
+          />
         </Row>
       )}
     </FeatureCard>
