@@ -55,9 +55,9 @@ export class GateService extends EventEmitter<{
   async create(
     locationId: string,
     name: string,
+    key = randomSecret(),
   ): Promise<{ id: string; key: string }> {
     await this.directory.require(locationId);
-    const key = randomSecret();
     const row = await repository.insertGate(this.platform.db, {
       locationId,
       name,

@@ -1,0 +1,47 @@
+import { authRoutes } from "@gym/contract/accounts/auth";
+import { DAY } from "@gym/contract/core/durations";
+import { locationRoutes } from "@gym/contract/locations/search";
+import { scanRoutes } from "@gym/contract/entry/scan";
+import { expect, onTestFinished, test } from "vitest";
+import { codeOf } from "../../../test/door";
+import { spawnServer } from "../../../test/serverProcess";
+import { scratchStorage } from "../../../test/storage";
+import { after } from "../../time/clock";
+
+async function expectAlive(client) {
+  const { items } = await client.call(locationRoutes.search);
+  expect(items).toHaveLength(30);
+  expect(items.filter((gym) => gym.occupancy.level === null)).toEqual([]);
+  expect(items[0]).toMatchObject({ openNow: true, simulated: true });
+  expect(items[0].occupancy.count).toBeGreaterThanOrEqual(4);
+}
+
+test("the demo chain is alive at the first start, after a clock jump and after a kill", async () => {
+  const storage = await scratchStorage();
+  const environment = { ...storage.environment, DEMO_DATA: "on" };
+  let server = await spawnServer(environment);
+  onTestFinished(async () => {
+    await server.stop();
+    await storage.remove();
+  });
+  await expectAlive(server.client);
+  await expect.poll(server.output).toContain("Test card");
+  const key = /#key=([\w-]+)/.exec(server.output())[1];
+  const [, email, password] = /Demo member\s+(\S+)\s+(\S+)/.exec(
+    server.output(),
+  );
+
+  await server.client.moveClock(after(await server.client.now(), 400 * DAY));
+  await expectAlive(server.client);
+
+  await server.stop("SIGKILL");
+  server = await spawnServer(environment);
+  await expectAlive(server.client);
+  const member = await server.client.call(authRoutes.logIn, {
+    body: { email, password },
+  });
+  const body = { token: await codeOf(server.client, member), direction: "in" };
+  expect(
+    await server.client.call(scanRoutes.scan, { as: key, body }),
+  ).toMatchObject({ open: true });
+});
