@@ -1,4 +1,5 @@
 import { SECOND } from "@gym/contract/core/durations";
+import { setMaxListeners } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Logger } from "pino";
 import type { Clock } from "../time/clock";
@@ -29,6 +30,7 @@ export class Sweeper {
 
   /** Each sweep has its own loop, so that a slow gateway holds up nothing else. */
   start(): void {
+    setMaxListeners(this.sweeps.length, this.stopping.signal);
     this.loops = this.sweeps.map((sweep) => this.loop(sweep));
   }
 

@@ -1,7 +1,7 @@
 import { authRoutes } from "@gym/contract/accounts/auth";
 import { DAY } from "@gym/contract/core/durations";
 import { locationRoutes } from "@gym/contract/locations/search";
-import { scanRoutes } from "@gym/contract/entry/scan";
+import { gateRoutes } from "@gym/contract/entry/scan";
 import { expect, onTestFinished, test } from "vitest";
 import { codeOf } from "../../../test/door";
 import { spawnServer } from "../../../test/serverProcess";
@@ -42,6 +42,6 @@ test("the demo chain is alive at the first start, after a clock jump and after a
   });
   const body = { token: await codeOf(server.client, member), direction: "in" };
   expect(
-    await server.client.call(scanRoutes.scan, { as: key, body }),
+    await server.client.call(gateRoutes.scan, { as: key, body }),
   ).toMatchObject({ open: true });
 });
