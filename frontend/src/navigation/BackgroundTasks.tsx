@@ -7,6 +7,7 @@ import { useMemberId, useStage } from "../store/session";
 import { ReturnAfterJoining } from "./onboarding/ReturnAfterJoining";
 import { MessageLanguage } from "./screens/account/MessageLanguage";
 import { BookingReminders } from "./screens/booking/BookingReminders";
+import { VisitTask } from "./screens/entry/VisitTask";
 import { VisitReminders } from "./screens/reminders/VisitReminders";
 import { LogSending } from "./screens/sync/LogSending";
 
@@ -15,6 +16,7 @@ const MEMBER_TASKS: Record<string, ComponentType> = {
   NotificationTaps,
   ReturnAfterJoining,
   MessageLanguage,
+  VisitTask,
   // Sending queued logs
   LogSending,
 

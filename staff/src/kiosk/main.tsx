@@ -1,3 +1,10 @@
 import { createRoot } from "react-dom/client";
+import { App } from "./App";
+import "./kiosk.css";
+import { adoptLink } from "./setup";
+import { applyTheme } from "./theme";
 
-createRoot(document.getElementById("root")!).render(<h1>Door kiosk</h1>);
+applyTheme();
+adoptLink();
+window.addEventListener("hashchange", () => adoptLink() && location.reload());
+createRoot(document.getElementById("root")!).render(<App />);

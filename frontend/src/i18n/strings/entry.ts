@@ -1,3 +1,87 @@
 import { defineStrings } from "../defineStrings";
 
-export const entry = defineStrings({ en: {}, ja: {} });
+export const entry = defineStrings({
+  en: {
+    title: "Entry QR",
+    scanIn: "Hold this up to the reader at the door.",
+    scanOut: "Scan again when you leave %{gym}.",
+    codeLabel: "Your entry code",
+    loading: "Getting a code",
+    newCodeIn: "New code in",
+    validFor: "Offline · works for",
+    seconds: "%{seconds} s",
+    connect: "Connect to show your code",
+    connectHint:
+      "It appears as soon as you're back online. You never need a code to get out.",
+    noAccess: "This needs an active membership",
+    passed: { in: "You're in", out: "See you next time" },
+    checkedOut: "You're checked out.",
+    help: "Need help? Call %{phone}",
+    demoDoor: { in: "Try it at the demo door", out: "Leave by the demo door" },
+    stay: {
+      brief: "Under 1 min",
+      minutes: "%{minutes} min",
+      hours: "%{hours} h %{minutes} min",
+    },
+    visit: {
+      label: "Current visit",
+      inside: "Inside now",
+      since: "Since %{time} · %{stay}",
+      leave: "I've left",
+    },
+    nudge: {
+      title: "Still at the gym?",
+      body: "If you've left %{gym}, open the app and tap “I've left”.",
+      why: "If you've gone, tap “I've left” so that others see how busy it really is.",
+      offer: "Remind me if I forget to scan out",
+    },
+    history: {
+      title: "Visits",
+      empty: "No visits yet. Show your Entry QR at any gym's door to start.",
+      from: "Since %{time}",
+      noExit: "In at %{time} · no exit scan",
+    },
+  },
+  ja: {
+    title: "入館QR",
+    scanIn: "入口のリーダーにかざしてください。",
+    scanOut: "%{gym}を出るときも、かざしてください。",
+    codeLabel: "入館用のコード",
+    loading: "コードを取得中",
+    newCodeIn: "コード更新まで",
+    validFor: "オフライン・有効期限まで",
+    seconds: "%{seconds}秒",
+    connect: "接続するとコードが表示されます",
+    connectHint:
+      "オンラインに戻るとすぐに表示されます。コードがなくても、いつでも外に出られます。",
+    noAccess: "ご利用には有効な会員資格が必要です",
+    passed: { in: "入館しました", out: "おつかれさまでした" },
+    checkedOut: "退館を記録しました。",
+    help: "お困りの際は %{phone}",
+    demoDoor: { in: "デモ用の入口で試す", out: "デモ用の出口から退館する" },
+    stay: {
+      brief: "1分未満",
+      minutes: "%{minutes}分",
+      hours: "%{hours}時間%{minutes}分",
+    },
+    visit: {
+      label: "現在のご利用",
+      inside: "入館中",
+      since: "%{time}から・%{stay}",
+      leave: "退館しました",
+    },
+    nudge: {
+      title: "まだジムにいますか？",
+      body: "%{gym}を出た場合は、アプリで「退館しました」を押してください。",
+      why: "すでに出た場合は「退館しました」を押すと、混雑状況が正しく表示されます。",
+      offer: "退館を忘れたら通知する",
+    },
+    history: {
+      title: "来館履歴",
+      empty:
+        "来館履歴はまだありません。どの店舗でも、入口で入館QRをかざすと入れます。",
+      from: "%{time}から",
+      noExit: "%{time}入館・退館の記録なし",
+    },
+  },
+});

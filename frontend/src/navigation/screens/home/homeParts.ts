@@ -2,6 +2,8 @@ import type { ComponentType } from "react";
 import { AccountButton } from "../account/AccountButton";
 import { VerifyEmailCard } from "../account/VerifyEmailCard";
 import { NextBookingCard } from "../booking/NextBookingCard";
+import { CurrentVisitCard } from "../entry/CurrentVisitCard";
+import { EntryButton } from "../entry/EntryButton";
 import { InboxButton } from "../inbox/InboxButton";
 
 /** Home's round buttons, left to right. */
@@ -18,8 +20,10 @@ export const HOME_CARDS: Record<string, ComponentType> = {
   // Membership alert
 
   // Entry QR
+  EntryButton,
 
   // Current visit
+  CurrentVisitCard,
 
   // Home gym's crowding
 

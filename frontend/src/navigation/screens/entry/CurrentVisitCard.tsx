@@ -1,0 +1,66 @@
+import { MINUTE } from "@gym/contract/core/durations";
+import { usePresenceQuery } from "../../../api/entryService";
+import { Button, Card, Row, showToast, Stack, Text } from "../../../components";
+import { haptics } from "../../../device/haptics";
+import { notificationPermission } from "../../../device/notifications";
+import { useOnScreen } from "../../../hooks/useOnScreen";
+import { usePermission } from "../../../hooks/usePermission";
+import { useI18n } from "../../../i18n";
+import { useLengthOfStay } from "./useLengthOfStay";
+import { leave, NUDGE_AFTER, useOpenVisit } from "./useOpenVisit";
+
+export function CurrentVisitCard() {
+  const { t, format } = useI18n();
+  const lengthOfStay = useLengthOfStay();
+  const notifications = usePermission(notificationPermission);
+  const open = useOpenVisit();
+  // Staff may close the visit, and so may a scan that was made with no signal.
+  usePresenceQuery(undefined, {
+    pollingInterval: useOnScreen() && open ? MINUTE : 0,
+  });
+  if (!open) return null;
+
+  const { visit, elapsed } = open;
+  const overdue = elapsed >= NUDGE_AFTER;
+  const onLeave = () => {
+    void leave(visit);
+    haptics.success();
+    showToast(t("entry.checkedOut"));
+  };
+  return (
+    <Card aria-label={t("entry.visit.label")}>
+      <Row wrap gap="md" justify="space-between">
+        <Stack
+          gap="xxs"
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: "50%" }}
+        >
+          <Text variant="overline">
+            {t(overdue ? "entry.nudge.title" : "entry.visit.inside")}
+          </Text>
+          <Text variant="section">{visit.locationName}</Text>
+          <Text variant="caption" tabular>
+            {t("entry.visit.since", {
+              time: format.time(visit.entryAt, visit.utcOffsetMinutes),
+              stay: lengthOfStay(elapsed),
+            })}
+          </Text>
+        </Stack>
+        <Button
+          small
+          variant="outlined"
+          label={t("entry.visit.leave")}
+          onPress={onLeave}
+        />
+      </Row>
+      {overdue && <Text variant="caption">{t("entry.nudge.why")}</Text>}
+      {!overdue && notifications.state === "askable" && (
+        <Button
+          variant="text"
+          icon="notifications-outline"
+          label={t("entry.nudge.offer")}
+          onPress={() => void notifications.request()}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,79 @@
+import { SECOND } from "@gym/contract/core/durations";
+import { grantsAccess } from "@gym/contract/membership/state";
+import { useEffect, useState } from "react";
+import { useOnline } from "../../../api/connection";
+import { usePresenceQuery } from "../../../api/entryService";
+import type { Failure } from "../../../api/failure";
+import { useMembershipQuery } from "../../../api/membershipService";
+import { serverNow } from "../../../api/serverClock";
+import { Button, Notice, Screen, Stack } from "../../../components";
+import { lightUpDisplay } from "../../../device/doorDisplay";
+import { useGoBack } from "../../../hooks/useGoBack";
+import { useAppState, useOnScreen } from "../../../hooks/useOnScreen";
+import { useI18n } from "../../../i18n";
+import { CodeCard, Countdown } from "./components/CodeCard";
+import { DemoDoor } from "./components/DemoDoor";
+import { EntryHeading } from "./components/EntryHeading";
+import { HelpLine } from "./components/HelpLine";
+import { useEntryCode } from "./useEntryCode";
+import { useOpenVisit } from "./useOpenVisit";
+
+function NoCode({ failure, retry }: { failure: Failure; retry: () => void }) {
+  const { t } = useI18n();
+  const unreachable = failure.kind === "offline" || failure.kind === "timeout";
+  return (
+    <Notice
+      icon={unreachable ? "cloud-offline-outline" : "alert-circle-outline"}
+      title={t(unreachable ? "entry.connect" : "common.failure.title")}
+      message={unreachable ? t("entry.connectHint") : failure.message}
+      action={{ label: t("common.retry"), variant: "outlined", onPress: retry }}
+    />
+  );
+}
+
+function LiveCode() {
+  const { t } = useI18n();
+  const goBack = useGoBack();
+  const onScreen = useOnScreen();
+  const online = useOnline();
+  const [openedAt] = useState(serverNow);
+  const lastScan = usePresenceQuery(undefined, {
+    pollingInterval: onScreen && online ? SECOND : 0,
+  }).data?.lastScan;
+  const visit = useOpenVisit()?.visit;
+  const { code, failure, now, retry } = useEntryCode(onScreen, lastScan);
+  const scan = lastScan && Date.parse(lastScan.at) > openedAt ? lastScan : null;
+
+  // iOS keeps a brightness for every app, so it is given back as soon as this one stops being in front.
+  const lit = useAppState() !== "inactive" && onScreen;
+  useEffect(() => (lit ? lightUpDisplay() : undefined), [lit]);
+
+  if (failure && !code) return <NoCode failure={failure} retry={retry} />;
+  return (
+    <Stack gap="gutter" justify="center" style={{ flexGrow: 1 }}>
+      <EntryHeading scan={scan} visit={visit} />
+      <CodeCard code={code} />
+      <Countdown code={code} now={now} offline={Boolean(failure)} />
+      <Stack gap="sm">
+        {scan && <Button label={t("common.done")} onPress={goBack} />}
+        <DemoDoor token={code?.token} direction={visit ? "out" : "in"} />
+      </Stack>
+    </Stack>
+  );
+}
+
+export function EntryQrScreen() {
+  const membership = useMembershipQuery().data;
+  const lockedOut = membership && !grantsAccess(membership.state);
+  return (
+    <Screen leave="close">
+      {lockedOut ? <NoAccess /> : <LiveCode />}
+      <HelpLine />
+    </Screen>
+  );
+}
+
+function NoAccess() {
+  const { t } = useI18n();
+  return <Notice icon="lock-closed-outline" title={t("entry.noAccess")} />;
+}

@@ -1,0 +1,65 @@
+import { SECOND } from "@gym/contract/core/durations";
+import { useEffect } from "react";
+import { useOnline } from "../../../api/connection";
+import {
+  unsentLeave,
+  useLeaveVisitMutation,
+  usePresenceQuery,
+} from "../../../api/entryService";
+import { clockOffset } from "../../../api/serverClock";
+import { reportError } from "../../../device/crashReports";
+import {
+  notificationPermission,
+  setNotifications,
+} from "../../../device/notifications";
+import { usePermission } from "../../../hooks/usePermission";
+import { useI18n } from "../../../i18n";
+import { NUDGE_AFTER, useOpenVisit } from "./useOpenVisit";
+
+const RESEND_EVERY = 15 * SECOND;
+
+/** Sends "I've left" until the server shows that visit closed. */
+function useLeaveDelivery() {
+  const unsent = unsentLeave.useValue();
+  const presence = usePresenceQuery().data;
+  const online = useOnline();
+  const [send] = useLeaveVisitMutation();
+  const settled = presence && presence.visit?.id !== unsent?.visitId;
+
+  useEffect(() => {
+    if (!unsent) return;
+    if (settled) return void unsentLeave.clear();
+    if (!online) return;
+    const { visitId, leftAt } = unsent;
+    const deliver = () =>
+      void send({ params: { id: visitId }, body: { leftAt } });
+    deliver();
+    const timer = setInterval(deliver, RESEND_EVERY);
+    return () => clearInterval(timer);
+  }, [unsent, settled, online, send]);
+}
+
+function useNudge() {
+  const { t } = useI18n();
+  const visit = useOpenVisit()?.visit;
+  const permission = usePermission(notificationPermission).state;
+  const entryAt = visit?.entryAt;
+  const title = t("entry.nudge.title");
+  const body = t("entry.nudge.body", { gym: visit?.locationName ?? "" });
+
+  useEffect(() => {
+    const planned = (entryAt ? [entryAt] : []).map((since) => {
+      // The phone fires it by its own clock.
+      const at = Date.parse(since) + NUDGE_AFTER - clockOffset.get();
+      const when = { at: new Date(at).toISOString() };
+      return { title, body, link: "/home", when };
+    });
+    setNotifications("still-inside", planned).catch(reportError);
+  }, [entryAt, title, body, permission]);
+}
+
+export function VisitTask() {
+  useLeaveDelivery();
+  useNudge();
+  return null;
+}

@@ -1,0 +1,67 @@
+import type { Visit } from "@gym/contract/entry/visit";
+import { itemsOf } from "../../../api/defineService";
+import { useVisitsInfiniteQuery } from "../../../api/entryService";
+import {
+  EmptyBox,
+  ListScreen,
+  Pill,
+  QueryView,
+  RowCard,
+  Text,
+} from "../../../components";
+import { useI18n } from "../../../i18n";
+import { useLengthOfStay } from "./useLengthOfStay";
+
+function VisitRow({ visit }: { visit: Visit }) {
+  const { t, format } = useI18n();
+  const lengthOfStay = useLengthOfStay();
+  const { entryAt, exitAt, closedBy, utcOffsetMinutes } = visit;
+  const row = {
+    overline: format.date(entryAt, utcOffsetMinutes, "full"),
+    title: visit.locationName,
+  };
+  const time = format.time(entryAt, utcOffsetMinutes);
+
+  if (!exitAt)
+    return (
+      <RowCard
+        {...row}
+        detail={t("entry.history.from", { time })}
+        trailing={<Pill tone="ink" label={t("entry.visit.inside")} />}
+      />
+    );
+  // Any other ending says when the visit was closed, not when the member left.
+  if (closedBy !== "gate" && closedBy !== "member")
+    return <RowCard {...row} detail={t("entry.history.noExit", { time })} />;
+  return (
+    <RowCard
+      {...row}
+      detail={format.timeRange(entryAt, exitAt, utcOffsetMinutes)}
+      trailing={
+        <Text variant="strong" tabular>
+          {lengthOfStay(Date.parse(exitAt) - Date.parse(entryAt))}
+        </Text>
+      }
+    />
+  );
+}
+
+export function VisitsScreen() {
+  const { t } = useI18n();
+  const query = useVisitsInfiniteQuery();
+  return (
+    <ListScreen
+      title={t("entry.history.title")}
+      data={itemsOf(query.data)}
+      keyExtractor={(visit) => visit.id}
+      renderItem={({ item }) => <VisitRow visit={item} />}
+      paging={query}
+      onRefresh={query.refetch}
+      empty={
+        <QueryView query={query}>
+          {() => <EmptyBox message={t("entry.history.empty")} />}
+        </QueryView>
+      }
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import { SECOND } from "@gym/contract/core/durations";
+import {
+  CODE_REFRESH_EVERY,
+  entryRoutes,
+  type EntryCode,
+  type Presence,
+} from "@gym/contract/entry/visit";
+import { standingErrors } from "@gym/contract/membership/state";
+import { useEffect, useEffectEvent, useState } from "react";
+import { callRoute } from "../../../api/callRoute";
+import { savedEntryCode } from "../../../api/entryService";
+import { toFailure, type Failure } from "../../../api/failure";
+import { membershipService } from "../../../api/membershipService";
+import { clockOffset, serverNow } from "../../../api/serverClock";
+import { useServerNow } from "../../../hooks/useServerNow";
+import { store } from "../../../store/store";
+
+const RETRY_AFTER = 2 * SECOND;
+/** Asking for a code kills the saved one, so that is shown only when the answer is slow or fails. */
+const SAVED_CODE_WAITS = SECOND;
+
+interface Outcome {
+  at: number;
+  failure?: Failure;
+}
+
+async function fetchCode(): Promise<Outcome> {
+  try {
+    void savedEntryCode.set(await callRoute(entryRoutes.issueCode, undefined));
+    return { at: serverNow() };
+  } catch (error) {
+    const failure = toFailure(error);
+    if (failure.code === standingErrors.membership_inactive.code) {
+      void savedEntryCode.clear();
+      store.dispatch(membershipService.util.invalidateTags(["Membership"]));
+    }
+    return { at: serverNow(), failure };
+  }
+}
+
+// Shared: with two requests in flight, the dead code could be the one to arrive last.
+let inFlight: Promise<Outcome> | null = null;
+const requestCode = () =>
+  (inFlight ??= fetchCode().finally(() => (inFlight = null)));
+
+export const refreshTime = (code: EntryCode) =>
+  Date.parse(code.issuedAt) + CODE_REFRESH_EVERY;
+
+function nextRequestAt(last: Outcome | null, code: EntryCode | null): number {
+  if (last?.failure) return last.at + RETRY_AFTER;
+  return last && code ? refreshTime(code) : 0;
+}
+
+/** While `active`, keeps a live code: a new one on opening, every 30 s, and as soon as one is scanned. */
+export function useEntryCode(active: boolean, lastScan?: Presence["lastScan"]) {
+  const saved = savedEntryCode.useValue();
+  const offset = clockOffset.useValue();
+  const now = useServerNow(SECOND / 2);
+  const [last, setLast] = useState<Outcome | null>(null);
+  const [busy, setBusy] = useState(false);
+  const [waitedOut, setWaitedOut] = useState(false);
+
+  const spent = saved && lastScan && lastScan.at > saved.issuedAt;
+  const unspent = spent ? null : saved;
+  const dueAt = nextRequestAt(last, unspent);
+
+  async function renew() {
+    setBusy(true);
+    setLast(await requestCode());
+    setBusy(false);
+  }
+  const renewWhenDue = useEffectEvent(renew);
+
+  useEffect(() => {
+    if (!active || busy) return;
+    const wait = Math.max(0, dueAt - serverNow());
+    const timer = setTimeout(() => void renewWhenDue(), wait);
+    return () => clearTimeout(timer);
+  }, [active, busy, dueAt, offset]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setWaitedOut(true), SAVED_CODE_WAITS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const shown =
+    (last || waitedOut) && unspent && Date.parse(unspent.expiresAt) > now;
+  return {
+    code: shown ? unspent : null,
+    failure: last?.failure,
+    now,
+    retry: () => void renew(),
+  };
+}
