@@ -6,6 +6,7 @@ import { demoDoorRoutes } from "@gym/contract/sandbox/demoDoor";
 import { gateAdminRoutes } from "@gym/contract/staff/gates";
 import { locationAdminRoutes } from "@gym/contract/staff/locations";
 import { sql } from "kysely";
+import { DateTime } from "luxon";
 import { describe, expect, test } from "vitest";
 import { codeOf, makeDoor, makeGymWithDoor } from "../../test/door";
 import { useTestServer } from "../../test/server";
@@ -222,13 +223,18 @@ test("hours that run past midnight hold at the gate", async () => {
       sat: { open: "10:00", close: "20:00" },
     },
   });
+  const saturday = DateTime.now()
+    .setZone("Asia/Tokyo")
+    .plus({ weeks: 2 })
+    .set({ weekday: 6 })
+    .toISODate();
   const reasons = [];
   for (const time of ["01:30", "02:00", "10:00"]) {
-    await client.moveClock(`2041-01-05T${time}:00+09:00`);
+    await client.moveClock(`${saturday}T${time}:00+09:00`);
     const [verdict] = await door.enter(await client.makeMember());
     reasons.push(verdict!.reason);
   }
   expect(reasons).toEqual(["entered", "gym_closed", "entered"]);
-  // The years in between have also cleared the answers kept for repeats.
+  // The days in between have also cleared the answers kept for repeats.
   expect(await db.selectFrom("gateScan").selectAll().execute()).toEqual([]);
 });

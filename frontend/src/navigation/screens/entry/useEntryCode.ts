@@ -20,21 +20,20 @@ const RETRY_AFTER = 2 * SECOND;
 const SAVED_CODE_WAITS = SECOND;
 
 interface Outcome {
-  at: number;
   failure?: Failure;
 }
 
 async function fetchCode(): Promise<Outcome> {
   try {
     void savedEntryCode.set(await callRoute(entryRoutes.issueCode, undefined));
-    return { at: serverNow() };
+    return {};
   } catch (error) {
     const failure = toFailure(error);
     if (failure.code === standingErrors.membership_inactive.code) {
       void savedEntryCode.clear();
       store.dispatch(membershipService.util.invalidateTags(["Membership"]));
     }
-    return { at: serverNow(), failure };
+    return { failure };
   }
 }
 
@@ -46,9 +45,9 @@ const requestCode = () =>
 export const refreshTime = (code: EntryCode) =>
   Date.parse(code.issuedAt) + CODE_REFRESH_EVERY;
 
-function nextRequestAt(last: Outcome | null, code: EntryCode | null): number {
-  if (last?.failure) return last.at + RETRY_AFTER;
-  return last && code ? refreshTime(code) : 0;
+function waitForNext(last: Outcome | null, code: EntryCode | null): number {
+  if (last?.failure) return RETRY_AFTER;
+  return last && code ? Math.max(0, refreshTime(code) - serverNow()) : 0;
 }
 
 /** While `active`, keeps a live code: a new one on opening, every 30 s, and as soon as one is scanned. */
@@ -62,7 +61,6 @@ export function useEntryCode(active: boolean, lastScan?: Presence["lastScan"]) {
 
   const spent = saved && lastScan && lastScan.at > saved.issuedAt;
   const unspent = spent ? null : saved;
-  const dueAt = nextRequestAt(last, unspent);
 
   async function renew() {
     setBusy(true);
@@ -73,10 +71,10 @@ export function useEntryCode(active: boolean, lastScan?: Presence["lastScan"]) {
 
   useEffect(() => {
     if (!active || busy) return;
-    const wait = Math.max(0, dueAt - serverNow());
+    const wait = waitForNext(last, unspent);
     const timer = setTimeout(() => void renewWhenDue(), wait);
     return () => clearTimeout(timer);
-  }, [active, busy, dueAt, offset]);
+  }, [active, busy, last, unspent, offset]);
 
   useEffect(() => {
     const timer = setTimeout(() => setWaitedOut(true), SAVED_CODE_WAITS);

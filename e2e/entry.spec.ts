@@ -1,0 +1,145 @@
+import { chromium, type Page } from "@playwright/test";
+import type { TestClient } from "../backend/test/client";
+import { makeGymWithDoor } from "../backend/test/door";
+import { chromiumOptions } from "../scripts/lib/chromium";
+import {
+  desktop,
+  expect,
+  expectAccessible,
+  readQrCode,
+  signIn,
+  snap,
+  test,
+  visibleQrCode,
+} from "./support";
+import {
+  fakeCameraFlags,
+  filmScreen,
+  kioskLink,
+  verdictOf,
+} from "./support/kiosk";
+
+const button = (page: Page, name: string) =>
+  page.getByRole("button", { name, exact: true });
+const heading = (page: Page, name: string) =>
+  page.getByRole("heading", { name });
+
+async function openEntryQr(page: Page, api: TestClient, gymName: string) {
+  const door = await makeGymWithDoor(api, { name: gymName });
+  await page.clock.install();
+  await signIn(page, await api.makeMember(door.locationId));
+  await button(page, "Entry QR").click();
+  return { door, code: await readQrCode(page) };
+}
+
+test("acceptance check 2: after 31 s there is a new code, and the kiosk's camera refuses the old one", async ({
+  page,
+  api,
+  server,
+  problems,
+}, info) => {
+  const { door, code } = await openEntryQr(page, api, "Camera Gym");
+  const oldScreen = await page.screenshot();
+  await expectAccessible(page);
+  await snap(page, "entry-qr");
+  await page.clock.fastForward(31_000);
+  await readQrCode(page, { otherThan: code });
+
+  const film = info.outputPath("camera.y4m");
+  const browser = await chromium.launch(
+    chromiumOptions(...fakeCameraFlags(film)),
+  );
+  try {
+    const kiosk = await browser.newPage(desktop);
+    problems.watch(kiosk.context());
+    await filmScreen(film, oldScreen);
+    await kiosk.goto(server.url + kioskLink(door));
+    await expect(verdictOf(kiosk)).toHaveText("Code expired, refresh");
+    await snap(kiosk, "kiosk-refused");
+    expect(await door.count()).toBe(0);
+
+    await kiosk.goto("about:blank");
+    await filmScreen(film, await page.screenshot());
+    await kiosk.goto(`${server.url}/gate/`);
+    await expect(verdictOf(kiosk)).toContainText("Welcome");
+    await snap(kiosk, "kiosk-open");
+    // The code stays in view, and is not sent again.
+    await expect(verdictOf(kiosk)).toBeEmpty();
+    await snap(kiosk, "kiosk-camera");
+  } finally {
+    await browser.close();
+  }
+  await expect(heading(page, "You're in")).toBeVisible();
+  expect(await door.count()).toBe(1);
+});
+
+test("a scan is confirmed with a new code, which lets the member out, and the visit is in their history", async ({
+  page,
+  api,
+}) => {
+  const { door, code } = await openEntryQr(page, api, "History Gym");
+  await door.scan(code);
+  await expect(heading(page, "You're in")).toBeVisible();
+  const next = await readQrCode(page, { otherThan: code });
+  await snap(page, "entry-in");
+
+  expect(await door.scan(next, "out")).toMatchObject({ open: true });
+  await expect(heading(page, "See you next time")).toBeVisible();
+  await button(page, "Done").click();
+  await expect(button(page, "Entry QR")).toBeVisible();
+  await expect(button(page, "I've left")).toBeHidden();
+
+  await page.goto("/app/visits");
+  await expect(page.getByText("History Gym")).toBeVisible();
+  await expect(page.getByText("Under 1 min")).toBeVisible();
+  await expectAccessible(page);
+  await snap(page, "visits");
+});
+
+test("offline, the saved code shows until it expires, and a new one comes with the connection", async ({
+  page,
+  api,
+  context,
+}) => {
+  const { door, code } = await openEntryQr(page, api, "Basement Gym");
+  await button(page, "Close").click();
+  await context.setOffline(true);
+  await button(page, "Entry QR").click();
+  expect(await readQrCode(page)).toBe(code);
+  await expect(page.getByText("Offline · works for")).toBeVisible();
+
+  await page.clock.fastForward(61_000);
+  await expect(heading(page, "Connect to show your code")).toBeVisible();
+  expect(await visibleQrCode(page)).toBeUndefined();
+  await snap(page, "entry-offline");
+
+  await context.setOffline(false);
+  const next = await readQrCode(page, { otherThan: code });
+  expect(await door.scan(next)).toMatchObject({ open: true });
+});
+
+test("Home asks after 90 minutes inside, and “I've left” works offline too", async ({
+  page,
+  api,
+  context,
+}) => {
+  const { door, code } = await openEntryQr(page, api, "Forgetful Gym");
+  await door.scan(code);
+  await button(page, "Done").click();
+  const card = page.getByRole("group", { name: "Current visit" });
+  await expect(card).toContainText("Forgetful Gym");
+  await expectAccessible(page);
+  await snap(page, "home-inside");
+
+  await context.setOffline(true);
+  await page.clock.fastForward("01:31:00");
+  await expect(card).toContainText("Still at the gym?");
+  await snap(page, "home-nudge");
+  await button(page, "I've left").click();
+  await expect(card).toBeHidden();
+  expect(await door.count()).toBe(1);
+
+  await context.setOffline(false);
+  await expect.poll(door.count).toBe(0);
+  await expect(card).toBeHidden();
+});
