@@ -4,6 +4,8 @@ import { accountController } from "../accounts/controller";
 import { crowdingController } from "../crowding/controller";
 import { entryController } from "../entry/controller";
 import { bookingController } from "../booking/controller";
+import { catalogueAdminController } from "../catalogue/adminController";
+import { catalogueController } from "../catalogue/controller";
 import { gateController } from "../gates/controller";
 import { forecastController } from "../forecast/controller";
 import { gymSearchController } from "../gymSearch/controller";
@@ -72,6 +74,8 @@ export function addRoutes(
   gymSearchController(api, services);
   forecastController(api, services);
 
+  catalogueController(api, services);
+  catalogueAdminController(api, services);
   workoutController(api, services);
   reminderController(api, services);
 

@@ -17,6 +17,9 @@ import { VisitService } from "../entry/visitService";
 import { PrivacyService } from "../accounts/privacyService";
 import { ForecastService } from "../forecast/forecastService";
 import { CrowdHistoryService } from "../forecast/historyService";
+import { CatalogueEditingService } from "../catalogue/editingService";
+import { CatalogueService } from "../catalogue/service";
+import { VideoService } from "../catalogue/videoService";
 import { GateService } from "../gates/service";
 import { GymSearchService } from "../gymSearch/service";
 import type { Sweep } from "../jobs/sweeper";
@@ -54,6 +57,9 @@ export function createServices(platform: Platform) {
   const auth = new AuthService(platform, members, signIns, tries, codes);
   const credentials = new CredentialService(platform, signIns, tries, codes);
 
+  const catalogue = new CatalogueService(platform);
+  const videos = new VideoService(platform);
+  const catalogueEditing = new CatalogueEditingService(platform, videos);
   const workouts = new WorkoutService(platform, members);
   const reminders = new ReminderService(platform, members);
 
@@ -144,6 +150,9 @@ export function createServices(platform: Platform) {
     privacy,
     referrals,
 
+    catalogue,
+    videos,
+    catalogueEditing,
     workouts,
     reminders,
 

@@ -1,0 +1,144 @@
+import type {
+  MachineFields,
+  ProgramFields,
+  ProgramItem,
+} from "@gym/contract/staff/catalogue";
+import { sql } from "kysely";
+import { jsonArrayFrom } from "kysely/helpers/postgres";
+import type { Db } from "../db/tables";
+
+export type CatalogueTable = "machine" | "program";
+
+const MACHINE = [
+  "id",
+  "version",
+  "name",
+  "place",
+  "muscles",
+  "videoUrl",
+  "tips",
+] as const;
+
+/** True for one transaction in the life of a database. */
+export async function claimSeeding(tx: Db): Promise<boolean> {
+  const claimed = await tx
+    .insertInto("serverState")
+    .values({ name: "training catalogue", value: "loaded" })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning("name")
+    .executeTakeFirst();
+  return claimed !== undefined;
+}
+
+export async function countRows(
+  db: Db,
+  table: CatalogueTable,
+): Promise<number> {
+  const { count } = await db
+    .selectFrom(table)
+    .select(sql<number>`count(*)`.as("count"))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** Raises the version, which locks the row, and gives the one that it had. */
+export async function takeVersion(tx: Db, table: CatalogueTable, id: string) {
+  const row = await tx
+    .updateTable(table)
+    .set({ version: sql`version + 1` })
+    .where("id", "=", id)
+    .returning("version")
+    .executeTakeFirst();
+  return row && row.version - 1;
+}
+
+export const deleteRow = (db: Db, table: CatalogueTable, id: string) =>
+  db.deleteFrom(table).where("id", "=", id).returning("id").executeTakeFirst();
+
+export const listMachines = (db: Db) =>
+  db.selectFrom("machine").select(MACHINE).orderBy("position").execute();
+
+export const insertMachine = (db: Db, fields: MachineFields) =>
+  db
+    .insertInto("machine")
+    .values(fields)
+    .returning(MACHINE)
+    .executeTakeFirstOrThrow();
+
+export const updateMachine = (
+  db: Db,
+  id: string,
+  changes: Partial<MachineFields>,
+) =>
+  db
+    .updateTable("machine")
+    .set({ ...changes, id })
+    .where("id", "=", id)
+    .returning(MACHINE)
+    .executeTakeFirstOrThrow();
+
+const programs = (db: Db) =>
+  db
+    .selectFrom("program")
+    .select(["id", "version", "goal", "title", "summary"])
+    .select((query) =>
+      jsonArrayFrom(
+        query
+          .selectFrom("programItem")
+          .select([
+            "machineId",
+            "exercise",
+            "sets",
+            "reps",
+            "weightKg",
+            "minutes",
+          ])
+          .whereRef("programId", "=", "program.id")
+          .orderBy("programItem.position"),
+      )
+        .$castTo<ProgramItem[]>()
+        .as("items"),
+    );
+
+export const listPrograms = (db: Db) =>
+  programs(db).orderBy("position").execute();
+
+export const readProgram = (db: Db, id: string) =>
+  programs(db).where("id", "=", id).executeTakeFirstOrThrow();
+
+async function replaceItems(tx: Db, programId: string, items: ProgramItem[]) {
+  await tx
+    .deleteFrom("programItem")
+    .where("programId", "=", programId)
+    .execute();
+  await tx
+    .insertInto("programItem")
+    .values(items.map((item, position) => ({ ...item, programId, position })))
+    .execute();
+}
+
+export async function insertProgram(
+  tx: Db,
+  { items, ...fields }: ProgramFields,
+): Promise<string> {
+  const { id } = await tx
+    .insertInto("program")
+    .values(fields)
+    .returning("id")
+    .executeTakeFirstOrThrow();
+  await replaceItems(tx, id, items);
+  return id;
+}
+
+export async function updateProgram(
+  tx: Db,
+  id: string,
+  { items, ...changes }: Partial<ProgramFields>,
+) {
+  await tx
+    .updateTable("program")
+    .set({ ...changes, id })
+    .where("id", "=", id)
+    .execute();
+  if (items) await replaceItems(tx, id, items);
+}

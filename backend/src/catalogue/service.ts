@@ -1,0 +1,80 @@
+import type { Language } from "@gym/contract/core/language";
+import type { Machine, Program } from "@gym/contract/training/catalogue";
+import { MACHINE_SEEDS } from "../../db/seed/machines";
+import { PROGRAM_SEEDS } from "../../db/seed/programs";
+import type { Platform } from "../app/platform";
+import type { Db } from "../db/tables";
+import { transact } from "../db/transaction";
+import * as repository from "./repository";
+import { videoUrlOf } from "./videoService";
+
+const STILLS = new Map(
+  Object.keys(MACHINE_SEEDS).map((clip) => [
+    videoUrlOf(`${clip}.mp4`),
+    videoUrlOf(`${clip}.webp`),
+  ]),
+);
+
+async function seed(tx: Db): Promise<void> {
+  const machineIds = new Map<string, string>();
+  for (const [clip, { tips, ...fields }] of Object.entries(MACHINE_SEEDS)) {
+    const { id } = await repository.insertMachine(tx, {
+      ...fields,
+      videoUrl: videoUrlOf(`${clip}.mp4`),
+      tips: { en: tips.en.join("\n"), ja: tips.ja.join("\n") },
+    });
+    machineIds.set(clip, id);
+  }
+  for (const program of PROGRAM_SEEDS) {
+    const items = program.items.map(
+      ([clip, sets, reps, weightKg, minutes]) => ({
+        machineId: machineIds.get(clip) ?? null,
+        exercise: MACHINE_SEEDS[clip].name,
+        sets,
+        reps,
+        weightKg,
+        minutes,
+      }),
+    );
+    await repository.insertProgram(tx, { ...program, items });
+  }
+}
+
+/** The machines and programs as members see them. */
+export class CatalogueService {
+  constructor(private readonly platform: Platform) {}
+
+  /** The shipped catalogue is loaded once, so what staff change or remove stays so. */
+  start(): Promise<void> {
+    return transact(this.platform.db, async (tx) => {
+      if (await repository.claimSeeding(tx)) await seed(tx);
+    });
+  }
+
+  async machines(language: Language): Promise<Machine[]> {
+    const rows = await repository.listMachines(this.platform.db);
+    return rows.map(({ id, name, place, muscles, videoUrl, tips }) => ({
+      id,
+      name: name[language],
+      place,
+      muscles,
+      videoUrl,
+      stillUrl: STILLS.get(videoUrl) ?? null,
+      tips: tips[language],
+    }));
+  }
+
+  async programs(language: Language): Promise<Program[]> {
+    const rows = await repository.listPrograms(this.platform.db);
+    return rows.map(({ id, goal, title, summary, items }) => ({
+      id,
+      goal,
+      title: title[language],
+      summary: summary[language],
+      items: items.map((item) => ({
+        ...item,
+        exercise: item.exercise[language],
+      })),
+    }));
+  }
+}
