@@ -1,8 +1,19 @@
 import type { ExpoConfig } from "expo/config";
+import firebase from "./firebaseFiles";
 
 // The development variant has its own name and ids, so it installs beside the store build.
 const isDevelopment = process.env.APP_VARIANT === "development";
 const applicationId = `com.conveniencestoregym.app${isDevelopment ? ".dev" : ""}`;
+
+// Firebase's pods must be frameworks, and static ones work only without Swift Package Manager.
+const FIREBASE_LINKING = {
+  useFrameworks: "static",
+  forceStaticLinking: ["RNFBApp", "RNFBCrashlytics"],
+};
+const FIREBASE_PLUGINS: NonNullable<ExpoConfig["plugins"]> = [
+  ["@react-native-firebase/app", { ios: { disableSPM: true } }],
+  "@react-native-firebase/crashlytics",
+];
 
 const config: ExpoConfig = {
   name: isDevelopment ? "Gym (Dev)" : "Convenience Store Gym",
@@ -14,10 +25,12 @@ const config: ExpoConfig = {
   icon: "./assets/icon.png",
   ios: {
     bundleIdentifier: applicationId,
+    googleServicesFile: firebase.ios,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: applicationId,
+    googleServicesFile: firebase.android,
     adaptiveIcon: {
       foregroundImage: "./assets/mark-white-inset.png",
       monochromeImage: "./assets/mark-white-inset.png",
@@ -25,9 +38,18 @@ const config: ExpoConfig = {
     },
   },
   web: { output: "single", favicon: "./assets/icon.png" },
+  extra: { hasCrashlytics: firebase.hasCrashlytics },
   experiments: { baseUrl: "/app" },
   plugins: [
-    ["expo-build-properties", { android: { minSdkVersion: 26 } }],
+    [
+      "expo-build-properties",
+      {
+        android: { minSdkVersion: 26 },
+        ios: firebase.hasCrashlytics ? FIREBASE_LINKING : {},
+      },
+    ],
+    ...(firebase.hasCrashlytics ? FIREBASE_PLUGINS : []),
+    "expo-video",
     ["expo-dev-client", { addGeneratedScheme: isDevelopment }],
     ["expo-localization", { supportedLocales: ["en", "ja"] }],
     ["expo-secure-store", { faceIDPermission: false }],

@@ -1,5 +1,6 @@
 import { SECOND, SERVER_TIME_HEADER } from "@gym/contract/core/durations";
 import { create, isAxiosError, type AxiosResponse } from "axios";
+import { reportNetworkFailure } from "../device/crashReports";
 import { serverOrigin } from "../device/network";
 import { activeLanguage } from "../i18n/activeLanguage";
 import { observable } from "../utils/observable";
@@ -35,5 +36,14 @@ httpClient.interceptors.response.use(noteAnswer, (error: unknown) => {
   const failure = toFailure(error);
   if (isAxiosError(error) && error.response) noteAnswer(error.response);
   if (failure.kind === "offline") online.set(false);
+  if (
+    isAxiosError(error) &&
+    failure.kind !== "refused" &&
+    failure.code !== "cancelled"
+  )
+    reportNetworkFailure(
+      `${error.config?.method?.toUpperCase()} ${error.config?.url}`,
+      String(failure.status ?? failure.kind),
+    );
   return Promise.reject(failure);
 });

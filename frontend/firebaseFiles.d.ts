@@ -1,0 +1,6 @@
+declare const firebaseFiles: {
+  android?: string;
+  ios?: string;
+  hasCrashlytics: boolean;
+};
+export default firebaseFiles;
