@@ -5,6 +5,7 @@ import { NextBookingCard } from "../booking/NextBookingCard";
 import { CurrentVisitCard } from "../entry/CurrentVisitCard";
 import { EntryButton } from "../entry/EntryButton";
 import { InboxButton } from "../inbox/InboxButton";
+import { UnfinishedWorkouts } from "../training/components/UnfinishedWorkouts";
 
 /** Home's round buttons, left to right. */
 export const HOME_BUTTONS: Record<string, ComponentType> = {
@@ -33,6 +34,7 @@ export const HOME_CARDS: Record<string, ComponentType> = {
   // Steps and weight
 
   // Unfinished workout
+  UnfinishedWorkouts,
 
   // Daily challenge
 

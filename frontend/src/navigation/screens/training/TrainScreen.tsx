@@ -1,7 +1,116 @@
-import { Screen } from "../../../components";
+import { useNavigation } from "@react-navigation/native";
+import { useMachines, usePrograms } from "../../../api/catalogueService";
+import { refreshShownData } from "../../../api/connection";
+import {
+  Button,
+  FeatureCard,
+  IconButton,
+  Pill,
+  Screen,
+  SettingsGroup,
+  SkeletonCards,
+  ValueRow,
+} from "../../../components";
+import { useToday } from "../../../hooks/useToday";
 import { useI18n } from "../../../i18n";
+import { StreakTiles } from "./components/StreakTiles";
+import { UnfinishedWorkouts } from "./components/UnfinishedWorkouts";
+import { useOpenEditor } from "./useOpenEditor";
+import { useTrainingWords } from "./useTrainingWords";
+import { useWorkouts } from "./useWorkouts";
+import { followedProgramId } from "./workoutDrafts";
 
 export function TrainScreen() {
   const { t } = useI18n();
-  return <Screen title={t("common.tabs.train")} />;
+  const navigation = useNavigation();
+  const openEditor = useOpenEditor();
+  // Fetched here so that the editor has the exercises to offer in a gym with no signal.
+  useMachines();
+
+  return (
+    <Screen
+      title={t("common.tabs.train")}
+      onRefresh={refreshShownData}
+      actions={
+        <IconButton
+          icon="alarm-outline"
+          label={t("reminders.title")}
+          onPress={() => navigation.navigate("Reminders")}
+        />
+      }
+    >
+      <UnfinishedWorkouts />
+      <TodaysSession />
+      <StreakTiles />
+      <SettingsGroup>
+        <ValueRow
+          icon="add"
+          label={t("training.editor.new")}
+          onPress={() => openEditor.blank()}
+        />
+        <ValueRow
+          icon="calendar-outline"
+          label={t("training.history.title")}
+          onPress={() => navigation.navigate("WorkoutHistory")}
+        />
+        <ValueRow
+          icon="list-outline"
+          label={t("training.programs.title")}
+          onPress={() => navigation.navigate("Programs")}
+        />
+        <ValueRow
+          icon="play-circle-outline"
+          label={t("training.machines.title")}
+          onPress={() => navigation.navigate("Machines")}
+        />
+      </SettingsGroup>
+    </Screen>
+  );
+}
+
+function TodaysSession() {
+  const { t } = useI18n();
+  const words = useTrainingWords();
+  const navigation = useNavigation();
+  const openEditor = useOpenEditor();
+  const today = useToday();
+  const { workouts } = useWorkouts();
+  const programId = followedProgramId.useValue();
+  const { data, isLoading } = usePrograms();
+  const program = data?.items.find(({ id }) => id === programId);
+
+  if (programId && isLoading) return <SkeletonCards count={1} />;
+  if (!program)
+    return (
+      <FeatureCard
+        overline={t("training.today.overline")}
+        title={t("training.today.title")}
+        detail={t("training.today.detail")}
+      >
+        <Button
+          label={t("training.quiz.start")}
+          onPress={() => navigation.navigate("GoalQuiz")}
+        />
+      </FeatureCard>
+    );
+
+  const isDone = workouts.some(
+    (workout) => workout.date === today && workout.programId === program.id,
+  );
+  return (
+    <FeatureCard
+      overline={t(`training.goals.${program.goal}`)}
+      title={program.title}
+      detail={words.exercises(program.items)}
+    >
+      {isDone && (
+        <Pill tone="ink" icon="checkmark" label={t("training.today.done")} />
+      )}
+      <Button
+        variant={isDone ? "outlined" : "filled"}
+        label={t(isDone ? "training.today.again" : "training.today.start")}
+        onPress={() => openEditor.session(program)}
+      />
+    </FeatureCard>
+  );
 }

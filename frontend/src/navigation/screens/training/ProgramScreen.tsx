@@ -1,0 +1,43 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+import { usePrograms } from "../../../api/catalogueService";
+import { Button, EmptyBox, QueryView, Screen, Text } from "../../../components";
+import { useI18n } from "../../../i18n";
+import { ProgramOutline } from "./components/ProgramOutline";
+import { useOpenEditor } from "./useOpenEditor";
+
+export function ProgramScreen({ route }: StaticScreenProps<{ id: string }>) {
+  const { t } = useI18n();
+  const openEditor = useOpenEditor();
+  const query = usePrograms();
+  const program = query.currentData?.items.find(
+    ({ id }) => id === route.params.id,
+  );
+  return (
+    <Screen
+      overline={program && t(`training.goals.${program.goal}`)}
+      title={program?.title ?? t("training.programs.title")}
+      subtitle={program?.summary}
+      footer={
+        program && (
+          <Button
+            label={t("training.today.start")}
+            onPress={() => openEditor.session(program)}
+          />
+        )
+      }
+    >
+      <QueryView query={query}>
+        {() =>
+          program ? (
+            <>
+              <ProgramOutline program={program} />
+              <Text variant="caption">{t("training.programs.caution")}</Text>
+            </>
+          ) : (
+            <EmptyBox message={t("training.withdrawn")} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

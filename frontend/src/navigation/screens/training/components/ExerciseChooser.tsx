@@ -1,0 +1,59 @@
+import type { Machine } from "@gym/contract/training/catalogue";
+import { workoutEntrySchema } from "@gym/contract/training/workout";
+import { useState } from "react";
+import { EmptyBox, RowCard, SearchField, Stack } from "../../../../components";
+import { useI18n } from "../../../../i18n";
+import { useTrainingWords } from "../useTrainingWords";
+import { ExerciseRow } from "./ExerciseRow";
+
+const folded = (text: string) => text.normalize("NFKC").trim().toLowerCase();
+
+/** The gym's machines, or any name that the member types. */
+export function ExerciseChooser({
+  machines,
+  onChoose,
+}: {
+  machines: Machine[];
+  onChoose: (exercise: string) => void;
+}) {
+  const { t } = useI18n();
+  const words = useTrainingWords();
+  const [typed, setTyped] = useState("");
+  const matches = machines.filter(({ name }) =>
+    folded(name).includes(folded(typed)),
+  );
+  const ownName = workoutEntrySchema.shape.exercise.safeParse(typed).data;
+  const offersOwn =
+    ownName !== undefined &&
+    !matches.some(({ name }) => folded(name) === folded(ownName));
+
+  return (
+    <Stack gap="sm">
+      <SearchField
+        label={t("training.editor.search")}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      {matches.map((machine) => (
+        <ExerciseRow
+          key={machine.id}
+          machine={machine}
+          title={machine.name}
+          detail={words.muscles(machine)}
+          icon="add"
+          onPress={() => onChoose(machine.name)}
+        />
+      ))}
+      {offersOwn && (
+        <RowCard
+          icon="add"
+          title={t("training.editor.addOwn", { name: ownName })}
+          onPress={() => onChoose(ownName)}
+        />
+      )}
+      {!offersOwn && matches.length === 0 && (
+        <EmptyBox message={t("training.editor.typeName")} />
+      )}
+    </Stack>
+  );
+}

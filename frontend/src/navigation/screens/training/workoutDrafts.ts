@@ -1,0 +1,77 @@
+import { typedNumber } from "@gym/contract/logs/typedNumber";
+import {
+  MOST_ENTRIES,
+  workoutEntrySchema,
+  type Workout,
+  type WorkoutEntry,
+} from "@gym/contract/training/workout";
+import { z } from "zod";
+import { savedValue } from "../../../store/savedValue";
+
+const { exercise, sets, reps, weightKg, minutes } = workoutEntrySchema.shape;
+
+export const workoutFormSchema = z.object({
+  date: z.string(),
+  entries: z
+    .array(
+      z.object({
+        exercise,
+        sets: typedNumber(sets),
+        reps: typedNumber(reps),
+        weightKg: typedNumber(weightKg),
+        minutes: typedNumber(minutes),
+      }),
+    )
+    .min(1)
+    .max(MOST_ENTRIES),
+});
+export type WorkoutForm = z.input<typeof workoutFormSchema>;
+
+/** What is typed in the editor, valid or not. */
+export interface WorkoutDraft extends WorkoutForm {
+  id: string;
+  programId: string | null;
+  isCorrection: boolean;
+  /** False while there is nothing in it to lose. */
+  isBegun: boolean;
+}
+
+export const workoutDrafts = savedValue<WorkoutDraft[]>({
+  key: "workoutDrafts",
+  version: 1,
+  initial: [],
+  scope: "member",
+});
+
+/** The program that the member last chose or started. */
+export const followedProgramId = savedValue<string | null>({
+  key: "followedProgram",
+  version: 1,
+  initial: null,
+  scope: "member",
+});
+
+export const keepDraft = (draft: WorkoutDraft) =>
+  workoutDrafts.update((drafts) => [
+    draft,
+    ...drafts.filter(({ id, isBegun }) => isBegun && id !== draft.id),
+  ]);
+
+export const dropDraft = (id: string) =>
+  workoutDrafts.update((drafts) => drafts.filter((draft) => draft.id !== id));
+
+export const asTyped = (
+  entry: WorkoutEntry,
+): WorkoutForm["entries"][number] => ({
+  exercise: entry.exercise,
+  sets: String(entry.sets),
+  reps: String(entry.reps),
+  weightKg: String(entry.weightKg),
+  minutes: String(entry.minutes),
+});
+
+/** `workouts` are latest first. */
+export const latestEntryOf = (exercise: string, workouts: Workout[]) =>
+  workouts
+    .flatMap(({ entries }) => entries)
+    .find((entry) => entry.exercise === exercise);
