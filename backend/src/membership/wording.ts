@@ -4,6 +4,7 @@ import {
   type Wording,
   type WordingValues,
 } from "@gym/contract/core/language";
+import { cardExpiry, cardName } from "@gym/contract/membership/card";
 import { moneyInWords } from "@gym/contract/membership/money";
 import { DECLINE_WORDING } from "@gym/contract/membership/payments";
 import type { NewNotice } from "../notices/service";
@@ -70,9 +71,6 @@ const BODIES: Record<News["kind"], Wording> = {
   },
 };
 
-const cardInWords = (card: PaymentRow["card"]) =>
-  card ? `${card.brand} •••• ${card.last4}` : "";
-
 function paymentValues(payment: PaymentRow, zone: string, language: Language) {
   const money = (amount: number) =>
     moneyInWords(amount, payment.currency, language);
@@ -80,7 +78,7 @@ function paymentValues(payment: PaymentRow, zone: string, language: Language) {
   const { amount, creditUsed, price } = payment;
   return {
     amount: money(amount),
-    card: cardInWords(payment.card),
+    card: payment.card ? cardName(payment.card) : "",
     from: date(payment.periodStart),
     until: date(payment.periodEnd),
     credit: creditUsed
@@ -105,8 +103,8 @@ function valuesOf(news: News, zone: string, language: Language): WordingValues {
       return { until: dateInWords(news.periodEnd, zone, language) };
     case "card_expiring":
       return {
-        card: cardInWords(news.card),
-        expiry: `${news.card.expMonth}/${news.card.expYear}`,
+        card: cardName(news.card),
+        expiry: cardExpiry(news.card),
       };
     case "ended":
       return {};

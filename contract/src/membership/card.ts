@@ -34,3 +34,9 @@ export const TEST_CARDS = {
   declined: "4000000000000002",
   verifying: "4000000000003220",
 } as const;
+
+export const cardName = ({ brand, last4 }: CardSummary): string =>
+  `${brand} •••• ${last4}`;
+
+export const cardExpiry = ({ expMonth, expYear }: CardSummary): string =>
+  `${String(expMonth).padStart(2, "0")}/${String(expYear).slice(2)}`;

@@ -1,14 +1,40 @@
+import type { CardDetails } from "@gym/contract/membership/card";
 import {
   membershipRoutes,
   type Membership,
 } from "@gym/contract/membership/membership";
+import { paymentRoutes } from "@gym/contract/membership/payments";
 import type { UnknownAction } from "@reduxjs/toolkit";
+import { api } from "./api";
+import { billing, tokenFor } from "./billingService";
+import { callRoute } from "./callRoute";
 import { defineService } from "./defineService";
+import { toFailure } from "./failure";
 
-export const membershipService = defineService((endpoint) => ({
-  membership: endpoint.query(membershipRoutes.membership, {
-    provides: ["Membership"],
+export const membershipService = api
+  .enhanceEndpoints({ addTagTypes: ["Membership"] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      membership: build.query<Membership, void>({
+        queryFn: () =>
+          billing.getState().then(
+            (data) => ({ data }),
+            (error: unknown) => ({ error: toFailure(error) }),
+          ),
+        providesTags: ["Membership"],
+      }),
+    }),
+  });
+
+const paymentService = defineService((endpoint) => ({
+  offer: endpoint.query(membershipRoutes.offer, {
+    provides: ["Offer"],
+    saved: false,
   }),
+  payments: endpoint.pagedList(paymentRoutes.payments, {
+    provides: ["Payments"],
+  }),
+  payment: endpoint.query(paymentRoutes.payment, { provides: ["Payments"] }),
 }));
 
 export function membershipReceived(value: Membership): UnknownAction {
@@ -17,4 +43,17 @@ export function membershipReceived(value: Membership): UnknownAction {
   ]);
 }
 
+export const undoCancellation = () =>
+  callRoute(membershipRoutes.resume, undefined);
+
+export const changeCard = async (card: CardDetails) =>
+  callRoute(membershipRoutes.changeCard, {
+    body: { cardToken: await tokenFor(card) },
+  });
+
+export const confirmPayment = (paymentId: string) =>
+  callRoute(membershipRoutes.confirm, { body: { paymentId } });
+
 export const { useMembershipQuery } = membershipService;
+export const { useOfferQuery, usePaymentsInfiniteQuery, usePaymentQuery } =
+  paymentService;

@@ -1,4 +1,5 @@
 import type { Language } from "@gym/contract/core/language";
+import { moneyInWords } from "@gym/contract/membership/money";
 import moment from "moment";
 import "moment/locale/ja";
 import { CLOCK_FORMAT, dayOf, momentAt, type Instant } from "../utils/dates";
@@ -48,14 +49,8 @@ export function formatsFor(language: Language) {
       moment.utc(0).day(index).locale(language).format(WEEKDAY_PATTERNS[style]),
     number: (value: number, maximumFractionDigits = 0) =>
       value.toLocaleString(language, { maximumFractionDigits }),
-    money(minorUnits: number, currency: string) {
-      const formatter = new Intl.NumberFormat(language, {
-        style: "currency",
-        currency,
-      });
-      const digits = formatter.resolvedOptions().maximumFractionDigits ?? 0;
-      return formatter.format(minorUnits / 10 ** digits);
-    },
+    money: (minorUnits: number, currency: string) =>
+      moneyInWords(minorUnits, currency, language),
   };
 }
 

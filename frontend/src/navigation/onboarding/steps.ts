@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import { PaymentStep } from "../screens/billing/PaymentStep";
 import { DetailsStep } from "./DetailsStep";
 import { HomeGymStep } from "./HomeGymStep";
 
@@ -14,4 +15,5 @@ export interface SignUpStepProps {
 export const SIGN_UP_STEPS: ComponentType<SignUpStepProps>[] = [
   DetailsStep,
   HomeGymStep,
+  PaymentStep,
 ];

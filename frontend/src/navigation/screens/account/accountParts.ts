@@ -1,10 +1,12 @@
 import type { ComponentType } from "react";
 import type { IconName } from "../../../components";
 import type { TextKey } from "../../../i18n";
+import { MembershipSection } from "../billing/MembershipSection";
 
 /** Groups at the top of Account, shown to members only. */
 export const ACCOUNT_SECTIONS: Record<string, ComponentType> = {
   // Membership
+  MembershipSection,
 };
 
 /** Rows that lead from Account to other features' screens, shown to members only. */

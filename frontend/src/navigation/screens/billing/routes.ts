@@ -1,1 +1,22 @@
-export const billingScreens = {};
+import { defineScreen } from "../../defineScreen";
+import { CancelMembershipScreen } from "./CancelMembershipScreen";
+import { MembershipScreen } from "./MembershipScreen";
+import { PaymentsScreen } from "./PaymentsScreen";
+import { ReceiptScreen } from "./ReceiptScreen";
+import { UpdateCardScreen } from "./UpdateCardScreen";
+
+export const billingScreens = {
+  Membership: defineScreen("members", "membership", () => MembershipScreen),
+  UpdateCard: defineScreen(
+    "members",
+    "membership/card",
+    () => UpdateCardScreen,
+  ),
+  CancelMembership: defineScreen(
+    "everyone",
+    "membership/cancel",
+    () => CancelMembershipScreen,
+  ),
+  Payments: defineScreen("members", "payments", () => PaymentsScreen),
+  Receipt: defineScreen("members", "payments/:id", () => ReceiptScreen),
+};

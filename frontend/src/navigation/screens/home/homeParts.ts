@@ -4,6 +4,7 @@ import { VerifyEmailCard } from "../account/VerifyEmailCard";
 import { NextBookingCard } from "../booking/NextBookingCard";
 import { CurrentVisitCard } from "../entry/CurrentVisitCard";
 import { EntryButton } from "../entry/EntryButton";
+import { MembershipAlert } from "../billing/MembershipNotice";
 import { InboxButton } from "../inbox/InboxButton";
 import { UnfinishedWorkouts } from "../training/components/UnfinishedWorkouts";
 
@@ -19,6 +20,7 @@ export const HOME_BUTTONS: Record<string, ComponentType> = {
 /** Home's cards, top to bottom. One with nothing to show returns null. */
 export const HOME_CARDS: Record<string, ComponentType> = {
   // Membership alert
+  MembershipAlert,
 
   // Entry QR
   EntryButton,

@@ -1,0 +1,66 @@
+import { outlastsMembership } from "@gym/contract/booking/limits";
+import type { Membership } from "@gym/contract/membership/membership";
+import { Card, SettingsGroup, ValueRow } from "../../../components";
+import { useUpcomingBookings } from "../../../hooks/useUpcomingBookings";
+import { useI18n } from "../../../i18n";
+import { Timeline } from "./Timeline";
+
+/** When entry ends, that nothing more is charged, and the bookings that go. */
+export function CancelConsequences({
+  state,
+  currentPeriodEnd,
+  utcOffsetMinutes,
+}: Membership) {
+  const { t, format } = useI18n();
+  const paidUntil = state === "active" ? currentPeriodEnd : null;
+  const released = useUpcomingBookings().filter(
+    (booking) => !paidUntil || outlastsMembership(booking, paidUntil),
+  );
+
+  return (
+    <>
+      <Card>
+        <Timeline
+          milestones={[
+            {
+              icon: "card-outline",
+              title: t("billing.cancel.noCharge"),
+              detail: t("billing.cancel.noChargeDetail"),
+            },
+            {
+              icon: "exit-outline",
+              title: paidUntil
+                ? t("billing.cancel.entryEnds", {
+                    time: format.dateTime(paidUntil, utcOffsetMinutes),
+                  })
+                : t("billing.cancel.endsNow"),
+              detail: t(
+                `billing.cancel.${paidUntil ? "entryEndsDetail" : "endsNowDetail"}`,
+              ),
+            },
+            {
+              icon: "archive-outline",
+              title: t("billing.cancel.records"),
+              detail: t("billing.cancel.recordsDetail"),
+            },
+          ]}
+        />
+      </Card>
+      {released.length > 0 && (
+        <SettingsGroup
+          title={t("billing.cancel.released")}
+          footnote={t("billing.cancel.releasedNote")}
+        >
+          {released.map((booking) => (
+            <ValueRow
+              key={booking.id}
+              label={t(`common.facility.${booking.type}`)}
+              detail={booking.locationName}
+              value={format.dateTime(booking.startAt, booking.utcOffsetMinutes)}
+            />
+          ))}
+        </SettingsGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,156 @@
+import {
+  CANCEL_REASONS,
+  MOST_NOTE_LENGTH,
+  type CancelReason,
+  type Membership,
+} from "@gym/contract/membership/membership";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { billing } from "../../../api/billingService";
+import {
+  Button,
+  ChoiceGroup,
+  Notice,
+  RetryBanner,
+  Screen,
+  StepFrame,
+  TextField,
+} from "../../../components";
+import { useGoBack } from "../../../hooks/useGoBack";
+import { useI18n } from "../../../i18n";
+import { useStage } from "../../../store/session";
+import { joinIntent } from "../../onboarding/draft";
+import { NotFoundScreen } from "../NotFoundScreen";
+import { CancelConsequences } from "./CancelConsequences";
+import { useBillingAction } from "./useBillingAction";
+import { useUndoCancellation } from "./useUndoCancellation";
+import { WithMembership } from "./WithMembership";
+
+const STEPS = 3;
+
+/** Receipts link here, so it also opens for someone who is not signed in. */
+export function CancelMembershipScreen() {
+  const stage = useStage();
+  if (stage === "guest") return <SignInFirst />;
+  if (stage === "joining") return <NotFoundScreen />;
+  return (
+    <WithMembership>
+      {(membership) =>
+        membership.state === "active" || membership.state === "suspended" ? (
+          <Questions membership={membership} />
+        ) : (
+          <Finished {...membership} />
+        )
+      }
+    </WithMembership>
+  );
+}
+
+function SignInFirst() {
+  const { t } = useI18n();
+  const navigation = useNavigation();
+  const signIn = () => {
+    void joinIntent.set({ returnTo: "/membership/cancel" });
+    navigation.navigate("SignIn");
+  };
+  return (
+    <Screen title={t("billing.cancel.label")}>
+      <Notice
+        icon="person-outline"
+        title={t("billing.cancel.signInTitle")}
+        message={t("billing.cancel.signInMessage")}
+        action={{
+          label: t("billing.cancel.signIn"),
+          onPress: signIn,
+        }}
+      />
+    </Screen>
+  );
+}
+
+function Questions({ membership }: { membership: Membership }) {
+  const { t } = useI18n();
+  const [isConfirming, setConfirming] = useState(false);
+  const [reason, setReason] = useState<CancelReason>();
+  const [note, setNote] = useState("");
+  const { run, busy, error } = useBillingAction();
+  const cancel = () => void run(() => billing.cancel({ reason, note }));
+
+  if (isConfirming)
+    return (
+      <StepFrame
+        step={2}
+        total={STEPS}
+        title={t("billing.cancel.confirmTitle")}
+        onBack={() => setConfirming(false)}
+        banner={<RetryBanner error={error} onRetry={cancel} />}
+        action={{
+          label: t("billing.cancel.confirm"),
+          variant: "danger",
+          onPress: cancel,
+          busy,
+        }}
+      >
+        <CancelConsequences {...membership} />
+      </StepFrame>
+    );
+
+  return (
+    <StepFrame
+      step={1}
+      total={STEPS}
+      title={t("billing.cancel.reasonTitle")}
+      subtitle={t("billing.cancel.reasonSubtitle")}
+      action={{ onPress: () => setConfirming(true) }}
+    >
+      <ChoiceGroup
+        label={t("billing.cancel.reasonTitle")}
+        options={CANCEL_REASONS.map((value) => ({
+          value,
+          label: t(`billing.cancel.reason.${value}`),
+        }))}
+        value={reason}
+        onChange={(chosen) => setReason(chosen === reason ? undefined : chosen)}
+      />
+      <TextField
+        multiline
+        label={t("billing.cancel.note")}
+        maxLength={MOST_NOTE_LENGTH}
+        value={note}
+        onChangeText={setNote}
+      />
+    </StepFrame>
+  );
+}
+
+function Finished({ state, endsAt, utcOffsetMinutes }: Membership) {
+  const { t, format } = useI18n();
+  const goBack = useGoBack();
+  const undo = useUndoCancellation(goBack);
+  const lastEntry = state === "cancel_scheduled" && endsAt;
+
+  return (
+    <StepFrame
+      step={STEPS}
+      total={STEPS}
+      leave="close"
+      title={t("billing.cancel.doneTitle")}
+      subtitle={t("billing.cancel.thanks")}
+      banner={<RetryBanner error={undo.error} onRetry={undo.action.onPress} />}
+      action={{ label: t("common.done"), onPress: goBack }}
+      secondary={lastEntry && <Button variant="text" {...undo.action} />}
+    >
+      <Notice
+        icon="checkmark"
+        title={
+          lastEntry
+            ? t("billing.cancel.entryUntil", {
+                time: format.dateTime(lastEntry, utcOffsetMinutes),
+              })
+            : t("billing.notice.ended.title")
+        }
+        message={t("billing.cancel.doneMessage")}
+      />
+    </StepFrame>
+  );
+}

@@ -1,0 +1,64 @@
+import { cardExpiry, cardName } from "@gym/contract/membership/card";
+import { DECLINE_WORDING } from "@gym/contract/membership/payments";
+import { useNavigation } from "@react-navigation/native";
+import { useMembershipQuery } from "../../../api/membershipService";
+import { Banner, Button, FeatureCard } from "../../../components";
+import { useI18n } from "../../../i18n";
+import { useStage } from "../../../store/session";
+
+function useOwnMembership() {
+  const navigation = useNavigation();
+  const skip = useStage() !== "member";
+  return {
+    membership: useMembershipQuery(undefined, { skip }).currentData,
+    updateCard: () => navigation.navigate("UpdateCard"),
+  };
+}
+
+/** Why a suspended or ended member has no access, and the one button that restores it. Nothing for anyone else. */
+export function MembershipNotice() {
+  const { t, language } = useI18n();
+  const { membership, updateCard } = useOwnMembership();
+  if (membership?.state !== "suspended" && membership?.state !== "ended")
+    return null;
+  const { state, declineReason } = membership;
+
+  return (
+    <FeatureCard
+      overline={t(`billing.notice.${state}.overline`)}
+      title={t(`billing.notice.${state}.title`)}
+      detail={t(`billing.notice.${state}.detail`, {
+        why: DECLINE_WORDING[declineReason ?? "declined"][language],
+      })}
+    >
+      <Button
+        label={t(`billing.notice.${state}.action`)}
+        onPress={updateCard}
+      />
+    </FeatureCard>
+  );
+}
+
+/** For Home: lost access, or a card that is about to fail. */
+export function MembershipAlert() {
+  const { t } = useI18n();
+  const { membership, updateCard } = useOwnMembership();
+  if (membership?.state !== "active" || !membership.card?.expiresSoon)
+    return <MembershipNotice />;
+
+  return (
+    <Banner
+      tone="caution"
+      icon="card-outline"
+      title={t("billing.notice.expiring.title")}
+      message={t("billing.notice.expiring.detail", {
+        card: cardName(membership.card),
+        expiry: cardExpiry(membership.card),
+      })}
+      action={{
+        label: t("billing.notice.suspended.action"),
+        onPress: updateCard,
+      }}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import type { Payment } from "@gym/contract/membership/payments";
+import { Pill } from "../../../components";
+import { useI18n } from "../../../i18n";
+
+const TONES = {
+  paid: "good",
+  failed: "danger",
+  pending: "caution",
+  refunding: "caution",
+  refunded: "neutral",
+} as const;
+
+export function PaymentPill({ state, refundPending }: Payment) {
+  const { t } = useI18n();
+  const shown = refundPending ? "refunding" : state;
+  return (
+    <Pill label={t(`billing.payments.state.${shown}`)} tone={TONES[shown]} />
+  );
+}

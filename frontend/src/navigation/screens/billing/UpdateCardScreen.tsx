@@ -1,0 +1,78 @@
+import { cardName } from "@gym/contract/membership/card";
+import type { Membership } from "@gym/contract/membership/membership";
+import { grantsAccess } from "@gym/contract/membership/state";
+import { useEffect, useEffectEvent, useState } from "react";
+import { changeCard } from "../../../api/membershipService";
+import { Button, RetryBanner, Screen, showToast } from "../../../components";
+import { useGoBack } from "../../../hooks/useGoBack";
+import { useI18n } from "../../../i18n";
+import { CardFields } from "./CardFields";
+import { PayAgain } from "./PayAgain";
+import { useBillingAction } from "./useBillingAction";
+import { useCardForm } from "./useCheckout";
+import { WithMembership } from "./WithMembership";
+
+export function UpdateCardScreen() {
+  return (
+    <WithMembership>
+      {(membership) => <CardOrPayment {...membership} />}
+    </WithMembership>
+  );
+}
+
+/** Leaves when access returns, whether by this payment, a reply that was lost, or an automatic retry. */
+function CardOrPayment(membership: Membership) {
+  const { t } = useI18n();
+  const goBack = useGoBack();
+  const hasAccess = grantsAccess(membership.state);
+  const [unpaid, setUnpaid] = useState<Membership>();
+  if (!hasAccess && unpaid?.state !== membership.state) setUnpaid(membership);
+
+  const isBackIn = hasAccess && unpaid !== undefined;
+  const leave = useEffectEvent(() => {
+    showToast(t("billing.backIn"));
+    goBack();
+  });
+  useEffect(() => {
+    if (isBackIn) leave();
+  }, [isBackIn]);
+
+  return unpaid ? <PayAgain {...unpaid} /> : <ChangeCard {...membership} />;
+}
+
+function ChangeCard({ card }: Membership) {
+  const { t } = useI18n();
+  const goBack = useGoBack();
+  const form = useCardForm();
+  const { run, busy, error, clearError } = useBillingAction(() => {
+    showToast(t("billing.change.saved"));
+    goBack();
+  });
+  const submit = form.handleSubmit(async (details) => {
+    const failure = await run(() => changeCard(details));
+    if (failure && form.showFieldErrors(failure)) clearError();
+  });
+
+  return (
+    <Screen
+      title={t("billing.change.title")}
+      subtitle={
+        card
+          ? t("billing.change.subtitle", { card: cardName(card) })
+          : undefined
+      }
+      footer={
+        <>
+          <RetryBanner error={error} onRetry={submit} />
+          <Button
+            label={t("billing.change.save")}
+            onPress={submit}
+            busy={busy}
+          />
+        </>
+      }
+    >
+      <CardFields form={form} onSubmit={submit} />
+    </Screen>
+  );
+}

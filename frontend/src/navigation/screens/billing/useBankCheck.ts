@@ -1,0 +1,58 @@
+import { SECOND } from "@gym/contract/core/durations";
+import {
+  billingErrors,
+  verificationSchema,
+  type Membership,
+} from "@gym/contract/membership/membership";
+import { useEffect, useEffectEvent, useRef } from "react";
+import { isRetryable, toFailure, type Failure } from "../../../api/failure";
+import { serverUrl } from "../../../api/httpClient";
+import { confirmPayment } from "../../../api/membershipService";
+import { openBankPage } from "../../../device/bankPage";
+
+const ASK_EVERY = 1.5 * SECOND;
+
+const UNDECIDED: string[] = [
+  billingErrors.verification_needed.code,
+  billingErrors.payment_pending.code,
+];
+
+const isUndecided = (error: unknown) =>
+  isRetryable(error) || UNDECIDED.includes(toFailure(error).code);
+
+/**
+ * While `failure` asks for 3-D Secure, keeps asking the server how the payment ended, and returns what opens the bank's page.
+ * Only the server's answer counts, so it does not matter how the member comes back.
+ */
+export function useBankCheck(
+  failure: Failure | undefined,
+  onDecided: (outcome: () => Promise<Membership>) => unknown,
+) {
+  const { paymentId, verificationUrl } =
+    verificationSchema.safeParse(failure?.details).data ?? {};
+  const closePage = useRef<() => void>(undefined);
+  const report = useEffectEvent(onDecided);
+
+  useEffect(() => {
+    if (!paymentId) return;
+    let isWaiting = true;
+    const ask = async () => {
+      const outcome = confirmPayment(paymentId);
+      const undecided = await outcome.then(() => false, isUndecided);
+      if (!isWaiting) return;
+      if (undecided) timer = setTimeout(ask, ASK_EVERY);
+      else report(() => outcome);
+    };
+    let timer = setTimeout(ask, ASK_EVERY);
+    return () => {
+      isWaiting = false;
+      clearTimeout(timer);
+      closePage.current?.();
+    };
+  }, [paymentId]);
+
+  if (!verificationUrl) return null;
+  return () => {
+    closePage.current = openBankPage(serverUrl(verificationUrl));
+  };
+}

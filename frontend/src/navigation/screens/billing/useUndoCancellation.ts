@@ -1,0 +1,14 @@
+import { undoCancellation } from "../../../api/membershipService";
+import { showToast } from "../../../components";
+import { useI18n } from "../../../i18n";
+import { useBillingAction } from "./useBillingAction";
+
+export function useUndoCancellation(onUndone?: () => void) {
+  const { t } = useI18n();
+  const { run, busy, error } = useBillingAction(() => {
+    showToast(t("billing.undo.done"));
+    onUndone?.();
+  });
+  const onPress = () => void run(undoCancellation);
+  return { error, action: { label: t("billing.undo.label"), onPress, busy } };
+}
