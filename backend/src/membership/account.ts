@@ -117,12 +117,12 @@ export class Account {
 
   cancel(leaving: Leaving): void {
     const { row, now } = this;
+    this.giveUpPending();
     if (!this.move("cancelled", "cancelled", now, leaving)) return;
     if (row.state === "ended") return this.end(now);
     const paidUntil = row.currentPeriodEnd ?? now;
     row.chargeAt = null;
     row.endsAt = paidUntil > now ? paidUntil : now;
-    this.giveUpPending();
     if (paidUntil > now)
       this.news.push({ kind: "cancelled", periodEnd: paidUntil, at: now });
     this.lapseIfOver();
