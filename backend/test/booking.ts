@@ -1,6 +1,7 @@
 import { bookingRoutes } from "@gym/contract/booking/bookings";
 import { slotRoutes } from "@gym/contract/booking/slots";
 import type { BookableType } from "@gym/contract/locations/location";
+import { inboxRoutes } from "@gym/contract/notices/inbox";
 import type { NewLocation } from "@gym/contract/staff/locations";
 import { addDays, localDayAt } from "../src/time/localDay";
 import type { Bearer, TestClient } from "./client";
@@ -69,4 +70,10 @@ export function tally(answers: Parameters<typeof outcomeOf>[0][]) {
   for (const outcome of answers.map(outcomeOf))
     counts[outcome] = (counts[outcome] ?? 0) + 1;
   return counts;
+}
+
+/** The member's notices about bookings and waits, newest first. */
+export async function bookingNotices(client: TestClient, as: Bearer) {
+  const { items } = await client.call(inboxRoutes.notices, { as });
+  return items.filter(({ kind }) => /^(booking|slot|wait)_/.test(kind));
 }
