@@ -9,6 +9,7 @@ import { catalogueController } from "../catalogue/controller";
 import { gateController } from "../gates/controller";
 import { forecastController } from "../forecast/controller";
 import { gymSearchController } from "../gymSearch/controller";
+import { gymFileController } from "../gymFiles/controller";
 import type { Api, Authenticators } from "../http/api";
 import { locationAdminController } from "../locations/adminController";
 import { bodyController } from "../body/controller";
@@ -71,6 +72,7 @@ export function addRoutes(
   inboxController(api, services);
   staffController(api, services);
   locationAdminController(api, services);
+  gymFileController(api, services);
   gymSearchController(api, services);
   forecastController(api, services);
 

@@ -22,6 +22,7 @@ import { CatalogueService } from "../catalogue/service";
 import { VideoService } from "../catalogue/videoService";
 import { GateService } from "../gates/service";
 import { GymSearchService } from "../gymSearch/service";
+import { GymFileService } from "../gymFiles/service";
 import type { Sweep } from "../jobs/sweeper";
 import { LocationDirectory } from "../locations/directoryService";
 import { LocationService } from "../locations/service";
@@ -51,6 +52,7 @@ export function createServices(platform: Platform) {
   const staff = new StaffService(platform, signIns, tries);
   const directory = new LocationDirectory(platform);
   const locations = new LocationService(platform, directory);
+  const gymFiles = new GymFileService(platform, directory, locations);
 
   const members = new MemberService(platform, directory);
   const codes = new CodeService(platform, tries);
@@ -142,6 +144,7 @@ export function createServices(platform: Platform) {
     staff,
     directory,
     locations,
+    gymFiles,
 
     members,
     codes,
