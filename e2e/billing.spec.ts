@@ -1,0 +1,258 @@
+import { memberRoutes } from "@gym/contract/accounts/member";
+import { DAY } from "@gym/contract/core/durations";
+import { TEST_CARDS } from "@gym/contract/membership/card";
+import type { Page } from "@playwright/test";
+import { billingOf, makeProspect } from "../backend/test/billing";
+import { bookingGym, bookingsOf } from "../backend/test/booking";
+import type { TestClient } from "../backend/test/client";
+import { makeGymWithDoor } from "../backend/test/door";
+import {
+  expect,
+  expectAccessible,
+  readQrCode,
+  signIn,
+  snap,
+  test,
+  visibleQrCode,
+} from "./support";
+import {
+  cancelMembership,
+  payButton,
+  payWithTestCard,
+} from "./support/billing";
+
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole("button", { name, exact: true });
+const field = (page: Page, name: string) => page.getByRole("textbox", { name });
+
+async function typeCard(page: Page, number: string) {
+  await field(page, "Card number").fill(number);
+  await field(page, "Expiry").fill("1260");
+  await field(page, "Security code").fill("123");
+}
+
+async function openPaymentStep(page: Page, api: TestClient) {
+  const prospect = await makeProspect(api);
+  const gym = await api.makeGym({ name: `Paying Gym ${prospect.id}` });
+  await api.call(memberRoutes.changeMe, {
+    as: prospect,
+    body: { homeLocationId: gym.id },
+  });
+  await signIn(page, prospect);
+  await expect(payButton(page)).toBeVisible();
+  return billingOf(api, prospect);
+}
+
+test("step 3 says what is charged, checks the card, and keeps it after a decline", async ({
+  page,
+  api,
+}) => {
+  const billing = await openPaymentStep(page, api);
+  await expect(page.getByRole("listitem")).toHaveText([
+    /Today: ¥3,278/,
+    /\w+ \d+, \d{4}: ¥3,278/,
+    /Cancel any time/,
+  ]);
+  await expectAccessible(page);
+  await snap(page, "payment-step");
+  await button(page, "Read the terms").click();
+  await expect(page.getByRole("dialog")).toContainText("no notice period");
+  await snap(page, "terms");
+  await button(page, "Close").click();
+
+  await typeCard(page, "4242424242424241");
+  await payButton(page).click();
+  await expect(page.getByText("Check the card number.")).toBeVisible();
+  await typeCard(page, TEST_CARDS.declined);
+  await payButton(page).click();
+  await expect(page.getByRole("alert")).toContainText("was declined");
+  await expect(field(page, "Card number")).toHaveValue("4000 0000 0000 0002");
+  await expect(field(page, "Expiry")).toHaveValue("12/60");
+  await snap(page, "payment-declined");
+  const stored = await page.evaluate(() => JSON.stringify(localStorage));
+  expect(stored.replaceAll(" ", "")).not.toContain(TEST_CARDS.declined);
+
+  await payWithTestCard(page);
+  await expect(button(page, "Entry QR")).toBeVisible();
+  expect(await billing.charges()).toHaveLength(1);
+});
+
+test("a payment whose reply is lost opens Home and is charged once", async ({
+  page,
+  api,
+}) => {
+  const billing = await openPaymentStep(page, api);
+  await page.route("**/membership", async (route) => {
+    if (route.request().method() === "POST") await route.fetch();
+    await route.abort();
+  });
+  await payWithTestCard(page);
+  await expect(button(page, "Retry")).toBeVisible();
+  await expect(field(page, "Card number")).toHaveValue("4242 4242 4242 4242");
+  await page.unrouteAll({ behavior: "wait" });
+  await page.reload();
+  await expect(button(page, "Entry QR")).toBeVisible();
+  expect(await billing.charges()).toHaveLength(1);
+});
+
+test("3-D Secure: a refusal keeps the form, and an approval opens Home", async ({
+  page,
+  api,
+}) => {
+  const billing = await openPaymentStep(page, api);
+  async function answerBank(answer: string) {
+    await payButton(page).click();
+    await expect(page.getByText("One more check")).toBeVisible();
+    await snap(page, "payment-bank");
+    const opened = page.waitForEvent("popup");
+    await button(page, "Confirm with your bank").click();
+    const bank = await opened;
+    await expect(bank.getByText("¥3,278")).toBeVisible();
+    await snap(bank, "test-bank");
+    await bank.getByRole("link", { name: answer }).click({ noWaitAfter: true });
+    await expect.poll(() => bank.isClosed()).toBe(true);
+  }
+  await typeCard(page, TEST_CARDS.verifying);
+  await answerBank("Refuse");
+  await expect(page.getByRole("alert")).toContainText("couldn't confirm");
+  await answerBank("Approve");
+  await expect(button(page, "Entry QR")).toBeVisible();
+  expect(await billing.charges()).toHaveLength(1);
+});
+
+test("acceptance check 10: four presses from Home cancel, entry still works, and it can be undone", async ({
+  page,
+  api,
+}) => {
+  const door = await makeGymWithDoor(api, { name: "Leaving Gym" });
+  const member = await api.makeMember(door.locationId);
+  const billing = billingOf(api, member);
+  await signIn(page, member);
+  await expect(button(page, "Entry QR")).toBeVisible();
+  let presses = 0;
+  await page.exposeFunction("countPress", () => presses++);
+  await page.evaluate(
+    "addEventListener('pointerdown', () => countPress(), true)",
+  );
+  await cancelMembership(page);
+  expect(presses).toBe(4);
+  expect((await billing.membership()).state).toBe("cancel_scheduled");
+  await expectAccessible(page);
+  await snap(page, "cancel-done");
+
+  await button(page, "Done").click();
+  await expect(button(page, "Undo cancellation")).toBeVisible();
+  await snap(page, "account-cancelled");
+  await button(page, "Back").click();
+  await button(page, "Entry QR").click();
+  expect((await door.scan(await readQrCode(page))).open).toBe(true);
+
+  await page.goto("/app/membership");
+  await button(page, "Undo cancellation").click();
+  await expect(page.getByText("Next charge")).toBeVisible();
+  expect((await billing.membership()).state).toBe("active");
+});
+
+test("the card can be changed, and each payment has a receipt", async ({
+  page,
+  api,
+}) => {
+  await signIn(page, await api.makeMember(), "/app/membership");
+  await button(page, /^Card/).click();
+  await typeCard(page, TEST_CARDS.verifying);
+  await snap(page, "change-card");
+  await button(page, "Save card").click();
+  await expect(button(page, /Visa •••• 3220/)).toBeVisible();
+  await expectAccessible(page);
+  await snap(page, "membership");
+
+  await button(page, "Payments and receipts").click();
+  await expect(button(page, /¥3,278.*Paid/)).toBeVisible();
+  await snap(page, "payments");
+  await button(page, /¥3,278.*Paid/).click();
+  await expect(page.getByText("Visa •••• 4242")).toBeVisible();
+  await expectAccessible(page);
+  await snap(page, "receipt");
+});
+
+test("a receipt's link cancels on the web, without the phone", async ({
+  page,
+  api,
+}) => {
+  const member = await api.makeMember();
+  await page.goto("/app/membership/cancel");
+  await button(page, "Sign in").click();
+  await field(page, "E-mail").fill(member.email);
+  await page.getByLabel("Password", { exact: true }).fill(member.password);
+  await button(page, "Sign in").click();
+  await button(page, "Continue").click();
+  await button(page, "Confirm cancellation").click();
+  await expect(button(page, "Undo cancellation")).toBeVisible();
+});
+
+test.describe("as time passes", () => {
+  test.use({ ownServer: {} });
+
+  test("acceptance check 3: a suspended member is asked to update payment, sees no code, and is back in at once", async ({
+    page,
+    api,
+  }) => {
+    const member = await api.makeMember();
+    await billingOf(api, member).suspend();
+    await signIn(page, member);
+    await expect(button(page, "Update card")).toBeVisible();
+    await snap(page, "home-suspended");
+    await button(page, "Entry QR").click();
+    await expect(button(page, "Close")).toBeVisible();
+    await expect(page.getByRole("main")).toContainText("Update your payment");
+    expect(await visibleQrCode(page)).toBeUndefined();
+    await snap(page, "entry-suspended");
+
+    await button(page, "Update card").click();
+    await expect(payButton(page)).toBeVisible();
+    await expectAccessible(page);
+    await snap(page, "recover");
+    await payWithTestCard(page);
+    await readQrCode(page);
+  });
+
+  test("cancelling names the bookings that it releases, and rejoining is one step", async ({
+    page,
+    api,
+  }) => {
+    const member = await api.makeMember();
+    const billing = billingOf(api, member);
+    const end = Date.parse((await billing.membership()).currentPeriodEnd!);
+    await api.moveClock(new Date(end - 4 * DAY), member);
+    const gym = await bookingGym(api, ["golf", "nail"]);
+    await gym.book(member, gym.at(1, "10:00"), "nail");
+    await gym.book(member, gym.at(6, "10:00"), "golf");
+
+    await signIn(page, member, "/app/membership/cancel");
+    await page.getByRole("radio", { name: "I'm moving away" }).click();
+    await expectAccessible(page);
+    await snap(page, "cancel-reason");
+    await button(page, "Continue").click();
+    const confirmation = page.getByRole("main");
+    await expect(confirmation).toContainText(
+      /Nothing more will be charged.*Entry ends \w+, \w+ \d+ \d\d:\d\d.*will be released.*Golf/,
+    );
+    await expect(confirmation).not.toContainText(/nail/i);
+    await snap(page, "cancel-confirm");
+    await button(page, "Confirm cancellation").click();
+    await button(page, "Done").click();
+    expect(await bookingsOf(api, member, "upcoming")).toMatchObject([
+      { type: "nail" },
+    ]);
+
+    await billing.passPeriodEnd();
+    await page.reload();
+    await button(page, "Rejoin").click();
+    await expect(payButton(page)).toBeVisible();
+    await snap(page, "rejoin");
+    await payButton(page).click();
+    await button(page, "Entry QR").click();
+    await readQrCode(page);
+    expect(await billing.charges()).toHaveLength(2);
+  });
+});

@@ -1,0 +1,24 @@
+import { expect, type Page } from "@playwright/test";
+
+export const payButton = (page: Page) =>
+  page.getByRole("button", { name: /^Pay ¥/ });
+
+/** Pays on any card form, such as step 3 of sign-up. */
+export async function payWithTestCard(page: Page) {
+  await page.getByRole("button", { name: "Use the test card" }).click();
+  await payButton(page).click();
+}
+
+/** From Home to the page that says the membership is cancelled. */
+export async function cancelMembership(page: Page) {
+  for (const name of [
+    "Account",
+    "Cancel membership",
+    "Continue",
+    "Confirm cancellation",
+  ])
+    await page.getByRole("button", { name, exact: true }).click();
+  await expect(
+    page.getByRole("heading", { name: "Your membership is cancelled" }),
+  ).toBeVisible();
+}
