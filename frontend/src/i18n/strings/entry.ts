@@ -13,7 +13,6 @@ export const entry = defineStrings({
     connect: "Connect to show your code",
     connectHint:
       "It appears as soon as you're back online. You never need a code to get out.",
-    noAccess: "This needs an active membership",
     passed: { in: "You're in", out: "See you next time" },
     checkedOut: "You're checked out.",
     help: "Need help? Call %{phone}",
@@ -54,7 +53,6 @@ export const entry = defineStrings({
     connect: "接続するとコードが表示されます",
     connectHint:
       "オンラインに戻るとすぐに表示されます。コードがなくても、いつでも外に出られます。",
-    noAccess: "ご利用には有効な会員資格が必要です",
     passed: { in: "入館しました", out: "おつかれさまでした" },
     checkedOut: "退館を記録しました。",
     help: "お困りの際は %{phone}",

@@ -11,6 +11,7 @@ import { lightUpDisplay } from "../../../device/doorDisplay";
 import { useGoBack } from "../../../hooks/useGoBack";
 import { useAppState, useOnScreen } from "../../../hooks/useOnScreen";
 import { useI18n } from "../../../i18n";
+import { MembershipNotice } from "../billing/MembershipNotice";
 import { CodeCard, Countdown } from "./components/CodeCard";
 import { DemoDoor } from "./components/DemoDoor";
 import { EntryHeading } from "./components/EntryHeading";
@@ -67,13 +68,14 @@ export function EntryQrScreen() {
   const lockedOut = membership && !grantsAccess(membership.state);
   return (
     <Screen leave="close">
-      {lockedOut ? <NoAccess /> : <LiveCode />}
+      {lockedOut ? (
+        <Stack justify="center" style={{ flexGrow: 1 }}>
+          <MembershipNotice />
+        </Stack>
+      ) : (
+        <LiveCode />
+      )}
       <HelpLine />
     </Screen>
   );
-}
-
-function NoAccess() {
-  const { t } = useI18n();
-  return <Notice icon="lock-closed-outline" title={t("entry.noAccess")} />;
 }
