@@ -7,7 +7,6 @@ import {
   type GymLocation,
 } from "@gym/contract/locations/location";
 import { everyDay } from "@gym/contract/locations/openHours";
-import { parseTypedNumber } from "@gym/contract/logs/typedNumber";
 import {
   gymFileErrors,
   type FileProblem,
@@ -68,19 +67,20 @@ const WORDS = {
   },
 };
 
-/** A coordinate has no thousands, so its comma is always the decimal mark. */
-function parseCoordinate(text: string): number {
-  const number = parseTypedNumber(
-    text.normalize("NFKC").replace("−", "-").replace(",", "."),
-  );
-  if (number === null) throw new CellError(WORDS.notANumber, { text });
-  return number;
+/** No number here needs thousands, so a comma is the decimal mark. */
+function parseNumber(text: string): number {
+  const plain = text.normalize("NFKC").replace("−", "-").replace(",", ".");
+  if (!/^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i.test(plain))
+    throw new CellError(WORDS.notANumber, { text });
+  return Number(plain);
 }
 
 function parseCapacity(text: string): number {
-  const digits = /^(\d+)(?:[.,]00?)?$/.exec(text.normalize("NFKC"))?.[1];
-  if (!digits) throw new CellError(WORDS.notWhole, { text });
-  return Number(digits);
+  const number = parseNumber(text);
+  // 1.000 is a thousand to some and one to others.
+  if (!Number.isInteger(number) || /[.,]\d{3}$/.test(text.normalize("NFKC")))
+    throw new CellError(WORDS.notWhole, { text });
+  return number;
 }
 
 function parseFacilities(cell: string): FacilityType[] {
@@ -150,8 +150,8 @@ export class GymRowReader {
       code,
       name: read("name", (cell) => this.check(shape.name, cell)),
       area: read("area", (cell) => this.check(shape.area, cell)),
-      lat: read("lat", (cell) => this.check(shape.lat, parseCoordinate(cell))),
-      lng: read("lng", (cell) => this.check(shape.lng, parseCoordinate(cell))),
+      lat: read("lat", (cell) => this.check(shape.lat, parseNumber(cell))),
+      lng: read("lng", (cell) => this.check(shape.lng, parseNumber(cell))),
       timeZone: read("time_zone", (cell) =>
         this.check(shape.timeZone, cell.normalize("NFKC")),
       ),
