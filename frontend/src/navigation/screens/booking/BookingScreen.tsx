@@ -11,6 +11,7 @@ import {
   Text,
 } from "../../../components";
 import { useI18n } from "../../../i18n";
+import { MembershipNotice } from "../billing/MembershipNotice";
 import { ChooseGym } from "./components/ChooseGym";
 import { KindChips } from "./components/KindChips";
 import { SlotFooter } from "./components/SlotFooter";
@@ -104,6 +105,7 @@ export function BookingScreen({ route }: StaticScreenProps<Params>) {
         )
       }
     >
+      <MembershipNotice />
       {isUnknown ? (
         <ChooseGym message={t("booking.noGym")} />
       ) : (

@@ -21,6 +21,7 @@ import { usePosition } from "../../../hooks/usePosition";
 import { useToday } from "../../../hooks/useToday";
 import { useI18n } from "../../../i18n";
 import { addDays } from "../../../utils/dates";
+import { MembershipNotice } from "../billing/MembershipNotice";
 import { ChooseGym } from "./components/ChooseGym";
 import { FoundSlotRow } from "./components/FoundSlotRow";
 import { KindChips } from "./components/KindChips";
@@ -114,6 +115,7 @@ export function FindSlotScreen({ route }: StaticScreenProps<Params>) {
       title={t("booking.find.title")}
       overline={flow.moving && t("booking.moveTitle")}
     >
+      <MembershipNotice />
       <KindChips
         kinds={flow.moving ? [type] : BOOKABLE_TYPES}
         value={type}

@@ -100,7 +100,6 @@ export function useBookingFlow(moveId?: string) {
 
   return {
     isMember,
-    lockedOut,
     moving,
     now,
     offer,
