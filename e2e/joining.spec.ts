@@ -1,17 +1,34 @@
 import { authRoutes } from "@gym/contract/accounts/auth";
 import { MINUTE } from "@gym/contract/core/durations";
 import { bookingRoutes } from "@gym/contract/booking/bookings";
-import { codeSentTo, freshPhone, signUpByEmail } from "../backend/test/accounts";
+import {
+  codeSentTo,
+  freshPhone,
+  signUpByEmail,
+} from "../backend/test/accounts";
 import { billingOf } from "../backend/test/billing";
 import { expect, expectAccessible, signIn, snap, test } from "./support";
-import { chooseGym, field, fillDetails, fillPerson, heading, payWithTestCard, press } from "./support/joining";
+import {
+  chooseGym,
+  field,
+  fillDetails,
+  fillPerson,
+  heading,
+  payWithTestCard,
+  press,
+} from "./support/joining";
 
 const gymStep = (page) => heading(page, "Which gym is closest?");
-const paymentStep = (page) => page.getByRole("progressbar", { name: "Step 3 of 3" });
+const paymentStep = (page) =>
+  page.getByRole("progressbar", { name: "Step 3 of 3" });
 const entryButton = (page) => page.getByRole("button", { name: /Entry QR/ });
-const stored = (page) => page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
+const stored = (page) =>
+  page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
 
-test("acceptance check 1: three steps with the test card lead to Home as an active member", async ({ page, api }) => {
+test("acceptance check 1: three steps with the test card lead to Home as an active member", async ({
+  page,
+  api,
+}) => {
   const gym = await api.makeGym({ name: "Joining Gym" });
   await page.goto("/app/");
   await expect(page.getByText("¥3,278 a month")).toBeVisible();
@@ -33,22 +50,41 @@ test("acceptance check 1: three steps with the test card lead to Home as an acti
 
   await payWithTestCard(page);
   await expect(entryButton(page)).toBeVisible();
-  const { member, ...tokens } = await api.call(authRoutes.logIn, { body: account });
-  expect(member).toMatchObject({ birthDate: "1990-04-01", homeLocationId: gym.id });
-  expect((await billingOf(api, { ...member, ...tokens }).membership()).state).toBe("active");
+  const { member, ...tokens } = await api.call(authRoutes.logIn, {
+    body: account,
+  });
+  expect(member).toMatchObject({
+    birthDate: "1990-04-01",
+    homeLocationId: gym.id,
+  });
+  expect(
+    (await billingOf(api, { ...member, ...tokens }).membership()).state,
+  ).toBe("active");
 });
 
-test("someone under 18 is told kindly, and the form stays filled", async ({ page, api }) => {
+test("someone under 18 is told kindly, and the form stays filled", async ({
+  page,
+  api,
+}) => {
   const birthDate = `${(await api.now()).getUTCFullYear() - 17}-02-11`;
   await page.goto("/app/join");
   const account = await fillDetails(page, birthDate);
-  const [response] = await Promise.all([page.waitForResponse("**/auth/signup"), press(page, "Continue")]);
-  expect([response.status(), response.request().postDataJSON().birthDate]).toEqual([422, birthDate]);
+  const [response] = await Promise.all([
+    page.waitForResponse("**/auth/signup"),
+    press(page, "Continue"),
+  ]);
+  expect([
+    response.status(),
+    response.request().postDataJSON().birthDate,
+  ]).toEqual([422, birthDate]);
   await expect(page.getByText(/after your 18th birthday/)).toBeVisible();
   await expect(field(page, "Password")).toHaveValue(account.password);
 });
 
-test("sign-up resumes at each step after a restart, and never stores the password", async ({ page, api }) => {
+test("sign-up resumes at each step after a restart, and never stores the password", async ({
+  page,
+  api,
+}) => {
   const gym = await api.makeGym({ name: "Resuming Gym" });
   await page.goto("/app/join");
   const account = await fillDetails(page);
@@ -73,8 +109,17 @@ test("sign-up resumes at each step after a restart, and never stores the passwor
   expect(await stored(page)).not.toContain(account.password);
 });
 
-test("a lost sign-up reply is retried into the same account", async ({ page }) => {
-  await page.route("**/auth/signup", async (route) => { await route.fetch(); await route.abort(); }, { times: 1 });
+test("a lost sign-up reply is retried into the same account", async ({
+  page,
+}) => {
+  await page.route(
+    "**/auth/signup",
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
   await page.goto("/app/join");
   await fillDetails(page);
   await press(page, "Continue");
@@ -82,7 +127,10 @@ test("a lost sign-up reply is retried into the same account", async ({ page }) =
   await expect(gymStep(page)).toBeVisible();
 });
 
-test("an address that has an account leads to signing in", async ({ page, api }) => {
+test("an address that has an account leads to signing in", async ({
+  page,
+  api,
+}) => {
   const { email, password } = await signUpByEmail(api);
   await page.goto("/app/join");
   await fillDetails(page);
@@ -95,13 +143,21 @@ test("an address that has an account leads to signing in", async ({ page, api })
   await expect(gymStep(page)).toBeVisible();
 });
 
-test("a friend's link fills in their code, and both are rewarded", async ({ page, api, newDevice }) => {
+test("a friend's link fills in their code, and both are rewarded", async ({
+  page,
+  api,
+  newDevice,
+}) => {
   const gym = await api.makeGym({ name: "Referral Gym" });
-  const inviter = await newDevice({ permissions: ["clipboard-read", "clipboard-write"] });
+  const inviter = await newDevice({
+    permissions: ["clipboard-read", "clipboard-write"],
+  });
   await signIn(inviter, await api.makeMember(), "/app/referral");
   await press(inviter, "Share my invitation");
   await expect(inviter.getByRole("status")).toContainText("Invitation copied");
-  const [link, code] = /http\S+=(\w+)/.exec(await inviter.evaluate(() => navigator.clipboard.readText()));
+  const [link, code] = /http\S+=(\w+)/.exec(
+    await inviter.evaluate(() => navigator.clipboard.readText()),
+  );
 
   await page.goto(link);
   await fillDetails(page);
@@ -127,10 +183,16 @@ test("a friend's link fills in their code, and both are rewarded", async ({ page
 test.describe("by phone", () => {
   test.use({ ownServer: {} });
 
-  test("someone joins with a texted code, signs in again, and deletes the account by code", async ({ page, api, server, newDevice }) => {
+  test("someone joins with a texted code, signs in again, and deletes the account by code", async ({
+    page,
+    api,
+    server,
+    newDevice,
+  }) => {
     const gym = await api.makeGym();
     const phone = freshPhone();
-    const passMinute = async () => api.moveClock(new Date(Number(await api.now()) + MINUTE));
+    const passMinute = async () =>
+      api.moveClock(new Date(Number(await api.now()) + MINUTE));
     async function askForCode(device) {
       await press(device, "Send code");
       await expect(field(device, "6-digit code")).toBeVisible();
@@ -143,7 +205,9 @@ test.describe("by phone", () => {
     await field(page, "Mobile number").fill(phone.replace("+81", "０"));
     const code = await askForCode(page);
     await expect.poll(server.output).toContain(`Code for ${phone}: ${code}`);
-    await field(page, "6-digit code").pressSequentially(code === "000000" ? "111111" : "000000");
+    await field(page, "6-digit code").pressSequentially(
+      code === "000000" ? "111111" : "000000",
+    );
     await snap(page, "sign-up-phone");
     await press(page, "Continue");
     await expect(page.getByText(/That code is wrong/)).toBeVisible();

@@ -113,6 +113,8 @@ export class AuthService {
       const row = await repository.updateMember(tx, member.id, {
         passwordHash,
         emailVerified: true,
+        // Anyone can sign up under an unverified address, and a number they added would still let them in.
+        phone: member.emailVerified ? member.phone : null,
       });
       await this.signIns.revoke(tx, member.id);
       await this.tries.forget(tx, accountLimit(body.email));

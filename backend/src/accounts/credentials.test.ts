@@ -177,3 +177,24 @@ test("devices are named, and only their owner signs them out", async () => {
     200, 401,
   ]);
 });
+
+test("a reset unlinks a number that was added while the e-mail address was unverified", async () => {
+  const member = await signUpByEmail(client);
+  const { email, password } = member;
+  async function addPhoneThenReset(as) {
+    const phone = freshPhone();
+    await client.call(routes.sendContactCode, {
+      as,
+      body: { phone, password },
+    });
+    await confirm(as, { phone });
+    await passMinute();
+    await client.call(authRoutes.sendResetCode, { body: { email } });
+    return client.call(authRoutes.resetPassword, {
+      body: { email, password, code: await codeSentTo(client, email) },
+    });
+  }
+  const unverified = await addPhoneThenReset(member);
+  expect(unverified.member.phone).toBeNull();
+  expect((await addPhoneThenReset(unverified)).member.phone).not.toBeNull();
+});

@@ -14,8 +14,10 @@ import { useTestServer } from "../../test/server";
 import { after } from "../time/clock";
 
 const { client, db } = await useTestServer();
-const remove = (as, body) => client.send(privacyRoutes.deleteAccount, { as, body });
-const paidDays = async (as) => (await client.call(privacyRoutes.deletionPreview, { as })).paidDaysGivenUp;
+const remove = (as, body) =>
+  client.send(privacyRoutes.deleteAccount, { as, body });
+const paidDays = async (as) =>
+  (await client.call(privacyRoutes.deletionPreview, { as })).paidDaysGivenUp;
 
 /** A paying member with a visit and a workout. `secret` is in their name and in the workout. */
 async function memberWithRecords() {
@@ -23,26 +25,40 @@ async function memberWithRecords() {
   const as = await signUpByEmail(client);
   await client.call(memberRoutes.changeMe, { as, body: { name: secret } });
   await billingOf(client, as).join(await testCardToken(client));
-  await (await makeGymWithDoor(client)).door.enter(as);
-  const entries = [{ exercise: secret, sets: 1, reps: 10, weightKg: 0, minutes: 5 }];
+  await (await makeGymWithDoor(client)).enter(as);
+  const entries = [
+    { exercise: secret, sets: 1, reps: 10, weightKg: 0, minutes: 5 },
+  ];
   const date = (await client.now()).toISOString().slice(0, 10);
-  await client.call(workoutRoutes.create, { as, body: { id: randomUUID(), date, entries } });
+  await client.call(workoutRoutes.create, {
+    as,
+    body: { id: randomUUID(), date, entries },
+  });
   return { ...as, secret };
 }
 
 /** The sandbox's own tables stand for the outside world, so they are left out. */
 async function tablesHolding(text) {
-  const { rows } = await sql`select tablename from pg_tables where schemaname = current_schema() and tablename not like 'sandbox%' order by 1`.execute(db);
+  const { rows } =
+    await sql`select tablename from pg_tables where schemaname = current_schema() and tablename not like 'sandbox%' order by 1`.execute(
+      db,
+    );
   const holding = [];
   for (const { tablename } of rows) {
-    const found = await sql`select 1 from ${sql.table(tablename)} t where strpos(t::text, ${text}) > 0`.execute(db);
+    const found =
+      await sql`select 1 from ${sql.table(tablename)} t where strpos(t::text, ${text}) > 0`.execute(
+        db,
+      );
     if (found.rows.length > 0) holding.push(tablename);
   }
   return holding;
 }
 
 test("an export holds the member's own records, and no secret of ours", async () => {
-  const [member, other] = [await memberWithRecords(), await memberWithRecords()];
+  const [member, other] = [
+    await memberWithRecords(),
+    await memberWithRecords(),
+  ];
   const data = await client.call(privacyRoutes.exportData, { as: member });
   expect(data).toMatchObject({
     member: { email: member.email },
@@ -53,26 +69,42 @@ test("an export holds the member's own records, and no secret of ours", async ()
   });
   const text = JSON.stringify(data);
   expect(text).toContain(`"exercise":"${member.secret}"`);
-  for (const hidden of [other.secret, other.id, "argon2", member.refreshToken]) expect(text).not.toContain(hidden);
+  for (const hidden of [other.secret, other.id, "argon2", member.refreshToken])
+    expect(text).not.toContain(hidden);
 });
 
 test("deletion needs the password", async () => {
   const member = await signUpByEmail(client);
   expect((await remove(member, {})).body.code).toBe("proof_needed");
-  expect((await remove(member, { password: "wrong" })).body.code).toBe("wrong_password");
+  expect((await remove(member, { password: "wrong" })).body.code).toBe(
+    "wrong_password",
+  );
   expect((await client.send(memberRoutes.me, { as: member })).status).toBe(200);
 });
 
 test("deletion leaves nothing personal in any table, keeps payments and visits, and stops the billing", async () => {
   const member = await memberWithRecords();
   expect(await tablesHolding(member.secret)).toEqual(["member", "workout"]);
-  expect((await remove(member, { password: member.password })).status).toBe(204);
+  expect((await remove(member, { password: member.password })).status).toBe(
+    204,
+  );
 
-  for (const personal of [member.secret, member.email, member.referralCode]) expect(await tablesHolding(personal)).toEqual([]);
-  expect(await tablesHolding(member.id)).toEqual(expect.arrayContaining(["payment", "visit"]));
+  for (const personal of [member.secret, member.email, member.referralCode])
+    expect(await tablesHolding(personal)).toEqual([]);
+  expect(await tablesHolding(member.id)).toEqual(
+    expect.arrayContaining(["payment", "visit"]),
+  );
   expect((await client.send(memberRoutes.me, { as: member })).status).toBe(401);
-  expect((await client.send(authRoutes.refresh, { body: member })).status).toBe(401);
-  expect((await client.send(authRoutes.logIn, { body: { email: member.email, password: member.password } })).status).toBe(401);
+  expect((await client.send(authRoutes.refresh, { body: member })).status).toBe(
+    401,
+  );
+  expect(
+    (
+      await client.send(authRoutes.logIn, {
+        body: { email: member.email, password: member.password },
+      })
+    ).status,
+  ).toBe(401);
 
   await client.moveClock(after(await client.now(), 40 * DAY));
   expect(await billingOf(client, member).charges()).toHaveLength(1);
@@ -83,7 +115,10 @@ test("a member with no password deletes by code", async () => {
   const member = await signUpByPhone(client);
   await client.moveClock(after(await client.now(), MINUTE));
   await client.call(credentialRoutes.sendIdentityCode, { as: member });
-  expect((await remove(member, { code: await codeSentTo(client, member.phone) })).status).toBe(204);
+  expect(
+    (await remove(member, { code: await codeSentTo(client, member.phone) }))
+      .status,
+  ).toBe(204);
   expect(await tablesHolding(member.phone)).toEqual([]);
 });
 
@@ -92,7 +127,10 @@ test("the paid days given up count the day that has begun", async () => {
   const member = await client.makeMember();
   const billing = billingOf(client, member);
   const { currentPeriodEnd } = (await billing.cancel()).body;
-  await client.moveClock(after(new Date(currentPeriodEnd), -2 * DAY - HOUR), member);
+  await client.moveClock(
+    after(new Date(currentPeriodEnd), -2 * DAY - HOUR),
+    member,
+  );
   expect(await paidDays(member)).toBe(3);
   await billing.passPeriodEnd();
   expect(await paidDays(member)).toBe(0);

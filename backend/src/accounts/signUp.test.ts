@@ -95,3 +95,13 @@ test("a member is 18 from midnight in the chain's zone, and a refusal costs no c
   await client.moveClock("2045-02-11T00:00:00+09:00");
   expect((await signUp(fields)).status).toBe(201);
 });
+
+test("200 sign-ins at once from one address are all answered", async () => {
+  const members = await client.makeMembers(200);
+  const answers = await Promise.all(
+    members.map(({ email, password }) =>
+      client.send(authRoutes.logIn, { body: { email, password } }),
+    ),
+  );
+  expect(new Set(answers.map(({ status }) => status))).toEqual(new Set([200]));
+}, 120_000);

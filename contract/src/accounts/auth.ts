@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { defineErrors } from "../core/errors";
+import { says } from "../core/fieldMessages";
 import {
   calendarDate,
   email,
@@ -28,7 +29,16 @@ export const phoneLoginSchema = z.object({
   code: oneTimeCode,
 });
 
-const personSchema = z.object({ name: memberName, birthDate: calendarDate });
+const birthDate = z.iso
+  .date(
+    says({
+      en: "Enter your date of birth.",
+      ja: "生年月日を入力してください。",
+    }),
+  )
+  .pipe(calendarDate);
+
+const personSchema = z.object({ name: memberName, birthDate });
 export const emailSignUpSchema = personSchema.extend({
   email,
   password: newPassword,

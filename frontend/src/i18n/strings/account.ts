@@ -109,7 +109,6 @@ export const account = defineStrings({
       },
       cancelInstead:
         "To use them first, cancel your membership and delete later.",
-      membership: "Membership",
       ends: "Your membership ends now",
       endsDetail: "Bookings are released, and nothing more is charged.",
       erased: "Your data is erased",
@@ -218,7 +217,6 @@ export const account = defineStrings({
       paidDays: { other: "お支払い済みの残り%{count}日分が失われます" },
       cancelInstead:
         "最後まで使うには、先に退会手続きをして、あとで削除してください。",
-      membership: "会員プラン",
       ends: "会員資格はすぐに終了します",
       endsDetail: "予約は取り消され、今後のご請求はありません。",
       erased: "データは消去されます",

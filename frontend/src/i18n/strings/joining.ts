@@ -61,7 +61,7 @@ export const joining = defineStrings({
     welcome: {
       headline: "1日5分から、\nはじめよう。",
       anyGym: "入会したその日から、全店舗が使えます",
-      facilities: "マッサージチェア・美容・ゴルフも予約OK",
+      facilities: "マッサージ・美容・ゴルフも予約OK",
       price: "月額%{price}。退会はいつでもアプリから",
       leave: "入会金なし。退会はいつでもアプリから",
       join: "入会する",

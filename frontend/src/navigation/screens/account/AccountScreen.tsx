@@ -35,7 +35,7 @@ function ProfileGroup({ me }: { me: Member }) {
       />
       <ValueRow
         label={t("account.homeGym")}
-        value={gym?.name}
+        value={me.homeLocationId ? gym?.name : t("account.notSet")}
         onPress={() => navigation.navigate("AccountHomeGym")}
       />
       <ValueRow

@@ -5,8 +5,8 @@ import {
 } from "../../../api/accountService";
 import { signOut } from "../../../api/authService";
 import {
-  Banner,
   QueryView,
+  RowCard,
   SettingsGroup,
   showToast,
   ValueRow,
@@ -54,15 +54,11 @@ function DeletionForm({ me }: { me: Member }) {
       <QueryView compact query={preview}>
         {({ paidDaysGivenUp: count }) =>
           count > 0 && (
-            <Banner
-              tone="caution"
+            <RowCard
               icon="warning-outline"
               title={t("account.deletion.paidDays", { count })}
-              message={t("account.deletion.cancelInstead")}
-              action={{
-                label: t("account.deletion.membership"),
-                onPress: () => openLink("/membership"),
-              }}
+              detail={t("account.deletion.cancelInstead")}
+              onPress={() => openLink("/membership")}
             />
           )
         }
