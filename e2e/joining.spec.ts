@@ -1,12 +1,12 @@
 import { authRoutes } from "@gym/contract/accounts/auth";
 import { MINUTE } from "@gym/contract/core/durations";
-import { bookingRoutes } from "@gym/contract/booking/bookings";
 import {
   codeSentTo,
   freshPhone,
   signUpByEmail,
 } from "../backend/test/accounts";
 import { billingOf } from "../backend/test/billing";
+import { bookingGym, bookingsOf } from "../backend/test/booking";
 import { expect, expectAccessible, signIn, snap, test } from "./support";
 import {
   chooseGym,
@@ -178,6 +178,32 @@ test("a friend's link fills in their code, and both are rewarded", async ({
   await expect(inviter.getByText("Rewarded")).toBeVisible();
   await snap(inviter, "referral");
   await expectAccessible(inviter);
+});
+
+test("a prospect's Book leads through sign-up, and a restart, back to that slot", async ({
+  page,
+  api,
+}) => {
+  const gym = await bookingGym(api, ["golf"], { name: "Prospect Gym" });
+  await page.goto(
+    `/app/book?locationId=${gym.id}&type=golf&date=${gym.day(1)}`,
+  );
+  await press(page, /^10:00/);
+  await press(page, "Join to book");
+  const account = await fillDetails(page);
+  await press(page, "Continue");
+  await expect(page.getByRole("radio", { name: "Prospect Gym" })).toBeChecked();
+  await press(page, "Continue");
+  await expect(paymentStep(page)).toBeVisible();
+  await page.goto("/app/");
+  await payWithTestCard(page);
+
+  await press(page, "Book");
+  await press(page, "Confirm booking");
+  const member = await api.call(authRoutes.logIn, { body: account });
+  await expect
+    .poll(() => bookingsOf(api, member))
+    .toMatchObject([{ startAt: gym.at(1, "10:00") }]);
 });
 
 test.describe("by phone", () => {

@@ -1,3 +1,4 @@
+import { TEST_CARDS } from "@gym/contract/membership/card";
 import type { Page } from "@playwright/test";
 import { freshEmail } from "../../backend/test/accounts";
 
@@ -29,4 +30,14 @@ export async function fillDetails(page: Page, birthDate?: string) {
 export async function chooseGym(page: Page, name: string) {
   await page.getByRole("searchbox").fill(name);
   await page.getByRole("radio", { name }).click();
+}
+
+/** Step 3 of sign-up. */
+export async function payWithTestCard(page: Page) {
+  await field(page, "Card number").fill(TEST_CARDS.good);
+  await field(page, "Expiry").fill(
+    `12/${(new Date().getFullYear() + 3) % 100}`,
+  );
+  await field(page, "Security code").fill("123");
+  await press(page, /^Pay .* and join$/);
 }

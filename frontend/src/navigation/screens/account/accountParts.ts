@@ -12,6 +12,11 @@ export const ACCOUNT_SECTIONS: Record<string, ComponentType> = {
 /** Rows that lead from Account to other features' screens, shown to members only. */
 export const ACCOUNT_LINKS: { label: TextKey; icon: IconName; path: string }[] =
   [
+    {
+      label: "entry.history.title",
+      icon: "footsteps-outline",
+      path: "/visits",
+    },
     { label: "account.reminders", icon: "alarm-outline", path: "/reminders" },
     { label: "referral.title", icon: "people-outline", path: "/referral" },
   ];

@@ -6,6 +6,8 @@ import { credentials } from "../../../api/credentials";
 import { detailsDraft } from "../../onboarding/draft";
 import { SignUpScreen } from "./SignUpScreen";
 
+jest.useFakeTimers();
+
 const CONFIG = { mode: "production", utcOffsetMinutes: 540, sendsTexts: true };
 const SIGNED_IN = {
   accessToken: "access",
