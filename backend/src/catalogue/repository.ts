@@ -4,7 +4,6 @@ import type {
   ProgramItem,
 } from "@gym/contract/staff/catalogue";
 import { sql } from "kysely";
-import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Db } from "../db/tables";
 
 export type CatalogueTable = "machine" | "program";
@@ -77,28 +76,20 @@ export const updateMachine = (
     .returning(MACHINE)
     .executeTakeFirstOrThrow();
 
+const ITEMS = sql<ProgramItem[]>`(
+  select json_agg(
+    json_build_object(
+      'machineId', machine_id, 'exercise', exercise,
+      'sets', sets, 'reps', reps, 'weightKg', weight_kg, 'minutes', minutes
+    ) order by item.position
+  )
+  from program_item item where program_id = program.id
+)`.as("items");
+
 const programs = (db: Db) =>
   db
     .selectFrom("program")
-    .select(["id", "version", "goal", "title", "summary"])
-    .select((query) =>
-      jsonArrayFrom(
-        query
-          .selectFrom("programItem")
-          .select([
-            "machineId",
-            "exercise",
-            "sets",
-            "reps",
-            "weightKg",
-            "minutes",
-          ])
-          .whereRef("programId", "=", "program.id")
-          .orderBy("programItem.position"),
-      )
-        .$castTo<ProgramItem[]>()
-        .as("items"),
-    );
+    .select(["id", "version", "goal", "title", "summary", ITEMS]);
 
 export const listPrograms = (db: Db) =>
   programs(db).orderBy("position").execute();
