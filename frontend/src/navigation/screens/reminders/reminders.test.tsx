@@ -1,0 +1,89 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import { permission, scheduled } from "../../../../test/fakeNotifications";
+import { fakeServer, OFFLINE } from "../../../../test/fakeServer";
+import { closeApp, renderScreen, signInAs } from "../../../../test/render";
+import { RemindersScreen } from "./RemindersScreen";
+import { VisitReminders } from "./VisitReminders";
+
+const SUNDAY_AND_WEDNESDAY = {
+  weekdays: [0, 3],
+  time: "07:00",
+  bookingReminder: true,
+};
+const triggers = () => [...scheduled.values()].map(({ trigger }) => trigger);
+const weekly = (...weekdays) =>
+  weekdays.map((weekday) => ({ type: "weekly", weekday, hour: 7, minute: 0 }));
+const press = async (name) => {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
+};
+
+async function launch(routes = {}) {
+  fakeServer({
+    "GET /membership": { state: "active" },
+    "GET /reminders": SUNDAY_AND_WEDNESDAY,
+    "PUT /reminders": ({ body }) => body,
+    ...routes,
+  });
+  await signInAs();
+  renderScreen(
+    <>
+      <VisitReminders />
+      <RemindersScreen />
+    </>,
+  );
+  await screen.findByRole("button", { name: "Sunday" });
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
+}
+
+test("three launches leave two weekly triggers, and a saved change replaces them", async () => {
+  for (let count = 0; count < 3; count++) {
+    closeApp();
+    await launch();
+    await waitFor(() => expect(triggers()).toMatchObject(weekly(1, 4)));
+  }
+  await press("Sunday");
+  await press("Saturday");
+  await press("Save");
+  await waitFor(() => expect(triggers()).toMatchObject(weekly(4, 7)));
+});
+
+test("a denied permission shows a hint that leads to Settings", async () => {
+  const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
+  Object.assign(permission, { granted: false, canAskAgain: false });
+  await launch();
+  expect(await screen.findByText(/Notifications are off/)).toBeOnTheScreen();
+  await press("Open Settings");
+  expect(openSettings).toHaveBeenCalled();
+  expect(triggers()).toEqual([]);
+});
+
+test("granting the permission schedules what was already saved", async () => {
+  permission.granted = false;
+  await launch();
+  await screen.findByRole("button", { name: "Allow" });
+  permission.granted = true;
+  await press("Allow");
+  await waitFor(() => expect(triggers()).toMatchObject(weekly(1, 4)));
+});
+
+test("a save that fails keeps the choice and offers Retry", async () => {
+  await launch({ "PUT /reminders": OFFLINE });
+  await press("Monday");
+  await press("Save");
+  expect(
+    await screen.findByRole("button", { name: "Retry" }),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByRole("button", { name: "Monday", selected: true }),
+  ).toBeOnTheScreen();
+});
+
+test("someone whose membership has ended is no longer reminded", async () => {
+  await launch();
+  await waitFor(() => expect(triggers()).toHaveLength(2));
+  closeApp();
+  await launch({ "GET /membership": { state: "ended" } });
+  await waitFor(() => expect(triggers()).toEqual([]));
+});
