@@ -18,6 +18,8 @@ import { membershipController } from "../membership/controller";
 import { inboxController } from "../notices/controller";
 import { reminderController } from "../reminders/controller";
 import { referralController } from "../referrals/controller";
+import { auditStaffWrites } from "../office/auditHook";
+import { officeController } from "../office/controller";
 import { staffController } from "../staff/controller";
 import { utcOffsetMinutes } from "../time/localDay";
 import { workoutController } from "../workouts/controller";
@@ -68,9 +70,11 @@ export function addRoutes(
   platform: Platform,
   services: Services,
 ): void {
+  auditStaffWrites(api, services);
   serviceController(api, platform);
   inboxController(api, services);
   staffController(api, services);
+  officeController(api, services);
   locationAdminController(api, services);
   gymFileController(api, services);
   gymSearchController(api, services);

@@ -37,6 +37,11 @@ import { ReminderService } from "../reminders/service";
 import { ReferralService } from "../referrals/service";
 import { SignInService } from "../security/signInService";
 import { TryService } from "../security/tryService";
+import { AuditService } from "../office/auditService";
+import { GymStatusService } from "../office/gymStatusService";
+import { MemberLookupService } from "../office/memberLookupService";
+import { OverviewService } from "../office/overviewService";
+import { StaffAccountService } from "../staff/accountService";
 import { StaffService } from "../staff/service";
 import { BodyMetricService } from "../body/metricService";
 import { StepService } from "../body/stepService";
@@ -138,10 +143,32 @@ export function createServices(platform: Platform) {
   const forecast = new ForecastService(platform, directory, crowdHistory);
   const slotFinder = new FinderService(directory, slots, gymSearch, forecast);
 
+  const staffAccounts = new StaffAccountService(platform, signIns, tries);
+  const audit = new AuditService(platform, members);
+  const memberLookup = new MemberLookupService(platform, memberships);
+  const gymStatus = new GymStatusService(
+    platform,
+    directory,
+    gates,
+    crowding,
+    forecast,
+  );
+  const overview = new OverviewService(
+    platform,
+    directory,
+    crowding,
+    memberLookup,
+  );
+
   return {
     signIns,
     tries,
     staff,
+    staffAccounts,
+    audit,
+    memberLookup,
+    gymStatus,
+    overview,
     directory,
     locations,
     gymFiles,

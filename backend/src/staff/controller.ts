@@ -1,9 +1,14 @@
+import { wholePage } from "@gym/contract/core/paging";
+import { staffAccountRoutes } from "@gym/contract/staff/accounts";
 import { staffSignInRoutes } from "@gym/contract/staff/signIn";
 import type { Services } from "../app/services";
 import type { Api } from "../http/api";
 import { clientOf } from "../http/client";
 
-export function staffController(api: Api, { staff, signIns }: Services): void {
+export function staffController(
+  api: Api,
+  { staff, staffAccounts, signIns }: Services,
+): void {
   api.handle(staffSignInRoutes.logIn, ({ body, request }) =>
     staff.logIn(body.email, body.password, clientOf(request)),
   );
@@ -12,5 +17,21 @@ export function staffController(api: Api, { staff, signIns }: Services): void {
   );
   api.handle(staffSignInRoutes.logOut, ({ body }) =>
     signIns.close("staff", body.refreshToken),
+  );
+
+  api.handle(staffAccountRoutes.me, ({ staffId }) =>
+    staffAccounts.get(staffId),
+  );
+  api.handle(staffAccountRoutes.changePassword, ({ staffId, signInId, body }) =>
+    staffAccounts.changeOwnPassword({ staffId, signInId }, body),
+  );
+  api.handle(staffAccountRoutes.list, async () =>
+    wholePage(await staffAccounts.list()),
+  );
+  api.handle(staffAccountRoutes.create, ({ body }) =>
+    staffAccounts.create(body),
+  );
+  api.handle(staffAccountRoutes.change, ({ params, body, signInId }) =>
+    staffAccounts.change(params.id, body, signInId),
   );
 }

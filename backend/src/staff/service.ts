@@ -16,6 +16,8 @@ import * as repository from "./repository";
 
 const DEFAULT_ADMIN_EMAIL = "admin@gym.example";
 
+export const staffLimit = (email: string) => accountLimit(`staff ${email}`);
+
 export class StaffService {
   constructor(
     private readonly platform: Platform,
@@ -57,10 +59,7 @@ export class StaffService {
     password: string,
     client: Client,
   ): Promise<TokenPair> {
-    const limits = [
-      accountLimit(`staff ${email}`),
-      addressLimit(client.address),
-    ];
+    const limits = [staffLimit(email), addressLimit(client.address)];
     const staff = await this.tries.countingFailures(limits, () =>
       this.withPassword(email, password),
     );

@@ -1,0 +1,18 @@
+import type { Generated } from "kysely";
+import type { Json } from "../db/tables";
+
+declare module "../db/tables" {
+  interface Tables {
+    auditEntry: {
+      id: Generated<number>;
+      staffId: string;
+      at: Date;
+      action: string;
+      summary: string;
+      recordId: string | null;
+      recordName: string | null;
+      locationId: string | null;
+      change: Json<Record<string, unknown>>;
+    };
+  }
+}
