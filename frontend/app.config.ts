@@ -4,6 +4,8 @@ import firebase from "./firebaseFiles";
 // The development variant has its own name and ids, so it installs beside the store build.
 const isDevelopment = process.env.APP_VARIANT === "development";
 const applicationId = `com.conveniencestoregym.app${isDevelopment ? ".dev" : ""}`;
+// Without one, Android draws the map as the web does.
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
 // Firebase's pods must be frameworks, and static ones work only without Swift Package Manager.
 const FIREBASE_LINKING = {
@@ -38,7 +40,10 @@ const config: ExpoConfig = {
     },
   },
   web: { output: "single", favicon: "./assets/icon.png" },
-  extra: { hasCrashlytics: firebase.hasCrashlytics },
+  extra: {
+    hasCrashlytics: firebase.hasCrashlytics,
+    hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey),
+  },
   experiments: { baseUrl: "/app" },
   plugins: [
     [
@@ -63,6 +68,7 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    ["react-native-maps", { androidGoogleMapsApiKey }],
     ["expo-notifications", { icon: "./assets/mark-white.png" }],
     [
       "expo-splash-screen",

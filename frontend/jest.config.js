@@ -8,6 +8,9 @@ const UNCOMPILED_PACKAGES = [
   "react-redux",
   "immer",
   "make-plural",
+  "(geo)?kdbush",
+  "tinyqueue",
+  "supercluster",
   "standard-navigation",
 ];
 

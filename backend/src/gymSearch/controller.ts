@@ -1,4 +1,5 @@
 import { wholePage } from "@gym/contract/core/paging";
+import { outlineRoutes } from "@gym/contract/locations/outline";
 import { locationRoutes } from "@gym/contract/locations/search";
 import type { Services } from "../app/services";
 import type { Api } from "../http/api";
@@ -8,6 +9,10 @@ export function gymSearchController(api: Api, { gymSearch }: Services): void {
   api.handle(locationRoutes.pins, ({ query }) =>
     wholePage(gymSearch.pins(query)),
   );
+  api.handle(outlineRoutes.get, async ({ reply }) => {
+    reply.header("cache-control", "public, max-age=86400");
+    return { path: await gymSearch.outline() };
+  });
   api.handle(locationRoutes.get, ({ params }) => gymSearch.detail(params.id));
   api.handle(locationRoutes.quieter, async ({ params }) => ({
     gym: await gymSearch.quieterThan(params.id),

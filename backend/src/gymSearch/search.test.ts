@@ -1,4 +1,5 @@
 import { everyDay } from "@gym/contract/locations/openHours";
+import { outlineRoutes } from "@gym/contract/locations/outline";
 import { locationRoutes } from "@gym/contract/locations/search";
 import { locationAdminRoutes } from "@gym/contract/staff/locations";
 import fc from "fast-check";
@@ -174,6 +175,17 @@ test.each([
 ])("%j is refused", async (query, field) => {
   const { status, body } = await client.send(locationRoutes.search, { query });
   expect([status, Object.keys(body.fields)]).toEqual([422, [field]]);
+});
+
+test("the outline covers each country that has a gym", async () => {
+  const westernmost = async () => {
+    const { path } = await client.call(outlineRoutes.get);
+    const x = Math.min(...path.match(/[\d.]+(?=,)/g).map(Number));
+    return Math.round((x / 65_536) * 360 - 180);
+  };
+  expect(await westernmost()).toBe(123);
+  await client.makeGym({ timeZone: "Europe/Berlin" });
+  expect(await westernmost()).toBe(6);
 });
 
 test("an unknown gym is 404", async () => {

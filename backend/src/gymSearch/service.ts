@@ -23,6 +23,7 @@ import {
   type NearbyOptions,
   type Position,
 } from "./gymIndex";
+import { outlineOf } from "./outline";
 import { searchText, searchWords } from "./searchText";
 
 /** Further than this, another gym is no alternative. */
@@ -97,6 +98,10 @@ export class GymSearchService {
         lng: location.lng,
         openNow: openStateAt(location, now).open,
       }));
+  }
+
+  outline(): Promise<string> {
+    return outlineOf(new Set(this.directory.all().map((gym) => gym.timeZone)));
   }
 
   async detail(id: string): Promise<GymDetail> {

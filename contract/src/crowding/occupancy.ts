@@ -17,10 +17,13 @@ export const occupancySchema = z.object({
 });
 export type Occupancy = z.infer<typeof occupancySchema>;
 
+/** The share of the capacity at which each level begins. */
+export const LEVEL_STARTS = { low: 0, medium: 0.4, high: 0.75 };
+
 export function crowdLevel(count: number, capacity: number): CrowdLevel {
   const share = count / capacity;
-  if (share < 0.4) return "low";
-  return share < 0.75 ? "medium" : "high";
+  if (share < LEVEL_STARTS.medium) return "low";
+  return share < LEVEL_STARTS.high ? "medium" : "high";
 }
 
 /** What anyone may know of a count. In a gym so small that one or two people would move the level, that is hidden too. */

@@ -1,9 +1,13 @@
+import { outlookRoutes } from "@gym/contract/crowding/outlook";
+import { outlineRoutes } from "@gym/contract/locations/outline";
 import { locationRoutes } from "@gym/contract/locations/search";
 import { defineService } from "./defineService";
 
 export const locationService = defineService((endpoint) => ({
   gyms: endpoint.pagedList(locationRoutes.search),
   gym: endpoint.query(locationRoutes.get),
+  crowdOutlook: endpoint.query(outlookRoutes.get),
+  mapOutline: endpoint.query(outlineRoutes.get, { saved: false }),
   gymPins: endpoint.query(locationRoutes.pins, { saved: false }),
   quieterGym: endpoint.query(locationRoutes.quieter, { saved: false }),
 }));
@@ -11,6 +15,8 @@ export const locationService = defineService((endpoint) => ({
 export const {
   useGymsInfiniteQuery,
   useGymQuery,
+  useCrowdOutlookQuery,
+  useMapOutlineQuery,
   useGymPinsQuery,
   useQuieterGymQuery,
 } = locationService;

@@ -52,7 +52,11 @@ interface ListScreenProps<Item>
     ScreenFrameProps,
     Pick<
       FlatListProps<Item>,
-      "data" | "renderItem" | "keyExtractor" | "extraData"
+      | "data"
+      | "renderItem"
+      | "keyExtractor"
+      | "extraData"
+      | "onViewableItemsChanged"
     > {
   /** Between the title and the items. */
   header?: ReactNode;
@@ -74,6 +78,7 @@ export function ListScreen<Item>({
   renderItem,
   keyExtractor,
   extraData,
+  onViewableItemsChanged,
   header,
   empty,
   after,
@@ -98,6 +103,7 @@ export function ListScreen<Item>({
           }
           ListEmptyComponent={<Stack style={styles.grow}>{empty}</Stack>}
           ListFooterComponent={after ? <Stack>{after}</Stack> : null}
+          onViewableItemsChanged={onViewableItemsChanged}
           onEndReached={fetchMore}
         />
       )}

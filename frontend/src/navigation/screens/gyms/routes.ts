@@ -1,6 +1,8 @@
 import { defineScreen } from "../../defineScreen";
+import { GymDetailScreen } from "./GymDetailScreen";
 import { GymSearchScreen } from "./GymSearchScreen";
 
 export const gymsScreens = {
   BrowseGyms: defineScreen("prospects", "browse", () => GymSearchScreen),
+  GymDetail: defineScreen("everyone", "gyms/:id", () => GymDetailScreen),
 };

@@ -5,6 +5,7 @@ import { NextBookingCard } from "../booking/NextBookingCard";
 import { CurrentVisitCard } from "../entry/CurrentVisitCard";
 import { EntryButton } from "../entry/EntryButton";
 import { MembershipAlert } from "../billing/MembershipNotice";
+import { HomeGymCard } from "../gyms/HomeGymCard";
 import { InboxButton } from "../inbox/InboxButton";
 import { UnfinishedWorkouts } from "../training/components/UnfinishedWorkouts";
 
@@ -29,6 +30,7 @@ export const HOME_CARDS: Record<string, ComponentType> = {
   CurrentVisitCard,
 
   // Home gym's crowding
+  HomeGymCard,
 
   // Next booking
   NextBookingCard,

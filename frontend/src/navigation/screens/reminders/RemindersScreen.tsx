@@ -5,7 +5,6 @@ import {
   useSaveRemindersMutation,
 } from "../../../api/reminderService";
 import {
-  Banner,
   Button,
   QueryView,
   RetryBanner,
@@ -18,9 +17,9 @@ import {
 } from "../../../components";
 import { haptics } from "../../../device/haptics";
 import { notificationPermission } from "../../../device/notifications";
-import { openSystemSettings } from "../../../device/systemSettings";
 import { usePermission } from "../../../hooks/usePermission";
 import { useI18n } from "../../../i18n";
+import { PermissionHint } from "./PermissionHint";
 import { WeekdayDiscs } from "./WeekdayDiscs";
 
 export function RemindersScreen() {
@@ -98,26 +97,5 @@ function ReminderFields({ settings, onChange }: ReminderFieldsProps) {
         />
       </SettingsGroup>
     </>
-  );
-}
-
-function PermissionHint() {
-  const { t } = useI18n();
-  const { state, request } = usePermission(notificationPermission);
-  if (!state || state === "granted") return null;
-  const actions = {
-    askable: { label: t("reminders.allow"), onPress: () => void request() },
-    denied: openSystemSettings
-      ? { label: t("common.openSettings"), onPress: openSystemSettings }
-      : undefined,
-    unavailable: undefined,
-  };
-  return (
-    <Banner
-      tone="caution"
-      icon="notifications-off-outline"
-      message={t(`reminders.permission.${state}`)}
-      action={actions[state]}
-    />
   );
 }

@@ -1,0 +1,1 @@
+export { OutlineMap as MapSurface } from "./OutlineMap";

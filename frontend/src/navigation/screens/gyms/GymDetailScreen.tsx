@@ -1,0 +1,111 @@
+import type { GymDetail } from "@gym/contract/locations/search";
+import type { StaticScreenProps } from "@react-navigation/native";
+import { refreshShownData } from "../../../api/connection";
+import { useGymQuery } from "../../../api/locationService";
+import {
+  Card,
+  LiveCrowd,
+  Pill,
+  QueryView,
+  Row,
+  Screen,
+  SectionHeader,
+  Text,
+} from "../../../components";
+import { useLiveCrowding } from "../../../hooks/useLiveCrowding";
+import { usePosition } from "../../../hooks/usePosition";
+import { useI18n } from "../../../i18n";
+import { useStage } from "../../../store/session";
+import { FacilityList } from "../booking/FacilityList";
+import { HomeChoice } from "./detail/HomeChoice";
+import { OpeningHours } from "./detail/OpeningHours";
+import { QuieterGym } from "./detail/QuieterGym";
+import { WhenToGo } from "./detail/WhenToGo";
+import { distanceTo } from "./distanceTo";
+import { distanceText, openStateText } from "./gymWording";
+import { useHomeGymId } from "./useHomeGym";
+import { useOpenStateClock } from "./useOpenStateClock";
+
+function Facts({
+  gym,
+  now,
+  isHome,
+}: {
+  gym: GymDetail;
+  now: number;
+  isHome: boolean;
+}) {
+  const words = useI18n();
+  const km = distanceTo(gym, usePosition().position);
+  const openState = openStateText(gym, now, words);
+  return (
+    <Row wrap>
+      {isHome && (
+        <Pill icon="home" tone="ink" label={words.t("gyms.home.label")} />
+      )}
+      {openState && (
+        <Pill
+          icon="time-outline"
+          label={openState}
+          tone={gym.openNow ? "neutral" : "danger"}
+        />
+      )}
+      {km !== null && (
+        <Pill icon="navigate-outline" label={distanceText(km, words)} />
+      )}
+      {gym.simulated && (
+        <Pill icon="flask-outline" label={words.t("gyms.simulated")} />
+      )}
+    </Row>
+  );
+}
+
+function RightNow({ gym, now }: { gym: GymDetail; now: number }) {
+  const { t } = useI18n();
+  const occupancy = useLiveCrowding([gym.id])(gym.id, gym.occupancy);
+  const level = occupancy?.level ?? "low";
+  return (
+    <>
+      <Card>
+        <Text variant="overline" heading={2}>
+          {t("gyms.rightNow")}
+        </Text>
+        <LiveCrowd occupancy={occupancy} />
+      </Card>
+      {(!gym.openNow || level !== "low") && (
+        <QuieterGym key={level} gym={gym} now={now} />
+      )}
+    </>
+  );
+}
+
+export function GymDetailScreen({ route }: StaticScreenProps<{ id: string }>) {
+  const { t } = useI18n();
+  const query = useGymQuery({ params: { id: route.params.id } });
+  const shown = query.currentData;
+  const now = useOpenStateClock([shown], query.refetch);
+  const signedIn = useStage() !== "guest";
+  const isHome = useHomeGymId() === route.params.id;
+
+  return (
+    <Screen
+      overline={shown?.area}
+      title={shown?.name}
+      onRefresh={refreshShownData}
+    >
+      <QueryView query={query}>
+        {(gym) => (
+          <>
+            <Facts {...{ gym, now, isHome }} />
+            <RightNow gym={gym} now={now} />
+            {signedIn && !isHome && <HomeChoice gym={gym} />}
+            <SectionHeader title={t("booking.facilities")} />
+            <FacilityList gym={gym} />
+            <WhenToGo gym={gym} now={now} />
+            <OpeningHours gym={gym} now={now} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,121 @@
+import type { GymFilters } from "@gym/contract/locations/search";
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useState, type ReactNode } from "react";
+import { StyleSheet, type ViewToken } from "react-native";
+import { refreshShownData } from "../../../api/connection";
+import {
+  Button,
+  ListScreen,
+  QueryView,
+  Row,
+  SectionHeader,
+  Spinner,
+} from "../../../components";
+import { useLiveCrowding } from "../../../hooks/useLiveCrowding";
+import { useI18n } from "../../../i18n";
+import { useStage } from "../../../store/session";
+import { space } from "../../../theme";
+import { GymRow } from "./GymRow";
+import { PositionPrompt } from "./PositionPrompt";
+import { useGymResults } from "./useGymResults";
+import { useOpenStateClock } from "./useOpenStateClock";
+
+/** Rows are watched a block at a time, so that scrolling seldom has to reconnect. */
+const ROWS_PER_BLOCK = 15;
+
+export interface GymViewProps {
+  frame: { title: string; actions: ReactNode };
+  controls: ReactNode;
+  filters: GymFilters;
+  noMatch: ReactNode;
+}
+
+function BookingShortcuts() {
+  const { t } = useI18n();
+  const navigation = useNavigation();
+  const shortcut = {
+    small: true,
+    variant: "outlined",
+    style: styles.shortcut,
+  } as const;
+  return (
+    <Row wrap>
+      <Button
+        {...shortcut}
+        icon="flash-outline"
+        label={t("gyms.findSlot")}
+        onPress={() => navigation.navigate("FindSlot", {})}
+      />
+      <Button
+        {...shortcut}
+        icon="calendar-outline"
+        label={t("gyms.myBookings")}
+        onPress={() => navigation.navigate("MyBookings")}
+      />
+    </Row>
+  );
+}
+
+export function GymList({ frame, controls, filters, noMatch }: GymViewProps) {
+  const { t } = useI18n();
+  const isMember = useStage() === "member";
+  const { gyms, query, homeId, nearestFirst } = useGymResults(filters);
+  const now = useOpenStateClock(gyms, query.refetch);
+
+  const [block, setBlock] = useState(0);
+  const followScroll = useCallback(
+    ({ viewableItems: [top] }: { viewableItems: ViewToken[] }) =>
+      setBlock(Math.floor((top?.index ?? 0) / ROWS_PER_BLOCK)),
+    [],
+  );
+  const occupancyOf = useLiveCrowding(
+    gyms
+      .slice(
+        Math.max(0, block - 1) * ROWS_PER_BLOCK,
+        (block + 2) * ROWS_PER_BLOCK,
+      )
+      .map(({ id }) => id),
+  );
+
+  return (
+    <ListScreen
+      {...frame}
+      onRefresh={refreshShownData}
+      data={gyms}
+      keyExtractor={({ id }) => id}
+      paging={query}
+      onViewableItemsChanged={followScroll}
+      header={
+        <>
+          {isMember && <BookingShortcuts />}
+          {controls}
+          <PositionPrompt />
+          {gyms.length > 0 && (
+            <QueryView query={{ ...query, currentData: gyms }}>
+              {() => (
+                <SectionHeader
+                  title={t(nearestFirst ? "gyms.nearestFirst" : "gyms.results")}
+                  count={`${gyms.length}${query.hasNextPage ? "+" : ""}`}
+                />
+              )}
+            </QueryView>
+          )}
+        </>
+      }
+      renderItem={({ item: gym }) => (
+        <GymRow
+          gym={gym}
+          now={now}
+          occupancy={occupancyOf(gym.id, gym.occupancy)}
+          overline={gym.id === homeId ? t("gyms.home.label") : undefined}
+        />
+      )}
+      empty={<QueryView query={query}>{() => noMatch}</QueryView>}
+      after={query.isFetchingNextPage && <Spinner />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcut: { flexGrow: 1, paddingHorizontal: space.sm },
+});

@@ -1,0 +1,45 @@
+import type { Occupancy } from "@gym/contract/crowding/occupancy";
+import type { GymSummary } from "@gym/contract/locations/search";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { Card, LiveCrowd, Row, Stack, Text } from "../../../components";
+import { useI18n } from "../../../i18n";
+import { distanceText, openStateText } from "./gymWording";
+
+/** Pushes, so that Back from one gym returns to the gym that suggested it. */
+export function useOpenGym() {
+  const navigation = useNavigation();
+  return (id: string) =>
+    navigation.dispatch(StackActions.push("GymDetail", { id }));
+}
+
+interface GymRowProps {
+  gym: GymSummary;
+  occupancy: Occupancy | undefined;
+  now: number;
+  overline?: string;
+}
+
+export function GymRow({ gym, occupancy, now, overline }: GymRowProps) {
+  const words = useI18n();
+  const openGym = useOpenGym();
+  const facts = [
+    gym.distanceKm !== null && distanceText(gym.distanceKm, words),
+    gym.area,
+    gym.simulated && words.t("gyms.simulated"),
+  ];
+  return (
+    <Card shape="row" onPress={() => openGym(gym.id)}>
+      <Row gap="md">
+        <Stack gap="xxs" grow>
+          {overline ? <Text variant="overline">{overline}</Text> : null}
+          <Text variant="row">{gym.name}</Text>
+          <Text variant="caption">{facts.filter(Boolean).join(" · ")}</Text>
+          <Text variant="caption" color={gym.openNow ? "ink" : "dangerText"}>
+            {openStateText(gym, now, words)}
+          </Text>
+        </Stack>
+        <LiveCrowd compact occupancy={occupancy} />
+      </Row>
+    </Card>
+  );
+}
