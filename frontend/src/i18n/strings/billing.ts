@@ -162,7 +162,7 @@ export const billing = defineStrings({
       releasedNote: "Undoing the cancellation won't bring these back.",
       doneTitle: "Your membership is cancelled",
       thanks: "Thank you for training with us.",
-      entryUntil: "You can get in until %{time}",
+      entryUntil: "You can get in until\n%{time}",
       doneMessage:
         "Nothing more will be charged. A confirmation is in your inbox.",
     },
@@ -330,7 +330,7 @@ export const billing = defineStrings({
       releasedNote: "退会を取り消しても、これらの予約は元に戻りません。",
       doneTitle: "退会を受け付けました",
       thanks: "ご利用ありがとうございました。",
-      entryUntil: "%{time}まで入館できます",
+      entryUntil: "%{time}まで\n入館できます",
       doneMessage: "今後の請求はありません。確認のお知らせをお送りしました。",
     },
   },

@@ -70,6 +70,7 @@ function SignInFirst() {
 
 function Questions({ membership }: { membership: Membership }) {
   const { t } = useI18n();
+  const goBack = useGoBack();
   const [isConfirming, setConfirming] = useState(false);
   const [reason, setReason] = useState<CancelReason>();
   const [note, setNote] = useState("");
@@ -90,6 +91,10 @@ function Questions({ membership }: { membership: Membership }) {
           onPress: cancel,
           busy,
         }}
+        // It takes Continue's place, so that a double tap there cannot cancel.
+        secondary={
+          <Button variant="text" label={t("common.notNow")} onPress={goBack} />
+        }
       >
         <CancelConsequences {...membership} />
       </StepFrame>

@@ -72,7 +72,11 @@ function Details({
         {endsAt && state !== "pending_payment" && state !== "active" && (
           <ValueRow
             label={t(`billing.section.ends.${state}`)}
-            value={format.dateTime(endsAt, offset)}
+            value={
+              state === "ended"
+                ? format.date(endsAt, offset, "full")
+                : format.dateTime(endsAt, offset)
+            }
           />
         )}
         {credit > 0 && (

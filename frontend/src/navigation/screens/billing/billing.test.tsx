@@ -1,5 +1,5 @@
 import { TEST_CARDS } from "@gym/contract/membership/card";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
 import { fakeServer, refusal, TIMEOUT } from "../../../../test/fakeServer";
 import { MEMBER_ID, renderScreen, signInAs } from "../../../../test/render";
@@ -39,8 +39,10 @@ const SERVER = {
   },
 };
 
-const press = async (name) =>
-  fireEvent.press(await screen.findByRole("button", { name }, PATIENTLY));
+async function press(name) {
+  const button = await screen.findByRole("button", { name }, PATIENTLY);
+  await act(async () => fireEvent.press(button));
+}
 const shown = (text) => screen.findByText(text, {}, PATIENTLY);
 const State = () => <Text>{useMembershipQuery().data?.state}</Text>;
 
