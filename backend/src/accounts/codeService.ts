@@ -16,6 +16,7 @@ import { ApiError } from "../http/apiError";
 import type { Client } from "../http/client";
 import { expirySweep } from "../jobs/expirySweep";
 import type { Sweep } from "../jobs/sweeper";
+import { failureCode } from "../providers/messages";
 import { keyedHash } from "../security/secrets";
 import type { Limit, TryService } from "../security/tryService";
 import { after } from "../time/clock";
@@ -78,7 +79,7 @@ export class CodeService {
       );
     } catch (error) {
       log.error(
-        { reason: reasonOf(error), channel: to.channel },
+        { reason: failureCode(error), channel: to.channel },
         "A code could not be sent",
       );
       await this.tries.giveBack(db, this.recipientCaps(to));
@@ -118,7 +119,7 @@ export class CodeService {
   ): Promise<void> {
     await this.deliver(to, message, language).catch((error: unknown) =>
       this.platform.log.error(
-        { reason: reasonOf(error), channel: to.channel },
+        { reason: failureCode(error), channel: to.channel },
         "A warning could not be sent",
       ),
     );
@@ -194,9 +195,3 @@ export class CodeService {
       : texts?.send({ id: randomUUID(), to, text }));
   }
 }
-
-// A sender's own message may quote the address.
-const reasonOf = (error: unknown) =>
-  error instanceof Error
-    ? ((error as NodeJS.ErrnoException).code ?? error.name)
-    : "unknown";

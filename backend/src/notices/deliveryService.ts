@@ -1,5 +1,6 @@
 import type { Platform } from "../app/platform";
 import type { Sweep } from "../jobs/sweeper";
+import { failureCode } from "../providers/messages";
 import * as repository from "./repository";
 
 const BATCH = 20;
@@ -28,13 +29,11 @@ export class DeliveryService {
           await this.deliver(notice);
           finished.push(notice.id);
         } catch (error) {
-          // A mail server's refusal quotes the address, so only its code is logged.
-          const { name, code } = error as NodeJS.ErrnoException;
           log.warn(
             {
               noticeId: notice.id,
               tries: notice.deliveryTries,
-              reason: code ?? name,
+              reason: failureCode(error),
             },
             "A notice could not be sent",
           );

@@ -12,7 +12,7 @@ export const account = defineStrings({
     notSet: "Not set",
     nameTitle: "Your name",
     export: "Export my data",
-    exportDetail: "Everything we hold about you, in one file",
+    exportDetail: "All your records, in one file",
     field: {
       name: "Name",
       birthDate: "Date of birth",

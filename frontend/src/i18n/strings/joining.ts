@@ -7,9 +7,9 @@ export const joining = defineStrings({
     welcome: {
       headline: "Five minutes\nis a workout.",
       anyGym: "Every gym in the chain, starting today",
-      facilities: "Book massage chairs, beauty care and golf",
-      price: "%{price} a month. Cancel in the app any time",
-      leave: "No joining fee. Cancel in the app any time",
+      facilities: "Massage chairs, beauty care and golf",
+      price: "%{price} a month. Cancel any time",
+      leave: "No joining fee. Cancel any time",
       join: "Join",
       resume: "Continue joining",
       browse: "Browse gyms",
@@ -18,6 +18,7 @@ export const joining = defineStrings({
       title: "Who's joining?",
       subtitle: "Three short steps, and you can walk in today.",
       adults: "Members are 18 or older.",
+      checkBirthDate: "Check the date of birth above.",
     },
     gym: {
       title: "Which gym is closest?",
@@ -71,6 +72,7 @@ export const joining = defineStrings({
     details: {
       title: "あなたについて教えてください",
       subtitle: "かんたん3ステップで、今日から通えます。",
+      checkBirthDate: "上の生年月日をご確認ください。",
       adults: "18歳以上の方がご入会いただけます。",
     },
     gym: {

@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
+import { useFormState } from "react-hook-form";
 import {
   Button,
   FormDateField,
   FormTextField,
+  InlineError,
   RetryBanner,
   StepFrame,
 } from "../../components";
@@ -33,6 +35,8 @@ export function DetailsStep({ step, total }: SignUpStepProps) {
     busy,
     error,
   } = useDetailsForm();
+  // A date picker takes no focus, so its error may be scrolled out of sight.
+  const { errors } = useFormState({ control, name: "birthDate" });
 
   return (
     <StepFrame
@@ -44,7 +48,13 @@ export function DetailsStep({ step, total }: SignUpStepProps) {
         onPress: submit,
         busy,
       }}
-      banner={<RetryBanner error={error} onRetry={submit} />}
+      banner={
+        errors.birthDate ? (
+          <InlineError message={t("joining.details.checkBirthDate")} />
+        ) : (
+          <RetryBanner error={error} onRetry={submit} />
+        )
+      }
     >
       <FormTextField
         control={control}
