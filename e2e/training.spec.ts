@@ -56,14 +56,12 @@ test("acceptance check 11: a workout logged offline reaches the server on reconn
   expect(await stored()).toEqual([]);
 
   await page.context().setOffline(false);
-  await expect
-    .poll(stored)
-    .toMatchObject([
-      {
-        date: dayInTokyo(0),
-        entries: [{ exercise: "Chest press", reps: 12, weightKg: 12.5 }],
-      },
-    ]);
+  await expect.poll(stored).toMatchObject([
+    {
+      date: dayInTokyo(0),
+      entries: [{ exercise: "Chest press", reps: 12, weightKg: 12.5 }],
+    },
+  ]);
   await expect(button(page, /Waiting/)).toBeHidden();
   await expect(button(page, /Chest press/)).toHaveCount(1);
 });
@@ -96,6 +94,7 @@ test("the quiz leads to a session that survives a restart and extends the streak
   await expect(
     page.getByRole("heading", { name: "Lift and shape" }),
   ).toBeVisible();
+  await expect(button(page, /1\. Hip abduction.*15 kg/)).toBeVisible();
   await snap(page, "program");
   await expectAccessible(page);
 
@@ -181,6 +180,28 @@ test("a refused log stays in view, across a restart, until it is retried", async
   expect((await api.call(workoutRoutes.list, { as })).items).toHaveLength(1);
 });
 
+test("two tabs that log offline keep both workouts, though one is closed", async ({
+  page,
+  api,
+}) => {
+  const as = await api.makeMember();
+  await signIn(page, as, "/app/workout");
+  const second = await page.context().newPage();
+  await second.goto("/app/workout");
+  await addExercise(second, "Squat");
+  await addExercise(page, "Treadmill");
+  await page.context().setOffline(true);
+  await button(second, "Save workout").click();
+  await expect(button(second, "1 log is waiting to be sent")).toBeVisible();
+  await second.close();
+  await button(page, "Save workout").click();
+  await expect(button(page, "2 logs are waiting to be sent")).toBeVisible();
+  await page.context().setOffline(false);
+  await expect
+    .poll(async () => (await api.call(workoutRoutes.list, { as })).items)
+    .toHaveLength(2);
+});
+
 test("a machine's clip plays", async ({ page, api }) => {
   await signIn(page, await api.makeMember(), "/app/machines");
   await expect(button(page, /Treadmill/)).toBeVisible();
@@ -222,11 +243,12 @@ test("reminders are saved, with a hint where notifications are not permitted", a
   await page.getByRole("switch").click();
   await snap(page, "reminders");
   await expectAccessible(page);
-  await button(page, "Save").click();
   await expect(page.getByText("Reminders saved")).toBeVisible();
-  expect(await api.call(reminderRoutes.settings, { as })).toEqual({
-    weekdays: [0, 3],
-    time: "07:00",
-    bookingReminder: false,
-  });
+  await expect
+    .poll(() => api.call(reminderRoutes.settings, { as }))
+    .toEqual({
+      weekdays: [0, 3],
+      time: "07:00",
+      bookingReminder: false,
+    });
 });

@@ -15,8 +15,14 @@ const { client, server } = await useTestServer();
 
 const clip = readFileSync(packagePath("backend/assets/clips/squat.mp4"));
 const both = (en: string) => ({ en, ja: `${en}（日本語）` });
-const get = (path: string, headers = {}) =>
-  fetch(new URL(path, client.url), { headers });
+async function get(path: string, headers = {}) {
+  const response = await fetch(new URL(path, client.url), { headers });
+  return {
+    status: response.status,
+    type: response.headers.get("content-type"),
+    bytes: Buffer.from(await response.arrayBuffer()),
+  };
+}
 const upload = (body: Uint8Array, type = "video/mp4") =>
   client.send(videoAdminRoutes.upload, {
     body,
@@ -57,10 +63,8 @@ test("every goal has a five-minute program, and every item a clip of its own mac
       });
   }
   for (const { videoUrl, stillUrl } of machines) {
-    expect((await get(videoUrl)).headers.get("content-type")).toBe("video/mp4");
-    expect((await get(stillUrl!)).headers.get("content-type")).toBe(
-      "image/webp",
-    );
+    expect((await get(videoUrl)).type).toBe("video/mp4");
+    expect((await get(stillUrl!)).type).toBe("image/webp");
   }
 });
 
@@ -81,7 +85,7 @@ test("the catalogue speaks the caller's language", async () => {
 
 test("a clip is served in ranges, and nothing else is served", async () => {
   const part = await get("/videos/squat.mp4", { range: "bytes=4-7" });
-  expect([part.status, await part.text()]).toEqual([206, "ftyp"]);
+  expect([part.status, String(part.bytes)]).toEqual([206, "ftyp"]);
   expect(
     (await get("/videos/squat.mp4", { range: "bytes=9999999-" })).status,
   ).toBe(416);
@@ -92,9 +96,7 @@ test("a clip is served in ranges, and nothing else is served", async () => {
 test("an uploaded video can be given to a machine and played", async () => {
   const { videoUrl } = (await upload(clip)).body;
   expect((await addMachine(videoUrl)).status).toBe(201);
-  expect(
-    Buffer.from(await (await get(videoUrl)).arrayBuffer()).equals(clip),
-  ).toBe(true);
+  expect((await get(videoUrl)).bytes.equals(clip)).toBe(true);
   expect((await addMachine("/videos/missing.mp4")).body.fields).toHaveProperty(
     "videoUrl",
   );

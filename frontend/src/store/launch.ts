@@ -5,7 +5,12 @@ import { clockOffset } from "../api/serverClock";
 import { reportError } from "../device/crashReports";
 import { clearNotifications } from "../device/notifications";
 import { keepCacheSaved, restoreCache, saveCache } from "./savedCache";
-import { loadSavedValues, savedValue, wipeSessionValues } from "./savedValue";
+import {
+  followOtherTabs,
+  loadSavedValues,
+  savedValue,
+  wipeSessionValues,
+} from "./savedValue";
 import { memberChanged } from "./sessionSlice";
 import { store } from "./store";
 
@@ -43,6 +48,7 @@ export function keepStateCurrent(): () => void {
     credentials.subscribe(followCredentials),
     clockOffset.subscribe((offset) => void savedClockOffset.set(offset)),
     keepCacheSaved(),
+    followOtherTabs(),
     watchConnection(),
   ];
   return () => stops.forEach((stop) => stop());

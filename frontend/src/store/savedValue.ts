@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { reportError } from "../device/crashReports";
+import { watchOtherTabs } from "../device/otherTabs";
 import { valuesLoaded, valuesRemoved, valueSet } from "./savedSlice";
 import { store, useAppSelector, type RootState } from "./store";
 
@@ -102,3 +103,13 @@ export async function loadSavedValues() {
   const entries = await AsyncStorage.multiGet(keys);
   store.dispatch(valuesLoaded(Object.fromEntries(entries.flatMap(parsed))));
 }
+
+/** Without this, a second browser tab would write its own copy of the log queue over the first's. */
+export const followOtherTabs = () =>
+  watchOtherTabs((key, text) => {
+    if (!key.startsWith(PREFIX)) return;
+    const [entry] = parsed([key, text]);
+    store.dispatch(
+      entry ? valueSet({ key, value: entry[1] }) : valuesRemoved([key]),
+    );
+  });

@@ -1,11 +1,10 @@
 import type { ReminderSettings } from "@gym/contract/reminders/reminders";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import {
   useRemindersQuery,
   useSaveRemindersMutation,
 } from "../../../api/reminderService";
 import {
-  Button,
   QueryView,
   RetryBanner,
   Screen,
@@ -15,7 +14,6 @@ import {
   SwitchRow,
   TimeField,
 } from "../../../components";
-import { haptics } from "../../../device/haptics";
 import { notificationPermission } from "../../../device/notifications";
 import { usePermission } from "../../../hooks/usePermission";
 import { useI18n } from "../../../i18n";
@@ -28,16 +26,19 @@ export function RemindersScreen() {
   const [save, { isLoading, error }] = useSaveRemindersMutation();
   const permission = usePermission(notificationPermission);
   const [edited, setEdited] = useState<ReminderSettings | null>(null);
+  const lastSave = useRef<Promise<unknown>>(Promise.resolve());
 
-  async function submit() {
-    if (!edited?.time) return;
-    const { data: saved } = await save({ body: edited });
-    if (!saved) return;
-    setEdited((latest) => (latest === edited ? null : latest));
-    haptics.success();
-    showToast(t("reminders.saved"));
-    const wantsAny = saved.weekdays.length > 0 || saved.bookingReminder;
-    if (wantsAny && permission.state === "askable") await permission.request();
+  // Each change is saved as it is made, in turn, so that an earlier one cannot arrive last.
+  function change(settings: ReminderSettings) {
+    setEdited(settings);
+    if (!settings.time) return;
+    lastSave.current = lastSave.current.then(async () => {
+      if ((await save({ body: settings })).data)
+        showToast(t("reminders.saved"));
+    });
+    const wantsAny = settings.weekdays.length > 0 || settings.bookingReminder;
+    if (!edited && wantsAny && permission.state === "askable")
+      void permission.request();
   }
 
   return (
@@ -45,20 +46,19 @@ export function RemindersScreen() {
       title={t("reminders.title")}
       subtitle={t("reminders.subtitle")}
       footer={
-        <>
-          <RetryBanner error={error} onRetry={submit} busy={isLoading} />
-          <Button
-            label={t("common.save")}
-            disabled={!edited?.time}
+        error &&
+        edited && (
+          <RetryBanner
+            error={error}
+            onRetry={() => change(edited)}
             busy={isLoading}
-            onPress={submit}
           />
-        </>
+        )
       }
     >
       <QueryView query={query}>
         {(saved) => (
-          <ReminderFields settings={edited ?? saved} onChange={setEdited} />
+          <ReminderFields settings={edited ?? saved} onChange={change} />
         )}
       </QueryView>
       <PermissionHint />

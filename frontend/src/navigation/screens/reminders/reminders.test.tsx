@@ -45,7 +45,6 @@ test("three launches leave two weekly triggers, and a saved change replaces them
   }
   await press("Sunday");
   await press("Saturday");
-  await press("Save");
   await waitFor(() => expect(triggers()).toMatchObject(weekly(4, 7)));
 });
 
@@ -71,7 +70,6 @@ test("granting the permission schedules what was already saved", async () => {
 test("a save that fails keeps the choice and offers Retry", async () => {
   await launch({ "PUT /reminders": OFFLINE });
   await press("Monday");
-  await press("Save");
   expect(
     await screen.findByRole("button", { name: "Retry" }),
   ).toBeOnTheScreen();
