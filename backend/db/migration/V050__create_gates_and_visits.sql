@@ -23,11 +23,11 @@ create table entry_token (
 
 -- The answers to scans that carried a scanId, kept so that a repeat gets the same one.
 create table gate_scan (
-  fingerprint text collate "C" primary key,
+  key text collate "C" primary key,
   reason text not null,
-  scanned_at timestamptz not null
+  expires_at timestamptz not null
 );
-create index idx_gate_scan_age on gate_scan (scanned_at);
+create index idx_gate_scan_expiry on gate_scan (expires_at);
 
 create table visit (
   id uuid primary key default gen_random_uuid(),

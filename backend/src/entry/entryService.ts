@@ -1,4 +1,3 @@
-import { DAY, HOUR } from "@gym/contract/core/durations";
 import { commonErrors } from "@gym/contract/core/errors";
 import {
   opensDoor,
@@ -18,15 +17,14 @@ import type { Platform } from "../app/platform";
 import type { HeadcountService } from "../crowding/headcountService";
 import type { GateCaller, GateService } from "../gates/service";
 import { ApiError } from "../http/apiError";
+import { expirySweep } from "../jobs/expirySweep";
 import type { Sweep } from "../jobs/sweeper";
 import type { LocationDirectory } from "../locations/directoryService";
 import { openStateAt } from "../locations/openingHours";
 import { digest, keyFor } from "../security/secrets";
-import { after } from "../time/clock";
 import * as repository from "./scanRepository";
 import { readCode, signCode, type CodeClaims } from "./signedCode";
 
-const ANSWERS_KEPT_FOR = DAY;
 const MOST_TRIES = 5;
 const PASSED = { in: "entered", out: "left" } as const;
 
@@ -57,24 +55,7 @@ function refusalOf(
 export class EntryService {
   private readonly key: Buffer;
 
-  readonly sweeps: Sweep[] = [
-    {
-      name: "old scan answers",
-      // On the hour, so that they go in a few large batches.
-      nextDue: async () => {
-        const oldest = await repository.oldestAnswer(this.platform.db);
-        return (
-          oldest &&
-          new Date(Math.ceil(Number(oldest) / HOUR) * HOUR + ANSWERS_KEPT_FOR)
-        );
-      },
-      run: (now) =>
-        repository.forgetAnswers(
-          this.platform.db,
-          after(now, -ANSWERS_KEPT_FOR),
-        ),
-    },
-  ];
+  readonly sweeps: Sweep[];
 
   constructor(
     private readonly platform: Platform,
@@ -84,6 +65,7 @@ export class EntryService {
     members: MemberService,
   ) {
     this.key = keyFor(platform.secret, "entry code");
+    this.sweeps = [expirySweep(platform.db, "gateScan")];
     members.erasing.listen((tx, id) => repository.deleteCode(tx, id));
   }
 

@@ -4,6 +4,8 @@ import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
 import { closing } from "./visitRepository";
 
+const ANSWERS_KEPT_FOR = "interval '24 hours'";
+
 type VersionedStanding = Standing & { version: number };
 
 /** Replaces the member's code, and reads their membership in the same trip. */
@@ -47,10 +49,10 @@ export const spendCode = prepared<
 >(
   "spend_entry_code",
   `with spent as (
-     update entry_token set used = true, last_scan_at = $4, last_direction = $5
+     update entry_token set used = true, last_scan_at = $4::timestamptz, last_direction = $5
      where member_id = $1 and nonce = $2 and not used
        and (select version from membership where member_id = $1) = $3
-       and not exists (select from gate_scan where fingerprint = $7)
+       and not exists (select from gate_scan where key = $7)
      returning last_direction = 'in' as entering, $7::text as fingerprint
    ), closed as (
      update visit set ${closing("$4", "case when entering then 'reentry' else 'gate' end")}
@@ -61,8 +63,8 @@ export const spendCode = prepared<
      select $1, $6, $4 from spent where entering and (select count(*) from closed) >= 0
      returning id
    ), answered as (
-     insert into gate_scan (fingerprint, reason, scanned_at)
-     select fingerprint, $8, $4 from spent where fingerprint is not null
+     insert into gate_scan (key, reason, expires_at)
+     select fingerprint, $8, $4 + ${ANSWERS_KEPT_FOR} from spent where fingerprint is not null
    )
    select opened.id as opened_id, closed.id as closed_id, closed.location_id as closed_location_id
    from spent left join opened on true left join closed on true`,
@@ -80,7 +82,7 @@ export const readScanFacts = prepared<
 >(
   "read_scan_facts",
   `select m.state, m.ends_at, m.version, t.nonce, t.used,
-     (select reason from gate_scan where fingerprint = $2) as earlier_reason
+     (select reason from gate_scan where key = $2) as earlier_reason
    from membership m left join entry_token t using (member_id)
    where m.member_id = $1`,
 );
@@ -91,33 +93,10 @@ export const keepRefusal = prepared<
   { reason: ScanReason }
 >(
   "keep_scan_refusal",
-  `insert into gate_scan (fingerprint, reason, scanned_at) values ($1, $2, $3)
-   on conflict (fingerprint) do update set reason = gate_scan.reason
+  `insert into gate_scan (key, reason, expires_at) values ($1, $2, $3::timestamptz + ${ANSWERS_KEPT_FOR})
+   on conflict (key) do update set reason = gate_scan.reason
    returning reason`,
 );
-
-export async function oldestAnswer(db: Db): Promise<Date | null> {
-  const { at } = await db
-    .selectFrom("gateScan")
-    .select((eb) => eb.fn.min<Date | null>("scannedAt").as("at"))
-    .executeTakeFirstOrThrow();
-  return at;
-}
-
-export async function forgetAnswers(db: Db, until: Date): Promise<number> {
-  const old = db
-    .selectFrom("gateScan")
-    .select("fingerprint")
-    .where("scannedAt", "<=", until)
-    .limit(5000)
-    .forUpdate()
-    .skipLocked();
-  const { numDeletedRows } = await db
-    .deleteFrom("gateScan")
-    .where("fingerprint", "in", old)
-    .executeTakeFirstOrThrow();
-  return Number(numDeletedRows);
-}
 
 export async function deleteCode(db: Db, memberId: string): Promise<void> {
   await db.deleteFrom("entryToken").where("memberId", "=", memberId).execute();

@@ -12,7 +12,7 @@ declare module "../db/tables" {
       lastScanAt: Date | null;
       lastDirection: Direction | null;
     };
-    gateScan: { fingerprint: string; reason: ScanReason; scannedAt: Date };
+    gateScan: { key: string; reason: ScanReason; expiresAt: Date };
     visit: {
       id: Generated<string>;
       memberId: string;

@@ -6,7 +6,12 @@ body {
   background: var(--page);
   color: var(--ink);
   font:
-    1rem/1.45 system-ui,
+    1rem/1.45 -apple-system,
+    BlinkMacSystemFont,
+    "Segoe UI",
+    Roboto,
+    Helvetica,
+    Arial,
     sans-serif;
   word-break: auto-phrase;
   overflow-wrap: anywhere;

@@ -12,7 +12,7 @@ const en = {
   check: "Check",
   checking: "Checking…",
   unanswered: "No connection. Please try again",
-  doorOpen: "The door is open.",
+  doorOpen: "You can go through.",
   link: {
     down: {
       title: "This door is offline",
@@ -55,7 +55,7 @@ const ja: Words = {
   check: "確認",
   checking: "確認中…",
   unanswered: "通信できません。もう一度お試しください",
-  doorOpen: "ドアが開きました。",
+  doorOpen: "どうぞお通りください。",
   link: {
     down: {
       title: "この端末はオフラインです",

@@ -7,6 +7,7 @@ export const entry = defineStrings({
     scanOut: "Scan again when you leave %{gym}.",
     codeLabel: "Your entry code",
     loading: "Getting a code",
+    refresh: "Refresh the code",
     newCodeIn: "New code in",
     validFor: "Offline · works for",
     seconds: "%{seconds} s",
@@ -16,7 +17,12 @@ export const entry = defineStrings({
     passed: { in: "You're in", out: "See you next time" },
     checkedOut: "You're checked out.",
     help: "Need help? Call %{phone}",
-    demoDoor: { in: "Try it at the demo door", out: "Leave by the demo door" },
+    demoDoor: {
+      in: "Try it at the demo door",
+      out: "Leave by the demo door",
+      copy: "Copy the code",
+      copied: "Copied. Paste it at the door kiosk.",
+    },
     stay: {
       brief: "Under 1 min",
       minutes: "%{minutes} min",
@@ -47,6 +53,7 @@ export const entry = defineStrings({
     scanOut: "%{gym}を出るときも、かざしてください。",
     codeLabel: "入館用のコード",
     loading: "コードを取得中",
+    refresh: "コードを更新",
     newCodeIn: "コード更新まで",
     validFor: "オフライン・有効期限まで",
     seconds: "%{seconds}秒",
@@ -56,7 +63,12 @@ export const entry = defineStrings({
     passed: { in: "入館しました", out: "おつかれさまでした" },
     checkedOut: "退館を記録しました。",
     help: "お困りの際は %{phone}",
-    demoDoor: { in: "デモ用の入口で試す", out: "デモ用の出口から退館する" },
+    demoDoor: {
+      in: "デモ用の入口で試す",
+      out: "デモ用の出口から退館する",
+      copy: "コードをコピー",
+      copied: "コピーしました。入口の端末に貼り付けてください。",
+    },
     stay: {
       brief: "1分未満",
       minutes: "%{minutes}分",

@@ -51,10 +51,15 @@ function LiveCode() {
 
   if (failure && !code) return <NoCode failure={failure} retry={retry} />;
   return (
-    <Stack gap="gutter" justify="center" style={{ flexGrow: 1 }}>
+    <Stack gap="gutter" style={{ flexGrow: 1 }}>
       <EntryHeading scan={scan} visit={visit} />
       <CodeCard code={code} />
-      <Countdown code={code} now={now} offline={Boolean(failure)} />
+      <Countdown
+        code={code}
+        now={now}
+        offline={Boolean(failure)}
+        onRefresh={retry}
+      />
       <Stack gap="sm">
         {scan && <Button label={t("common.done")} onPress={goBack} />}
         <DemoDoor token={code?.token} direction={visit ? "out" : "in"} />

@@ -8,7 +8,13 @@ import {
   View,
 } from "react-native";
 import QRCode from "react-native-qrcode-svg";
-import { ProgressBar, Row, Stack, Text } from "../../../../components";
+import {
+  IconButton,
+  ProgressBar,
+  Row,
+  Stack,
+  Text,
+} from "../../../../components";
 import { useI18n } from "../../../../i18n";
 import { radius, shadow, size, space, stroke, themes } from "../../../../theme";
 import { refreshTime } from "../useEntryCode";
@@ -58,9 +64,10 @@ interface CountdownProps {
   now: number;
   /** No new code is coming, so it counts down to this one's end. */
   offline: boolean;
+  onRefresh: () => void;
 }
 
-export function Countdown({ code, now, offline }: CountdownProps) {
+export function Countdown({ code, now, offline, onRefresh }: CountdownProps) {
   const { t } = useI18n();
   const width = useCardWidth();
   const start = code ? Date.parse(code.issuedAt) : now;
@@ -70,11 +77,18 @@ export function Countdown({ code, now, offline }: CountdownProps) {
   const label = t(offline ? "entry.validFor" : "entry.newCodeIn");
   return (
     <Stack gap="sm" style={[styles.countdown, { width }]}>
-      <Row justify="space-between" align="baseline">
-        <Text variant="overline">{label}</Text>
-        <Text role="timer" variant="feature" tabular>
-          {t("entry.seconds", { seconds: Math.ceil(left / SECOND) })}
-        </Text>
+      <Row justify="space-between">
+        <Stack gap="xxs" grow>
+          <Text variant="overline">{label}</Text>
+          <Text role="timer" variant="feature" tabular>
+            {t("entry.seconds", { seconds: Math.ceil(left / SECOND) })}
+          </Text>
+        </Stack>
+        <IconButton
+          icon="refresh"
+          label={t("entry.refresh")}
+          onPress={onRefresh}
+        />
       </Row>
       <ProgressBar thin value={left / (end - start)} label={label} />
     </Stack>

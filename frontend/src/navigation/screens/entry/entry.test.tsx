@@ -1,0 +1,153 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import * as Brightness from "expo-brightness";
+import * as KeepAwake from "expo-keep-awake";
+import { AppState, Platform } from "react-native";
+import { scheduled } from "../../../../test/fakeNotifications";
+import { fakeServer, refusal } from "../../../../test/fakeServer";
+import { renderScreen, signInAs } from "../../../../test/render";
+import { savedEntryCode, unsentLeave } from "../../../api/entryService";
+import { CurrentVisitCard } from "./CurrentVisitCard";
+import { EntryQrScreen } from "./EntryQrScreen";
+import { VisitTask } from "./VisitTask";
+
+jest.mock("expo-brightness", () => {
+  const display = { level: 0.3, followsSystem: true };
+  return {
+    display,
+    getBrightnessAsync: async () => display.level,
+    setBrightnessAsync: async (level) =>
+      void Object.assign(display, { level, followsSystem: false }),
+    restoreSystemBrightnessAsync: async () =>
+      void Object.assign(display, { level: 0.3, followsSystem: true }),
+  };
+});
+jest.mock("expo-keep-awake", () => {
+  const holds = new Set();
+  return {
+    holds,
+    activateKeepAwakeAsync: async (tag) => void holds.add(tag),
+    deactivateKeepAwake: async (tag) => void holds.delete(tag),
+  };
+});
+
+const MINUTE = 60_000;
+// The phone's clock is three hours behind the server's throughout.
+const AHEAD = 180 * MINUTE;
+const now = () => Date.now() + AHEAD;
+const iso = (fromNow = 0) => new Date(now() + fromNow).toISOString();
+
+const serve = (routes) =>
+  fakeServer(
+    {
+      "GET /config": { mode: "production", helpPhone: "0120-000-000" },
+      "GET /membership": { state: "active" },
+      "GET /visits/current": { visit: null, lastScan: null },
+      "POST /entry-token": () => ({
+        token: "ABC123",
+        issuedAt: iso(),
+        expiresAt: iso(MINUTE),
+      }),
+      ...routes,
+    },
+    { now },
+  );
+
+function moveApp(state) {
+  AppState.currentState = state;
+  act(() => {
+    for (const [, listener] of AppState.addEventListener.mock.calls)
+      listener(state);
+  });
+}
+
+const expectDisplay = (level, holds) =>
+  waitFor(() =>
+    expect([Brightness.display.level, KeepAwake.holds.size]).toEqual([
+      level,
+      holds,
+    ]),
+  );
+
+beforeEach(async () => {
+  AppState.currentState = "active";
+  AppState.addEventListener.mockClear();
+  await signInAs();
+});
+
+test("the screen is bright and awake while the code is in front, and as it was otherwise", async () => {
+  serve();
+  const { unmount } = renderScreen(<EntryQrScreen />);
+  await screen.findByLabelText("Your entry code");
+  await expectDisplay(1, 1);
+  moveApp(Platform.OS === "ios" ? "inactive" : "background");
+  await expectDisplay(0.3, 0);
+  moveApp("active");
+  await expectDisplay(1, 1);
+  unmount();
+  await expectDisplay(0.3, 0);
+  if (Platform.OS === "android")
+    expect(Brightness.display.followsSystem).toBe(true);
+});
+
+test("the countdown runs by the server's clock, and no demo door is offered in production", async () => {
+  serve();
+  renderScreen(<EntryQrScreen />);
+  await screen.findByLabelText("Your entry code");
+  expect(screen.getByText(/^(30|2\d) s$/)).toBeTruthy();
+  expect(screen.queryByText("Try it at the demo door")).toBeNull();
+});
+
+test("with no connection and no code, the help number is still there", async () => {
+  serve();
+  const first = renderScreen(<EntryQrScreen />);
+  await screen.findByText("Need help? Call 0120-000-000");
+  await screen.findByLabelText("Your entry code");
+  first.unmount();
+  await savedEntryCode.clear();
+
+  fakeServer({});
+  renderScreen(<EntryQrScreen />);
+  await screen.findByText("Connect to show your code");
+  expect(screen.getByText("Need help? Call 0120-000-000")).toBeTruthy();
+});
+
+test("a refusal takes the code off the screen and off the phone", async () => {
+  serve();
+  renderScreen(<EntryQrScreen />);
+  await screen.findByLabelText("Your entry code");
+  serve({
+    "POST /entry-token": refusal(403, "membership_inactive"),
+    "GET /membership": { state: "suspended" },
+  });
+  fireEvent.press(screen.getByLabelText("Refresh the code"));
+  await expectDisplay(0.3, 0);
+  expect(screen.queryByLabelText("Your entry code")).toBeNull();
+  expect(savedEntryCode.get()).toBeNull();
+});
+
+test("a nudge is set for 90 minutes after entry, and “I've left” takes it away", async () => {
+  let visit = {
+    id: "v1",
+    locationName: "Near Gym",
+    entryAt: iso(-10 * MINUTE),
+  };
+  const entryOnPhone = Date.parse(visit.entryAt) - AHEAD;
+  serve({
+    "GET /visits/current": () => ({ visit, lastScan: null }),
+    "POST /visits/v1/leave": () => void (visit = null),
+  });
+  renderScreen(
+    <>
+      <VisitTask />
+      <CurrentVisitCard />
+    </>,
+  );
+  await waitFor(() => expect(scheduled.size).toBe(1));
+  const [{ trigger }] = scheduled.values();
+  expect(Math.round((trigger.date - entryOnPhone) / MINUTE)).toBe(90);
+
+  fireEvent.press(screen.getByLabelText("I've left"));
+  await waitFor(() =>
+    expect([visit, scheduled.size, unsentLeave.get()]).toEqual([null, 0, null]),
+  );
+});
