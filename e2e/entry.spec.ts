@@ -143,3 +143,22 @@ test("Home asks after 90 minutes inside, and “I've left” works offline too",
   await expect.poll(door.count).toBe(0);
   await expect(card).toBeHidden();
 });
+
+test("on one laptop, the code can be copied to the kiosk; with no demo gym, the demo door says so", async ({
+  page,
+  api,
+  context,
+}) => {
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  const { door } = await openEntryQr(page, api, "Laptop Gym");
+  await button(page, "Try it at the demo door").click();
+  await expect(page.getByRole("alert")).toContainText("no demo gym");
+  await button(page, "Copy the code").click();
+  await expect(page.getByRole("status")).toContainText("Copied");
+
+  const kiosk = await context.newPage();
+  await kiosk.goto(kioskLink(door));
+  await expect(kiosk.getByText("Entry · Laptop Gym")).toBeVisible();
+  await kiosk.keyboard.press("ControlOrMeta+V");
+  await expect(verdictOf(kiosk)).toContainText("Welcome");
+});

@@ -39,5 +39,7 @@ create table visit (
 );
 create unique index uq_visit_open on visit (member_id) where exit_at is null;
 create index idx_visit_member on visit (member_id, entry_at);
-create index idx_visit_open_location on visit (location_id) where exit_at is null;
-create index idx_visit_open_age on visit (entry_at) where exit_at is null;
+-- The second condition always holds. It keeps each index from queries that do not name its column: with statistics
+-- taken while the gyms were empty, the planner would otherwise walk every open visit to find one member's.
+create index idx_visit_open_location on visit (location_id) where exit_at is null and location_id is not null;
+create index idx_visit_open_age on visit (entry_at) where exit_at is null and entry_at is not null;

@@ -15,6 +15,7 @@ import { randomBytes } from "node:crypto";
 import type { MemberService } from "../accounts/memberService";
 import type { Platform } from "../app/platform";
 import type { HeadcountService } from "../crowding/headcountService";
+import { violates } from "../db/failures";
 import type { GateCaller, GateService } from "../gates/service";
 import { ApiError } from "../http/apiError";
 import { expirySweep } from "../jobs/expirySweep";
@@ -152,17 +153,22 @@ export class EntryService {
 
   private async pass(attempt: Attempt, version: number): Promise<boolean> {
     const { locationId, direction, now } = attempt;
-    const [passage] = await repository.spendCode(
-      this.platform.db,
-      attempt.memberId,
-      attempt.nonce,
-      version,
-      now.toISOString(),
-      direction,
-      locationId,
-      attempt.fingerprint,
-      PASSED[direction],
-    );
+    const [passage] = await repository
+      .spendCode(
+        this.platform.db,
+        attempt.memberId,
+        attempt.nonce,
+        version,
+        now.toISOString(),
+        direction,
+        locationId,
+        attempt.fingerprint,
+        PASSED[direction],
+      )
+      .catch((error: unknown) => {
+        if (violates(error, "gate_scan_pkey")) return [];
+        throw error;
+      });
     if (!passage) return false;
     if (passage.closedId && passage.closedLocationId)
       this.headcount.closed(passage.closedLocationId, passage.closedId);

@@ -30,6 +30,7 @@ export interface Passage {
 /**
  * A whole scan in one statement: spends the code, closes any open visit, opens one on the way in, and keeps the answer.
  * No row comes back, and nothing changes, if the code is not the live one or the membership's version has moved.
+ * It fails on `gate_scan_pkey` if this same scan was refused before.
  *
  * The later steps test columns of `spent`, not parameters: otherwise PostgreSQL would plan the statement anew each time.
  * `opened` reads `closed` so that the old visit is shut before the unique index sees the new one.
@@ -52,7 +53,6 @@ export const spendCode = prepared<
      update entry_token set used = true, last_scan_at = $4::timestamptz, last_direction = $5
      where member_id = $1 and nonce = $2 and not used
        and (select version from membership where member_id = $1) = $3
-       and not exists (select from gate_scan where key = $7)
      returning last_direction = 'in' as entering, $7::text as fingerprint
    ), closed as (
      update visit set ${closing("$4", "case when entering then 'reentry' else 'gate' end")}

@@ -43,6 +43,7 @@ export async function oldestOpenEntry(db: Db): Promise<Date | undefined> {
     .selectFrom("visit")
     .select("entryAt")
     .where("exitAt", "is", null)
+    .where("entryAt", "is not", null)
     .orderBy("entryAt")
     .limit(1)
     .executeTakeFirst();

@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, cleanup, screen } from "@testing-library/react-native";
 import { fetch } from "expo/fetch";
 import { AppState } from "react-native";
 import { fakeServer } from "../../test/fakeServer";
@@ -60,7 +60,7 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-  screen.unmount();
+  cleanup();
   await pass(1000);
   jest.useRealTimers();
 });

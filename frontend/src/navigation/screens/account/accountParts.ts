@@ -17,7 +17,6 @@ export const ACCOUNT_LINKS: { label: TextKey; icon: IconName; path: string }[] =
       icon: "footsteps-outline",
       path: "/visits",
     },
-    { label: "entry.history.title", icon: "time-outline", path: "/visits" },
     { label: "account.reminders", icon: "alarm-outline", path: "/reminders" },
     { label: "referral.title", icon: "people-outline", path: "/referral" },
   ];

@@ -30,6 +30,10 @@ jest.mock("expo-keep-awake", () => {
   };
 });
 
+jest.mock("../../../hooks/useReduceMotion", () => ({
+  useReduceMotion: () => true,
+}));
+
 const MINUTE = 60_000;
 // The phone's clock is three hours behind the server's throughout.
 const AHEAD = 180 * MINUTE;
@@ -134,7 +138,10 @@ test("a nudge is set for 90 minutes after entry, and “I've left” takes it aw
   const entryOnPhone = Date.parse(visit.entryAt) - AHEAD;
   serve({
     "GET /visits/current": () => ({ visit, lastScan: null }),
-    "POST /visits/v1/leave": () => void (visit = null),
+    "POST /visits/v1/leave": () => {
+      visit = null;
+      return {};
+    },
   });
   renderScreen(
     <>
