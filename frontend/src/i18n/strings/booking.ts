@@ -4,7 +4,7 @@ export const booking = defineStrings({
   en: {
     title: "Book a booth",
     moveTitle: "Move booking",
-    moving: "Now %{when} at %{gym}. You keep it until the new slot is yours.",
+    moving: "%{when} at %{gym}. You keep it until the new slot is yours.",
     kind: "What to book",
     day: "Day",
     book: "Book",
@@ -59,6 +59,7 @@ export const booking = defineStrings({
       time_clash: "You already have %{kind} at %{time}.",
       booking_limit: "You already have %{most} upcoming bookings.",
       past_membership_end: "Your membership ends before this slot.",
+      whileWaiting: "%{cause} While that stands, you'd be passed over.",
       wait_limit: "You're already waiting for %{most} slots.",
     },
     offer: {
@@ -138,6 +139,7 @@ export const booking = defineStrings({
       where: "Where",
       nearGym: "Near %{gym}",
       nearMe: "Near me",
+      locate: "Use my location",
       noPlace: "Share your location, or choose a gym, to search nearby.",
       noPosition:
         "Your location isn't available, so choose a gym to start from.",
@@ -214,6 +216,7 @@ export const booking = defineStrings({
       time_clash: "%{time}に%{kind}の予約があります。",
       booking_limit: "すでに%{most}件の予約があります。",
       past_membership_end: "この枠の前に会員期間が終了します。",
+      whileWaiting: "%{cause}そのままでは空きが出ても予約されません。",
       wait_limit: "すでに%{most}件のキャンセル待ちがあります。",
     },
     offer: {
@@ -293,6 +296,7 @@ export const booking = defineStrings({
       where: "場所",
       nearGym: "%{gym}の近く",
       nearMe: "現在地の近く",
+      locate: "現在地を使う",
       noPlace: "位置情報を許可するか店舗を選ぶと、近くの空きを探せます。",
       noPosition: "現在地を取得できません。店舗を選んで探してください。",
       results: "早い順",

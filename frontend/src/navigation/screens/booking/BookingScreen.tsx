@@ -77,7 +77,11 @@ export function BookingScreen({ route }: StaticScreenProps<Params>) {
 
   return (
     <Screen
-      overline={gym?.name}
+      bar={
+        <Text variant="row" numberOfLines={2}>
+          {gym?.name}
+        </Text>
+      }
       title={t(moving ? "booking.moveTitle" : "booking.title")}
       actions={
         <>

@@ -7,12 +7,14 @@ import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
 import { useFoundSlotsQuery } from "../../../api/bookingService";
 import {
+  Button,
   Chip,
   ChipRow,
   EmptyBox,
   QueryView,
   Screen,
   SectionHeader,
+  Segmented,
   Stack,
   Text,
   useDayName,
@@ -26,12 +28,19 @@ import { ChooseGym } from "./components/ChooseGym";
 import { FoundSlotRow } from "./components/FoundSlotRow";
 import { KindChips } from "./components/KindChips";
 import { SlotSheet } from "./components/SlotSheet";
-import { DAY_PARTS, PART_NAMES, type DayPart } from "./slotTimes";
+import { DAY_PARTS, type DayPart } from "./slotTimes";
 import { useBookingFlow, useLive } from "./useBookingFlow";
 import { useGymOrHome } from "./useGymOrHome";
 import { useSlotWords } from "./useSlotWords";
 
 const DAYS_OFFERED = 7;
+const PARTS_OFFERED = [
+  undefined,
+  "morning",
+  "afternoon",
+  "evening",
+  "night",
+] as const;
 
 type Params =
   { type?: string; locationId?: string; moveId?: string } | undefined;
@@ -44,7 +53,7 @@ export function FindSlotScreen({ route }: StaticScreenProps<Params>) {
   const params = route.params ?? {};
   const flow = useBookingFlow(params.moveId);
   const { query: gymQuery, gym, isUnknown } = useGymOrHome(params.locationId);
-  const { position, permission, request, locating, failed } = usePosition();
+  const { position, permission, request, locating } = usePosition();
   const today = useToday(gym?.utcOffsetMinutes);
   const [date, setDate] = useState<string>();
   const [part, setPart] = useState<DayPart>();
@@ -56,12 +65,13 @@ export function FindSlotScreen({ route }: StaticScreenProps<Params>) {
     BOOKABLE_TYPES[0];
   const nearMe = prefersHere || isUnknown;
   const centre = nearMe ? position : gym && {};
+  const hours = part && DAY_PARTS[part];
   const search = {
     type,
     locationId: gym?.id,
     date,
     ...centre,
-    ...(part && DAY_PARTS[part]),
+    ...hours,
   };
   const results = useFoundSlotsQuery(
     centre ? { query: search } : skipToken,
@@ -73,20 +83,24 @@ export function FindSlotScreen({ route }: StaticScreenProps<Params>) {
     addDays(today, n),
   );
 
-  function searchNearMe() {
-    setPrefersHere(true);
-    if (permission === "askable") void request();
-  }
-
   function list() {
-    if (nearMe && !position && !locating) {
-      const canAsk = permission === "askable" && !failed;
+    if (nearMe && permission && !position && !locating) {
+      const canAsk = permission === "askable";
       return (
-        <ChooseGym
-          message={t(
-            canAsk ? "booking.find.noPlace" : "booking.find.noPosition",
+        <>
+          {canAsk && (
+            <Button
+              icon="navigate-outline"
+              label={t("booking.find.locate")}
+              onPress={() => void request()}
+            />
           )}
-        />
+          <ChooseGym
+            message={t(
+              canAsk ? "booking.find.noPlace" : "booking.find.noPosition",
+            )}
+          />
+        </>
       );
     }
     if (!nearMe && !gym)
@@ -116,6 +130,20 @@ export function FindSlotScreen({ route }: StaticScreenProps<Params>) {
       overline={flow.moving && t("booking.moveTitle")}
     >
       <MembershipNotice />
+      {gym && (
+        <Segmented
+          label={t("booking.find.where")}
+          options={[
+            {
+              value: "gym",
+              label: t("booking.find.nearGym", { gym: gym.name }),
+            },
+            { value: "here", label: t("booking.find.nearMe") },
+          ]}
+          value={nearMe ? "here" : "gym"}
+          onChange={(place) => setPrefersHere(place === "here")}
+        />
+      )}
       <KindChips
         kinds={flow.moving ? [type] : BOOKABLE_TYPES}
         value={type}
@@ -133,36 +161,20 @@ export function FindSlotScreen({ route }: StaticScreenProps<Params>) {
           ))}
         </ChipRow>
         <ChipRow label={t("booking.find.time")}>
-          {[undefined, ...PART_NAMES.slice(1), ...PART_NAMES.slice(0, 1)].map(
-            (name) => (
-              <Chip
-                key={name ?? "any"}
-                label={t(
-                  name ? `booking.parts.${name}` : "booking.find.anyTime",
-                )}
-                selected={name === part}
-                onPress={() => setPart(name)}
-              />
-            ),
-          )}
-        </ChipRow>
-        <ChipRow label={t("booking.find.where")}>
-          {gym && (
+          {PARTS_OFFERED.map((name) => (
             <Chip
-              label={t("booking.find.nearGym", { gym: gym.name })}
-              selected={!nearMe}
-              onPress={() => setPrefersHere(false)}
+              key={name ?? "any"}
+              label={t(name ? `booking.parts.${name}` : "booking.find.anyTime")}
+              selected={name === part}
+              onPress={() => setPart(name)}
             />
-          )}
-          <Chip
-            icon="navigate-outline"
-            label={t("booking.find.nearMe")}
-            selected={nearMe && (prefersHere || position !== undefined)}
-            onPress={searchNearMe}
-          />
+          ))}
         </ChipRow>
       </Stack>
-      <SectionHeader title={t("booking.find.results")} />
+      <SectionHeader
+        title={t("booking.find.results")}
+        count={hours && `${hours.from}–${hours.to}`}
+      />
       {zoneNote ? <Text variant="caption">{zoneNote}</Text> : null}
       {list()}
       <SlotSheet flow={flow} />

@@ -1,11 +1,20 @@
 import { MINUTE } from "@gym/contract/core/durations";
 import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
 import { useHoldingsQuery } from "../../../api/bookingService";
-import { Button, Card, Row, RowCard, Text } from "../../../components";
+import {
+  Button,
+  Card,
+  Chip,
+  ChipRow,
+  Row,
+  RowCard,
+  Text,
+} from "../../../components";
 import { useServerNow } from "../../../hooks/useServerNow";
 import { useI18n } from "../../../i18n";
 import { space } from "../../../theme";
-import { KindChips } from "./components/KindChips";
+
 import { stillOn } from "./offers";
 import { useGymOrHome } from "./useGymOrHome";
 import { kindsAt } from "./useSlotChoice";
@@ -28,31 +37,32 @@ export function NextBookingCard() {
       {next && (
         <RowCard
           overline={t("booking.home.next")}
-          title={`${words.kind(next.type)} · ${words.when(next)}`}
-          detail={`${next.locationName} · ${next.facilityName}`}
+          title={words.when(next)}
+          detail={`${words.kind(next.type)} · ${next.locationName} · ${next.facilityName}`}
           onPress={showBookings}
         >
           {zoneNote ? <Text variant="caption">{zoneNote}</Text> : null}
         </RowCard>
       )}
-      <Card style={{ gap: space.xs, paddingBottom: space.xs }}>
+      <Card shape="row" style={styles.card}>
         <Text variant="overline" heading={2}>
           {gym && kinds.length > 0
             ? t("booking.home.bookAt", { gym: gym.name })
             : t("booking.title")}
         </Text>
         {kinds.length > 0 && (
-          <KindChips
-            kinds={kinds}
-            onChange={(type) => navigation.navigate("Booking", { type })}
-          />
+          <ChipRow label={t("booking.kind")}>
+            {kinds.map((type) => (
+              <Chip
+                key={type}
+                label={words.kind(type)}
+                selected={false}
+                onPress={() => navigation.navigate("Booking", { type })}
+              />
+            ))}
+          </ChipRow>
         )}
-        <Row
-          wrap
-          gap="none"
-          justify="space-between"
-          style={{ marginHorizontal: -space.lg }}
-        >
+        <Row wrap gap="none" justify="space-between" style={styles.links}>
           <Button
             variant="text"
             icon="search"
@@ -70,3 +80,8 @@ export function NextBookingCard() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs, paddingBottom: space.xs, overflow: "hidden" },
+  links: { marginHorizontal: -space.lg },
+});

@@ -4,7 +4,6 @@ import {
   isUpcoming,
   limitOn,
   MOST_WAITS,
-  outlastsMembership,
   type Limit,
 } from "@gym/contract/booking/limits";
 import type { Slot, SlotTime } from "@gym/contract/booking/slots";
@@ -20,7 +19,8 @@ export type ListedSlot = GymSlot & Pick<Slot, "state">;
 
 /** What a member can do with a slot. */
 export type Offer =
-  | { step: "book" | "wait" | "past" }
+  | { step: "book" | "past" }
+  | { step: "wait"; limit: Limit | null }
   | { step: "move"; booking: Booking; limit?: Limit }
   | { step: "yours" }
   | { step: "waiting"; wait: Wait }
@@ -37,13 +37,16 @@ const isAt = (slot: GymSlot) => (other: GymSlot) =>
   other.type === slot.type &&
   other.startAt === slot.startAt;
 
-function offerWhenTaken(slot: GymSlot, holdings: Holdings): Offer {
-  const wait = holdings.waits.find(isAt(slot));
+function offerWhenTaken(
+  slot: GymSlot,
+  { waits }: Holdings,
+  limit: Limit | null,
+): Offer {
+  const wait = waits.find(isAt(slot));
   if (wait) return { step: "waiting", wait };
-  if (outlastsMembership(slot, holdings.membershipEndsAt))
-    return { step: "blocked", limit: { code: "past_membership_end" } };
-  return holdings.waits.length < MOST_WAITS
-    ? { step: "wait" }
+  if (limit?.code === "past_membership_end") return { step: "blocked", limit };
+  return waits.length < MOST_WAITS
+    ? { step: "wait", limit }
     : { step: "blocked", limit: { code: "wait_limit" } };
 }
 
@@ -55,9 +58,11 @@ export function offerFor(
 ): Offer {
   if (holdings.bookings.some(isAt(slot))) return { step: "yours" };
   if (slot.state === "past" || hasStarted(slot, now)) return { step: "past" };
-  if (slot.state === "taken") return offerWhenTaken(slot, holdings);
+
   const limitWithout = (booking?: Booking) =>
     limitOn(slot, { ...holdings, now, movingId: booking?.id });
+  if (slot.state === "taken")
+    return offerWhenTaken(slot, holdings, limitWithout());
   const limit = limitWithout(moving);
   if (!limit)
     return moving ? { step: "move", booking: moving } : { step: "book" };

@@ -9,7 +9,7 @@ export const DAY_PARTS = {
   evening: { from: "18:00", to: "24:00" },
 };
 export type DayPart = keyof typeof DAY_PARTS;
-export const PART_NAMES = Object.keys(DAY_PARTS) as DayPart[];
+const PART_NAMES = Object.keys(DAY_PARTS) as DayPart[];
 
 export function groupByDayPart<Item extends SlotTime>(slots: Item[]) {
   return PART_NAMES.map((part) => ({

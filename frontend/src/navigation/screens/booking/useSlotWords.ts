@@ -5,9 +5,11 @@ import type { BookableType } from "@gym/contract/locations/location";
 import { useDayName } from "../../../components";
 import { useServerNow } from "../../../hooks/useServerNow";
 import { useI18n } from "../../../i18n";
-import { dayOf } from "../../../utils/dates";
+import { dayOf, daysBetween } from "../../../utils/dates";
 import type { Offer } from "./offers";
 import { differsFromPhone, zoneOf } from "./slotTimes";
+
+const NEAR_DAYS = ["common.today", "common.tomorrow"] as const;
 
 /** Puts slots into words, on the gym's clock. */
 export function useSlotWords() {
@@ -23,13 +25,19 @@ export function useSlotWords() {
   const time = (slot: SlotTime) =>
     marked(format.time(slot.startAt, slot.utcOffsetMinutes), slot);
 
+  function when(slot: SlotTime) {
+    const near =
+      NEAR_DAYS[daysBetween(dayOf(now, slot.utcOffsetMinutes), slot.date)];
+    return `${near ? t(near) : format.day(slot.date)} · ${time(slot)}`;
+  }
+
   function reason(offer: Offer): string | undefined {
     if (offer.step === "yours") return t("booking.offer.yours");
     if (offer.step === "waiting")
       return t("booking.offer.waiting", { place: offer.wait.place });
     const limit = "limit" in offer ? offer.limit : undefined;
     if (!limit) return undefined;
-    return t(`booking.limits.${limit.code}`, {
+    const cause = t(`booking.limits.${limit.code}`, {
       most: limit.code === "wait_limit" ? MOST_WAITS : MOST_UPCOMING,
       ...("booking" in limit && {
         kind: kind(limit.booking.type).toLowerCase(),
@@ -37,6 +45,9 @@ export function useSlotWords() {
         time: time(limit.booking),
       }),
     });
+    return offer.step === "wait"
+      ? t("booking.limits.whileWaiting", { cause })
+      : cause;
   }
 
   return {
@@ -44,7 +55,7 @@ export function useSlotWords() {
     day,
     time,
     reason,
-    when: (slot: SlotTime) => `${day(slot)} · ${time(slot)}`,
+    when,
     span: (slot: SlotTime) =>
       marked(
         format.timeRange(slot.startAt, slot.endAt, slot.utcOffsetMinutes),

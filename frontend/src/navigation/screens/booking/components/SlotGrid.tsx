@@ -24,12 +24,12 @@ interface SlotGridProps {
   onChoose: (slot: ListedSlot) => void;
 }
 
-/** A day's slots by time of day. It opens at the first part of the day that has anything for the member. */
+/** A day's slots by time of day. It opens at the first free one, with those before it folded away. */
 export function SlotGrid({ slots, offer, chosen, onChoose }: SlotGridProps) {
   const { t } = useI18n();
   const words = useSlotWords();
-  const width = useWindowDimensions().fontScale > LARGE_TEXT ? "50%" : "25%";
-  const groups = groupByDayPart(slots);
+  const columns = useWindowDimensions().fontScale > LARGE_TEXT ? 2 : 4;
+  const width = `${100 / columns}%` as const;
 
   function stateOf(slot: ListedSlot) {
     const { step } = offer(slot);
@@ -38,26 +38,32 @@ export function SlotGrid({ slots, offer, chosen, onChoose }: SlotGridProps) {
       : slot.state;
   }
 
-  // Decided once, so that the grid does not jump when a slot is taken.
-  const [folded, setFolded] = useState(() => {
+  /** The start of the row that holds the first slot of use to the member. */
+  function firstRowStart() {
     const matters = (slot: ListedSlot) =>
       slot === chosen || !["past", "taken"].includes(stateOf(slot));
-    const first = groups.findIndex((group) => group.slots.some(matters));
-    return Math.max(0, first);
-  });
+    const part = groupByDayPart(slots).find((each) => each.slots.some(matters));
+    if (!part) return "";
+    const index = part.slots.findIndex((slot) => stateOf(slot) !== "past");
+    return part.slots[index - (index % columns)]?.startAt ?? "";
+  }
+
+  // Decided once, so that the grid does not jump when a slot is taken.
+  const [shownFrom, setShownFrom] = useState(firstRowStart);
+  const shown = slots.filter(({ startAt }) => startAt >= shownFrom);
 
   return (
     <>
-      {folded > 0 && (
+      {shown.length < slots.length && (
         <Button
           variant="text"
           icon="chevron-up"
           label={t("booking.showEarlier")}
-          onPress={() => setFolded(0)}
+          onPress={() => setShownFrom("")}
           style={styles.earlier}
         />
       )}
-      {groups.slice(folded).map((group) => (
+      {groupByDayPart(shown).map((group) => (
         <Fragment key={group.part}>
           <Text variant="overline" heading={2}>
             {t(`booking.parts.${group.part}`)}
