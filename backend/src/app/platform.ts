@@ -29,7 +29,7 @@ export interface Platform extends Foundation {
 function createLog({ LOG_LEVEL, mode }: Settings): Logger {
   const level = LOG_LEVEL ?? (mode === "sandbox" ? "warn" : "info");
   // PostgreSQL quotes the refused row in these fields of an error.
-  const redact = ["err.detail", "err.where"];
+  const redact = ["err.detail", "err.where", "err.params"];
   return pino(
     { level, redact },
     pino.destination({ sync: mode === "sandbox" }),

@@ -1,4 +1,4 @@
-import pg from "pg";
+import { isSqlError } from "../db/failures";
 import type { Db } from "../db/tables";
 import { transact } from "../db/transaction";
 
@@ -15,9 +15,7 @@ export async function transactRetrying<Result>(
     try {
       return await transact(db, work);
     } catch (error) {
-      const lost =
-        error instanceof pg.DatabaseError &&
-        LOST_RACE.includes(error.code ?? "");
+      const lost = isSqlError(error) && LOST_RACE.includes(error.code ?? "");
       if (!lost || tries === MOST_TRIES) throw error;
     }
   }

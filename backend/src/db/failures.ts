@@ -1,8 +1,12 @@
-import pg from "pg";
+import type { DatabaseError } from "pg";
+
+/** Told by its fields, since the embedded database throws a class of its own. */
+export const isSqlError = (error: unknown): error is DatabaseError =>
+  error instanceof Error && "severity" in error && "code" in error;
 
 /** Whether a write was refused by the constraint of this name. */
 export const violates = (error: unknown, constraint: string): boolean =>
-  error instanceof pg.DatabaseError && error.constraint === constraint;
+  isSqlError(error) && error.constraint === constraint;
 
 // SQLSTATE classes: connection, rolled back (deadlock), out of resources, shutting down or cancelled.
 const PASSING_SQL_STATE = /^(08|40|53|57)/;
@@ -12,8 +16,7 @@ const LOST_CONNECTION =
 
 /** Whether trying again later may succeed. */
 export function isPassingFailure(error: unknown): boolean {
-  if (error instanceof pg.DatabaseError)
-    return PASSING_SQL_STATE.test(error.code ?? "");
+  if (isSqlError(error)) return PASSING_SQL_STATE.test(error.code ?? "");
   if (error instanceof AggregateError)
     return error.errors.some(isPassingFailure);
   return error instanceof Error && LOST_CONNECTION.test(error.message);
