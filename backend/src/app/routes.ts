@@ -20,6 +20,7 @@ import { reminderController } from "../reminders/controller";
 import { referralController } from "../referrals/controller";
 import { auditStaffWrites } from "../office/auditHook";
 import { officeController } from "../office/controller";
+import { rewardAdminController, rewardController } from "../rewards/controller";
 import { staffController } from "../staff/controller";
 import { utcOffsetMinutes } from "../time/localDay";
 import { workoutController } from "../workouts/controller";
@@ -73,6 +74,8 @@ export function addRoutes(
   auditStaffWrites(api, services);
   serviceController(api, platform);
   inboxController(api, services);
+  rewardController(api, services);
+  rewardAdminController(api, services);
   staffController(api, services);
   officeController(api, services);
   locationAdminController(api, services);

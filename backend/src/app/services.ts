@@ -35,6 +35,9 @@ import { DeliveryService } from "../notices/deliveryService";
 import { NoticeService } from "../notices/service";
 import { ReminderService } from "../reminders/service";
 import { ReferralService } from "../referrals/service";
+import { ChallengeService } from "../rewards/challengeService";
+import { DrawService } from "../rewards/drawService";
+import { RewardEditingService } from "../rewards/editingService";
 import { SignInService } from "../security/signInService";
 import { TryService } from "../security/tryService";
 import { AuditService } from "../office/auditService";
@@ -160,6 +163,10 @@ export function createServices(platform: Platform) {
     memberLookup,
   );
 
+  const challenges = new ChallengeService(platform);
+  const draws = new DrawService(platform, challenges, memberships, members);
+  const rewardEditing = new RewardEditingService(platform);
+
   return {
     signIns,
     tries,
@@ -193,6 +200,10 @@ export function createServices(platform: Platform) {
 
     notices,
     deliveries,
+
+    challenges,
+    draws,
+    rewardEditing,
 
     slots,
     waits,

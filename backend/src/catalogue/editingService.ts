@@ -1,15 +1,19 @@
-import { commonErrors } from "@gym/contract/core/errors";
 import {
   catalogueErrors,
-  MOST_CATALOGUE_ROWS,
   type MachineFields,
   type ProgramFields,
 } from "@gym/contract/staff/catalogue";
 import type { Platform } from "../app/platform";
+import {
+  assertRoom,
+  changeRow,
+  removeRow,
+  type Changes,
+} from "../db/editedRows";
 import { violates } from "../db/failures";
 import type { Db } from "../db/tables";
 import { transact } from "../db/transaction";
-import { ApiError, found, invalidField } from "../http/apiError";
+import { ApiError, invalidField } from "../http/apiError";
 import * as repository from "./repository";
 import type { VideoService } from "./videoService";
 
@@ -22,24 +26,6 @@ const NO_SUCH_VIDEO = {
   en: "Upload the video first.",
   ja: "先に動画をアップロードしてください。",
 };
-
-type Changes<Fields> = Partial<Fields> & { version?: number };
-
-async function assertRoom(db: Db, table: repository.CatalogueTable) {
-  if ((await repository.countRows(db, table)) >= MOST_CATALOGUE_ROWS)
-    throw new ApiError(catalogueErrors.catalogue_full);
-}
-
-async function beginChange(
-  tx: Db,
-  table: repository.CatalogueTable,
-  id: string,
-  seen: number | undefined,
-) {
-  const version = found(await repository.takeVersion(tx, table, id));
-  if (seen !== undefined && seen !== version)
-    throw new ApiError(commonErrors.edit_conflict);
-}
 
 /** Staff's changes to the machines and programs. */
 export class CatalogueEditingService {
@@ -71,10 +57,9 @@ export class CatalogueEditingService {
     { version, ...changes }: Changes<MachineFields>,
   ) {
     await this.assertVideo(changes);
-    return transact(this.db, async (tx) => {
-      await beginChange(tx, "machine", id, version);
-      return repository.updateMachine(tx, id, changes);
-    });
+    return changeRow(this.db, "machine", id, version, (tx) =>
+      repository.updateMachine(tx, id, changes),
+    );
   }
 
   addProgram(fields: ProgramFields) {
@@ -86,15 +71,16 @@ export class CatalogueEditingService {
 
   changeProgram(id: string, { version, ...changes }: Changes<ProgramFields>) {
     return this.writeProgram(async (tx) => {
-      await beginChange(tx, "program", id, version);
-      await repository.updateProgram(tx, id, changes);
+      await changeRow(tx, "program", id, version, () =>
+        repository.updateProgram(tx, id, changes),
+      );
       return id;
     });
   }
 
-  async remove(table: repository.CatalogueTable, id: string): Promise<void> {
+  async remove(table: "machine" | "program", id: string): Promise<void> {
     try {
-      found(await repository.deleteRow(this.db, table, id));
+      await removeRow(this.db, table, id);
     } catch (error) {
       throw violates(error, ITEM_NEEDS_MACHINE)
         ? new ApiError(catalogueErrors.machine_in_use)

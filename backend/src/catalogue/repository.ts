@@ -6,8 +6,6 @@ import type {
 import { sql } from "kysely";
 import type { Db } from "../db/tables";
 
-export type CatalogueTable = "machine" | "program";
-
 const MACHINE = [
   "id",
   "version",
@@ -17,42 +15,6 @@ const MACHINE = [
   "videoUrl",
   "tips",
 ] as const;
-
-/** True for one transaction in the life of a database. */
-export async function claimSeeding(tx: Db): Promise<boolean> {
-  const claimed = await tx
-    .insertInto("serverState")
-    .values({ name: "training catalogue", value: "loaded" })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning("name")
-    .executeTakeFirst();
-  return claimed !== undefined;
-}
-
-export async function countRows(
-  db: Db,
-  table: CatalogueTable,
-): Promise<number> {
-  const { count } = await db
-    .selectFrom(table)
-    .select(sql<number>`count(*)`.as("count"))
-    .executeTakeFirstOrThrow();
-  return count;
-}
-
-/** Raises the version, which locks the row, and gives the one that it had. */
-export async function takeVersion(tx: Db, table: CatalogueTable, id: string) {
-  const row = await tx
-    .updateTable(table)
-    .set({ version: sql`version + 1` })
-    .where("id", "=", id)
-    .returning("version")
-    .executeTakeFirst();
-  return row && row.version - 1;
-}
-
-export const deleteRow = (db: Db, table: CatalogueTable, id: string) =>
-  db.deleteFrom(table).where("id", "=", id).returning("id").executeTakeFirst();
 
 export const listMachines = (db: Db) =>
   db.selectFrom("machine").select(MACHINE).orderBy("position").execute();

@@ -3,8 +3,8 @@ import type { Machine, Program } from "@gym/contract/training/catalogue";
 import { MACHINE_SEEDS } from "../../db/seed/machines";
 import { PROGRAM_SEEDS } from "../../db/seed/programs";
 import type { Platform } from "../app/platform";
+import { seedOnce } from "../db/serverState";
 import type { Db } from "../db/tables";
-import { transact } from "../db/transaction";
 import * as repository from "./repository";
 import { videoUrlOf } from "./videoService";
 
@@ -44,11 +44,8 @@ async function seed(tx: Db): Promise<void> {
 export class CatalogueService {
   constructor(private readonly platform: Platform) {}
 
-  /** The shipped catalogue is loaded once, so what staff change or remove stays so. */
   start(): Promise<void> {
-    return transact(this.platform.db, async (tx) => {
-      if (await repository.claimSeeding(tx)) await seed(tx);
-    });
+    return seedOnce(this.platform.db, "training catalogue", seed);
   }
 
   async machines(language: Language): Promise<Machine[]> {

@@ -1,4 +1,5 @@
 import type { Db } from "./tables";
+import { transact } from "./transaction";
 
 /** The stored value, which the first caller's `initial` becomes. */
 export async function stateOrInitial(
@@ -29,4 +30,21 @@ export async function saveState(
     .values({ name, value })
     .onConflict((conflict) => conflict.column("name").doUpdateSet({ value }))
     .execute();
+}
+
+/** Loads shipped content once in a database's life, so that what staff change or remove stays so. */
+export function seedOnce(
+  db: Db,
+  name: string,
+  seed: (tx: Db) => Promise<void>,
+): Promise<void> {
+  return transact(db, async (tx) => {
+    const claimed = await tx
+      .insertInto("serverState")
+      .values({ name, value: "loaded" })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning("name")
+      .executeTakeFirst();
+    if (claimed) await seed(tx);
+  });
 }

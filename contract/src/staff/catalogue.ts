@@ -10,7 +10,7 @@ import { seenVersion } from "./locations";
 export const MOST_VIDEO_MB = 50;
 export const MOST_CATALOGUE_ROWS = 200;
 
-const inBothLanguages = (maxLength: number) =>
+export const inBothLanguages = (maxLength: number) =>
   z.object({ en: text(maxLength), ja: text(maxLength) });
 
 const machineFieldsSchema = z.object({
@@ -40,7 +40,7 @@ const programFieldsSchema = z.object({
 });
 export type ProgramFields = z.infer<typeof programFieldsSchema>;
 
-function editingRoutes<Shape extends z.ZodRawShape>(
+export function editingRoutes<Shape extends z.ZodRawShape>(
   noun: string,
   fields: z.ZodObject<Shape>,
 ) {

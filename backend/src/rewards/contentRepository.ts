@@ -1,0 +1,78 @@
+import type { ChallengeFields, PrizeFields } from "@gym/contract/staff/rewards";
+import { sql } from "kysely";
+import type { Db } from "../db/tables";
+
+const CHALLENGE = [
+  "id",
+  "version",
+  "kind",
+  "title",
+  "target",
+  "active",
+] as const;
+const PRIZE = [
+  "id",
+  "version",
+  "name",
+  "claim",
+  "isPrize",
+  "stock",
+  "weight",
+] as const;
+
+export const listChallenges = (db: Db) =>
+  db.selectFrom("challenge").select(CHALLENGE).orderBy("position").execute();
+export type ChallengeRow = Awaited<ReturnType<typeof listChallenges>>[number];
+
+export const insertChallenge = (db: Db, fields: ChallengeFields) =>
+  db
+    .insertInto("challenge")
+    .values(fields)
+    .returning(CHALLENGE)
+    .executeTakeFirstOrThrow();
+
+export const updateChallenge = (
+  db: Db,
+  id: string,
+  changes: Partial<ChallengeFields>,
+) =>
+  db
+    .updateTable("challenge")
+    .set({ ...changes, id })
+    .where("id", "=", id)
+    .returning(CHALLENGE)
+    .executeTakeFirstOrThrow();
+
+export const listPrizes = (db: Db) =>
+  db.selectFrom("prize").select(PRIZE).orderBy("position").execute();
+
+export const insertPrize = (db: Db, fields: PrizeFields) =>
+  db
+    .insertInto("prize")
+    .values(fields)
+    .returning(PRIZE)
+    .executeTakeFirstOrThrow();
+
+export const updatePrize = (
+  db: Db,
+  id: string,
+  changes: Partial<PrizeFields>,
+) =>
+  db
+    .updateTable("prize")
+    .set({ ...changes, id })
+    .where("id", "=", id)
+    .returning(PRIZE)
+    .executeTakeFirstOrThrow();
+
+/** False when someone else took the last one. */
+export async function takeFromStock(db: Db, id: string): Promise<boolean> {
+  const taken = await db
+    .updateTable("prize")
+    .set({ stock: sql`stock - 1`, version: sql`version + 1` })
+    .where("id", "=", id)
+    .where("stock", ">", 0)
+    .returning("id")
+    .executeTakeFirst();
+  return taken !== undefined;
+}

@@ -1,0 +1,46 @@
+import type { Wording } from "@gym/contract/core/language";
+import type { ChallengeKind, Ticket } from "@gym/contract/rewards/rewards";
+import type { Generated } from "kysely";
+import type { EditedColumns } from "../db/editedRows";
+
+declare module "../db/tables" {
+  interface Tables {
+    challenge: EditedColumns & {
+      kind: ChallengeKind;
+      title: Wording;
+      target: number;
+      active: boolean;
+    };
+    prize: EditedColumns & {
+      name: Wording;
+      claim: Wording;
+      isPrize: boolean;
+      stock: number;
+      weight: number;
+    };
+    ticket: {
+      id: Generated<string>;
+      position: Generated<number>;
+      memberId: string;
+      earnedFor: Ticket["earnedFor"];
+      date: string;
+      slot: number | null;
+      challengeId: string | null;
+      logIds: string[];
+      earnedAt: Date;
+      drawnAt: Date | null;
+      prizeId: string | null;
+      prize: { name: Wording; claim: Wording } | null;
+      claimCode: string | null;
+      handedOverAt: Date | null;
+    };
+    player: {
+      memberId: string;
+      judgedThrough: string | null;
+      position: Generated<number>;
+      lastRollDate: string | null;
+      lastDice: number | null;
+      lapTicketId: string | null;
+    };
+  }
+}

@@ -1,0 +1,61 @@
+import { z } from "zod";
+import { id, idParams, instant, optionalText, queryFlag } from "../core/fields";
+import { pageOf, pageQuery } from "../core/paging";
+import { defineRoute } from "../core/route";
+import { CHALLENGE_KINDS, wonPrizeSchema } from "../rewards/rewards";
+import { editingRoutes, inBothLanguages } from "./catalogue";
+
+const challengeFieldsSchema = z.object({
+  kind: z.enum(CHALLENGE_KINDS),
+  title: inBothLanguages(60),
+  target: z.int().min(1).max(100_000),
+  active: z.boolean(),
+});
+export type ChallengeFields = z.infer<typeof challengeFieldsSchema>;
+
+const prizeFieldsSchema = z.object({
+  name: inBothLanguages(80),
+  claim: z
+    .object({ en: optionalText(300), ja: optionalText(300) })
+    .describe("How the winner gets it"),
+  isPrize: z.boolean().describe('False for "No prize", whose stock is ignored'),
+  stock: z.int().min(0).max(10_000_000),
+  weight: z.int().min(0).max(1_000_000),
+});
+export type PrizeFields = z.infer<typeof prizeFieldsSchema>;
+
+export const challengeAdminRoutes = editingRoutes(
+  "challenge",
+  challengeFieldsSchema,
+);
+
+/** A win moves a prize's version, so a form opened before it cannot put the stock back. `withChances` gives the odds. */
+export const prizeAdminRoutes = editingRoutes("prize", prizeFieldsSchema);
+
+const winSchema = wonPrizeSchema
+  .omit({ claim: true })
+  .extend({ id, memberId: id, memberName: z.string(), wonAt: instant });
+export type Win = z.infer<typeof winSchema>;
+
+export const winAdminRoutes = {
+  list: defineRoute({
+    method: "GET",
+    path: "/admin/wins",
+    access: "staff",
+    summary: "Prizes won, newest first",
+    query: z.object({
+      ...pageQuery(),
+      waiting: queryFlag.optional(),
+      claimCode: optionalText(20).optional(),
+    }),
+    response: pageOf(winSchema),
+  }),
+  handOver: defineRoute({
+    method: "POST",
+    path: "/admin/wins/:id/hand-over",
+    access: "staff",
+    summary: "Mark a prize as handed over",
+    params: idParams,
+    response: winSchema,
+  }),
+};
