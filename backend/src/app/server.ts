@@ -3,7 +3,7 @@ import { StartupError } from "../config/startupError";
 import { Api } from "../http/api";
 import { servePages } from "../http/pages";
 import { serveReference } from "../http/reference";
-import { createHttpServer } from "../http/server";
+import { createHttpServer, drain } from "../http/server";
 import { Sweeper } from "../jobs/sweeper";
 import type { Platform } from "./platform";
 import { addRoutes, authenticators } from "./routes";
@@ -60,7 +60,7 @@ export async function assembleServer(
   }
 
   async function stop(): Promise<void> {
-    await Promise.all([http.close(), sweeper.stop()]);
+    await Promise.all([drain(http), sweeper.stop()]);
     for (const service of lifecycles) await service.stop?.();
     await platform.bus.stop();
     await platform.close();

@@ -88,3 +88,20 @@ export function createHttpServer({
   });
   return http;
 }
+
+const DRAIN_LIMIT = 20 * SECOND;
+
+/** Answers the requests in flight and closes. A connection that was busy at first would otherwise linger until it timed out. */
+export async function drain(http: FastifyInstance): Promise<void> {
+  const closingIdle = setInterval(
+    () => http.server.closeIdleConnections(),
+    SECOND / 20,
+  );
+  const givingUp = setTimeout(
+    () => http.server.closeAllConnections(),
+    DRAIN_LIMIT,
+  );
+  await http.close();
+  clearInterval(closingIdle);
+  clearTimeout(givingUp);
+}

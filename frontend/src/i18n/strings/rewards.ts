@@ -1,3 +1,82 @@
 import { defineStrings } from "../defineStrings";
 
-export const rewards = defineStrings({ en: {}, ja: {} });
+export const rewards = defineStrings({
+  en: {
+    title: "Rewards",
+    tickets: "Lottery tickets",
+    draw: "Draw a ticket",
+    earnHint: "Each challenge that you finish earns one ticket.",
+    challenges: "Today's challenges",
+    noChallenges: "No challenges today. Look in again tomorrow.",
+    progress: "%{done} of %{total}",
+    done: "Done",
+    allDone: "All done for today",
+    waiting: {
+      one: "%{count} ticket to draw",
+      other: "%{count} tickets to draw",
+    },
+    stepsHint: "Counted by your phone or watch",
+    odds: "Odds of a draw",
+    invite: "Invite a friend",
+    result: {
+      won: "You won: %{prize}",
+      lost: "No prize this time",
+      lostDetail: "There are new challenges every day.",
+      lap: "You finished a lap.",
+      code: "Claim code",
+    },
+    board: {
+      title: "Dice board",
+      hint: "Roll once a day. Finishing a lap makes a prize draw.",
+      place: "%{position} of %{total} squares into the lap",
+      roll: "Roll",
+      rolled: "You rolled %{dice}.",
+      tomorrow: "Come back tomorrow",
+    },
+    history: {
+      title: "Prize history",
+      empty: "No draws yet. Finish a challenge to earn your first ticket.",
+      noPrize: "No prize",
+      toClaim: "To claim",
+      handedOver: "Handed over",
+    },
+  },
+  ja: {
+    title: "特典",
+    tickets: "抽選チケット",
+    draw: "抽選する",
+    earnHint: "チャレンジを1つ達成するごとに、チケットを1枚獲得できます。",
+    challenges: "今日のチャレンジ",
+    noChallenges: "今日のチャレンジはありません。また明日ご覧ください。",
+    progress: "%{done} / %{total}",
+    done: "達成",
+    allDone: "今日はすべて達成しました",
+    waiting: { other: "抽選できるチケットが%{count}枚あります" },
+    stepsHint: "スマートフォンやウォッチで計測した歩数が対象です",
+    odds: "当選確率",
+    invite: "友だちを招待",
+    result: {
+      won: "%{prize}が当たりました",
+      lost: "今回ははずれでした",
+      lostDetail: "チャレンジは毎日更新されます。",
+      lap: "1周しました。",
+      code: "引換コード",
+    },
+    board: {
+      title: "すごろく",
+      hint: "サイコロは1日1回。1周すると抽選できます。",
+      place: "%{total}マス中%{position}マス目",
+      roll: "サイコロを振る",
+      rolled: "%{dice}が出ました。",
+      tomorrow: "また明日どうぞ",
+    },
+    history: {
+      title: "抽選の履歴",
+      empty:
+        "まだ抽選していません。チャレンジを達成してチケットを獲得しましょう。",
+      noPrize: "はずれ",
+      toClaim: "未受け取り",
+      handedOver: "受け取り済み",
+    },
+  },
+});

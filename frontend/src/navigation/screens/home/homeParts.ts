@@ -7,6 +7,7 @@ import { EntryButton } from "../entry/EntryButton";
 import { MembershipAlert } from "../billing/MembershipNotice";
 import { HomeGymCard } from "../gyms/HomeGymCard";
 import { InboxButton } from "../inbox/InboxButton";
+import { DailyChallengeCard } from "../rewards/DailyChallengeCard";
 import { UnfinishedWorkouts } from "../training/components/UnfinishedWorkouts";
 
 /** Home's round buttons, left to right. */
@@ -41,6 +42,7 @@ export const HOME_CARDS: Record<string, ComponentType> = {
   UnfinishedWorkouts,
 
   // Daily challenge
+  DailyChallengeCard,
 
   VerifyEmailCard,
 };

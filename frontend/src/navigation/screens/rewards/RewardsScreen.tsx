@@ -1,7 +1,60 @@
-import { Screen } from "../../../components";
+import { grantsAccess } from "@gym/contract/membership/state";
+import { useNavigation } from "@react-navigation/native";
+import { refreshShownData } from "../../../api/connection";
+import { useMembershipQuery } from "../../../api/membershipService";
+import { useBoardQuery, useChallengesQuery } from "../../../api/rewardService";
+import {
+  QueryView,
+  Screen,
+  SectionHeader,
+  SettingsGroup,
+  ValueRow,
+} from "../../../components";
 import { useI18n } from "../../../i18n";
+import { MembershipNotice } from "../billing/MembershipNotice";
+import { ChallengeList } from "./components/ChallengeList";
+import { DiceBoard } from "./components/DiceBoard";
+import { OddsGroup } from "./components/OddsGroup";
+import { TicketCounter } from "./components/TicketCounter";
 
 export function RewardsScreen() {
   const { t } = useI18n();
-  return <Screen title={t("common.tabs.rewards")} />;
+  const navigation = useNavigation();
+  const challenges = useChallengesQuery();
+  const board = useBoardQuery();
+  const membership = useMembershipQuery().data;
+  const mayPlay = !membership || grantsAccess(membership.state);
+
+  return (
+    <Screen title={t("rewards.title")} onRefresh={refreshShownData}>
+      <MembershipNotice />
+      <QueryView query={challenges}>
+        {(day) => (
+          <>
+            <TicketCounter day={day} mayPlay={mayPlay} />
+            <ChallengeList challenges={day.items} />
+          </>
+        )}
+      </QueryView>
+      {board.data && (
+        <>
+          <SectionHeader title={t("rewards.board.title")} />
+          <DiceBoard board={board.data} mayPlay={mayPlay} />
+        </>
+      )}
+      <OddsGroup />
+      <SettingsGroup>
+        <ValueRow
+          icon="gift-outline"
+          label={t("rewards.history.title")}
+          onPress={() => navigation.navigate("PrizeHistory")}
+        />
+        <ValueRow
+          icon="people-outline"
+          label={t("rewards.invite")}
+          onPress={() => navigation.navigate("Referral")}
+        />
+      </SettingsGroup>
+    </Screen>
+  );
 }

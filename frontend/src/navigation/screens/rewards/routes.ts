@@ -1,1 +1,6 @@
-export const rewardsScreens = {};
+import { defineScreen } from "../../defineScreen";
+import { PrizeHistoryScreen } from "./PrizeHistoryScreen";
+
+export const rewardsScreens = {
+  PrizeHistory: defineScreen("members", "prizes", () => PrizeHistoryScreen),
+};

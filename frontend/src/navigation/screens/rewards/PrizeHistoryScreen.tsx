@@ -1,0 +1,62 @@
+import type { Ticket } from "@gym/contract/rewards/rewards";
+import { itemsOf } from "../../../api/defineService";
+import { useTicketsInfiniteQuery } from "../../../api/rewardService";
+import {
+  EmptyBox,
+  ListScreen,
+  Pill,
+  QueryView,
+  RowCard,
+  Text,
+} from "../../../components";
+import { useI18n } from "../../../i18n";
+import { ClaimCode } from "./components/DrawResult";
+
+function DrawCard({
+  ticket: { prize, drawnAt, earnedAt },
+}: {
+  ticket: Ticket;
+}) {
+  const { t, format } = useI18n();
+  const overline = format.date(drawnAt ?? earnedAt);
+  if (!prize)
+    return <RowCard overline={overline} title={t("rewards.history.noPrize")} />;
+  if (prize.handedOverAt)
+    return (
+      <RowCard
+        overline={overline}
+        title={prize.name}
+        trailing={<Pill label={t("rewards.history.handedOver")} />}
+      />
+    );
+  return (
+    <RowCard
+      overline={overline}
+      title={prize.name}
+      trailing={<Pill label={t("rewards.history.toClaim")} tone="ink" />}
+    >
+      <Text color="secondary">{prize.claim}</Text>
+      <ClaimCode code={prize.claimCode} />
+    </RowCard>
+  );
+}
+
+export function PrizeHistoryScreen() {
+  const { t } = useI18n();
+  const query = useTicketsInfiniteQuery({ query: { drawn: true } });
+  return (
+    <ListScreen
+      title={t("rewards.history.title")}
+      data={itemsOf(query.data)}
+      keyExtractor={(ticket) => ticket.id}
+      renderItem={({ item }) => <DrawCard ticket={item} />}
+      paging={query}
+      onRefresh={query.refetch}
+      empty={
+        <QueryView query={query}>
+          {() => <EmptyBox message={t("rewards.history.empty")} />}
+        </QueryView>
+      }
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { BOARD_SQUARES } from "@gym/contract/rewards/rewards";
+import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "../../../../components";
+import { useReduceMotion } from "../../../../hooks/useReduceMotion";
+import { useI18n } from "../../../../i18n";
+import { radius, size, space, stroke, useTheme } from "../../../../theme";
+
+const COLUMNS = 5;
+const HOP_MILLISECONDS = 140;
+const SQUARES = Array.from({ length: BOARD_SQUARES }, (_, square) => square);
+
+/** Follows `position` a square at a time. */
+function useHopping(position: number): number {
+  const reduceMotion = useReduceMotion();
+  const [shown, setShown] = useState(position);
+  useEffect(() => {
+    if (shown === position) return;
+    const hop = setTimeout(
+      () => setShown((shown + 1) % BOARD_SQUARES),
+      HOP_MILLISECONDS,
+    );
+    return () => clearTimeout(hop);
+  }, [shown, position]);
+  return reduceMotion ? position : shown;
+}
+
+export function BoardSquares({ position }: { position: number }) {
+  const { t } = useI18n();
+  const { colors } = useTheme();
+  const piece = useHopping(position);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t("rewards.board.place", { position, total: BOARD_SQUARES })}
+      style={styles.grid}
+    >
+      {SQUARES.map((square) => (
+        <View key={square} style={styles.cell}>
+          <View
+            style={[
+              styles.disc,
+              { borderColor: square === piece ? colors.ink : colors.border },
+              square <= piece && {
+                backgroundColor: square === piece ? colors.ink : colors.track,
+              },
+            ]}
+          >
+            {square === piece && <Icon name="walk" color="onInk" />}
+            {square !== piece && square === BOARD_SQUARES - 1 && (
+              <Icon name="flag-outline" size={size.iconSmall} />
+            )}
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", rowGap: space.md },
+  cell: { width: `${100 / COLUMNS}%`, alignItems: "center" },
+  disc: {
+    width: size.disc,
+    height: size.disc,
+    borderRadius: radius.round,
+    borderWidth: stroke.hairline,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});
