@@ -74,7 +74,7 @@ const parts: Part[] = [
   {
     name: "server",
     title: "Server tests on the embedded database",
-    run: () => buildStale(["server"]).then(() => vitest(undefined)),
+    run: () => buildStale(["server", "detector"]).then(() => vitest(undefined)),
   },
   {
     name: "postgres",
@@ -83,7 +83,7 @@ const parts: Part[] = [
       process.env.TEST_DATABASE_URL || findPostgres()
         ? undefined
         : "PostgreSQL is not installed",
-    run: () => buildStale(["server"]).then(vitestOnPostgres),
+    run: () => buildStale(["server", "detector"]).then(vitestOnPostgres),
   },
   {
     name: "app",

@@ -47,7 +47,9 @@ async function buildIfStale(step: BuildStep) {
     await writeFile(stamp, hash);
     console.error(`✓ Built ${step.title} in ${secondsSince(start)}`);
   } catch (error) {
-    throw new Error(`✗ Could not build ${step.title}: ${messageOf(error)}`);
+    const failure = `✗ Could not build ${step.title}: ${messageOf(error)}`;
+    if (!step.withoutIt) throw new Error(failure);
+    console.error(`${failure}\n${step.withoutIt}`);
   } finally {
     clearInterval(progress);
   }

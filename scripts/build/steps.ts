@@ -1,6 +1,7 @@
 import { npm } from "../lib/commands";
 import { expoEnv } from "../lib/project";
 import { bundleServer } from "./bundleServer";
+import { fetchDetector } from "./fetchDetector";
 import { precompress } from "./precompress";
 
 export interface BuildStep {
@@ -12,6 +13,8 @@ export interface BuildStep {
   /** A folder that this step alone fills. It is emptied first. */
   output: string;
   build(output: string): Promise<unknown>;
+  /** Makes a failure a warning that says this. The next build tries again. */
+  withoutIt?: string;
 }
 
 const shared = ["package-lock.json", "tsconfig.base.json", "contract/src/**"];
@@ -32,6 +35,14 @@ export const buildSteps: BuildStep[] = [
     inputs: [...shared, "scripts/build/bundleServer.ts", "backend/{src,db}/**"],
     output: "backend/dist/server",
     build: bundleServer,
+  },
+  {
+    name: "detector",
+    title: "the meal detector",
+    inputs: ["scripts/build/fetchDetector.ts"],
+    output: "backend/dist/detector",
+    build: fetchDetector,
+    withoutIt: "Members will type their meals in.",
   },
   {
     name: "app",

@@ -13,6 +13,7 @@ import { gymFileController } from "../gymFiles/controller";
 import type { Api, Authenticators } from "../http/api";
 import { locationAdminController } from "../locations/adminController";
 import { bodyController } from "../body/controller";
+import { photoController } from "../meals/photoController";
 import { mealController } from "../meals/mealController";
 import { membershipController } from "../membership/controller";
 import { inboxController } from "../notices/controller";
@@ -92,6 +93,7 @@ export function addRoutes(
 
   bodyController(api, services);
   mealController(api, services);
+  photoController(api, services);
 
   accountController(api, services);
   referralController(api, services);

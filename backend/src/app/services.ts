@@ -48,6 +48,8 @@ import { StaffAccountService } from "../staff/accountService";
 import { StaffService } from "../staff/service";
 import { BodyMetricService } from "../body/metricService";
 import { StepService } from "../body/stepService";
+import { FoodService } from "../meals/foodService";
+import { RecognitionService } from "../meals/recognitionService";
 import { MealService } from "../meals/mealService";
 import { PhotoService } from "../meals/photoService";
 import { WorkoutService } from "../workouts/service";
@@ -126,6 +128,8 @@ export function createServices(platform: Platform) {
   const steps = new StepService(platform, members);
   const meals = new MealService(platform, members);
   const photos = new PhotoService(platform, members, memberships, tries);
+  const foods = new FoodService();
+  const recognition = new RecognitionService(platform, photos, foods, tries);
 
   const privacy = new PrivacyService(
     platform,
@@ -197,6 +201,8 @@ export function createServices(platform: Platform) {
     steps,
     meals,
     photos,
+    foods,
+    recognition,
 
     notices,
     deliveries,

@@ -5,11 +5,13 @@ import {
   stepRoutes,
   type StepDay,
 } from "@gym/contract/body/steps";
+import { MINUTE } from "@gym/contract/core/durations";
 import fc from "fast-check";
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import type { Bearer } from "../../test/client";
 import { useTestServer } from "../../test/server";
+import { addDays, localDay, localDayAt } from "../time/localDay";
 
 const { client, server, db } = await useTestServer();
 
@@ -155,14 +157,16 @@ test("page by page, the server shows the same steps as the phone works out", asy
 
 test("steps that arrive after the end of the next day are shown, and the timely value is kept", async () => {
   const as = await client.makeMember();
+  const { date } = localDayAt("Asia/Tokyo", await client.now());
+  const { end } = localDay("Asia/Tokyo", addDays(date, 1));
   const send = (steps: number) =>
     client.call(stepRoutes.create, {
       as,
-      body: { date: "2040-03-01", source: "health_store", steps },
+      body: { date, source: "health_store", steps },
     });
-  await client.moveClock("2040-03-02T23:50:00+09:00", as);
+  await client.moveClock(new Date(end - 10 * MINUTE), as);
   await send(6000);
-  await client.moveClock("2040-03-03T00:00:00+09:00", as);
+  await client.moveClock(new Date(end), as);
   await send(9000);
   expect(
     await db

@@ -42,6 +42,10 @@ const settingsSchema = z.object({
 
   BOOKING_DAYS: whole(1, 60).default(14),
 
+  VISION_URL: webUrl.optional(),
+  VISION_MODEL: z.string().optional(),
+  VISION_KEY: z.string().optional(),
+
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().optional(),
   TEXT_GATEWAY_URL: webUrl.optional(),
@@ -74,6 +78,7 @@ const NEEDED_IN_PRODUCTION = [
 ] as const;
 const NEEDED_TOGETHER = [
   ["SMTP_URL", "MAIL_FROM"],
+  ["VISION_URL", "VISION_MODEL"],
   ["TEXT_GATEWAY_URL", "TEXT_GATEWAY_SECRET"],
 ] as const;
 

@@ -1,9 +1,12 @@
+import { wholePage } from "@gym/contract/core/paging";
+import { foodRoutes } from "@gym/contract/meals/foods";
 import { mealRoutes } from "@gym/contract/meals/meal";
 import type { Services } from "../app/services";
 import type { Api } from "../http/api";
+import { languageOf } from "../http/language";
 import { answerCreated } from "../logs/controller";
 
-export function mealController(api: Api, { meals }: Services): void {
+export function mealController(api: Api, { meals, foods }: Services): void {
   api.handle(mealRoutes.list, ({ memberId, query }) =>
     meals.list(memberId, query),
   );
@@ -15,5 +18,9 @@ export function mealController(api: Api, { meals }: Services): void {
   );
   api.handle(mealRoutes.remove, ({ memberId, params }) =>
     meals.remove({ memberId, ...params }),
+  );
+
+  api.handle(foodRoutes.search, async ({ query, request }) =>
+    wholePage(await foods.search(query.q, languageOf(request), query.limit)),
   );
 }

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { calendarDate, id, instant, text } from "../core/fields";
 import { LANGUAGES } from "../core/language";
 import { defineRoute } from "../core/route";
+import { wholeNumber } from "../logs/typedNumber";
 import { referralCode } from "../referrals/referral";
 
 export const memberName = text(80);
@@ -23,6 +24,8 @@ export const memberSchema = z.object({
 });
 export type Member = z.infer<typeof memberSchema>;
 
+export const dailyKcalTarget = wholeNumber(800, 6000);
+
 export const memberChangesSchema = z
   .object({
     name: memberName,
@@ -32,7 +35,7 @@ export const memberChangesSchema = z
       .describe(
         "A friend's code, before the first payment; empty takes it back",
       ),
-    dailyKcalTarget: z.int().min(800).max(6000),
+    dailyKcalTarget,
     language: z.enum(LANGUAGES),
   })
   .partial();

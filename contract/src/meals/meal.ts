@@ -4,7 +4,7 @@ import { defineLogRoutes } from "../logs/logRoutes";
 
 export const MOST_MEAL_ITEMS = 50;
 
-export const foodName = text(120);
+export const foodName = text(140);
 export const grams = z.number().min(0).max(5000);
 export const kcal = z.number().min(0).max(10_000);
 

@@ -1,0 +1,52 @@
+import multipart from "@fastify/multipart";
+import {
+  MOST_PHOTO_MEGABYTES,
+  photoErrors,
+  photoRoutes,
+} from "@gym/contract/meals/photos";
+import type { FastifyRequest } from "fastify";
+import type { Services } from "../app/services";
+import type { Api } from "../http/api";
+import { ApiError } from "../http/apiError";
+import { languageOf } from "../http/language";
+
+const LIMITS = {
+  fileSize: MOST_PHOTO_MEGABYTES * 1024 * 1024,
+  files: 1,
+  fields: 10,
+  fieldSize: 1024,
+};
+
+async function receivePhoto(request: FastifyRequest): Promise<Buffer> {
+  try {
+    const file = await request.file({ limits: LIMITS });
+    if (file) return await file.toBuffer();
+  } catch (error) {
+    if ((error as { statusCode?: number }).statusCode === 413)
+      throw new ApiError(photoErrors.photo_too_large);
+  }
+  // No file, or a form that is broken or cut short.
+  throw new ApiError(photoErrors.not_a_photo);
+}
+
+export function photoController(
+  api: Api,
+  { photos, recognition }: Services,
+): void {
+  void api.http.register(multipart);
+
+  api.handle(photoRoutes.upload, async ({ memberId, request }) => ({
+    photoRef: await photos.add(memberId, () => receivePhoto(request)),
+  }));
+  api.handle(photoRoutes.download, async ({ memberId, params, reply }) => {
+    const jpeg = await photos.read(memberId, params.photoRef);
+    return reply.type("image/jpeg").send(jpeg);
+  });
+  api.handle(photoRoutes.recognize, async ({ memberId, body, request }) => ({
+    items: await recognition.recognise(
+      memberId,
+      body.photoRef,
+      languageOf(request),
+    ),
+  }));
+}

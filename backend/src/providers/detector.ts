@@ -1,0 +1,69 @@
+import { MINUTE } from "@gym/contract/core/durations";
+import type { Language } from "@gym/contract/core/language";
+import type { MealItem } from "@gym/contract/meals/meal";
+import { Piscina } from "piscina";
+import { packagePath } from "../config/paths";
+import type { Recogniser } from "./recogniser";
+
+export interface DetectorTask {
+  modelFolder: string;
+  rgb: Uint8Array;
+  side: number;
+}
+
+/** The model squeezes every picture into a square of this side. */
+const SIDE = 300;
+const MOST_WAITING = 16;
+
+/** Every food that COCO knows, with its name in the table of dishes. */
+export const DETECTED_DISHES: Record<string, string> = {
+  apple: "Apple",
+  banana: "Banana",
+  broccoli: "Broccoli",
+  cake: "Cake, 1 slice",
+  carrot: "Carrot",
+  donut: "Doughnut",
+  "hot dog": "Hot dog",
+  orange: "Orange",
+  pizza: "Pizza, 1 slice",
+  sandwich: "Sandwich",
+};
+
+type Portions = (dishes: string[], language: Language) => Promise<MealItem[]>;
+
+/** COCO-SSD in one worker thread, which starts with the first photo and ends when idle. It cannot judge amounts. */
+export class Detector implements Recogniser {
+  private pool?: Piscina<DetectorTask, string[]>;
+
+  constructor(
+    private readonly usualPortions: Portions,
+    private readonly modelFolder = packagePath("backend/dist/detector"),
+  ) {}
+
+  async recognise(jpeg: Buffer, language: Language, signal: AbortSignal) {
+    const { default: sharp } = await import("sharp");
+    const rgb = await sharp(jpeg)
+      .resize(SIDE, SIDE, { fit: "fill" })
+      .raw()
+      .toBuffer();
+    this.pool ??= new Piscina({
+      filename: packagePath("backend/dist/server/detector.worker.js"),
+      minThreads: 0,
+      maxThreads: 1,
+      maxQueue: MOST_WAITING,
+      idleTimeout: 10 * MINUTE,
+    });
+    const seen = await this.pool.run(
+      { modelFolder: this.modelFolder, rgb, side: SIDE },
+      { signal },
+    );
+    return this.usualPortions(
+      [...new Set(seen)].flatMap((name) => DETECTED_DISHES[name] ?? []),
+      language,
+    );
+  }
+
+  async stop(): Promise<void> {
+    await this.pool?.destroy();
+  }
+}

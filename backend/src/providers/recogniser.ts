@@ -1,0 +1,12 @@
+import type { Language } from "@gym/contract/core/language";
+import type { MealItem } from "@gym/contract/meals/meal";
+
+export interface Recogniser {
+  /** No items when it is unsure. It rejects when it is broken or busy, or once `signal` aborts. */
+  recognise(
+    jpeg: Buffer,
+    language: Language,
+    signal: AbortSignal,
+  ): Promise<MealItem[]>;
+  stop?(): Promise<void>;
+}
