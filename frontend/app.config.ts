@@ -32,6 +32,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: applicationId,
+    permissions: ["android.permission.health.READ_STEPS"],
     googleServicesFile: firebase.android,
     adaptiveIcon: {
       foregroundImage: "./assets/mark-white-inset.png",
@@ -80,6 +81,32 @@ const config: ExpoConfig = {
       },
     ],
     "@react-native-community/datetimepicker",
+    [
+      "react-native-health",
+      {
+        healthSharePermission:
+          "Your steps are read to show them beside your weight and to count them toward challenges.",
+        // The App Store wants this text of any app that links HealthKit's writing calls.
+        healthUpdatePermission: "This app writes nothing to Health.",
+      },
+    ],
+    "react-native-health-connect",
+    [
+      "react-native-ble-plx",
+      {
+        neverForLocation: true,
+        bluetoothAlwaysPermission:
+          "Bluetooth is used to read your scale and your watch.",
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: "The camera is used to photograph your meals.",
+        photosPermission: "A photo that you pick is used to log a meal.",
+        microphonePermission: false,
+      },
+    ],
   ],
 };
 

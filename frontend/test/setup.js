@@ -24,6 +24,13 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: "Wheels",
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock("react-native-ble-plx", () => ({}));
+jest.mock(
+  "react-native-health-connect",
+  () => require("./fakeHealth").healthConnect,
+);
+require("react-native").NativeModules.AppleHealthKit =
+  require("./fakeHealth").healthKit;
 jest.mock("expo-notifications", () => require("./fakeNotifications"));
 jest.mock("expo-secure-store", () => {
   const items = new Map();
@@ -47,4 +54,5 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   require("expo-secure-store").items.clear();
   require("./fakeNotifications").reset();
+  require("./fakeHealth").reset();
 });

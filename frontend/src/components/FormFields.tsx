@@ -16,11 +16,14 @@ export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   tidy,
+  onTyped,
   ...rest
 }: Binding<Values, Output> &
   TextFieldProps & {
     /** Rewrites what is typed, such as spacing a card number. */
     tidy?: (text: string) => string;
+    /** Called for typing alone, not when the form sets the value. */
+    onTyped?: (text: string) => void;
   }) {
   const {
     field: { ref, value, onChange, onBlur },
@@ -30,7 +33,10 @@ export function FormTextField<Values extends FieldValues, Output>({
     <TextField
       ref={ref}
       value={String(value ?? "")}
-      onChangeText={(text) => onChange(tidy ? tidy(text) : text)}
+      onChangeText={(text) => {
+        onChange(tidy ? tidy(text) : text);
+        onTyped?.(text);
+      }}
       onBlur={onBlur}
       {...rest}
       error={fieldState.error?.message ?? rest.error}

@@ -12,6 +12,7 @@ const DATE_PATTERNS = {
   weekday: { en: "ddd, MMM D", ja: "M月D日(ddd)" },
   long: { en: "dddd, MMMM D", ja: "M月D日 dddd" },
   full: { en: "MMMM D, YYYY", ja: "YYYY年M月D日" },
+  monthName: { en: "MMM", ja: "M月" },
   month: { en: "MMMM YYYY", ja: "YYYY年M月" },
 };
 export type DateStyle = keyof typeof DATE_PATTERNS;

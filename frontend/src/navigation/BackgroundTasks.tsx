@@ -8,6 +8,7 @@ import { ReturnAfterJoining } from "./onboarding/ReturnAfterJoining";
 import { MessageLanguage } from "./screens/account/MessageLanguage";
 import { BookingReminders } from "./screens/booking/BookingReminders";
 import { VisitTask } from "./screens/entry/VisitTask";
+import { StepImport } from "./screens/body/stepImport";
 import { VisitReminders } from "./screens/reminders/VisitReminders";
 import { LogSending } from "./screens/sync/LogSending";
 
@@ -25,6 +26,7 @@ const MEMBER_TASKS: Record<string, ComponentType> = {
   BookingReminders,
 
   // Importing steps
+  StepImport,
 };
 
 function NotificationTaps() {

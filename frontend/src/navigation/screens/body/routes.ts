@@ -1,1 +1,7 @@
-export const bodyScreens = {};
+import { defineScreen } from "../../defineScreen";
+import { ScaleScreen, WatchScreen } from "./DeviceScreen";
+
+export const bodyScreens = {
+  Scale: defineScreen("members", "scale", () => ScaleScreen),
+  Watch: defineScreen("members", "watch", () => WatchScreen),
+};

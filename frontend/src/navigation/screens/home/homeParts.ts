@@ -6,6 +6,7 @@ import { CurrentVisitCard } from "../entry/CurrentVisitCard";
 import { EntryButton } from "../entry/EntryButton";
 import { MembershipAlert } from "../billing/MembershipNotice";
 import { HomeGymCard } from "../gyms/HomeGymCard";
+import { StepsAndWeight } from "../body/BodyTiles";
 import { InboxButton } from "../inbox/InboxButton";
 import { DailyChallengeCard } from "../rewards/DailyChallengeCard";
 import { UnfinishedWorkouts } from "../training/components/UnfinishedWorkouts";
@@ -37,6 +38,7 @@ export const HOME_CARDS: Record<string, ComponentType> = {
   NextBookingCard,
 
   // Steps and weight
+  StepsAndWeight,
 
   // Unfinished workout
   UnfinishedWorkouts,

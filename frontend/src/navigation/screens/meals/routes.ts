@@ -1,1 +1,8 @@
-export const mealsScreens = {};
+import { defineScreen } from "../../defineScreen";
+import { MealEditorScreen } from "./MealEditorScreen";
+
+export const mealsScreens = {
+  MealEditor: defineScreen("members", "meal", () => MealEditorScreen, {
+    modal: true,
+  }),
+};

@@ -1,0 +1,38 @@
+import {
+  bodyMetricRoutes,
+  type BodyMetric,
+} from "@gym/contract/body/bodyMetric";
+import { stepRoutes, type StepDay } from "@gym/contract/body/steps";
+import { defineLogKind } from "../store/logQueue/logKind";
+import { defineService } from "./defineService";
+
+const bodyService = defineService((endpoint) => ({
+  readings: endpoint.wholeList(bodyMetricRoutes.list, {
+    provides: ["Readings"],
+  }),
+  latestReadings: endpoint.query(bodyMetricRoutes.list, {
+    provides: ["Readings"],
+  }),
+  stepDays: endpoint.wholeList(stepRoutes.list, { provides: ["Steps"] }),
+}));
+
+export const { useReadingsQuery, useLatestReadingsQuery, useStepDaysQuery } =
+  bodyService;
+
+export const readingLog = defineLogKind<BodyMetric>({
+  name: "bodyMetric",
+  label: "sync.kinds.bodyMetric",
+  routes: bodyMetricRoutes,
+  invalidates: ["Readings"],
+});
+
+export const stepLog = defineLogKind<StepDay & { id: string }>({
+  name: "steps",
+  label: "sync.kinds.steps",
+  routes: { create: stepRoutes.create },
+  invalidates: ["Steps"],
+});
+
+/** Replaces that source's value for the day. */
+export const logSteps = (day: StepDay) =>
+  stepLog.create({ ...day, id: `${day.date}/${day.source}` });

@@ -1,0 +1,114 @@
+import {
+  bodyFatPct,
+  DUPLICATE_WITHIN,
+  weightKg,
+} from "@gym/contract/body/bodyMetric";
+import { stepCount } from "@gym/contract/body/steps";
+import { DAY, MINUTE, SECOND } from "@gym/contract/core/durations";
+import {
+  readCompositionPacket,
+  readStepPacket,
+  readWeightPacket,
+  type ScalePacket,
+} from "./packets";
+import type { BluetoothTransport, Channel } from "./transport";
+
+export type DeviceKind = "scale" | "watch";
+
+interface ReadChannel<Packet> extends Channel {
+  read(bytes: Uint8Array): Packet;
+}
+
+export const CHANNELS = {
+  scale: [
+    { service: "181d", characteristic: "2a9d", read: readWeightPacket },
+    { service: "181b", characteristic: "2a9c", read: readCompositionPacket },
+  ],
+  watch: [{ service: "183e", characteristic: "2b40", read: readStepPacket }],
+};
+
+const WAIT_FOR_FIRST = MINUTE;
+/** Body fat follows the weight by several seconds. */
+const WAIT_FOR_MORE = 15 * SECOND;
+const OLDEST_BELIEVED = 365 * DAY;
+
+export interface Connection {
+  transport: BluetoothTransport;
+  deviceId: string;
+  signal: AbortSignal;
+}
+
+/** What a device sends until it disconnects or falls silent, or `signal` aborts. */
+async function collect<Packet>(
+  { transport, deviceId, signal }: Connection,
+  channels: ReadChannel<Packet>[],
+): Promise<Packet[]> {
+  const packets: Packet[] = [];
+  const listening = new AbortController();
+  const stop = () => listening.abort();
+  let timer = setTimeout(stop, WAIT_FOR_FIRST);
+  signal.addEventListener("abort", stop);
+
+  function receive(from: Channel, bytes: Uint8Array) {
+    const channel = channels.find((known) => known === from);
+    try {
+      if (channel) packets.push(channel.read(bytes));
+    } catch {
+      // A packet that cannot be read is no reading.
+      return;
+    }
+    clearTimeout(timer);
+    timer = setTimeout(stop, WAIT_FOR_MORE);
+  }
+  await transport
+    .listen(deviceId, channels, receive, listening.signal)
+    .finally(() => clearTimeout(timer));
+  return packets;
+}
+
+export interface Weighing {
+  takenAt: number;
+  weightKg: number;
+  bodyFatPct: number | null;
+}
+
+const isSameWeighing = (a: ScalePacket, b: ScalePacket) =>
+  a.takenAt === undefined ||
+  b.takenAt === undefined ||
+  Math.abs(a.takenAt - b.takenAt) <= DUPLICATE_WITHIN;
+
+/** Joins the packets of each weighing, or the server would drop its body fat as a duplicate. A scale may also send stored ones. */
+export function weighingsOf(packets: ScalePacket[], now: number): Weighing[] {
+  const merged: ScalePacket[] = [];
+  for (const packet of packets) {
+    const earlier = merged.findLast((other) => isSameWeighing(other, packet));
+    if (!earlier) {
+      merged.push({ ...packet });
+      continue;
+    }
+    earlier.takenAt ??= packet.takenAt;
+    earlier.weightKg = packet.weightKg ?? earlier.weightKg;
+    earlier.bodyFatPct = packet.bodyFatPct ?? earlier.bodyFatPct;
+  }
+  // Only the last weighing can be taken to have happened now, when the scale's clock is wrong.
+  return merged.flatMap(({ takenAt = now, ...figures }, index) => {
+    const weight = weightKg.safeParse(figures.weightKg);
+    const isBelieved = takenAt <= now && takenAt > now - OLDEST_BELIEVED;
+    if (!weight.success || (!isBelieved && index < merged.length - 1))
+      return [];
+    return {
+      takenAt: isBelieved ? takenAt : now,
+      weightKg: weight.data,
+      bodyFatPct: bodyFatPct.safeParse(figures.bodyFatPct).data ?? null,
+    };
+  });
+}
+
+export const readScale = async (connection: Connection, now: () => number) =>
+  weighingsOf(await collect(connection, CHANNELS.scale), now());
+
+/** The watch's last summary is taken as today's total. Null when it gave none. */
+export async function readWatch(connection: Connection) {
+  const last = (await collect(connection, CHANNELS.watch)).at(-1);
+  return stepCount.safeParse(last).data || null;
+}

@@ -1,0 +1,21 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useGoBack } from "./useGoBack";
+
+/** Holds a screen with unsaved work open while it asks. `leave` goes back without asking. */
+export function useLeaveGuard(hasUnsavedWork: boolean) {
+  const [stage, setStage] = useState<"open" | "asking" | "leaving">("open");
+  const goBack = useEffectEvent(useGoBack());
+  usePreventRemove(hasUnsavedWork && stage !== "leaving", () =>
+    setStage("asking"),
+  );
+  useEffect(() => {
+    if (stage === "leaving") goBack();
+  }, [stage]);
+
+  return {
+    isAsking: stage === "asking",
+    stay: () => setStage("open"),
+    leave: () => setStage("leaving"),
+  };
+}

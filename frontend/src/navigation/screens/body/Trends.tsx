@@ -1,0 +1,159 @@
+import type { BodyMetric } from "@gym/contract/body/bodyMetric";
+import { useState, type ReactNode } from "react";
+import {
+  Button,
+  Card,
+  Chip,
+  RetryBanner,
+  Row,
+  Segmented,
+  SettingsGroup,
+  Skeleton,
+  Text,
+  ValueRow,
+} from "../../../components";
+import type { QueryLike } from "../../../components/QueryView";
+import { useI18n } from "../../../i18n";
+import { size } from "../../../theme";
+import { SyncMark } from "../sync/SyncMark";
+import { describeReading } from "./describeReading";
+import {
+  MEASURES,
+  rangeOf,
+  SPANS,
+  trendOf,
+  type Measure,
+  type Span,
+  type TrendPoint,
+} from "./trend";
+import { TrendChart } from "./TrendChart";
+import { useReadings, useStepDays } from "./useBodyLogs";
+
+const ROWS_AT_FIRST = 5;
+const ROWS_MORE = 30;
+
+interface TrendsProps {
+  today: string;
+  measure: Measure;
+  onMeasure: (measure: Measure) => void;
+  onEdit: (reading: BodyMetric) => void;
+}
+
+/** The chart of one measure over one period, and the records behind it. */
+export function Trends({ today, measure, onMeasure, onEdit }: TrendsProps) {
+  const i18n = useI18n();
+  const { t, format } = i18n;
+  const [span, setSpan] = useState<Span>("week");
+  const range = rangeOf(span, today);
+  const body = useReadings(range);
+  const steps = useStepDays(range);
+  const isSteps = measure === "steps";
+
+  const values: TrendPoint[] = isSteps
+    ? steps.days.map(({ date, steps }) => ({ date, value: steps }))
+    : body.readings.map(({ date, weightKg, bodyFatPct }) => ({
+        date,
+        value: measure === "weight" ? weightKg : bodyFatPct,
+      }));
+  const query: QueryLike<unknown> = isSteps ? steps.query : body.query;
+  const isLoading = !query.currentData && !query.error && values.length === 0;
+
+  return (
+    <>
+      <Card>
+        <Row wrap>
+          {MEASURES.map((option) => (
+            <Chip
+              key={option}
+              label={t(`body.measure.${option}`)}
+              selected={option === measure}
+              onPress={() => onMeasure(option)}
+            />
+          ))}
+        </Row>
+        <Text variant="overline">
+          {t(`body.chart.${span === "year" ? "monthly" : "daily"}`, {
+            unit: t(`body.unit.${measure}`),
+          })}
+        </Text>
+        {isLoading ? (
+          <Skeleton height={size.chart} />
+        ) : (
+          <TrendChart
+            measure={measure}
+            span={span}
+            points={trendOf(values, span, today)}
+          />
+        )}
+        <Segmented
+          label={t("body.span.label")}
+          value={span}
+          onChange={setSpan}
+          options={SPANS.map((value) => ({
+            value,
+            label: t(`body.span.${value}`),
+          }))}
+        />
+      </Card>
+      <RetryBanner
+        error={query.currentData ? undefined : query.error}
+        onRetry={query.refetch}
+        busy={query.isFetching}
+      />
+      {isSteps ? (
+        <RecordList
+          key={`steps/${span}`}
+          records={steps.days}
+          row={({ date, steps, source, sync }) => (
+            <ValueRow
+              key={date}
+              label={`${format.number(steps)} ${t("body.unit.steps")}`}
+              detail={`${format.day(date)} · ${t(`body.source.${source}`)}`}
+              trailing={<SyncMark state={sync} />}
+            />
+          )}
+        />
+      ) : (
+        <RecordList
+          key={`readings/${span}`}
+          records={body.readings}
+          row={({ sync, ...reading }) => (
+            <ValueRow
+              key={reading.id}
+              label={describeReading(reading, i18n)}
+              detail={`${format.day(reading.date)} · ${t(`body.source.${reading.source}`)}`}
+              trailing={<SyncMark state={sync} />}
+              onPress={() => onEdit(reading)}
+            />
+          )}
+        />
+      )}
+    </>
+  );
+}
+
+function RecordList<Item>({
+  records,
+  row,
+}: {
+  records: Item[];
+  row: (record: Item) => ReactNode;
+}) {
+  const { t } = useI18n();
+  const [count, setCount] = useState(ROWS_AT_FIRST);
+  if (records.length === 0) return null;
+  return (
+    <>
+      <SettingsGroup title={t("body.history")}>
+        {records.slice(0, count).map(row)}
+      </SettingsGroup>
+      {records.length > count && (
+        <Button
+          variant="text"
+          label={t("common.showMore")}
+          onPress={() => setCount(count + ROWS_MORE)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,7 @@
+import type { DeviceKind } from "../../../device/bluetooth/readings";
+import type { NearbyDevice } from "../../../device/bluetooth/transport";
+import { savedValue } from "../../../store/savedValue";
+
+export const pairedDevices = savedValue<
+  Partial<Record<DeviceKind, NearbyDevice>>
+>({ key: "pairedDevices", version: 1, initial: {}, scope: "member" });

@@ -1,0 +1,132 @@
+import { dailyKcalTarget } from "@gym/contract/accounts/member";
+import { typedNumber } from "@gym/contract/logs/typedNumber";
+import type { Meal } from "@gym/contract/meals/meal";
+import { MACROS, macroShares } from "@gym/contract/meals/nutrition";
+import { useState } from "react";
+import { z } from "zod";
+import { useChangeMeMutation, useMeQuery } from "../../../api/memberService";
+import {
+  BottomSheet,
+  Button,
+  Card,
+  FormTextField,
+  ProgressBar,
+  RetryBanner,
+  Ring,
+  Row,
+  Stack,
+  Text,
+} from "../../../components";
+import { useSchemaForm } from "../../../hooks/useSchemaForm";
+import { useI18n } from "../../../i18n";
+
+const MACRO_COLORS = {
+  proteinG: "protein",
+  fatG: "fat",
+  carbG: "carbohydrate",
+} as const;
+
+export function DaySummary({ meals }: { meals: Meal[] }) {
+  const { t, format } = useI18n();
+  const target = useMeQuery().data?.dailyKcalTarget;
+  const eaten = meals.reduce((sum, { totalKcal }) => sum + totalKcal, 0);
+  const shares = macroShares(meals.flatMap(({ items }) => items));
+
+  return (
+    <Card aria-label={t("meals.eaten")}>
+      <Stack gap="none">
+        <Text variant="overline">{t("meals.eaten")}</Text>
+        <Text variant="figure">
+          {format.number(eaten)}
+          <Text variant="row" color="secondary">
+            {" "}
+            {target
+              ? t("meals.ofTarget", { kcal: format.number(target) })
+              : "kcal"}
+          </Text>
+        </Text>
+      </Stack>
+      {target ? <Target key={target} eaten={eaten} target={target} /> : null}
+      {shares && (
+        <Row wrap justify="space-around">
+          {MACROS.map((macro) => (
+            <Stack key={macro} gap="xs" align="center">
+              <Ring
+                value={shares[macro] / 100}
+                label={t(`meals.macro.${macro}`)}
+                color={MACRO_COLORS[macro]}
+              >
+                <Text
+                  variant="strong"
+                  tabular
+                  maxFontSizeMultiplier={1.2}
+                >{`${shares[macro]}%`}</Text>
+              </Ring>
+              <Text variant="overline">{t(`meals.macro.${macro}`)}</Text>
+            </Stack>
+          ))}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const targetSchema = z.object({
+  dailyKcalTarget: typedNumber(dailyKcalTarget),
+});
+
+function Target({ eaten, target }: { eaten: number; target: number }) {
+  const { t, format } = useI18n();
+  const [isEditing, setEditing] = useState(false);
+  const [changeMe, { error, isLoading }] = useChangeMeMutation();
+  const form = useSchemaForm(targetSchema, { dailyKcalTarget: String(target) });
+  const save = form.handleSubmit(async (body) => {
+    const { error } = await changeMe({ body });
+    if (!error) setEditing(false);
+  });
+  const standing = t(eaten > target ? "meals.over" : "meals.left", {
+    kcal: format.number(Math.abs(target - eaten)),
+  });
+
+  return (
+    <Stack gap="xs">
+      <ProgressBar value={eaten / target} label={standing} />
+      <Row wrap justify="space-between">
+        <Text color="secondary">{standing}</Text>
+        <Button
+          small
+          variant="text"
+          label={t("meals.target.change")}
+          onPress={() => setEditing(true)}
+        />
+      </Row>
+      <BottomSheet
+        visible={isEditing}
+        title={t("meals.target.title")}
+        onClose={() => setEditing(false)}
+        footer={
+          <Button
+            label={t("common.save")}
+            busy={isLoading}
+            onPress={() => void save()}
+          />
+        }
+      >
+        <FormTextField
+          control={form.control}
+          name="dailyKcalTarget"
+          label={t("meals.target.field")}
+          unit="kcal"
+          variant="figure"
+          inputMode="numeric"
+          onSubmitEditing={() => void save()}
+        />
+        <RetryBanner
+          error={error}
+          onRetry={() => void save()}
+          busy={isLoading}
+        />
+      </BottomSheet>
+    </Stack>
+  );
+}
