@@ -25,9 +25,8 @@ test("a demo gym is marked as simulated and shows when to go", async ({
   const chart = page.getByRole("img", { name: /^Crowding by hour: 0:00–/ });
   await expect(chart).toBeAttached();
   await snap(page, "gym");
-  await page
-    .getByText("The phone app can remind you.")
-    .scrollIntoViewIfNeeded();
+  await chart.scrollIntoViewIfNeeded();
+  await expect(page.getByText("The phone app can remind you.")).toBeVisible();
   await expect(page.getByText("Forecast", { exact: true })).toBeVisible();
   await snap(page, "gym-when-to-go");
   await expectAccessible(page);

@@ -113,7 +113,7 @@ test("any history gives forecasts that are plausible and never look ahead", () =
       const madeByCut = (all) =>
         all.filter(({ at, horizon }) => at - horizon * HOUR <= cut);
       const predictions = replay(counts, berlin);
-      const most = Math.max(...counts.values());
+      const most = Math.max(1, ...counts.values());
       expect(
         predictions.filter(
           ({ predicted }) => !(predicted >= 0 && predicted <= most + 1e-9),

@@ -14,12 +14,15 @@ const OVERALL_VARIANCE = 0.02;
 const HOURLY_VARIANCE = 0.002;
 /** The scale follows about this many of the latest hours. */
 const SCALE_HOURS = 200;
-const SMALLEST_SCALE = 0.1;
+/** As a share of the highest count, so that a spell of stuck counts cannot make later inputs huge. */
+const SMALLEST_SCALE = 0.02;
 
 /** What earlier days say of an hour. */
 interface Expectation {
   hourOfDay: number;
   weekend: boolean;
+  /** Whether this hour of the week has been seen before. Until then `usual` is a guess, and teaches nothing. */
+  familiar: boolean;
   usual: number;
   /** Other estimates, as differences from `usual`. */
   hints: number[];
@@ -103,7 +106,7 @@ export class Forecaster {
   /** Working days, then weekends. */
   private readonly pastByKindOfDay = byHour<PastHour>(2);
   private readonly corrections = LEADS.map((lead) => new Correction(lead));
-  private highest = 0;
+  private highest = 1;
 
   constructor(private readonly calendar: Calendar) {}
 
@@ -117,7 +120,7 @@ export class Forecaster {
     const lastScale = last?.scale ?? 1;
     const share = 1 / Math.min(this.past.length + 1, SCALE_HOURS);
     const scale = Math.max(
-      SMALLEST_SCALE,
+      SMALLEST_SCALE * this.highest,
       lastScale + (Math.abs(surprise) - lastScale) * share,
     );
     const { weekday, hour, holiday } = this.calendar(at);
@@ -186,7 +189,13 @@ export class Forecaster {
       ) ?? 0,
       usual / 10,
     ];
-    return { hourOfDay: hour, weekend, usual, hints };
+    return {
+      hourOfDay: hour,
+      weekend,
+      familiar: weeks.length > 0,
+      usual,
+      hints,
+    };
   }
 
   private inputs(target: Expectation, origin: PastHour): number[] {
@@ -200,7 +209,7 @@ export class Forecaster {
       this.corrections.at(-1)!;
     for (const target of this.past.slice(correction.hoursLearned)) {
       const origin = this.pastByTime.get(target.at - correction.lead * HOUR);
-      if (!origin) continue;
+      if (!origin?.familiar || !target.familiar) continue;
       const inputs = this.inputs(target, origin);
       correction.learn(
         target.hourOfDay,

@@ -1,5 +1,6 @@
 import { HOUR } from "@gym/contract/core/durations";
 import {
+  LEVEL_STARTS,
   publicCrowd,
   SMALLEST_PUBLIC_COUNT,
 } from "@gym/contract/crowding/occupancy";
@@ -29,9 +30,11 @@ export const banded = (count: number): number =>
   count < SMALLEST_PUBLIC_COUNT ? SMALLEST_PUBLIC_COUNT / 2 : count;
 
 export function crowdPoint(count: number, capacity: number): CrowdPoint {
-  const { level, count: shown } = publicCrowd(count, capacity);
-  const steps = Math.floor(((shown ?? 0) * FILL_STEPS) / capacity);
-  return { level, fill: Math.min(FILL_STEPS, steps + 1) };
+  const { level } = publicCrowd(count, capacity);
+  const steps = Math.floor((banded(count) * FILL_STEPS) / capacity) + 1;
+  // In a tiny gym the hidden band is low however much of the room it is.
+  const most = FILL_STEPS * (level === "low" ? LEVEL_STARTS.medium : 1);
+  return { level, fill: Math.min(most, steps) };
 }
 
 interface Sources {
@@ -74,6 +77,16 @@ function usualByWeekday({ gym, calendar, usual, thisHour }: Sources) {
   return days;
 }
 
+/** In order of time, and none at a higher level than the best. */
+function quietestOf(hours: CrowdHour[]): CrowdHour[] {
+  const best = [...hours]
+    .sort((a, b) => a.fill - b.fill)
+    .slice(0, HOURS_SUGGESTED);
+  return hours.filter(
+    (hour) => best.includes(hour) && hour.level === best[0]?.level,
+  );
+}
+
 export async function outlookFrom(sources: Sources): Promise<CrowdOutlook> {
   const { gym, calendar, readings, thisHour } = sources;
   const present = ({ at, count }: Reading): CrowdHour => {
@@ -92,12 +105,12 @@ export async function outlookFrom(sources: Sources): Promise<CrowdOutlook> {
     usual: usualByWeekday(sources),
     soFar: readings.filter(({ at }) => at >= today.start).map(present),
     forecast: forecast.map(present),
-    quietest: forecast
-      // An hour that is partly closed only looks quiet.
-      .filter(({ at }) => at > thisHour && openShare(gym, at) === 1)
-      .slice(0, HOURS_COMPARED)
-      .map(present)
-      .sort((a, b) => a.fill - b.fill)
-      .slice(0, HOURS_SUGGESTED),
+    quietest: quietestOf(
+      forecast
+        // An hour that is partly closed only looks quiet.
+        .filter(({ at }) => at > thisHour && openShare(gym, at) === 1)
+        .slice(0, HOURS_COMPARED)
+        .map(present),
+    ),
   };
 }

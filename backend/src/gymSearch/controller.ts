@@ -10,7 +10,7 @@ export function gymSearchController(api: Api, { gymSearch }: Services): void {
     wholePage(gymSearch.pins(query)),
   );
   api.handle(outlineRoutes.get, async ({ reply }) => {
-    reply.header("cache-control", "public, max-age=86400");
+    reply.header("cache-control", "public, max-age=3600");
     return { path: await gymSearch.outline() };
   });
   api.handle(locationRoutes.get, ({ params }) => gymSearch.detail(params.id));

@@ -38,7 +38,7 @@ const outlookSchema = z.object({
     .describe("The open ones of this hour and the next 24"),
   quietest: z
     .array(crowdHourSchema)
-    .describe("Up to three of the next six open hours, quietest first"),
+    .describe("The quietest of the next six open hours, three at most"),
 });
 export type CrowdOutlook = z.infer<typeof outlookSchema>;
 

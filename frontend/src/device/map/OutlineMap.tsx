@@ -17,7 +17,11 @@ const WHEEL_PER_ZOOM_STEP = 240;
 
 /** Markers over the country's outline, with no tiles and so no map service. */
 export function OutlineMap({ size, camera, onMove, markers }: MapSurfaceProps) {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
+  const [landColor, seaColor] =
+    scheme === "dark"
+      ? [colors.inset, colors.page]
+      : [colors.card, colors.separator];
   const outline = useMapOutlineQuery().data?.path;
   const [corner] = cornersOf(camera, size);
   const width = worldWidth(camera);
@@ -47,23 +51,20 @@ export function OutlineMap({ size, camera, onMove, markers }: MapSurfaceProps) {
     () => (
       <Path
         d={outline}
-        fill={colors.card}
+        fill={landColor}
         stroke={colors.border}
         strokeWidth={stroke.thin}
         strokeLinejoin="round"
         vectorEffect="non-scaling-stroke"
       />
     ),
-    [outline, colors],
+    [outline, colors, landColor],
   );
 
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={gestures}>
-        <View
-          {...wheel}
-          style={[styles.fill, { backgroundColor: colors.separator }]}
-        >
+        <View {...wheel} style={[styles.fill, { backgroundColor: seaColor }]}>
           <Svg aria-hidden {...size} viewBox={viewBox}>
             {outline ? land : null}
           </Svg>

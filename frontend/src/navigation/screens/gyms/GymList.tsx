@@ -1,20 +1,17 @@
 import type { GymFilters } from "@gym/contract/locations/search";
-import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState, type ReactNode } from "react";
-import { StyleSheet, type ViewToken } from "react-native";
+import type { ViewToken } from "react-native";
 import { refreshShownData } from "../../../api/connection";
 import {
-  Button,
   ListScreen,
   QueryView,
-  Row,
   SectionHeader,
   Spinner,
 } from "../../../components";
 import { useLiveCrowding } from "../../../hooks/useLiveCrowding";
 import { useI18n } from "../../../i18n";
 import { useStage } from "../../../store/session";
-import { space } from "../../../theme";
+import { BookingShortcuts } from "./BookingShortcuts";
 import { GymRow } from "./GymRow";
 import { PositionPrompt } from "./PositionPrompt";
 import { useGymResults } from "./useGymResults";
@@ -28,32 +25,6 @@ export interface GymViewProps {
   controls: ReactNode;
   filters: GymFilters;
   noMatch: ReactNode;
-}
-
-function BookingShortcuts() {
-  const { t } = useI18n();
-  const navigation = useNavigation();
-  const shortcut = {
-    small: true,
-    variant: "outlined",
-    style: styles.shortcut,
-  } as const;
-  return (
-    <Row wrap>
-      <Button
-        {...shortcut}
-        icon="flash-outline"
-        label={t("gyms.findSlot")}
-        onPress={() => navigation.navigate("FindSlot", {})}
-      />
-      <Button
-        {...shortcut}
-        icon="calendar-outline"
-        label={t("gyms.myBookings")}
-        onPress={() => navigation.navigate("MyBookings")}
-      />
-    </Row>
-  );
 }
 
 export function GymList({ frame, controls, filters, noMatch }: GymViewProps) {
@@ -115,7 +86,3 @@ export function GymList({ frame, controls, filters, noMatch }: GymViewProps) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  shortcut: { flexGrow: 1, paddingHorizontal: space.sm },
-});

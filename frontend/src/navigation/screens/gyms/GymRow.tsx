@@ -1,6 +1,7 @@
 import type { Occupancy } from "@gym/contract/crowding/occupancy";
 import type { GymSummary } from "@gym/contract/locations/search";
 import { StackActions, useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
 import { Card, LiveCrowd, Row, Stack, Text } from "../../../components";
 import { useI18n } from "../../../i18n";
 import { distanceText, openStateText } from "./gymWording";
@@ -29,8 +30,8 @@ export function GymRow({ gym, occupancy, now, overline }: GymRowProps) {
   ];
   return (
     <Card shape="row" onPress={() => openGym(gym.id)}>
-      <Row gap="md">
-        <Stack gap="xxs" grow>
+      <Row wrap gap="md">
+        <Stack gap="xxs" style={styles.words}>
           {overline ? <Text variant="overline">{overline}</Text> : null}
           <Text variant="row">{gym.name}</Text>
           <Text variant="caption">{facts.filter(Boolean).join(" · ")}</Text>
@@ -43,3 +44,8 @@ export function GymRow({ gym, occupancy, now, overline }: GymRowProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text the crowding drops to a line of its own.
+  words: { flexGrow: 1, flexBasis: "40%" },
+});

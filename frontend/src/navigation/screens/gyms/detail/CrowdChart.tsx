@@ -41,24 +41,11 @@ function Bar({ series, point }: { series: Series; point: CrowdPoint }) {
   );
 }
 
-function LevelLines() {
-  const { colors } = useTheme();
-  const { t } = useI18n();
-  return CROWD_LEVELS.map((level, index) => {
-    const next = CROWD_LEVELS[index + 1];
-    const top = (1 - (next ? LEVEL_STARTS[next] : 1)) * PLOT_HEIGHT;
-    return (
-      <View
-        key={level}
-        style={[styles.line, { top, borderColor: colors.separator }]}
-      >
-        <Text variant="tiny" color="secondary">
-          {t(`common.crowd.${level}`)}
-        </Text>
-      </View>
-    );
-  });
-}
+/** Where each level's band ends, from the top of the plot. */
+const BANDS = CROWD_LEVELS.map((level, index) => {
+  const next = CROWD_LEVELS[index + 1];
+  return { level, top: (1 - (next ? LEVEL_STARTS[next] : 1)) * PLOT_HEIGHT };
+});
 
 function Legend({ columns }: { columns: ChartColumn[] }) {
   const theme = useTheme();
@@ -119,6 +106,12 @@ export function CrowdChart({ columns, thisHour, closedOn }: CrowdChartProps) {
         aria-label={t("gyms.chart.label", { hours: inWords.join(", ") })}
       >
         <View style={[styles.plot, { borderColor: colors.border }]}>
+          {BANDS.map(({ level, top }) => (
+            <View
+              key={level}
+              style={[styles.line, { top, borderColor: colors.separator }]}
+            />
+          ))}
           {columns.map((column) => (
             <View
               key={column.hour}
@@ -133,7 +126,16 @@ export function CrowdChart({ columns, thisHour, closedOn }: CrowdChartProps) {
               })}
             </View>
           ))}
-          <LevelLines />
+          {BANDS.map(({ level, top }) => (
+            <Text
+              key={level}
+              variant="tiny"
+              color="secondary"
+              style={[styles.bandName, { top, backgroundColor: colors.card }]}
+            >
+              {t(`common.crowd.${level}`)}
+            </Text>
+          ))}
         </View>
         <Row gap="none">
           {LABELLED_HOURS.map((hour) => (
@@ -174,8 +176,12 @@ const styles = StyleSheet.create({
     position: "absolute",
     left: 0,
     right: 0,
-    paddingTop: space.xxs,
     borderTopWidth: stroke.thin,
+  },
+  bandName: {
+    position: "absolute",
+    marginTop: space.xxs,
+    paddingRight: space.xxs,
   },
   legend: { rowGap: space.xs },
   swatch: {

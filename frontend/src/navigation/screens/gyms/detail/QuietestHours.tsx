@@ -2,10 +2,12 @@ import { HOUR } from "@gym/contract/core/durations";
 import type { CrowdHour } from "@gym/contract/crowding/outlook";
 import type { GymDetail } from "@gym/contract/locations/search";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import {
   CROWD_TONES,
   IconButton,
   Pill,
+  Row,
   SettingsGroup,
   showToast,
   useDayName,
@@ -61,7 +63,7 @@ export function QuietestHours({ gym, hours, now }: QuietestHoursProps) {
         label={times}
         detail={dayName(hour.date, dayOf(now, gym.utcOffsetMinutes))}
         trailing={
-          <>
+          <Row wrap justify="flex-end" style={styles.trailing}>
             <Pill
               label={t(`common.crowd.${level}`)}
               tone={CROWD_TONES[level]}
@@ -74,7 +76,7 @@ export function QuietestHours({ gym, hours, now }: QuietestHoursProps) {
                 onPress={() => void toggle(hour).catch(fail)}
               />
             )}
-          </>
+          </Row>
         }
       />
     );
@@ -94,3 +96,5 @@ export function QuietestHours({ gym, hours, now }: QuietestHoursProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ trailing: { maxWidth: "55%" } });

@@ -1,6 +1,8 @@
+import { MINUTE } from "@gym/contract/core/durations";
 import { lazy, Suspense } from "react";
 import { useGymPinsQuery } from "../../../../api/locationService";
 import { QueryView, Screen, SkeletonCards } from "../../../../components";
+import { useOnScreen } from "../../../../hooks/useOnScreen";
 import type { GymViewProps } from "../GymList";
 
 // The map's libraries are fetched only by those who open it.
@@ -12,7 +14,10 @@ export function GymMapView({
   filters,
   noMatch,
 }: GymViewProps) {
-  const query = useGymPinsQuery({ query: filters });
+  const query = useGymPinsQuery(
+    { query: filters },
+    { pollingInterval: useOnScreen() ? 2 * MINUTE : 0 },
+  );
   return (
     <Screen {...frame} scroll={false}>
       {controls}

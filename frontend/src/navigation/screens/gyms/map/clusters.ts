@@ -10,8 +10,8 @@ import {
 } from "../../../../device/map/camera";
 import type { Position } from "../../../../device/position";
 
-/** About a pin's width, so that pins do not cover each other. */
-const CLUSTER_RADIUS = 76;
+/** In points at a whole zoom, and up to twice that between two: about a pin's width. */
+const CLUSTER_RADIUS = 60;
 
 export interface Cluster extends Position {
   id: number;
