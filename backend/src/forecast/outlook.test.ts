@@ -155,7 +155,7 @@ describe("the history", () => {
     await server.sweeper.catchUp(server.clock.now());
     await server.clock.moveTo(new Date(at("18:00") + 2 * HOUR));
     await door.heartbeat();
-    await client.moveClock("2045-01-01T00:00Z");
+    await client.moveClock("2042-08-01T00:00Z");
 
     const days = await db
       .selectFrom("crowdDay")

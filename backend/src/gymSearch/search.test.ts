@@ -195,6 +195,32 @@ test("an unknown gym is 404", async () => {
   expect(status).toBe(404);
 });
 
+test("Friday 18:00–02:00 and Saturday 10:00–20:00 are open, closed and open on Saturday", async () => {
+  const gym = await client.makeGym({
+    name: "Late Friday",
+    openHours: {
+      ...everyDay("closed"),
+      fri: { open: "18:00", close: "02:00" },
+      sat: { open: "10:00", close: "20:00" },
+    },
+  });
+  const saturday = (time) => new Date(`2040-01-07T${time}+09:00`).toISOString();
+  for (const [time, openNow, changes] of [
+    ["01:30", true, "02:00"],
+    ["02:00", false, "10:00"],
+    ["10:00", true, "20:00"],
+  ]) {
+    await client.moveClock(saturday(time));
+    expect(await detail(gym)).toMatchObject({
+      openNow,
+      nextChange: { at: saturday(changes), utcOffsetMinutes: 540 },
+    });
+    expect(await names({ q: "late friday", openNow: true })).toHaveLength(
+      Number(openNow),
+    );
+  }
+});
+
 test("a busy or closed gym points to the nearest quieter open one", async () => {
   async function gymWith(name, km, inside, fields = {}) {
     const gym = await client.makeGym({
@@ -226,30 +252,4 @@ test("a busy or closed gym points to the nearest quieter open one", async () => 
   expect(await instead(busy)).toBe("Quiet");
   expect(await instead(closed)).toBe("Unknown");
   expect(await instead(quiet)).toBeUndefined();
-});
-
-test("Friday 18:00–02:00 and Saturday 10:00–20:00 are open, closed and open on Saturday", async () => {
-  const gym = await client.makeGym({
-    name: "Late Friday",
-    openHours: {
-      ...everyDay("closed"),
-      fri: { open: "18:00", close: "02:00" },
-      sat: { open: "10:00", close: "20:00" },
-    },
-  });
-  const saturday = (time) => new Date(`2040-01-07T${time}+09:00`).toISOString();
-  for (const [time, openNow, changes] of [
-    ["01:30", true, "02:00"],
-    ["02:00", false, "10:00"],
-    ["10:00", true, "20:00"],
-  ]) {
-    await client.moveClock(saturday(time));
-    expect(await detail(gym)).toMatchObject({
-      openNow,
-      nextChange: { at: saturday(changes), utcOffsetMinutes: 540 },
-    });
-    expect(await names({ q: "late friday", openNow: true })).toHaveLength(
-      Number(openNow),
-    );
-  }
 });
