@@ -146,6 +146,7 @@ legend {
 }
 
 .door {
+  margin-top: 16px;
   display: grid;
   flex: 1;
   grid-template-columns: repeat(auto-fit, minmax(min(100%, 340px), 1fr));
@@ -169,6 +170,8 @@ video.camera {
   transform: scaleX(-1);
 }
 .camera.missing {
+  aspect-ratio: auto;
+  min-height: 40vmin;
   display: grid;
   gap: 16px;
   place-content: center;
