@@ -56,6 +56,8 @@ export class Account {
   readonly payments = new Set<PaymentRow>();
   readonly events: MembershipEvent[] = [];
   readonly news: News[] = [];
+  /** Neither the member nor other features hear of the change. */
+  isQuiet = false;
 
   constructor(
     readonly before: MembershipRow,

@@ -102,7 +102,9 @@ export class LedgerService {
     );
     const results = accounts.map(decide);
     await this.write(tx, accounts);
-    await this.runHooks(tx, accounts);
+    const heard = accounts.filter(({ isQuiet }) => !isQuiet);
+    await this.tell(tx, heard);
+    await this.runHooks(tx, heard);
     return results;
   }
 
@@ -120,7 +122,6 @@ export class LedgerService {
       tx,
       accounts.flatMap(({ events }) => events),
     );
-    await this.tell(tx, accounts);
   }
 
   private async runHooks(tx: Db, accounts: Account[]): Promise<void> {

@@ -126,7 +126,7 @@ export class MembershipService {
     return repository.addCredit(tx, memberId, amount);
   }
 
-  /** For the sandbox: records new members' first period as paid now, with no notice. Returns those payments. */
+  /** For the sandbox: records new members' first period as paid now, with no notice or hook. Returns those payments. */
   startFirstPeriods(
     tx: Db,
     memberIds: string[],
@@ -137,7 +137,7 @@ export class MembershipService {
       (account) => {
         const payment = account.openByMember(card);
         account.settle(payment.id, { status: "succeeded" });
-        account.news.length = 0;
+        account.isQuiet = true;
         return payment;
       },
       tx,

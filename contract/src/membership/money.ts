@@ -1,6 +1,16 @@
 import type { Language } from "../core/language";
 
-const formats = new Map<string, Intl.NumberFormat>();
+const writers = new Map<string, (amount: number) => string>();
+
+function writerFor(currency: string, language: Language) {
+  const format = new Intl.NumberFormat(language, {
+    style: "currency",
+    currency,
+  });
+  const { maximumFractionDigits = 0 } = format.resolvedOptions();
+  return (amount: number) =>
+    format.format(amount / 10 ** maximumFractionDigits);
+}
 
 /** `amount` is in the currency's minor unit. */
 export function moneyInWords(
@@ -9,12 +19,9 @@ export function moneyInWords(
   language: Language,
 ): string {
   const key = `${language} ${currency}`;
-  const format =
-    formats.get(key) ??
-    new Intl.NumberFormat(language, { style: "currency", currency });
-  formats.set(key, format);
-  const { maximumFractionDigits = 0 } = format.resolvedOptions();
-  return format.format(amount / 10 ** maximumFractionDigits);
+  const write = writers.get(key) ?? writerFor(currency, language);
+  writers.set(key, write);
+  return write(amount);
 }
 
 /** Credit pays as much of a bill as it can, and the rest of it carries over. */
