@@ -1,0 +1,192 @@
+import { commonErrors } from "@gym/contract/core/errors";
+import {
+  Alert,
+  Button,
+  Dialog,
+  DialogActions,
+  DialogContent,
+  DialogContentText,
+  DialogTitle,
+  type ButtonProps,
+} from "@mui/material";
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from "react";
+import { Form, useFormIsDirty, useNotify } from "react-admin";
+import { flushSync } from "react-dom";
+import { useFormState, type FieldValues } from "react-hook-form";
+import type { z } from "zod";
+import { isRefusal, Refusal } from "../api/client";
+import { resolverOf } from "./formValues";
+import { useAsk } from "./Questions";
+import { useWrite } from "./useWrite";
+
+interface FormProps<Values, Seen, Result> {
+  title: string;
+  intro?: string;
+  schema: z.ZodType<Values>;
+  /** What the form begins with. It is copied on opening, so a change by someone else never slips in unseen. */
+  record: Seen;
+  send(
+    values: Values,
+    context: { seen: Seen; query: { confirm?: true } },
+  ): Promise<Result>;
+  submitLabel?: string;
+  done?: string;
+  onDone?(result: Result): void;
+  wide?: boolean;
+  children: ReactNode;
+}
+
+const DISCARD = {
+  title: "Discard your changes?",
+  message: "What you entered has not been saved.",
+  yes: "Discard",
+  no: "Keep editing",
+};
+
+function Actions({
+  label,
+  onClose,
+  ref,
+}: {
+  label: string;
+  onClose(): void;
+  ref: Ref<{ leave(): void }>;
+}) {
+  const ask = useAsk();
+  const isDirty = useFormIsDirty();
+  const { isSubmitting } = useFormState();
+  async function leave() {
+    if (!isSubmitting && (!isDirty || (await ask(DISCARD)))) onClose();
+  }
+  useImperativeHandle(ref, () => ({ leave }));
+  return (
+    <DialogActions>
+      <Button onClick={leave}>Close</Button>
+      <Button type="submit" variant="contained" loading={isSubmitting}>
+        {label}
+      </Button>
+    </DialogActions>
+  );
+}
+
+function Problem({ error, onReload }: { error: Error; onReload(): void }) {
+  const isConflict = isRefusal(error, commonErrors.edit_conflict.code);
+  return (
+    <Alert
+      severity="error"
+      sx={{ mx: 3, mt: 1 }}
+      action={
+        isConflict && <Button onClick={onReload}>Load their version</Button>
+      }
+    >
+      {isConflict
+        ? "Someone else changed this while you were editing, so yours was not saved."
+        : error.message}
+    </Alert>
+  );
+}
+
+function FormDialog<Values extends FieldValues, Seen extends object, Result>({
+  onClose,
+  ...props
+}: FormProps<Values, Seen, Result> & { onClose(): void }) {
+  const write = useWrite();
+  const notify = useNotify();
+  const actions = useRef<{ leave(): void }>(null);
+  const [seen, setSeen] = useState(props.record);
+  const [error, setError] = useState<Error>();
+
+  async function submit(values: FieldValues) {
+    setError(undefined);
+    try {
+      const sent = await write((query) =>
+        props.send(values as Values, { seen, query }),
+      );
+      if (!sent) return { root: "Not confirmed" };
+      // At once, or the form would still hold back a move to another page.
+      flushSync(onClose);
+      if (props.done) notify(props.done);
+      props.onDone?.(sent.result);
+    } catch (failure) {
+      setError(failure as Error);
+      return (
+        (failure instanceof Refusal && failure.body.fields) || {
+          root: "Not saved",
+        }
+      );
+    }
+  }
+
+  function reload() {
+    setSeen(props.record);
+    setError(undefined);
+  }
+
+  return (
+    <Dialog
+      open
+      maxWidth={props.wide ? "md" : "sm"}
+      onClose={() => actions.current?.leave()}
+      sx={{
+        "& form": { display: "flex", flexDirection: "column", minHeight: 0 },
+      }}
+    >
+      <DialogTitle>{props.title}</DialogTitle>
+      <Form
+        record={seen}
+        resolver={resolverOf(props.schema)}
+        onSubmit={submit}
+        noValidate
+        warnWhenUnsavedChanges
+        disableInvalidFormNotification
+      >
+        <DialogContent sx={{ py: 0 }}>
+          {props.intro && (
+            <DialogContentText sx={{ mb: 2 }}>{props.intro}</DialogContentText>
+          )}
+          {props.children}
+        </DialogContent>
+        {error && <Problem error={error} onReload={reload} />}
+        <Actions
+          ref={actions}
+          label={props.submitLabel ?? "Save"}
+          onClose={onClose}
+        />
+      </Form>
+    </Dialog>
+  );
+}
+
+/** A button that opens a form in a dialog. */
+export function FormButton<
+  Values extends FieldValues,
+  Seen extends object,
+  Result,
+>({
+  label,
+  variant,
+  color,
+  ...form
+}: FormProps<Values, Seen, Result> &
+  Pick<ButtonProps, "variant" | "color"> & { label?: string }) {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        variant={variant}
+        color={color}
+        aria-label={form.title}
+        onClick={() => setOpen(true)}
+      >
+        {label ?? form.title}
+      </Button>
+      {isOpen && <FormDialog {...form} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { isInTrouble, type GymLine } from "@gym/contract/staff/overview";
+import { LinearProgress } from "@mui/material";
+import { Note, Row } from "../components/Page";
+import { Pill, StatusPill } from "../components/Pill";
+import { gymPath, Named, type Column } from "../components/Table";
+import { radius } from "../theme";
+
+export const CrowdPill = ({ gym }: { gym: GymLine }) => (
+  <StatusPill
+    status={gym.openNow ? (gym.occupancy.level ?? "unavailable") : "closed"}
+  />
+);
+
+export const CrowdBar = ({
+  gym: { occupancy },
+  width,
+}: {
+  gym: GymLine;
+  width?: number;
+}) => (
+  <LinearProgress
+    aria-hidden
+    variant="determinate"
+    value={Math.min(100, (100 * occupancy.count) / occupancy.capacity)}
+    sx={{ width, height: 6, borderRadius: radius.round, bgcolor: "app.track" }}
+  />
+);
+
+export function GatesPill({ gym: { gates } }: { gym: GymLine }) {
+  const worst =
+    gates.find(isInTrouble) ??
+    gates.find(({ health }) => health === "working") ??
+    gates[0];
+  return worst ? (
+    <StatusPill status={worst.health} />
+  ) : (
+    <Pill label="No gate" tone="secondary" />
+  );
+}
+
+export const GYM_COLUMNS = {
+  name: {
+    label: "Gym",
+    sortBy: "name",
+    render: (gym) => (
+      <Named
+        name={gym.name}
+        detail={gym.simulated ? `${gym.area} · simulated` : gym.area}
+        to={gymPath(gym.id)}
+      />
+    ),
+  },
+  inside: {
+    label: "Inside",
+    sortBy: "crowding",
+    render: (gym) => (
+      <Row sx={{ flexWrap: "nowrap", whiteSpace: "nowrap" }}>
+        <CrowdBar gym={gym} width={56} />
+        <Note>
+          {gym.occupancy.count} / {gym.capacity}
+        </Note>
+      </Row>
+    ),
+  },
+  crowding: { label: "Crowding", render: (gym) => <CrowdPill gym={gym} /> },
+} satisfies Record<string, Column<GymLine>>;

@@ -1,0 +1,216 @@
+import {
+  isInTrouble,
+  overviewRoutes as routes,
+  type GymLine,
+  type Overview,
+} from "@gym/contract/staff/overview";
+import { Alert, Box, Button, Card, Typography } from "@mui/material";
+import { lazy, Suspense, type ReactNode } from "react";
+import { ListBase } from "react-admin";
+import { Link } from "react-router-dom";
+import { LIVE, NOW_AND_THEN, useRoute } from "../api/queries";
+import { filteredPath, ListBody, QUIETLY } from "../components/ListPage";
+import { Columns, Page, Panel } from "../components/Page";
+import { StatusPill } from "../components/Pill";
+import { Loading, QueryView } from "../components/QueryView";
+import { gymPath, Named, Table } from "../components/Table";
+import { GYM_COLUMNS } from "../gyms/Crowding";
+import { GATE_ADVICE } from "../gyms/GatesPanel";
+import { ago } from "../time";
+import { counted, FACILITY_WORDS, figure } from "../words";
+
+// The chart library is a download of its own, which the live figures need not wait for.
+const TrendPanels = lazy(() => import("./TrendPanels"));
+
+const TROUBLED_SHOWN = 5;
+
+const Tile = ({
+  count,
+  unit,
+  children,
+}: {
+  count: number;
+  unit: string;
+  children: ReactNode;
+}) => (
+  <Card sx={{ p: 2 }}>
+    <Typography variant="h1" component="p" sx={{ mb: 1 }}>
+      {figure(count)}{" "}
+      <Typography
+        component="span"
+        color="textSecondary"
+        sx={{ letterSpacing: 0 }}
+      >
+        {unit}
+      </Typography>
+    </Typography>
+    {children}
+  </Card>
+);
+
+const Tiles = ({ peopleInside, gyms }: Overview) => (
+  <Box
+    sx={{
+      display: "grid",
+      gap: 1.25,
+      gridTemplateColumns: "repeat(auto-fit, minmax(138px, 1fr))",
+    }}
+  >
+    <Tile count={peopleInside} unit="">
+      <Typography variant="overline" sx={{ mt: 1.5 }}>
+        People inside
+      </Typography>
+    </Tile>
+    {(["low", "medium", "high", "unavailable", "closed"] as const).map(
+      (status) => (
+        <Tile
+          key={status}
+          count={gyms[status]}
+          unit={gyms[status] === 1 ? "gym" : "gyms"}
+        >
+          <StatusPill status={status} />
+        </Tile>
+      ),
+    )}
+  </Box>
+);
+
+function GateTroublePanel() {
+  const { data } = useRoute(
+    routes.gyms,
+    { query: { gateTrouble: true, limit: TROUBLED_SHOWN } },
+    NOW_AND_THEN,
+  );
+  if (!data?.total) return null;
+  return (
+    <Panel
+      title={`Gate trouble at ${counted(data.total, "gym")}`}
+      actions={
+        <Button
+          component={Link}
+          to={filteredPath("gyms", { gateTrouble: true })}
+        >
+          See all
+        </Button>
+      }
+    >
+      <Table
+        rows={data.items.flatMap((gym) =>
+          gym.gates.filter(isInTrouble).map((gate) => ({ ...gate, gym })),
+        )}
+        empty="Every gate is working."
+        columns={[
+          {
+            label: "Gate",
+            render: ({ gym, name }) => (
+              <Named name={gym.name} detail={name} to={gymPath(gym.id)} />
+            ),
+          },
+          {
+            label: "State",
+            render: ({ health }) => <StatusPill status={health} />,
+          },
+          {
+            label: "Last sign",
+            render: (gate) =>
+              ago(
+                gate.health === "silent"
+                  ? gate.lastHeardAt
+                  : gate.lastCountedAt,
+              ),
+          },
+          { label: "What to do", render: ({ health }) => GATE_ADVICE[health] },
+        ]}
+      />
+    </Panel>
+  );
+}
+
+const CrowdingPanel = () => (
+  <Panel title="Crowding, fullest first">
+    <ListBase
+      resource="gyms"
+      perPage={6}
+      sort={{ field: "crowding", order: "DESC" }}
+      disableSyncWithLocation
+      storeKey={false}
+      queryOptions={{ ...QUIETLY, ...LIVE }}
+    >
+      <ListBody<GymLine>
+        empty="No gyms yet. Open the first one on the Gyms page."
+        columns={Object.values(GYM_COLUMNS).map(({ label, render }) => ({
+          label,
+          render,
+        }))}
+      />
+    </ListBase>
+  </Panel>
+);
+
+const BookingsPanel = ({ bookingsToday }: Overview) => (
+  <Panel title="Today's bookings">
+    <Table
+      rows={bookingsToday.map((line) => ({ ...line, id: line.type }))}
+      empty="No bookings today."
+      columns={[
+        {
+          label: "Facility",
+          render: ({ type }) => <Named name={FACILITY_WORDS[type]} />,
+        },
+        {
+          label: "To come",
+          align: "right",
+          render: ({ booked }) => figure(booked),
+        },
+        {
+          label: "Came",
+          align: "right",
+          render: ({ attended }) => figure(attended),
+        },
+        {
+          label: "No-show",
+          align: "right",
+          render: ({ noShows }) => figure(noShows),
+        },
+      ]}
+    />
+  </Panel>
+);
+
+const SuspectsNotice = ({ sharedCodeSuspects }: Overview) =>
+  sharedCodeSuspects > 0 && (
+    <Alert
+      severity="warning"
+      action={
+        <Button
+          component={Link}
+          to={filteredPath("members", { flagged: true })}
+        >
+          See who
+        </Button>
+      }
+    >
+      {counted(sharedCodeSuspects, "member")} may be sharing an entry code.
+    </Alert>
+  );
+
+export const OverviewPage = () => (
+  <Page overline="The chain, live" title="Overview">
+    <QueryView query={useRoute(routes.overview, {}, NOW_AND_THEN)}>
+      {(overview) => (
+        <>
+          <Tiles {...overview} />
+          <GateTroublePanel />
+          <SuspectsNotice {...overview} />
+          <Columns shares={[6, 5]}>
+            <CrowdingPanel />
+            <BookingsPanel {...overview} />
+          </Columns>
+          <Suspense fallback={<Loading />}>
+            <TrendPanels />
+          </Suspense>
+        </>
+      )}
+    </QueryView>
+  </Page>
+);
