@@ -71,12 +71,10 @@ async function send(
   if (serverTime) clockOffset = Number(serverTime) - Date.now();
   if (response.ok) return response;
   // A proxy's error page is not JSON.
-  const refusal = await response
-    .json()
-    .catch(() => ({
-      code: "unavailable",
-      message: commonErrors.unavailable.en,
-    }));
+  const refusal = await response.json().catch(() => ({
+    code: "unavailable",
+    message: commonErrors.unavailable.en,
+  }));
   throw new Refusal(response.status, refusal as ErrorBody);
 }
 
