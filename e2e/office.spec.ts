@@ -1,4 +1,5 @@
 import { readFile } from "node:fs/promises";
+import { bookingAdminRoutes } from "@gym/contract/staff/bookings";
 import { locationAdminRoutes } from "@gym/contract/staff/locations";
 import { overviewRoutes } from "@gym/contract/staff/overview";
 import { addDays, localDayAt } from "../backend/src/time/localDay";
@@ -165,7 +166,10 @@ test("an operator takes a booth out by the gym's clock, corrects the count and r
   });
   await press(page, "Save");
   await expect(panel(page, "Out of order")).toContainText("10:30");
-  expect(await gym.stateAt(gym.at(2, "13:30"))).toBe("taken");
+  expect(
+    (await api.call(bookingAdminRoutes.outages, { params: { id: gym.id } }))
+      .items,
+  ).toMatchObject([{ startAt: gym.at(2, "13:30") }]);
   await press(page, "Put back");
   await expect(page.getByText("Every booth is in service.")).toBeVisible();
 

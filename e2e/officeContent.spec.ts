@@ -1,6 +1,12 @@
 import { catalogueRoutes } from "@gym/contract/training/catalogue";
+import { rewardRoutes } from "@gym/contract/rewards/rewards";
+import {
+  challengeAdminRoutes,
+  prizeAdminRoutes,
+} from "@gym/contract/staff/rewards";
+import { makeGymWithDoor } from "../backend/test/door";
 import { desktop, expect, expectAccessible, snap, test } from "./support";
-import { choose, fillIn, openOffice, press } from "./support/office";
+import { choose, fillIn, openOffice, panel, press } from "./support/office";
 
 // The catalogue is the whole chain's, so other tests must not see these changes.
 test.use({ ...desktop, ownServer: {} });
@@ -66,4 +72,60 @@ test("staff add a machine with its video and use it in a program", async ({
   );
   expect(program.items).toMatchObject([{ machineId: rower.id, reps: 12 }]);
   expect((await page.request.get(rower.videoUrl)).status()).toBe(200);
+});
+
+test("staff set a challenge and a prize, see its odds, and hand it over once it is won", async ({
+  page,
+  api,
+}) => {
+  for (const { id } of (await api.call(challengeAdminRoutes.list)).items)
+    await api.call(challengeAdminRoutes.change, {
+      params: { id },
+      body: { active: false },
+    });
+  for (const { id } of (await api.call(prizeAdminRoutes.list)).items)
+    await api.call(prizeAdminRoutes.change, {
+      params: { id },
+      body: { weight: 0 },
+    });
+  await openOffice(page, "/challenges");
+  await press(page, "Add a challenge");
+  await choose(page, "Counts", "Gym visits");
+  await fillIn(page, {
+    "Title in English": "Come by",
+    "Title in Japanese": "立ち寄る",
+    Target: "1",
+  });
+  await press(page, "Save");
+  await expect(page.getByRole("row", { name: /Come by/ })).toContainText(
+    "Offered",
+  );
+  await snap(page, "office-challenges");
+
+  await page.getByRole("link", { name: "Prizes" }).click();
+  await press(page, "Add a prize");
+  await fillIn(page, {
+    "Name in English": "Last cap",
+    "Name in Japanese": "最後の帽子",
+    Stock: "1",
+    Weight: "5",
+  });
+  await expect(page.getByText("Odds: 100% of draws")).toBeVisible();
+  await press(page, "Save");
+  await expect(page.getByRole("row", { name: /Last cap/ })).toContainText(
+    "100%",
+  );
+
+  const member = await api.makeMember();
+  await (await makeGymWithDoor(api)).enter(member);
+  const { prize } = await api.call(rewardRoutes.draw, { as: member });
+  await fillIn(page, { "Claim code": prize.claimCode.toLowerCase() });
+  await press(page, "Hand over");
+  await press(page, "Handed over");
+  await expect(page.getByText("None left")).toBeVisible();
+  await expect(
+    panel(page, "Won").getByRole("row", { name: /Last cap/ }),
+  ).not.toContainText("Hand over");
+  await snap(page, "office-prizes");
+  await expectAccessible(page);
 });

@@ -3,7 +3,9 @@ import { Admin, CustomRoutes, Resource } from "react-admin";
 import { Route } from "react-router-dom";
 import { authProvider } from "./api/authProvider";
 import { dataProvider } from "./api/dataProvider";
+import { ChallengeList } from "./content/ChallengeList";
 import { MachineList } from "./content/MachineList";
+import { PrizePage } from "./content/PrizePage";
 import { ProgramList } from "./content/ProgramList";
 import { GymList } from "./gyms/GymList";
 import { GymPage } from "./gyms/GymPage";
@@ -42,6 +44,8 @@ export const App = () => (
     <Resource name="members" list={MemberList} show={MemberPage} />
     <Resource name="machines" list={MachineList} />
     <Resource name="programs" list={ProgramList} />
+    <Resource name="challenges" list={ChallengeList} />
+    <Resource name="prizes" list={PrizePage} />
     <Resource name="accounts" list={StaffList} />
     <Resource name="audit" list={AuditList} />
     <CustomRoutes>

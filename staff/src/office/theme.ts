@@ -71,10 +71,20 @@ const controls = (colors: Palette): Components => ({
     },
   },
   MuiTextField: {
-    defaultProps: { variant: "filled", margin: "dense", fullWidth: true },
+    defaultProps: {
+      variant: "filled",
+      margin: "dense",
+      size: "small",
+      fullWidth: true,
+    },
   },
   MuiFormControl: {
-    defaultProps: { variant: "filled", margin: "dense", fullWidth: true },
+    defaultProps: {
+      variant: "filled",
+      margin: "dense",
+      size: "small",
+      fullWidth: true,
+    },
   },
   MuiInputLabel: {
     defaultProps: { shrink: true },

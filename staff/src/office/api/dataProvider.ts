@@ -8,6 +8,7 @@ import {
 } from "@gym/contract/staff/catalogue";
 import { memberAdminRoutes } from "@gym/contract/staff/members";
 import { overviewRoutes } from "@gym/contract/staff/overview";
+import { challengeAdminRoutes } from "@gym/contract/staff/rewards";
 import type { DataProvider, GetListParams, RaRecord } from "react-admin";
 import { call } from "./client";
 
@@ -16,6 +17,7 @@ const LISTS: Record<string, Route> = {
   members: memberAdminRoutes.search,
   machines: machineAdminRoutes.list,
   programs: programAdminRoutes.list,
+  challenges: challengeAdminRoutes.list,
   accounts: staffAccountRoutes.list,
   audit: auditRoutes.list,
 };

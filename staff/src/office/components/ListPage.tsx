@@ -77,6 +77,7 @@ export const SearchFilter = ({ label }: { label: string }) => (
       source="q"
       placeholder={label}
       margin="none"
+      helperText={false}
       sx={{ width: 360, maxWidth: "85vw", mt: 0 }}
       slotProps={{ htmlInput: { "aria-label": label, maxLength: 120 } }}
     />

@@ -25,10 +25,11 @@ interface Titled {
 
 export const Page = ({
   overline,
+  subtitle,
   title,
   actions,
   children,
-}: Titled & { overline: string }) => (
+}: Titled & { overline: string; subtitle?: string }) => (
   <Stack spacing={2} useFlexGap>
     <title>{`${title} · Back office`}</title>
     <Row sx={{ justifyContent: "space-between", mb: 1 }}>
@@ -37,6 +38,7 @@ export const Page = ({
         <Typography variant="h1" sx={{ overflowWrap: "anywhere" }}>
           {title}
         </Typography>
+        {subtitle && <Note>{subtitle}</Note>}
       </div>
       <Row>{actions}</Row>
     </Row>

@@ -117,7 +117,7 @@ export const Named = ({
   to?: string;
 }) => (
   <Box
-    sx={{ fontWeight: 600, py: 0.5, overflowWrap: "anywhere", minWidth: 80 }}
+    sx={{ fontWeight: 600, py: 0.5, overflowWrap: "anywhere", minWidth: 110 }}
   >
     {to ? (
       <MuiLink

@@ -18,7 +18,7 @@ import { Named } from "../components/Table";
 import { radius } from "../theme";
 import { choicesOf, inWords } from "../words";
 import { editorsOf } from "./editors";
-import { BothLanguages } from "./inputs";
+import { BothLanguages } from "./BothLanguages";
 
 type Machine = RouteResponse<typeof machineAdminRoutes.create>;
 

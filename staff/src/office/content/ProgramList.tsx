@@ -16,7 +16,7 @@ import { Fields } from "../components/Page";
 import { Named } from "../components/Table";
 import { choicesOf, counted } from "../words";
 import { editorsOf } from "./editors";
-import { BothLanguages } from "./inputs";
+import { BothLanguages } from "./BothLanguages";
 
 type Program = RouteResponse<typeof programAdminRoutes.create>;
 

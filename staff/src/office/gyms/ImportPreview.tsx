@@ -3,7 +3,7 @@ import type {
   ImportedGym,
   ImportResult,
 } from "@gym/contract/staff/gymImport";
-import { Alert, Card, ToggleButton, Typography } from "@mui/material";
+import { Alert, Box, Card, ToggleButton, Typography } from "@mui/material";
 import { useMemo, useState } from "react";
 import { ListContextProvider, useList } from "react-admin";
 import { Refusal } from "../api/client";
@@ -83,7 +83,7 @@ export function ImportPreview({ result }: { result: ImportResult }) {
       {noted.length > 0 && (
         <Alert severity="warning">
           The hours of {counted(noted.length, "gym")} say something that a week
-          cannot hold. It is listed under Notes and will not be imported.
+          cannot hold. That part is listed under Notes and will not be imported.
         </Alert>
       )}
       <Card>
@@ -105,7 +105,11 @@ export function ImportPreview({ result }: { result: ImportResult }) {
               { label: "Capacity", render: ({ capacity }) => capacity },
               {
                 label: "Hours",
-                render: ({ openHours }) => lines(weekInWords(openHours)),
+                render: ({ openHours }) => (
+                  <Box sx={{ minWidth: 170 }}>
+                    {lines(weekInWords(openHours))}
+                  </Box>
+                ),
               },
               {
                 label: "Closed",

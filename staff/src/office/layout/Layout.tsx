@@ -8,7 +8,6 @@ import { Note } from "../components/Page";
 import { Pill } from "../components/Pill";
 import { Questions } from "../components/Questions";
 import { ChangePasswordButton } from "../staff/ChangePasswordButton";
-import { inWords } from "../words";
 
 const MENU_WIDTH = 224;
 
@@ -21,6 +20,8 @@ function Menu() {
     "/members": "Members",
     "/machines": "Machines",
     "/programs": "Programs",
+    "/challenges": "Challenges",
+    "/prizes": "Prizes",
     ...(isAdmin && { "/accounts": "Staff", "/audit": "Audit log" }),
     ...(isAdmin && isSandbox && { "/sandbox": "Sandbox" }),
   };
@@ -67,7 +68,7 @@ function Account() {
   return (
     <Box sx={{ mt: "auto", px: 0.5, "& button": { fontSize: "0.8125rem" } }}>
       <Box sx={{ px: 1.25 }}>
-        <Note>{me && `${me.name} · ${inWords(me.role)}`}</Note>
+        <Note>{me?.name}</Note>
       </Box>
       <ChangePasswordButton />
       <Button onClick={() => logout()}>Sign out</Button>

@@ -17,6 +17,7 @@ import { QueryView } from "../components/QueryView";
 import { Named } from "../components/Table";
 import { dateInWords, timeInWords } from "../time";
 import { choicesOf, inWords, REASON_WORDS } from "../words";
+import { contactOf } from "./MemberList";
 import { BookingsPanel, PaymentsPanel, VisitsPanel } from "./RecordPanels";
 
 function CancelButton({
@@ -88,8 +89,6 @@ function SidePanels({ member }: { member: MemberFile }) {
         <Padded>
           <Facts
             facts={{
-              "E-mail": member.email,
-              Phone: member.phone,
               Born: member.birthDate && dateInWords(member.birthDate),
               "Home gym": member.homeLocationName,
               "Signed up": dateInWords(member.createdAt, zone),
@@ -131,6 +130,7 @@ export function MemberPage() {
         <Page
           key={id}
           overline="Member"
+          subtitle={contactOf(member)}
           title={member.name || "Deleted member"}
           actions={<CancelButton member={member} />}
         >
