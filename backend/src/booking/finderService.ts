@@ -10,7 +10,7 @@ import { GymIndex, type NearbyGym } from "../gymSearch/gymIndex";
 import type { GymSearchService } from "../gymSearch/service";
 import { found } from "../http/apiError";
 import type { LocationDirectory } from "../locations/directoryService";
-import { boothsOf, freeSlots } from "./grid";
+import { boothsOf, freeSlots, timeOf } from "./grid";
 import type { SlotService } from "./slotService";
 
 const NEARBY = { limit: 6, withinKm: 20 };
@@ -55,7 +55,7 @@ export class FinderService {
     const timetable = await this.slots.timetable(location, type);
     const earliest: SlotTime[] = [];
     for (const slot of freeSlots(timetable, date ? [date] : undefined)) {
-      if (startsBetween(slot, window)) earliest.push(slot);
+      if (startsBetween(slot, window)) earliest.push(timeOf(slot));
       if (earliest.length === SLOTS_PER_GYM) break;
     }
     return Promise.all(

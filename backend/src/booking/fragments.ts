@@ -1,6 +1,9 @@
 import type { Booking } from "@gym/contract/booking/bookings";
 import type { SlotTime } from "@gym/contract/booking/slots";
-import { ARRIVAL_GRACE } from "@gym/contract/booking/limits";
+import {
+  ARRIVAL_GRACE,
+  countsTowardsLimits,
+} from "@gym/contract/booking/limits";
 import { HOUR } from "@gym/contract/core/durations";
 import { LONGEST_VISIT } from "@gym/contract/entry/visit";
 import type { Span } from "../locations/openingHours";
@@ -52,12 +55,15 @@ export function toBooking(row: BookingRow): Booking {
   return { ...rest, ...slotTime(timeZone, { start, end }) };
 }
 
-/** The `BookingRow`s that count towards a member's limits. */
-export const countedBookings = (memberId: string, now: string) => `(
+/** The `BookingRow`s that may count towards a member's limits; `toCounted` keeps those that do. */
+export const recentBookings = (memberId: string, now: string) => `(
   select coalesce(json_agg(${bookingRow(now)} order by b.start_at), '[]') from ${BOOKINGS}
   where b.member_id = ${memberId} and b.start_at > ${now} - ${interval(DAY_ANYWHERE)}
-    and ${stateAsOf(now)} in ('booked', 'attended')
+    and b.state in ('booked', 'attended')
 )`;
+
+export const toCounted = (rows: BookingRow[]): Booking[] =>
+  rows.filter(countsTowardsLimits).map(toBooking);
 
 /** The `Busy` spans of a gym's booths of one kind. */
 export const busySpans = (

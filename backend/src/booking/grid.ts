@@ -14,6 +14,7 @@ import {
   localDay,
   localDayAt,
   utcOffsetMinutes,
+  type LocalDay,
 } from "../time/localDay";
 
 export const LONGEST_SLOT = Math.max(...SLOT_MINUTES) * MINUTE;
@@ -94,17 +95,21 @@ export function boothState(
   return taken ? "taken" : "free";
 }
 
-export function isTooFarAhead(
-  { gym, now, days }: Timetable,
-  date: string,
-): boolean {
-  return date >= addDays(localDayAt(gym.timeZone, now).date, days);
+const windows = new WeakMap<LocalDay, string[]>();
+
+/** Today at the gym and the days after it that are open for booking. */
+export function bookableDates({ gym, now, days }: Timetable): string[] {
+  const today = localDayAt(gym.timeZone, now);
+  let dates = windows.get(today);
+  if (dates?.length !== days) {
+    dates = Array.from({ length: days }, (_, n) => addDays(today.date, n));
+    windows.set(today, dates);
+  }
+  return dates;
 }
 
-export function bookableDates({ gym, now, days }: Timetable): string[] {
-  const today = localDayAt(gym.timeZone, now).date;
-  return Array.from({ length: days }, (_, offset) => addDays(today, offset));
-}
+export const isTooFarAhead = (timetable: Timetable, date: string): boolean =>
+  bookableDates(timetable).every((each) => each < date);
 
 /** A day's slots, one for each time at which a booth in service starts one. */
 export function slotsOn(timetable: Timetable, date: string): Slot[] {
@@ -149,8 +154,9 @@ export function slotsOn(timetable: Timetable, date: string): Slot[] {
 export function* freeSlots(
   timetable: Timetable,
   dates = bookableDates(timetable),
-): Generator<SlotTime, undefined> {
+): Generator<Slot, undefined> {
   for (const date of dates)
-    for (const { state, freeCount: _, ...time } of slotsOn(timetable, date))
-      if (state === "free") yield time;
+    yield* slotsOn(timetable, date).filter(({ state }) => state === "free");
 }
+
+export const timeOf = ({ state, freeCount, ...time }: Slot): SlotTime => time;

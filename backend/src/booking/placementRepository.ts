@@ -4,7 +4,7 @@ import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
 import {
   busySpans,
-  countedBookings,
+  recentBookings,
   interval,
   type BookingRow,
 } from "./fragments";
@@ -33,7 +33,7 @@ export const readFacts = prepared<
     'state', state, 'endsAt', ends_at,
     'memberVersion', coalesce((select version from booking_guard where member_id = $1), 0),
     'gymVersion', (select version from location where id = $2),
-    'bookings', ${countedBookings("$1", "$5::timestamptz")},
+    'bookings', ${recentBookings("$1", "$5::timestamptz")},
     'busy', ${busySpans("$2", "$3", "$4::timestamptz", `$4 + ${interval(LONGEST_SLOT)}`)}
   ) as facts from membership where member_id = $1`,
 );
@@ -91,6 +91,13 @@ export const readBusy = prepared<
   "busy spans",
   `select ${busySpans("$1", "$2", "$3::timestamptz", "'infinity'")} as busy`,
 );
+
+/** Made ahead of need: a plan cached while the table was empty would scan it at every booking. */
+export async function insertGuards(db: Db, memberIds: string[]): Promise<void> {
+  await sql`insert into booking_guard select unnest(${memberIds}::uuid[]), 0`.execute(
+    db,
+  );
+}
 
 /** Until the transaction ends, nobody else books for this member. */
 export async function lockMember(tx: Db, memberId: string): Promise<void> {

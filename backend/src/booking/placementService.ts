@@ -6,7 +6,7 @@ import type { Db } from "../db/tables";
 import { ApiError, found } from "../http/apiError";
 import type { LocationDirectory } from "../locations/directoryService";
 import { decide, type Refusal, type Situation, type Wish } from "./decision";
-import { toBooking } from "./fragments";
+import { toCounted } from "./fragments";
 import { boothsOf } from "./grid";
 import * as repository from "./placementRepository";
 import type { SlotService } from "./slotService";
@@ -88,7 +88,7 @@ export class PlacementService {
       return {
         memberVersion,
         standing: { state, endsAt: endsAt === null ? null : new Date(endsAt) },
-        bookings: facts.bookings.map(toBooking),
+        bookings: toCounted(facts.bookings),
         timetable: {
           gym,
           booths: boothsOf(gym, type).filter(

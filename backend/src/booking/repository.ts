@@ -5,7 +5,7 @@ import type { Db } from "../db/tables";
 import {
   BOOKINGS,
   bookingRow,
-  countedBookings,
+  recentBookings,
   interval,
   stateAsOf,
   type BookingRow,
@@ -69,7 +69,7 @@ export const readHoldings = prepared<
   { bookings: BookingRow[]; endsAt: Date | null }
 >(
   "held bookings",
-  `select ${countedBookings("$2", NOW)} as bookings, ends_at from membership where member_id = $2`,
+  `select ${recentBookings("$2", NOW)} as bookings, ends_at from membership where member_id = $2`,
 );
 
 export const upcomingOfMember = bookingsWhere<[memberId: string]>(

@@ -22,9 +22,9 @@ import { after } from "../time/clock";
 import { localDay } from "../time/localDay";
 import { calendarFile } from "./calendarFile";
 import type { Wish } from "./decision";
-import { toBooking, type BookingRow } from "./fragments";
+import { toBooking, toCounted, type BookingRow } from "./fragments";
 import { LONGEST_SLOT } from "./grid";
-import { holdGyms, lockMember } from "./placementRepository";
+import { holdGyms, insertGuards, lockMember } from "./placementRepository";
 import type { PlacementService } from "./placementService";
 import type { ReleaseService } from "./releaseService";
 import * as repository from "./repository";
@@ -58,6 +58,7 @@ export class BookingService {
     private readonly waits: WaitService,
     members: MemberService,
   ) {
+    members.creating.listen(insertGuards);
     members.exporting.listen((memberId) => this.export(memberId));
     members.erasing.listen(async (tx, memberId) => {
       await releases.releaseFrom(tx, memberId);
@@ -105,7 +106,7 @@ export class BookingService {
     const [row] = await repository.readHoldings(db, clock.now(), memberId);
     const { bookings, endsAt } = found(row);
     return {
-      bookings: bookings.map(toBooking),
+      bookings: toCounted(bookings),
       waits: await this.waits.list(memberId),
       membershipEndsAt: endsAt?.toISOString() ?? null,
     };

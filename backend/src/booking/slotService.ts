@@ -16,6 +16,7 @@ import {
   boothsOf,
   freeSlots,
   slotsOn,
+  timeOf,
   type Busy,
   type Timetable,
 } from "./grid";
@@ -77,7 +78,8 @@ export class SlotService {
     return Promise.all(
       types.map(async (type) => {
         const timetable = await this.timetable(gym, type);
-        const nextFree = freeSlots(timetable).next().value ?? null;
+        const [first] = freeSlots(timetable);
+        const nextFree = first ? timeOf(first) : null;
         return { type, boothCount: timetable.booths.length, nextFree };
       }),
     );

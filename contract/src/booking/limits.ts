@@ -24,6 +24,11 @@ export const hasStarted = (
 export const isUpcoming = (booking: Booking, now: number): boolean =>
   booking.state === "booked" && !hasStarted(booking, now);
 
+export const countsTowardsLimits = ({
+  state,
+}: Pick<Booking, "state">): boolean =>
+  state === "booked" || state === "attended";
+
 export const outlastsMembership = (
   { startAt }: { startAt: string },
   membershipEndsAt: string | Date | null,
@@ -58,8 +63,7 @@ export function limitOn(
   if (outlastsMembership(wanted, membershipEndsAt))
     return { code: "past_membership_end" };
   const counted = bookings.filter(
-    ({ id, state }) =>
-      id !== movingId && (state === "booked" || state === "attended"),
+    (booking) => booking.id !== movingId && countsTowardsLimits(booking),
   );
   const sameDay = counted.find(
     ({ type, date }) => type === wanted.type && date === wanted.date,

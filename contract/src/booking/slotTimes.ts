@@ -1,13 +1,16 @@
-import { MINUTE } from "../core/durations";
+import { DAY, HOUR, MINUTE } from "../core/durations";
 import type { SlotTime } from "./slots";
+
+const sinceMidnight = (time: string) =>
+  Number(time.slice(0, 2)) * HOUR + Number(time.slice(3)) * MINUTE;
 
 /** Whether a slot starts in a window of the gym's clock. A window that ends at or before its start runs over midnight. */
 export function startsBetween(
   { startAt, utcOffsetMinutes }: SlotTime,
-  { from, to }: { from: string; to: string },
+  window: { from: string; to: string },
 ): boolean {
-  const local = new Date(Date.parse(startAt) + utcOffsetMinutes * MINUTE);
-  const time = local.toISOString().slice(11, 16);
+  const time = (Date.parse(startAt) + utcOffsetMinutes * MINUTE) % DAY;
+  const [from, to] = [sinceMidnight(window.from), sinceMidnight(window.to)];
   return from < to ? from <= time && time < to : from <= time || time < to;
 }
 

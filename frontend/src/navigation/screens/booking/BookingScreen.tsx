@@ -2,6 +2,7 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from "@react-navigation/native";
+import { useCallback } from "react";
 import {
   Banner,
   EmptyBox,
@@ -36,8 +37,10 @@ export function BookingScreen({ route }: StaticScreenProps<Params>) {
   const { type, slot } = choice;
   const { moving } = flow;
 
-  const choose = (changes: SlotChoice) =>
-    navigation.setParams(changes as never);
+  const choose = useCallback(
+    (changes: SlotChoice) => navigation.setParams(changes as never),
+    [navigation],
+  );
   const findElsewhere = () =>
     navigation.navigate("FindSlot", { type, locationId: gym?.id, moveId });
 

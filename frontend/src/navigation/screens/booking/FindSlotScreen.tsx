@@ -34,6 +34,7 @@ import { useGymOrHome } from "./useGymOrHome";
 import { useSlotWords } from "./useSlotWords";
 
 const DAYS_OFFERED = 7;
+const SHOWN_AT_FIRST = 6;
 const PARTS_OFFERED = [
   undefined,
   "morning",
@@ -57,6 +58,7 @@ export function FindSlotScreen({ route }: StaticScreenProps<Params>) {
   const today = useToday(gym?.utcOffsetMinutes);
   const [date, setDate] = useState<string>();
   const [part, setPart] = useState<DayPart>();
+  const [showsAll, setShowsAll] = useState(false);
   const [prefersHere, setPrefersHere] = useState(false);
 
   const type =
@@ -111,13 +113,24 @@ export function FindSlotScreen({ route }: StaticScreenProps<Params>) {
           items.length === 0 ? (
             <EmptyBox message={t("booking.find.none")} />
           ) : (
-            items.map((found) => (
-              <FoundSlotRow
-                key={found.locationId + found.startAt}
-                found={found}
-                flow={flow}
-              />
-            ))
+            <>
+              {items
+                .slice(0, showsAll ? undefined : SHOWN_AT_FIRST)
+                .map((found) => (
+                  <FoundSlotRow
+                    key={found.locationId + found.startAt}
+                    found={found}
+                    flow={flow}
+                  />
+                ))}
+              {!showsAll && items.length > SHOWN_AT_FIRST && (
+                <Button
+                  variant="text"
+                  label={t("common.showMore")}
+                  onPress={() => setShowsAll(true)}
+                />
+              )}
+            </>
           )
         }
       </QueryView>

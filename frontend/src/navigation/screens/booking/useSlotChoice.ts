@@ -1,11 +1,16 @@
-import type { GymLocation } from "@gym/contract/locations/location";
-import { BOOKABLE_TYPES } from "@gym/contract/locations/location";
+import { hasStarted } from "@gym/contract/booking/limits";
+import {
+  BOOKABLE_TYPES,
+  type GymLocation,
+} from "@gym/contract/locations/location";
+import type { GymDetail } from "@gym/contract/locations/search";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
 import {
   useGymSlotsQuery,
   useSlotDaysQuery,
 } from "../../../api/bookingService";
+import { dayOf } from "../../../utils/dates";
 import type { ListedSlot } from "./offers";
 import { useLive, type BookingFlow } from "./useBookingFlow";
 
@@ -18,7 +23,7 @@ export const kindsAt = (gym: GymLocation | undefined) =>
 
 /** The picker's kind, day and slot. Whatever has not been chosen falls to the first that is free. */
 export function useSlotChoice(
-  gym: GymLocation | undefined,
+  gym: GymDetail | undefined,
   wanted: SlotChoice,
   flow: BookingFlow,
 ) {
@@ -39,14 +44,14 @@ export function useSlotChoice(
     setOpened({ type, date: firstFree.date });
   const day = dayOn(wanted.date) ?? dayOn(opened.date) ?? firstFree;
 
+  // Until the days arrive, today is the best guess, and saves a round trip.
+  const date = day?.date ?? dayOf(flow.now, gym?.utcOffsetMinutes);
   const slotsQuery = useGymSlotsQuery(
-    gym && type && day
-      ? { params: { id: gym.id }, query: { type, date: day.date } }
-      : skipToken,
+    gym && type ? { params: { id: gym.id }, query: { type, date } } : skipToken,
     useLive(3),
   );
   const slots: ListedSlot[] =
-    gym && type
+    gym && type && day
       ? (slotsQuery.currentData?.items ?? []).map((slot) => ({
           ...slot,
           type,
@@ -54,7 +59,7 @@ export function useSlotChoice(
           locationName: gym.name,
         }))
       : [];
-  const ahead = slots.filter((slot) => flow.offer(slot).step !== "past");
+  const ahead = slots.filter((slot) => !hasStarted(slot, flow.now));
   const slot =
     ahead.find(({ startAt }) => startAt === wanted.startAt) ??
     ahead.find(({ state }) => state === "free");

@@ -6,6 +6,7 @@ import { useReduceMotion } from "../../../../hooks/useReduceMotion";
 import { useI18n } from "../../../../i18n";
 import { size, space } from "../../../../theme";
 import { weekdayOf } from "../../../../utils/dates";
+import type { SlotChoice } from "../useSlotChoice";
 import { Tile } from "./Tile";
 
 const DAYS_KEPT_BEHIND = 2;
@@ -13,11 +14,11 @@ const DAYS_KEPT_BEHIND = 2;
 interface DayStripProps {
   days: SlotDay[];
   value: string;
-  onChange: (date: string) => void;
+  onChoose: (choice: SlotChoice) => void;
 }
 
 /** Every day open for booking, with how much is free. It scrolls to keep the chosen day in view. */
-export function DayStrip({ days, value, onChange }: DayStripProps) {
+export function DayStrip({ days, value, onChoose }: DayStripProps) {
   const { t, format } = useI18n();
   const strip = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
@@ -48,7 +49,8 @@ export function DayStrip({ days, value, onChange }: DayStripProps) {
           label={`${format.day(day.date)}, ${summary(day)}`}
           look={day.freeCount > 0 ? "open" : "shut"}
           selected={day.date === value}
-          onPress={() => onChange(day.date)}
+          date={day.date}
+          onChoose={onChoose}
           style={styles.day}
         />
       ))}

@@ -5,6 +5,7 @@ import { useI18n } from "../../../../i18n";
 import { space } from "../../../../theme";
 import type { ListedSlot, Offer } from "../offers";
 import { groupByDayPart } from "../slotTimes";
+import type { SlotChoice } from "../useSlotChoice";
 import { useSlotWords } from "../useSlotWords";
 import { Tile } from "./Tile";
 
@@ -21,7 +22,7 @@ interface SlotGridProps {
   slots: ListedSlot[];
   offer: (slot: ListedSlot) => Offer;
   chosen?: ListedSlot;
-  onChoose: (slot: ListedSlot) => void;
+  onChoose: (choice: SlotChoice) => void;
 }
 
 /** A day's slots by time of day. It opens at the first free one, with those before it folded away. */
@@ -83,7 +84,9 @@ export function SlotGrid({ slots, offer, chosen, onChoose }: SlotGridProps) {
                     label={`${time}, ${word}`}
                     look={LOOKS[state]}
                     selected={slot === chosen}
-                    onPress={() => onChoose(slot)}
+                    date={slot.date}
+                    startAt={slot.startAt}
+                    onChoose={onChoose}
                     style={styles.fill}
                   />
                 </View>

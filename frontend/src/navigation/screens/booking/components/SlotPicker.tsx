@@ -35,7 +35,7 @@ export function SlotPicker({ choice, flow, onChoose }: SlotPickerProps) {
           .filter((each) => each.freeCount > 0)
           .map(({ date }) => date)}
       />
-      <DayStrip days={days} value={day.date} onChange={chooseDay} />
+      <DayStrip days={days} value={day.date} onChoose={onChoose} />
       {zoneNote ? <Text variant="caption">{zoneNote}</Text> : null}
       <QueryView query={choice.slotsQuery}>
         {() =>
@@ -47,7 +47,7 @@ export function SlotPicker({ choice, flow, onChoose }: SlotPickerProps) {
               slots={slots}
               offer={flow.offer}
               chosen={choice.slot}
-              onChoose={({ date, startAt }) => onChoose({ date, startAt })}
+              onChoose={onChoose}
             />
           )
         }

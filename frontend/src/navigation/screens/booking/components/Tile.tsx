@@ -1,7 +1,10 @@
+import { memo } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { pressedState, Tappable, Text } from "../../../../components";
 import { haptics } from "../../../../device/haptics";
 import { radius, size, space, stroke, useTheme } from "../../../../theme";
+
+import type { SlotChoice } from "../useSlotChoice";
 
 const LOOKS = {
   open: { fill: "card", border: "border", text: "ink", detail: "secondary" },
@@ -31,26 +34,30 @@ interface TileProps {
   label: string;
   look: TileLook;
   selected: boolean;
-  onPress: () => void;
+  date: string;
+  startAt?: string;
+  onChoose: (choice: SlotChoice) => void;
   style?: StyleProp<ViewStyle>;
 }
 
-/** A day or a slot to choose. */
-export function Tile({
+/** A day or a slot to choose. Some sixty are on screen while the grid refreshes, so each is drawn again only when it changes. */
+export const Tile = memo(function Tile({
   overline,
   title,
   detail,
   label,
   look,
   selected,
-  onPress,
+  date,
+  startAt,
+  onChoose,
   style,
 }: TileProps) {
   const { colors } = useTheme();
   const shade = LOOKS[selected ? "chosen" : look];
   const choose = () => {
     haptics.tick();
-    onPress();
+    onChoose({ date, startAt });
   };
   return (
     <Tappable
@@ -81,7 +88,7 @@ export function Tile({
       </Text>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {
