@@ -16,6 +16,12 @@ const pickerOf = (gym, day = 2) =>
 const card = (page: Page, time: string) =>
   page.getByRole("group", { name: new RegExp(`^Golf, .*${time}`) });
 
+const closeOn = (api, gym, day: number) =>
+  api.call(locationAdminRoutes.changeLocation, {
+    params: { id: gym.id },
+    body: { closedDates: [gym.day(day)] },
+  });
+
 async function press(page: Page, ...names: (string | RegExp)[]) {
   for (const name of names) await button(page, name).click();
 }
@@ -63,6 +69,8 @@ test("four presses lead from Home to a booking, which can be saved, cancelled an
   api,
 }) => {
   const gym = await bookingGym(api, [...BOOKABLE_TYPES], { name: "Nakano" });
+  // The picker then opens on tomorrow, so no slot starts during the test.
+  await closeOn(api, gym, 0);
   const member = await api.makeMember(gym.id);
   await signIn(page, member);
   await page.evaluate(() => {
@@ -107,10 +115,7 @@ test("a limit is explained before the tap, and a move hands the old slot to the 
     name: "Meguro",
     openHours: DAYTIME,
   });
-  await api.call(locationAdminRoutes.changeLocation, {
-    params: { id: gym.id },
-    body: { closedDates: [gym.day(3)] },
-  });
+  await closeOn(api, gym, 3);
   const [holder, waiter] = await api.makeMembers(2, gym.id);
   const other = await newDevice();
   await signIn(other, waiter, pickerOf(gym));

@@ -218,8 +218,8 @@ describe.runIf(postgresUrl)("races between two server processes", async () => {
   it("shows one process's booking in the other's slots", async () => {
     const gym = await bookingGym(client);
     const first = async () =>
-      (await gym.slots(gym.day(1), "golf", second.client))[0].state;
-    expect(await first()).toBe("free");
+      (await gym.slots(gym.day(1), "golf", second.client))[0]?.state;
+    await expect.poll(first).toBe("free");
     await gym.book(await client.makeMember(), gym.at(1, "00:00"));
     await expect.poll(first).toBe("taken");
   });

@@ -280,7 +280,7 @@ export const booking = defineStrings({
       booked: "予約中",
       attended: "利用済み",
       no_show: "来店なし",
-      cancelled: "キャンセル",
+      cancelled: "キャンセル済み",
     },
     causes: {
       closure: "休業のためキャンセル",

@@ -19,7 +19,8 @@ export function FoundSlotRow({
   const { locationName, distanceKm, expectedLevel } = found;
   const facts = [
     locationName,
-    t("booking.find.km", { km: format.number(distanceKm, 1) }),
+    distanceKm > 0 &&
+      t("booking.find.km", { km: format.number(distanceKm, 1) }),
     expectedLevel && t(`booking.find.expected.${expectedLevel}`),
   ];
 
