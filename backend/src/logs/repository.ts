@@ -1,6 +1,6 @@
 import { sql, type Insertable, type Kysely, type Selectable } from "kysely";
 import type { Db, Tables } from "../db/tables";
-import type { LogColumns } from "./tables";
+import type { LogColumns, LogKey } from "./tables";
 
 export type LogTable = {
   [Name in keyof Tables]: Tables[Name] extends LogColumns ? Name : never;
@@ -12,11 +12,6 @@ export type OwnColumns<Table extends LogTable> = Omit<
   Insertable<Tables[Table]>,
   keyof LogColumns
 >;
-
-export interface LogKey {
-  memberId: string;
-  id: string;
-}
 
 interface Slice {
   from?: string;

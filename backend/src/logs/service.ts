@@ -8,11 +8,11 @@ import { found } from "../http/apiError";
 import { readCursor, toPage } from "../http/paging";
 import {
   LogRepository,
-  type LogKey,
   type LogRow,
   type LogTable,
   type OwnColumns,
 } from "./repository";
+import type { LogKey } from "./tables";
 
 export interface LogDefinition<Table extends LogTable, Log> {
   table: Table;

@@ -1,5 +1,10 @@
 import type { Generated } from "kysely";
 
+export interface LogKey {
+  memberId: string;
+  id: string;
+}
+
 /** What the table of every log has. Its primary key is (member_id, id). */
 export interface LogColumns {
   memberId: string;

@@ -4,7 +4,7 @@ import type { MemberService } from "../accounts/memberService";
 import type { Platform } from "../app/platform";
 import type { Db } from "../db/tables";
 import { transact } from "../db/transaction";
-import type { LogKey } from "../logs/repository";
+import type { LogKey } from "../logs/tables";
 import { LogService } from "../logs/service";
 import { localDayAt } from "../time/localDay";
 import { reviewPhotoOfMeal } from "./photoRepository";

@@ -62,6 +62,12 @@ test("a photo is stored small and upright, without its position", async () => {
   ]);
 });
 
+test("a see-through grey WebP is accepted too", async () => {
+  const as = await client.makeMember();
+  const webp = await flat(9, 9).greyscale().ensureAlpha(0.5).webp().toBuffer();
+  expect((await send(as, photoForm(webp))).status).toBe(201);
+});
+
 test("another member can neither see nor read a photo, even by naming it in a meal", async () => {
   const [owner, as] = await client.makeMembers(2);
   const params = { photoRef: await upload(owner!) };

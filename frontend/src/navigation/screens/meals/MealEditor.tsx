@@ -16,7 +16,6 @@ import {
   Text,
 } from "../../../components";
 import { haptics } from "../../../device/haptics";
-import { photoFiles } from "../../../device/photos/files";
 import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useToday } from "../../../hooks/useToday";
@@ -45,8 +44,8 @@ export function MealEditor({ meal, isNew, note }: MealEditorProps) {
   });
   const { control, formState } = form;
   const rows = useFieldArray({ control, name: "items" });
-  const unsavedPhoto = isNew ? meal.localPhoto : undefined;
-  const guard = useLeaveGuard(formState.isDirty || Boolean(unsavedPhoto));
+  const hasNewPhoto = Boolean(isNew && meal.localPhoto);
+  const guard = useLeaveGuard(formState.isDirty || hasNewPhoto);
 
   const save = form.handleSubmit(async ({ date, time, items }) => {
     const eatenAt = moment(`${date}T${time}`).toISOString();
@@ -66,10 +65,6 @@ export function MealEditor({ meal, isNew, note }: MealEditorProps) {
     setDeleting(false);
     await mealLog.remove(meal);
     showToast(t("meals.editor.deleted"));
-    guard.leave();
-  }
-  function discard() {
-    if (unsavedPhoto) void photoFiles.remove(unsavedPhoto);
     guard.leave();
   }
 
@@ -153,7 +148,7 @@ export function MealEditor({ meal, isNew, note }: MealEditorProps) {
         title={t("meals.editor.discardTitle")}
         confirmLabel={t("meals.editor.discard")}
         cancelLabel={t("meals.editor.keep")}
-        onConfirm={discard}
+        onConfirm={guard.leave}
         onClose={guard.stay}
       />
     </Screen>

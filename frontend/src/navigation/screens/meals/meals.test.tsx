@@ -33,6 +33,7 @@ jest.mock("expo-image-picker", () => ({
 jest.mock("../../../device/photos/files", () => ({
   photoFiles: {
     keep: jest.fn(),
+    remove: jest.fn(),
     uriOf: async () => null,
     partOf: async () => "bytes",
   },
@@ -63,7 +64,7 @@ test("a picked photo is shrunk by its longer side and kept", async () => {
   });
 });
 
-test("a recognition that times out opens the empty editor", async () => {
+test("a recognition that times out opens the empty editor, and leaving it removes the photo", async () => {
   fakeServer({
     "POST /media": { photoRef: "a" },
     "POST /meals/recognize": TIMEOUT,
@@ -74,6 +75,8 @@ test("a recognition that times out opens the empty editor", async () => {
     await screen.findByText("We couldn't read this photo"),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("");
+  screen.unmount();
+  expect(photoFiles.remove).toHaveBeenCalledWith("lunch");
 });
 
 test("a queued meal waits for its photo's upload, and goes without a photo that is refused", async () => {
