@@ -185,9 +185,16 @@ test("a prospect's Book leads through sign-up, and a restart, back to that slot"
   api,
 }) => {
   const gym = await bookingGym(api, ["golf"], { name: "Prospect Gym" });
-  await page.goto(
-    `/app/book?locationId=${gym.id}&type=golf&date=${gym.day(1)}`,
-  );
+  await page.goto("/app/");
+  await press(page, "Browse gyms");
+  await page.getByRole("searchbox").fill("Prospect Gym");
+  await press(page, /Prospect Gym/);
+  await press(page, /^Book Golf/i);
+  await page
+    .getByRole("group", { name: "Day" })
+    .getByRole("button")
+    .nth(1)
+    .click();
   await press(page, /^10:00/);
   await press(page, "Join to book");
   const account = await fillDetails(page);
