@@ -6,14 +6,21 @@ import {
   type Occupancy,
 } from "@gym/contract/crowding/occupancy";
 import type { ExactOccupancy } from "@gym/contract/staff/gates";
+import { LRUCache } from "lru-cache";
 import type { Platform } from "../app/platform";
 import type { GateService } from "../gates/service";
 import { found } from "../http/apiError";
 import type { LocationDirectory } from "../locations/directoryService";
 import type { HeadcountService } from "./headcountService";
 
+// A page of search results writes the same few minutes many times over.
+const minuteTexts = new LRUCache<number, string>({
+  max: 100,
+  memoMethod: (minute) => new Date(minute * MINUTE).toISOString(),
+});
+
 const toMinute = (at: number | null) =>
-  at === null ? null : new Date(at - (at % MINUTE)).toISOString();
+  at === null ? null : minuteTexts.memo(Math.floor(at / MINUTE));
 
 function earliest(times: (Date | null)[]): number | null {
   const known = times.filter((time) => time !== null).map(Number);

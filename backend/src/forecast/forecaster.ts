@@ -132,7 +132,7 @@ export class Forecaster {
         usual: mood.usual * kept + expected.usual,
       };
     });
-    const past = { ...expected, at, count, surprise, scale, moods };
+    const past = Object.assign(expected, { at, count, surprise, scale, moods });
     this.past.push(past);
     this.pastByTime.set(at, past);
     if (holiday) return;

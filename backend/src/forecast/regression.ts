@@ -8,18 +8,21 @@ const DRIFT = 4e-6;
  * so that what is minimised comes close to the absolute error.
  */
 export class Regression {
+  private readonly weights: Float64Array;
+  /** It is symmetric, so only the lower triangle is kept, row after row. */
   private readonly covariance: Float64Array;
   private readonly gain: Float64Array;
 
   /** `variance` says how far the weights are expected to lie from those given. */
-  constructor(
-    private readonly weights: number[],
-    variance: number,
-  ) {
-    const size = weights.length;
-    this.gain = new Float64Array(size);
-    this.covariance = new Float64Array(size * size);
-    for (let i = 0; i < size; i++) this.covariance[i * size + i] = variance;
+  constructor(weights: number[], variance: number) {
+    this.weights = Float64Array.from(weights);
+    this.gain = new Float64Array(weights.length);
+    this.covariance = Float64Array.from(
+      weights.flatMap((_, row) => [
+        ...new Array<number>(row).fill(0),
+        variance,
+      ]),
+    );
   }
 
   predict(inputs: number[]): number {
@@ -32,21 +35,24 @@ export class Regression {
   learn(inputs: number[], target: number): void {
     const { weights, covariance, gain } = this;
     const size = weights.length;
+    for (let i = 0, cell = 0; i < size; i++) {
+      const input = inputs[i]!;
+      let sum = 0;
+      for (let j = 0; j < i; j++, cell++) {
+        sum += covariance[cell]! * inputs[j]!;
+        gain[j]! += covariance[cell]! * input;
+      }
+      gain[i] = sum + covariance[cell++]! * input;
+    }
+
     const error = target - this.predict(inputs);
     let doubt = Math.max(SMALL_ERROR, Math.abs(error));
-    for (let i = 0; i < size; i++) {
-      let sum = 0;
-      for (let j = 0; j < size; j++)
-        sum += covariance[i * size + j]! * inputs[j]!;
-      gain[i] = sum;
-      doubt += sum * inputs[i]!;
-    }
-    for (let i = 0; i < size; i++) {
+    for (let i = 0; i < size; i++) doubt += gain[i]! * inputs[i]!;
+    for (let i = 0, cell = 0; i < size; i++) {
       const step = gain[i]! / doubt;
       weights[i]! += step * error;
-      for (let j = 0; j < size; j++)
-        covariance[i * size + j]! -= step * gain[j]!;
-      covariance[i * size + i]! += DRIFT;
+      for (let j = 0; j <= i; j++) covariance[cell++]! -= step * gain[j]!;
+      covariance[cell - 1]! += DRIFT;
     }
   }
 }

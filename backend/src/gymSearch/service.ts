@@ -48,10 +48,13 @@ const nextChangeOf = remembered(({ changesAt }: OpenState, zone: string) =>
       },
 );
 
+const hasAll = (text: string, words: string[]) =>
+  words.every((word) => text.includes(word));
+
 function matcher({ q = "", facility, openNow }: GymFilters, now: number) {
   const words = searchWords(q);
   return (location: GymLocation): boolean =>
-    words.every((word) => textOf(location).includes(word)) &&
+    (words.length === 0 || hasAll(textOf(location), words)) &&
     (!facility || location.facilities.some(({ type }) => type === facility)) &&
     (!openNow || openStateAt(location, now).open);
 }

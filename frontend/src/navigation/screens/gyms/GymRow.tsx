@@ -1,6 +1,7 @@
 import type { Occupancy } from "@gym/contract/crowding/occupancy";
 import type { GymSummary } from "@gym/contract/locations/search";
 import { StackActions, useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { Card, LiveCrowd, Row, Stack, Text } from "../../../components";
 import { useI18n } from "../../../i18n";
@@ -20,7 +21,13 @@ interface GymRowProps {
   overline?: string;
 }
 
-export function GymRow({ gym, occupancy, now, overline }: GymRowProps) {
+/** Memoised, since one gym's change renders the whole list. */
+export const GymRow = memo(function GymRow({
+  gym,
+  occupancy,
+  now,
+  overline,
+}: GymRowProps) {
   const words = useI18n();
   const openGym = useOpenGym();
   const facts = [
@@ -43,7 +50,7 @@ export function GymRow({ gym, occupancy, now, overline }: GymRowProps) {
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // With large text the crowding drops to a line of its own.
