@@ -24,6 +24,7 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: "Wheels",
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock("expo-video", () => ({}));
 jest.mock("react-native-ble-plx", () => ({}));
 jest.mock(
   "react-native-health-connect",
