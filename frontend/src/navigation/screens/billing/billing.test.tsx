@@ -16,7 +16,6 @@ jest.mock("expo-web-browser", () => ({
   openBrowserAsync: jest.fn(() => new Promise(() => {})),
   dismissBrowser: jest.fn(),
 }));
-jest.setTimeout(60_000);
 
 const PATIENTLY = { timeout: 20_000 };
 const CARD = {

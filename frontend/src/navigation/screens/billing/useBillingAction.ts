@@ -3,6 +3,7 @@ import { useRef, useState } from "react";
 import { api } from "../../../api/api";
 import { toFailure, type Failure } from "../../../api/failure";
 import { membershipReceived } from "../../../api/membershipService";
+import { saveCache } from "../../../store/savedCache";
 import { useAppDispatch } from "../../../store/store";
 
 const FOLLOWS_MEMBERSHIP = ["Membership", "Offer", "Payments", "Bookings"];
@@ -23,6 +24,8 @@ export function useBillingAction(onDone?: () => void) {
     const failure = await change().then((membership) => {
       onDone?.();
       dispatch(membershipReceived(membership));
+      // The next launch picks its first screen from this.
+      void saveCache();
       return undefined;
     }, toFailure);
     // After a timeout the change may have been made all the same.
