@@ -6,14 +6,17 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";
 import { authRoutes } from "@gym/contract/accounts/auth";
+import { catalogueRoutes } from "@gym/contract/training/catalogue";
 import { globSync } from "tinyglobby";
 import { spawnServer } from "../backend/test/serverProcess";
 import manifest from "../package.json";
-import { npm } from "./lib/commands";
+import { npm, tool } from "./lib/commands";
 import { projectRoot } from "./lib/project";
 
 const folder = mkdtempSync(join(tmpdir(), "gym-package-"));
 process.on("exit", () => rmSync(folder, { recursive: true, force: true }));
+
+const command = join(folder, "node_modules/.bin", manifest.name);
 
 async function pack(): Promise<string> {
   await npm(["pack", "--silent", "--pack-destination", folder]);
@@ -56,7 +59,7 @@ async function checkSandbox() {
   process.chdir(folder);
   const { url, client, stop } = await spawnServer(
     { PORT: "0" },
-    { program: [join(folder, "node_modules/.bin", manifest.name)] },
+    { program: [command] },
   );
   await fetchText(`${url}/health`);
   for (const page of ["app", "staff", "gate"])
@@ -64,14 +67,8 @@ async function checkSandbox() {
   const { paths } = JSON.parse(await fetchText(`${url}/openapi.json`));
   assert(authRoutes.signUp.path in paths, "The API reference lacks sign-up");
 
-  const body = {
-    name: "Member A",
-    birthDate: "1990-01-01",
-    email: "member-a@gym.example",
-    password: "five minutes a day",
-  };
-  const { member } = await client.call(authRoutes.signUp, { body });
-  assert.equal(member.email, body.email);
+  const clips = (await client.call(catalogueRoutes.machines)).items;
+  for (const { videoUrl } of clips) await fetchText(new URL(videoUrl, url));
   assert.equal(await stop(), 0, "The server did not stop cleanly");
 }
 
@@ -79,4 +76,7 @@ const fromGit = process.argv.includes("--git");
 await install(fromGit ? `git+${pathToFileURL(projectRoot)}` : await pack());
 checkContents();
 await checkSandbox();
-console.log("✓ The installed package serves its pages and signs a member up.");
+await tool("playwright", ["test", "--config=e2e", "mainJob"], {
+  env: { E2E_PROGRAM: command },
+});
+console.log("✓ The installed package serves its pages and runs the main job.");

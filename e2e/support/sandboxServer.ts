@@ -2,16 +2,20 @@ import type { Environment } from "../../backend/src/config/settings";
 import { spawnServer } from "../../backend/test/serverProcess";
 import { scratchStorage } from "../../backend/test/storage";
 
+/** The installed package's command, when that is what is being checked. */
+const installed = process.env.E2E_PROGRAM;
+
 /** The built server, as `npm start` runs it, on empty storage of its own. */
 export async function startSandboxServer(settings: Environment = {}) {
   const storage = await scratchStorage();
   const environment = { ...storage.environment, ...settings };
-  const server = await spawnServer(environment, { built: true }).catch(
-    async (error: unknown) => {
-      await storage.remove();
-      throw error;
-    },
-  );
+  const server = await spawnServer(environment, {
+    built: true,
+    ...(installed && { program: [installed] }),
+  }).catch(async (error: unknown) => {
+    await storage.remove();
+    throw error;
+  });
   return {
     ...server,
     environment,
