@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { SECOND } from "@gym/contract/core/durations";
 import { parseArgs } from "node:util";
 import { startProduction } from "./app/production";
 import type { Server } from "./app/server";
@@ -9,14 +10,30 @@ const USAGE = `Usage: convenience-store-gym <command>
 
   sandbox [--lan]   Run everything with test payments. --lan also serves phones on this network.
   serve             Run in production.
+  backup FILE       Write the database, photos and videos to one new file.
+  restore FILE      Load such a file into an empty database and DATA_DIR.
 
-Settings come from the environment; see docs/settings.md.`;
+Settings come from the environment; see docs/settings.md. backup and restore use
+DATABASE_URL (the embedded database when it is not set) and DATA_DIR.`;
+
+const STOP_LIMIT = 25 * SECOND;
+
+async function stopAndExit(server: Server): Promise<void> {
+  const { log } = server.platform;
+  setTimeout(() => {
+    log.error("Work was still going on; exiting without it");
+    process.exit(1);
+  }, STOP_LIMIT);
+  await server.stop();
+  log.info("Stopped");
+  log.flush(() => process.exit(0));
+}
 
 function stopOnSignal(server: Server): void {
   let stopping: Promise<void> | undefined;
   for (const signal of ["SIGINT", "SIGTERM"]) {
     process.on(signal, () => {
-      stopping ??= server.stop().then(() => process.exit(0));
+      stopping ??= stopAndExit(server);
     });
   }
 }
@@ -30,7 +47,8 @@ async function run(): Promise<void> {
     },
   });
   if (values.help) return console.log(USAGE);
-  switch (positionals[0]) {
+  const [command, file] = positionals;
+  switch (command) {
     case "sandbox": {
       const settings = readSettings("sandbox", {
         ...process.env,
@@ -43,6 +61,13 @@ async function run(): Promise<void> {
       return stopOnSignal(
         await startProduction(readSettings("production", process.env)),
       );
+    case "backup":
+    case "restore": {
+      if (!file || positionals.length > 2) throw new StartupError(USAGE);
+      const commands = await import("./backup/commands");
+      const settings = readSettings("sandbox", process.env);
+      return console.log(await commands[command](settings, file));
+    }
     default:
       throw new StartupError(USAGE);
   }

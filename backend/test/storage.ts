@@ -4,11 +4,14 @@ import { join } from "node:path";
 import { ADMIN } from "./client";
 import { postgresUrl, scratchDatabase } from "./database";
 
-/** Settings for a server with storage of its own: a scratch database on PostgreSQL when there is one, else an embedded one. */
-export async function scratchStorage({ embedded = !postgresUrl } = {}) {
+/** Settings for a server with storage of its own: a scratch database on PostgreSQL when there is one, else an embedded one. `blank` leaves out even the tables. */
+export async function scratchStorage({
+  embedded = !postgresUrl,
+  blank = false,
+} = {}) {
   const folder = mkdtempSync(join(tmpdir(), "gym-test-"));
   const database = embedded ? undefined : await scratchDatabase();
-  if (embedded && process.env.TEST_EMBEDDED_TEMPLATE)
+  if (embedded && !blank && process.env.TEST_EMBEDDED_TEMPLATE)
     cpSync(process.env.TEST_EMBEDDED_TEMPLATE, folder, { recursive: true });
   return {
     environment: {

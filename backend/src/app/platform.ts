@@ -26,13 +26,21 @@ export interface Platform extends Foundation {
   publicUrl(): string;
 }
 
-function createLog({ LOG_LEVEL, mode }: Settings): Logger {
+// Past `maxLength` lines are dropped, so that a stuck log reader cannot grow memory.
+const BATCHED = {
+  sync: false,
+  minLength: 4096,
+  periodicFlush: 200,
+  maxLength: 16 * 1024 * 1024,
+};
+
+export function createLog({ LOG_LEVEL, mode }: Settings): Logger {
   const level = LOG_LEVEL ?? (mode === "sandbox" ? "warn" : "info");
   // PostgreSQL quotes the refused row in these fields of an error.
   const redact = ["err.detail", "err.where", "err.params"];
   return pino(
     { level, redact },
-    pino.destination({ sync: mode === "sandbox" }),
+    pino.destination(mode === "sandbox" ? { sync: true } : BATCHED),
   );
 }
 
@@ -54,7 +62,7 @@ export async function openFoundation(settings: Settings): Promise<Foundation> {
       settings,
       log,
       secret,
-      bus: new Bus(settings.DATABASE_URL, log),
+      bus: new Bus(database.watchdog?.connection, log),
     };
   } catch (error) {
     await database.close();

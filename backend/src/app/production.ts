@@ -30,6 +30,14 @@ export async function startProduction(settings: Settings): Promise<Server> {
     console.error(
       `The first staff account, shown only now: ${firstAdmin.email} ${password}`,
     );
+  if (!providers.mailer)
+    console.error(
+      "SMTP_URL is not set: no e-mail goes out, so no address can be verified and no password reset by e-mail.",
+    );
+  if (!providers.texts)
+    console.error(
+      "TEXT_GATEWAY_URL is not set: no text goes out, so nobody can join or sign in by phone number.",
+    );
   await server.listen();
   server.sweeper.start();
   console.error(`Serving ${server.url()}/app/`);

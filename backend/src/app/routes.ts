@@ -46,10 +46,10 @@ export function authenticators({
 
 function serviceController(
   api: Api,
-  { db, settings, clock, providers }: Platform,
+  { urgentDb, settings, clock, providers }: Platform,
 ): void {
   api.handle(serviceRoutes.health, async () => {
-    await sql`select 1`.execute(db);
+    await sql`select 1`.execute(urgentDb);
     return { status: "ok" as const };
   });
   api.handle(serviceRoutes.config, () => ({

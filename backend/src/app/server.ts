@@ -1,6 +1,8 @@
+import type { FastifyInstance } from "fastify";
 import type { AddressInfo } from "node:net";
 import { StartupError } from "../config/startupError";
 import { Api } from "../http/api";
+import { Overload } from "../http/overload";
 import { servePages } from "../http/pages";
 import { serveReference } from "../http/reference";
 import { createHttpServer, drain } from "../http/server";
@@ -21,11 +23,27 @@ export interface Server {
   stop(): Promise<void>;
 }
 
+async function listenOn(
+  http: FastifyInstance,
+  host: string,
+  port: number,
+  setting: string,
+): Promise<void> {
+  try {
+    await http.listen({ host, port, backlog: 4096 });
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== "EADDRINUSE") throw error;
+    throw new StartupError(
+      `Port ${port} is in use. Stop what is using it, or set ${setting} to another.`,
+    );
+  }
+}
+
 /** Builds a server that is ready for a mode's own routes, and then for `listen`. */
 export async function assembleServer(
   parts: Omit<Platform, "publicUrl">,
 ): Promise<Server> {
-  const { HOST, PORT, PUBLIC_URL } = parts.settings;
+  const { HOST, PORT, PUBLIC_URL, METRICS_HOST, METRICS_PORT } = parts.settings;
   const platform: Platform = { ...parts, publicUrl: () => PUBLIC_URL ?? url() };
   const services = createServices(platform);
   const lifecycles = lifecyclesOf(services);
@@ -35,7 +53,18 @@ export async function assembleServer(
     platform.log,
   );
   const http = createHttpServer(platform);
-  const api = new Api(http, authenticators(services));
+  const overload = new Overload(platform.log);
+  const api = new Api(http, authenticators(services), overload);
+  const metrics =
+    METRICS_PORT === undefined
+      ? undefined
+      : (await import("../metrics/server")).createMetricsServer({
+          platform,
+          http,
+          overload,
+          sweeper,
+          watcherCount: () => services.watches.watcherCount,
+        });
   await serveReference(http);
   await servePages(http, platform.settings);
   addRoutes(api, platform, services);
@@ -49,18 +78,18 @@ export async function assembleServer(
   }
 
   async function listen(): Promise<void> {
-    try {
-      await http.listen({ host: HOST, port: PORT, backlog: 4096 });
-    } catch (error) {
-      if ((error as NodeJS.ErrnoException).code !== "EADDRINUSE") throw error;
-      throw new StartupError(
-        `Port ${PORT} is in use. Stop what is using it, or set PORT to another.`,
-      );
+    if (metrics) {
+      await listenOn(metrics, METRICS_HOST, METRICS_PORT!, "METRICS_PORT");
+      console.error(`Metrics at ${metrics.listeningOrigin}/metrics`);
     }
+    await listenOn(http, HOST, PORT, "PORT");
+    platform.watchdog?.start();
+    overload.start();
   }
 
   async function stop(): Promise<void> {
-    await Promise.all([drain(http), sweeper.stop()]);
+    await Promise.all([drain(http), sweeper.stop(), metrics?.close()]);
+    overload.stop();
     for (const service of lifecycles) await service.stop?.();
     await platform.bus.stop();
     await platform.close();

@@ -89,7 +89,7 @@ export function createServices(platform: Platform) {
   const crowding = new CrowdingService(platform, directory, gates, headcount);
   const watches = new WatchService(platform, crowding, gates, headcount);
   const entry = new EntryService(
-    platform,
+    { ...platform, db: platform.urgentDb },
     directory,
     gates,
     headcount,

@@ -29,7 +29,7 @@ export class Bus {
   private stopped = false;
 
   constructor(
-    private readonly url: string | undefined,
+    private readonly connection: pg.ClientConfig | undefined,
     private readonly log: Logger,
   ) {}
 
@@ -39,7 +39,7 @@ export class Bus {
 
   /** Call once the change has committed. This process's own subscriber is not told. */
   publish(topic: string, key: string): void {
-    if (!this.url) return;
+    if (!this.connection) return;
     this.unsent.set(
       topic,
       (this.unsent.get(topic) ?? new Set<string>()).add(key),
@@ -49,7 +49,7 @@ export class Bus {
 
   /** Listens first and loads second, so that no change falls between the two. */
   async start(): Promise<void> {
-    if (this.url) await this.listen();
+    if (this.connection) await this.listen();
     await this.reloadAll();
   }
 
@@ -60,12 +60,7 @@ export class Bus {
   }
 
   private async listen(): Promise<void> {
-    const client = new pg.Client({
-      connectionString: this.url,
-      connectionTimeoutMillis: 5 * SECOND,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: 10 * SECOND,
-    });
+    const client = new pg.Client(this.connection);
     client.on("error", (error) =>
       this.log.warn(
         { reason: error.message },

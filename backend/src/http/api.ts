@@ -14,6 +14,7 @@ import type {
   RouteShorthandOptions,
 } from "fastify";
 import { ApiError } from "./apiError";
+import { isEssential, type Overload } from "./overload";
 
 interface StaffCaller {
   staffId: string;
@@ -79,6 +80,7 @@ export class Api {
   constructor(
     readonly http: FastifyInstance,
     private readonly authenticators: Authenticators,
+    private readonly overload: Overload,
   ) {
     http.decorateRequest("caller", null);
   }
@@ -90,6 +92,7 @@ export class Api {
   ): void {
     this.routes.push(route);
     const { access, status = 200 } = route;
+    const mayBeShed = !isEssential(route);
     this.http.route({
       ...options,
       method: route.method,
@@ -101,6 +104,8 @@ export class Api {
           ? []
           : (request, reply) => this.authenticate(access, request, reply),
       handler: (request, reply) => {
+        if (mayBeShed && !this.overload.admit())
+          throw new ApiError(commonErrors.unavailable);
         const { params, query, body, caller } = request;
         reply.code(status);
         const answer = handler({
@@ -111,6 +116,7 @@ export class Api {
           reply,
           ...caller,
         } as HandlerContext<R>);
+        if (answer instanceof Promise) this.overload.track(answer);
         return answer ?? reply.send();
       },
     });

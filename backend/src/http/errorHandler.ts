@@ -3,7 +3,7 @@ import { fieldMessages } from "@gym/contract/core/fieldMessages";
 import { phrase, type Language } from "@gym/contract/core/language";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
-import { isPassingFailure } from "../db/failures";
+import { DatabaseSilent, isPassingFailure } from "../db/failures";
 import { ApiError } from "./apiError";
 import { languageOf } from "./language";
 
@@ -60,9 +60,11 @@ export function answerWithError(
   }
   const refusal = asApiError(error);
   const { status } = refusal.kind;
-  if (status >= 500 && refusal !== error)
+  const route = request.routeOptions.url;
+  if (status >= 500 && refusal !== error && !(error instanceof DatabaseSilent))
     request.log.error(
-      { err: error, route: request.routeOptions.url },
+      // In an outage every request fails alike, and a stack for each would flood the log.
+      status === 503 ? { reason: String(error), route } : { err: error, route },
       "A request failed",
     );
   if (status === 503) reply.header("retry-after", 2);

@@ -62,6 +62,7 @@ export function createHttpServer({
     trustProxy: settings.TRUST_PROXY ?? false,
     bodyLimit: MOST_BODY_BYTES,
     requestTimeout: 120 * SECOND,
+    return503OnClosing: false,
     frameworkErrors: answerWithError,
   });
   acceptEmptyBodies(http);
@@ -70,11 +71,16 @@ export function createHttpServer({
   http.setNotFoundHandler((request, reply) =>
     answerWithError(new ApiError(commonErrors.not_found), request, reply),
   );
+  let isClosing = false;
+  http.addHook("preClose", (done) => {
+    isClosing = true;
+    done();
+  });
   http.addHook("onRequest", (_request, reply, done) => {
     reply
       .header(SERVER_TIME_HEADER, clock.now().getTime())
       .header("x-content-type-options", "nosniff");
-    done();
+    done(isClosing ? new ApiError(commonErrors.unavailable) : undefined);
   });
   // The route's pattern stands for the URL, whose query may hold a position or a name.
   http.addHook("onResponse", (request, reply, done) => {

@@ -14,10 +14,13 @@ export interface Sweep {
 }
 
 const POLL_EVERY = SECOND;
+const LONGEST_PAUSE = 15 * SECOND;
 const RETRY_AFTER = SECOND / 20;
 const MOST_IDLE_RETRIES = 100;
 
 export class Sweeper {
+  /** By name: how many tries in a row have failed, and how long the oldest due work has waited. */
+  readonly health = new Map<string, { failures: number; lateBy: number }>();
   private readonly running = new Map<Sweep, Promise<number>>();
   private readonly stopping = new AbortController();
   private loops: Promise<void>[] = [];
@@ -90,20 +93,31 @@ export class Sweeper {
     return batch;
   }
 
+  /** A sweep that keeps failing is tried less and less often, and logged at its 1st, 2nd, 4th, 8th… failure. */
   private async loop(sweep: Sweep): Promise<void> {
     const { signal } = this.stopping;
+    const health = { failures: 0, lateBy: 0 };
+    this.health.set(sweep.name, health);
     while (!signal.aborted) {
       try {
         const due = await sweep.nextDue();
-        if (due && due <= this.clock.now() && (await this.runBatch(sweep)) > 0)
-          continue;
+        const now = this.clock.now();
+        health.lateBy = Math.max(0, Number(now) - Number(due ?? now));
+        const done = due && due <= now ? await this.runBatch(sweep) : 0;
+        health.failures = 0;
+        if (done > 0) continue;
       } catch (error) {
-        this.log.error(
-          { err: error, sweep: sweep.name },
-          "A sweep failed and will be tried again",
-        );
+        if (Number.isInteger(Math.log2(++health.failures)))
+          this.log.error(
+            { err: error, sweep: sweep.name, failures: health.failures },
+            "A sweep failed and will be tried again",
+          );
       }
-      await sleep(POLL_EVERY, undefined, { signal }).catch(() => undefined);
+      const pause = Math.min(
+        POLL_EVERY * 1.5 ** health.failures,
+        LONGEST_PAUSE,
+      );
+      await sleep(pause, undefined, { signal }).catch(() => undefined);
     }
   }
 }

@@ -166,18 +166,22 @@ export class ReferralService {
   }
 
   private isReturning(db: Db, contacts: Contacts): Promise<boolean> {
+    const { secret, settings } = this.platform;
     return repository.isFormerMember(
       db,
-      this.keysOf(contacts),
+      [secret, ...settings.FORMER_SECRETS].flatMap((each) =>
+        this.keysOf(contacts, each),
+      ),
       this.platform.clock.now(),
     );
   }
 
-  private keysOf({ email, phone }: Contacts): string[] {
+  private keysOf(
+    { email, phone }: Contacts,
+    secret = this.platform.secret,
+  ): string[] {
     return [email, phone].flatMap((address) =>
-      address
-        ? [keyedHash(this.platform.secret, "former member", address)]
-        : [],
+      address ? [keyedHash(secret, "former member", address)] : [],
     );
   }
 }

@@ -7,6 +7,8 @@ import type { Platform } from "../app/platform";
 import type { Db } from "../db/tables";
 import { afterCommit, transact } from "../db/transaction";
 import { ApiError } from "../http/apiError";
+import { retentionSweep } from "../jobs/expirySweep";
+import type { Sweep } from "../jobs/sweeper";
 import { after } from "../time/clock";
 import { digest, keyFor, randomSecret } from "./secrets";
 import * as repository from "./signInRepository";
@@ -26,6 +28,7 @@ interface AccessClaims {
 
 /** Access and refresh tokens, for members and for staff. */
 export class SignInService {
+  readonly sweeps: Sweep[];
   private readonly sign: (claims: AccessClaims) => string;
   private readonly verify: (token: string) => AccessClaims;
   // Remembered until their last access token has died, so that checking one needs no query.
@@ -35,6 +38,13 @@ export class SignInService {
   });
 
   constructor(private readonly platform: Platform) {
+    this.sweeps = [
+      retentionSweep(platform.db, "signIn", {
+        key: "id",
+        from: "revokedAt",
+        keptFor: DAY,
+      }),
+    ];
     const key = keyFor(platform.secret, "access token");
     this.sign = createSigner({ key, algorithm: "HS256", noTimestamp: true });
     // Expiry is judged by the injected clock instead.

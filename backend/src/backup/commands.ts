@@ -1,0 +1,156 @@
+import { existsSync, statSync } from "node:fs";
+import { createLog } from "../app/platform";
+import type { Settings } from "../config/settings";
+import { StartupError } from "../config/startupError";
+import { openDatabase } from "../db/database";
+import { embeddedFolder } from "../db/embedded";
+import { isPassingFailure, isSqlError } from "../db/failures";
+import {
+  appliedMigrations,
+  knownMigrations,
+  lockMigrations,
+  migrate,
+} from "../db/migrate";
+import type { Db } from "../db/tables";
+import {
+  checkArchive,
+  FORMAT,
+  readArchive,
+  writeArchive,
+  type Entry,
+} from "./archive";
+import {
+  fileEntries,
+  removeStoredFiles,
+  storedFiles,
+  writePiece,
+} from "./files";
+import * as repository from "./repository";
+
+const NO_DATABASE =
+  "There is no database to back up. Check DATABASE_URL and DATA_DIR.";
+
+/** What a full disk, a wrong path or a refusing database says is all that the operator needs. */
+function explained(error: unknown): never {
+  const isOutside =
+    isSqlError(error) ||
+    isPassingFailure(error) ||
+    (error as NodeJS.ErrnoException).syscall;
+  throw isOutside
+    ? new StartupError(`That failed, and nothing was changed. ${String(error)}`)
+    : error;
+}
+
+async function inOneTransaction<Result>(
+  settings: Settings,
+  isolation: "repeatable read" | "read committed",
+  work: (tx: Db) => Promise<Result>,
+): Promise<Result> {
+  const { db, close } = await openDatabase(settings, createLog(settings));
+  return db
+    .transaction()
+    .setIsolationLevel(isolation)
+    .execute(async (tx) => {
+      await repository.prepareSession(tx);
+      return work(tx);
+    })
+    .finally(close);
+}
+
+class Tally {
+  private rows = 0;
+  private files = 0;
+  private lastPath?: string;
+
+  async *counting(entries: AsyncIterable<Entry>): AsyncGenerator<Entry> {
+    for await (const entry of entries) {
+      if (entry.kind === "rows") this.rows += entry.rows.length;
+      if (entry.kind === "file" && entry.path !== this.lastPath) {
+        this.files++;
+        this.lastPath = entry.path;
+      }
+      yield entry;
+    }
+  }
+
+  toString(): string {
+    return `${this.rows} rows and ${this.files} files`;
+  }
+}
+
+/** The files are read last, so they include every one whose upload was confirmed before the snapshot. */
+async function* everything(tx: Db, dataDir: string): AsyncGenerator<Entry> {
+  const tables = await repository.tableNames(tx);
+  if (!tables.includes("migration")) throw new StartupError(NO_DATABASE);
+  await repository.holdTables(tx, tables);
+  const migrations = await appliedMigrations(tx);
+  yield { kind: "start", format: FORMAT, migrations };
+  for (const table of tables) yield* repository.rowEntries(tx, table);
+  yield* await repository.sequenceEntries(tx);
+  yield* fileEntries(dataDir);
+  yield { kind: "end" };
+}
+
+export async function backup(settings: Settings, file: string) {
+  const { DATABASE_URL, DATA_DIR } = settings;
+  const existing = statSync(file, { throwIfNoEntry: false });
+  if (existing && (existing.size > 0 || !existing.isFile()))
+    throw new StartupError(`${file} exists already. Choose another name.`);
+  if (!DATABASE_URL && !existsSync(embeddedFolder(DATA_DIR)))
+    throw new StartupError(NO_DATABASE);
+  const tally = new Tally();
+  await inOneTransaction(settings, "repeatable read", (tx) =>
+    writeArchive(file, tally.counting(everything(tx, DATA_DIR))),
+  ).catch(explained);
+  return `Backed up ${tally} to ${file}.`;
+}
+
+/** Builds the tables as the backup knew them, fills them, and then migrates them as any upgrade would. */
+async function load(
+  tx: Db,
+  dataDir: string,
+  migrations: string[],
+  entries: AsyncIterable<Entry>,
+): Promise<void> {
+  await migrate(tx, migrations);
+  await repository.emptyTables(tx, await repository.tableNames(tx));
+  const putConstraintsBack = await repository.liftConstraints(tx);
+  for await (const entry of entries) {
+    if (entry.kind === "rows") await repository.insertRows(tx, entry);
+    if (entry.kind === "sequence") await repository.setSequence(tx, entry);
+    if (entry.kind === "file") await writePiece(dataDir, entry);
+  }
+  await putConstraintsBack();
+  await migrate(tx);
+  await repository.gatherStatistics(tx);
+}
+
+export async function restore(settings: Settings, file: string) {
+  const { DATA_DIR } = settings;
+  const migrations = await checkArchive(file).catch(explained);
+  const known = await knownMigrations();
+  const unknown = migrations.find((name) => !known.includes(name));
+  if (unknown)
+    throw new StartupError(
+      `This backup is newer than this server: it has ${unknown}. Upgrade the server.`,
+    );
+  for await (const path of storedFiles(DATA_DIR))
+    throw new StartupError(
+      `DATA_DIR is not empty: it holds ${path}. Restore into a new folder. Nothing was changed.`,
+    );
+  const tally = new Tally();
+  await inOneTransaction(settings, "read committed", async (tx) => {
+    await lockMigrations(tx);
+    if ((await repository.tableNames(tx)).length > 0)
+      throw new StartupError(
+        "The database is not empty. Restore into a new one, before any server has started on it. Nothing was changed.",
+      );
+    try {
+      await load(tx, DATA_DIR, migrations, tally.counting(readArchive(file)));
+    } catch (error) {
+      await removeStoredFiles(DATA_DIR);
+      throw error;
+    }
+  }).catch(explained);
+  return `Restored ${tally} from ${file}.`;
+}

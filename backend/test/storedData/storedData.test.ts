@@ -1,0 +1,58 @@
+import { authRoutes } from "@gym/contract/accounts/auth";
+import { gateRoutes } from "@gym/contract/entry/scan";
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import { expect, onTestFinished, test } from "vitest";
+import { openFoundation } from "../../src/app/platform";
+import { restore } from "../../src/backup/commands";
+import { readSettings } from "../../src/config/settings";
+import { saveState } from "../../src/db/serverState";
+import { billingOf } from "../billing";
+import { codeOf } from "../door";
+import { startTestServer } from "../server";
+import { scratchStorage } from "../storage";
+import { readBack } from "./readBack";
+
+const versions = readdirSync(import.meta.dirname)
+  .filter((file) => file.endsWith(".backup"))
+  .map((file) => file.replace(".backup", ""));
+
+/** A sandbox's clock runs on while its data lies in a file. */
+async function turnClockBack(settings, to: string) {
+  const { db, close } = await openFoundation(settings);
+  await saveState(db, "clock offset", String(Date.parse(to) - Date.now()));
+  await close();
+}
+
+test.each(versions)(
+  "the data of version %s opens, reads the same and carries on",
+  async (version) => {
+    const name = join(import.meta.dirname, version);
+    const saved = JSON.parse(readFileSync(`${name}.json`, "utf8"));
+    const { environment, remove } = await scratchStorage({ blank: true });
+    onTestFinished(remove);
+    const settings = readSettings("sandbox", environment);
+    await restore(settings, `${name}.backup`);
+    await turnClockBack(settings, saved.at);
+    const { client, stop } = await startTestServer(environment);
+    onTestFinished(stop);
+
+    expect(await readBack(client, saved)).toMatchObject(saved.answers);
+
+    const member = await client.call(authRoutes.refresh, {
+      body: { refreshToken: saved.member.refreshToken },
+    });
+    const scan = await client.call(gateRoutes.scan, {
+      as: saved.gateKey,
+      body: { token: await codeOf(client, member), direction: "in" },
+    });
+    expect(scan.reason).toBe("entered");
+    const billing = billingOf(client, member);
+    await billing.resume();
+    await billing.passPeriodEnd();
+    expect(await billing.payments()).toMatchObject([
+      { state: "paid" },
+      { state: "paid" },
+    ]);
+  },
+);
