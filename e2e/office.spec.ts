@@ -304,11 +304,10 @@ test.describe("with a clock of its own", () => {
       (request) =>
         request.url().endsWith("/admin/refresh") && refreshes.push(request),
     );
-    await press(page, "+ 1 day");
-    await page.getByText("Moved on by 1 day").waitFor();
+    await press(page, "+ 1 month");
+    await page.getByText("Moved on by 1 month").waitFor();
     // One after each of the jump's two steps, however many calls were waiting.
     expect(refreshes).toHaveLength(2);
-    await press(page, "+ 1 month");
     await expect(panel(page, "Outbox")).toContainText(/declined/);
     await snap(page, "office-sandbox");
     await expectAccessible(page);

@@ -86,10 +86,25 @@ const controls = (colors: Palette): Components => ({
       fullWidth: true,
     },
   },
-  MuiInputLabel: {
-    defaultProps: { shrink: true },
+  MuiFormLabel: {
     styleOverrides: { root: { ...overline, fontSize: "0.9375rem" } },
   },
+  MuiInputLabel: { defaultProps: { shrink: true } },
+  MuiPaginationItem: {
+    styleOverrides: {
+      root: {
+        minWidth: TARGET,
+        height: TARGET,
+        margin: 0,
+        borderRadius: radius.round,
+        "&.Mui-selected, &.Mui-selected:hover": {
+          background: colors.ink,
+          color: colors.onInk,
+        },
+      },
+    },
+  },
+  RaPaginationActions: { defaultProps: { siblingCount: 0 } },
   MuiFilledInput: {
     defaultProps: { disableUnderline: true },
     styleOverrides: {

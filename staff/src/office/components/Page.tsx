@@ -128,13 +128,12 @@ export const EmptyBox = ({ children }: { children: ReactNode }) => (
   <Box
     sx={{
       m: 2.5,
-      mt: 0,
       p: 2.5,
       border: "1.5px dashed",
       borderColor: "app.border",
       borderRadius: radius.row,
       textAlign: "center",
-      "&:first-of-type": { mt: 2.5 },
+      "section &": { mt: 0 },
     }}
   >
     <Note>{children}</Note>
@@ -154,7 +153,7 @@ export const Facts = ({ facts }: { facts: Record<string, ReactNode> }) => (
     }}
   >
     {Object.entries(facts)
-      .filter(([, value]) => value)
+      .filter(([, value]) => Boolean(value))
       .flatMap(([label, value]) => [
         <Box key={label} component="dt" sx={{ color: "text.secondary" }}>
           {label}

@@ -123,7 +123,10 @@ export const Named = ({
       <MuiLink
         component={Link}
         to={to}
-        sx={{ textDecorationColor: (theme) => theme.palette.app.border }}
+        sx={{
+          textDecorationColor: (theme) => theme.palette.app.secondary,
+          textUnderlineOffset: 3,
+        }}
       >
         {name}
       </MuiLink>

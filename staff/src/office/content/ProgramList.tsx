@@ -60,7 +60,7 @@ const { addButton, actionsColumn } = editorsOf<Program>({
       <BothLanguages source="title" label="Title" />
       <BothLanguages source="summary" label="Summary" multiline />
       <ArrayInput source="items" label="Exercises, in order">
-        <SimpleFormIterator disableClear>
+        <SimpleFormIterator fullWidth disableClear>
           <BothLanguages source="exercise" label="Exercise" />
           <Fields least={110}>
             <MachineInput />

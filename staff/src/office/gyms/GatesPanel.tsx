@@ -47,6 +47,7 @@ const KeyDialog = ({
       <TextField
         label="Key"
         value={gateKey}
+        sx={{ "& input": { fontFamily: "monospace" } }}
         onFocus={(event) => event.target.select()}
         slotProps={{ htmlInput: { readOnly: true } }}
       />

@@ -19,6 +19,7 @@ function NewGymButton() {
   return (
     <FormButton
       variant="contained"
+      wide
       title="Open a gym"
       submitLabel="Open the gym"
       intro="Members can find it as soon as you save. It starts with its machines; add booths and a gate next."

@@ -50,6 +50,7 @@ export const HoursPanel = ({ gym }: { gym: GymLocation }) => (
     actions={
       <FormButton
         label="Edit"
+        wide
         title="Edit hours"
         schema={locationFieldsSchema.pick({ openHours: true })}
         record={gym}

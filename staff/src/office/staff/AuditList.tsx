@@ -37,7 +37,9 @@ function Subject({
 }
 
 function Change({ change }: AuditEntry) {
-  const lines = Object.entries(change).map(([field, value]) => (
+  // The record's column already names the gym.
+  const { locationId, ...fields } = change;
+  const lines = Object.entries(fields).map(([field, value]) => (
     <Note key={field}>
       {field}: {typeof value === "string" ? value : JSON.stringify(value)}
     </Note>
