@@ -29,6 +29,11 @@ const GOAL_WORDS: Record<Goal, string> = {
   home: "Home menu",
 };
 
+// Otherwise they appear only under the mouse, out of a keyboard's reach.
+const ALWAYS_SHOW_BUTTONS = {
+  "&& .RaSimpleFormIterator-action": { visibility: "visible" },
+};
+
 function MachineInput() {
   const { data, isPending } = useRoute(machineAdminRoutes.list);
   const choices = data?.items.map(({ id, name }) => ({ id, name: name.en }));
@@ -60,10 +65,10 @@ const { addButton, actionsColumn } = editorsOf<Program>({
       <BothLanguages source="title" label="Title" />
       <BothLanguages source="summary" label="Summary" multiline />
       <ArrayInput source="items" label="Exercises, in order">
-        <SimpleFormIterator fullWidth disableClear>
+        <SimpleFormIterator fullWidth disableClear sx={ALWAYS_SHOW_BUTTONS}>
           <BothLanguages source="exercise" label="Exercise" />
+          <MachineInput />
           <Fields least={110}>
-            <MachineInput />
             <NumberInput source="sets" label="Sets" />
             <NumberInput source="reps" label="Reps" />
             <NumberInput source="weightKg" label="Kg" />
