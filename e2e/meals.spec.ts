@@ -1,6 +1,6 @@
 import { mealRoutes } from "@gym/contract/meals/meal";
 import type { Page } from "@playwright/test";
-import { existsSync } from "node:fs";
+import { existsSync, readFileSync } from "node:fs";
 import { packagePath } from "../backend/src/config/paths";
 import { emptyTablePicture, orangesPicture } from "../backend/test/photos";
 import { expect, expectAccessible, signIn, snap, test } from "./support";
@@ -69,6 +69,14 @@ test("acceptance check 8: a photo that cannot be read opens an empty editor, and
   await expect(page.getByRole("img", { name: "Meal photo" })).toBeVisible();
   await snap(page, "meals-day");
   await expectAccessible(page);
+
+  await page.goto("/app/account");
+  const download = page.waitForEvent("download");
+  await button(page, "Export my meal photos").click();
+  const [{ photoRef }] = (await api.call(mealRoutes.list, { as })).items;
+  expect(readFileSync(await (await download).path(), "latin1")).toContain(
+    `${photoRef}.jpg`,
+  );
 });
 
 test("recognised items are reviewed and added to from the food table, and the meal is deleted", async ({

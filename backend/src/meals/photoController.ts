@@ -42,6 +42,9 @@ export function photoController(
     const jpeg = await photos.read(memberId, params.photoRef);
     return reply.type("image/jpeg").send(jpeg);
   });
+  api.handle(photoRoutes.downloadAll, async ({ memberId, reply }) =>
+    reply.type("application/zip").send(await photos.archive(memberId)),
+  );
   api.handle(photoRoutes.recognize, async ({ memberId, body, request }) => ({
     items: await recognition.recognise(
       memberId,

@@ -1,6 +1,5 @@
 import { DAY } from "@gym/contract/core/durations";
-import { routeUrl } from "@gym/contract/core/route";
-import { photoRoutes } from "@gym/contract/meals/photos";
+import { makeZip } from "client-zip";
 import { randomUUID } from "node:crypto";
 import type { MemberService } from "../accounts/memberService";
 import type { Platform } from "../app/platform";
@@ -18,6 +17,12 @@ const UPLOADS_A_DAY = 100;
 /** Long, because the meal may wait on a phone with no connection. */
 const UNUSED_KEPT_FOR = 30 * DAY;
 const REVIEW_BATCH = 100;
+
+type Photo = Awaited<ReturnType<typeof repository.listPhotos>>[number];
+
+/** The date comes first, so that an unpacked folder sorts by it. */
+const fileNameOf = ({ id, createdAt }: Photo) =>
+  `${createdAt.toISOString().slice(0, 10)}-${id}.jpg`;
 
 export class PhotoService {
   private readonly store: PhotoStore;
@@ -64,15 +69,27 @@ export class PhotoService {
     return found(await this.store.read(photoRef));
   }
 
+  /** Streamed a file at a time, since years of photos do not fit in memory. */
+  async archive(memberId: string) {
+    const photos = await repository.listPhotos(this.platform.db, memberId);
+    return makeZip(this.filesOf(photos));
+  }
+
+  private async *filesOf(photos: Photo[]) {
+    for (const photo of photos) {
+      const input = await this.store.read(photo.id);
+      if (input)
+        yield { name: fileNameOf(photo), lastModified: photo.createdAt, input };
+    }
+  }
+
   private async exported(memberId: string) {
     const rows = await repository.listPhotos(this.platform.db, memberId);
     return {
-      photos: rows.map(({ id: photoRef, createdAt }) => ({
-        photoRef,
-        createdAt: createdAt.toISOString(),
-        url:
-          this.platform.publicUrl() +
-          routeUrl(photoRoutes.download, { photoRef }),
+      photos: rows.map((photo) => ({
+        photoRef: photo.id,
+        createdAt: photo.createdAt.toISOString(),
+        file: fileNameOf(photo),
       })),
     };
   }

@@ -1,3 +1,4 @@
+import { privacyRoutes } from "@gym/contract/accounts/privacy";
 import { DAY } from "@gym/contract/core/durations";
 import { mealRoutes } from "@gym/contract/meals/meal";
 import { photoRoutes as routes } from "@gym/contract/meals/photos";
@@ -15,6 +16,7 @@ import {
 import { useTestServer } from "../../test/server";
 import { packagePath } from "../config/paths";
 import { Detector } from "../providers/detector";
+import { PhotoStore } from "../providers/photoStore";
 
 const { client, server, db, environment } = await useTestServer();
 
@@ -60,6 +62,28 @@ test("a photo is stored small and upright, without its position", async () => {
     1024,
     undefined,
   ]);
+});
+
+test("the archive holds one's own photos under the names that the export gives, and skips a lost file", async () => {
+  const [as, other] = await client.makeMembers(2);
+  const [kept, lost, theirs] = [
+    await upload(as!),
+    await upload(as!),
+    await upload(other!),
+  ];
+  const store = new PhotoStore(environment.DATA_DIR);
+  await store.remove(lost);
+  const { photos } = await client.call(privacyRoutes.exportData, { as });
+  const response = await fetch(client.url + routes.downloadAll.path, {
+    headers: { authorization: `Bearer ${as!.accessToken}` },
+  });
+  const zip = Buffer.from(await response.arrayBuffer());
+  const { file } = photos.find(({ photoRef }) => photoRef === kept);
+  expect(
+    [file, await store.read(kept), lost, theirs].map((part) =>
+      zip.includes(part),
+    ),
+  ).toEqual([true, true, false, false]);
 });
 
 test("a see-through grey WebP is accepted too", async () => {

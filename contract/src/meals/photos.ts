@@ -47,6 +47,12 @@ export const photoRoutes = {
     summary: "One's own photo, as a JPEG with no metadata",
     params: photoSchema,
   }),
+  downloadAll: defineRoute({
+    method: "GET",
+    path: "/me/export/photos",
+    access: "member",
+    summary: "All one's photos as a ZIP file, named as in the data export",
+  }),
   recognize: defineRoute({
     method: "POST",
     path: "/meals/recognize",

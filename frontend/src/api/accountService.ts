@@ -1,7 +1,11 @@
 import { credentialRoutes } from "@gym/contract/accounts/credentials";
+import { memberRoutes } from "@gym/contract/accounts/member";
 import { privacyRoutes } from "@gym/contract/accounts/privacy";
+import { photoRoutes } from "@gym/contract/meals/photos";
 import { callRoute } from "./callRoute";
+import { credentials } from "./credentials";
 import { defineService } from "./defineService";
+import { serverUrl } from "./httpClient";
 import { memberReceived } from "./memberService";
 
 export const {
@@ -40,3 +44,12 @@ export const {
 
 /** Years of records have no place in the store, so this goes straight to the caller. */
 export const fetchMyData = () => callRoute(privacyRoutes.exportData, undefined);
+
+/** What a downloader needs. Asking who is signed in first renews a token that has run out. */
+export async function myPhotosRequest() {
+  await callRoute(memberRoutes.me, undefined);
+  return {
+    url: serverUrl(photoRoutes.downloadAll.path),
+    headers: { Authorization: `Bearer ${credentials.get()?.accessToken}` },
+  };
+}

@@ -8,3 +8,17 @@ export async function saveFile(name: string, mimeType: string, text: string) {
   file.write(text);
   await shareAsync(file.uri, { mimeType });
 }
+
+/** Downloads straight to disk, so that a large file never sits in memory, then does the same. */
+export async function saveDownload(
+  name: string,
+  mimeType: string,
+  url: string,
+  headers: Record<string, string>,
+) {
+  const file = await File.downloadFileAsync(url, new File(Paths.cache, name), {
+    headers,
+    idempotent: true,
+  });
+  await shareAsync(file.uri, { mimeType });
+}

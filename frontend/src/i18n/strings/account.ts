@@ -13,6 +13,7 @@ export const account = defineStrings({
     nameTitle: "Your name",
     export: "Export my data",
     exportDetail: "All your records, in one file",
+    exportPhotos: "Export my meal photos",
     field: {
       name: "Name",
       birthDate: "Date of birth",
@@ -131,6 +132,7 @@ export const account = defineStrings({
     nameTitle: "お名前の変更",
     export: "データを書き出す",
     exportDetail: "お預かりしている情報を1つのファイルにまとめます",
+    exportPhotos: "食事の写真を書き出す",
     field: {
       name: "お名前",
       birthDate: "生年月日",

@@ -1,38 +1,43 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { fetchMyData } from "../../../../api/accountService";
+import { fetchMyData, myPhotosRequest } from "../../../../api/accountService";
 import {
   RetryBanner,
   SettingsGroup,
   Spinner,
   ValueRow,
 } from "../../../../components";
-import { saveFile } from "../../../../device/saveFile";
+import { saveDownload, saveFile } from "../../../../device/saveFile";
 import { useI18n } from "../../../../i18n";
+
+const EXPORTS = {
+  async records() {
+    const text = JSON.stringify(await fetchMyData(), null, 2);
+    await saveFile("my-gym-data.json", "application/json", text);
+  },
+  async photos() {
+    const { url, headers } = await myPhotosRequest();
+    await saveDownload("my-gym-photos.zip", "application/zip", url, headers);
+  },
+};
+type Export = keyof typeof EXPORTS;
 
 export function DataGroup() {
   const { t } = useI18n();
   const navigation = useNavigation();
-  const [{ busy, error }, setProgress] = useState<{
-    busy?: boolean;
+  const [{ busy, failed, error }, setProgress] = useState<{
+    busy?: Export;
+    failed?: Export;
     error?: unknown;
   }>({});
 
-  function exportData() {
+  function start(what: Export) {
     if (busy) return;
-    setProgress({ busy: true });
-    fetchMyData()
-      .then((data) =>
-        saveFile(
-          "my-gym-data.json",
-          "application/json",
-          JSON.stringify(data, null, 2),
-        ),
-      )
-      .then(
-        () => setProgress({}),
-        (error: unknown) => setProgress({ error }),
-      );
+    setProgress({ busy: what });
+    EXPORTS[what]().then(
+      () => setProgress({}),
+      (error: unknown) => setProgress({ failed: what, error }),
+    );
   }
 
   return (
@@ -41,15 +46,20 @@ export function DataGroup() {
         <ValueRow
           label={t("account.export")}
           detail={t("account.exportDetail")}
-          trailing={busy && <Spinner />}
-          onPress={exportData}
+          trailing={busy === "records" && <Spinner />}
+          onPress={() => start("records")}
+        />
+        <ValueRow
+          label={t("account.exportPhotos")}
+          trailing={busy === "photos" && <Spinner />}
+          onPress={() => start("photos")}
         />
         <ValueRow
           label={t("account.deletion.row")}
           onPress={() => navigation.navigate("DeleteAccount")}
         />
       </SettingsGroup>
-      <RetryBanner error={error} onRetry={exportData} />
+      {failed && <RetryBanner error={error} onRetry={() => start(failed)} />}
     </>
   );
 }
