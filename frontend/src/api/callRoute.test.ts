@@ -26,6 +26,19 @@ test("five requests that meet an expired token share one refresh", async () => {
   expect(refreshes(requests)).toHaveLength(1);
 });
 
+test("a file is fetched again with a new token, though its refusal arrives as bytes", async () => {
+  fakeServer({
+    "GET /me": (request) =>
+      me(request) === expired
+        ? Object.assign(refusal(401), { data: new ArrayBuffer(8) })
+        : "the file",
+    "POST /auth/refresh": RENEWED,
+  });
+  await expect(getMe({ responseType: "arraybuffer" })).resolves.toBe(
+    "the file",
+  );
+});
+
 test("a 401 that arrives after the refresh uses the new token", async () => {
   let release;
   const held = new Promise((resolve) => (release = resolve));

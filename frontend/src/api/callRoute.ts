@@ -58,8 +58,12 @@ async function sendAsMember(
   try {
     return await send(used);
   } catch (error) {
-    if (toFailure(error).code !== commonErrors.unauthenticated.code)
-      throw error;
+    const { code, status } = toFailure(error);
+    // The refusal of a file arrives as bytes, so its code cannot be read.
+    const isExpired = request.responseType
+      ? status === commonErrors.unauthenticated.status
+      : code === commonErrors.unauthenticated.code;
+    if (!isExpired) throw error;
     await renewTokens(used);
     return send(credentialsOf(memberId));
   }
