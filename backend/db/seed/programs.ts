@@ -15,7 +15,7 @@ export const PROGRAM_SEEDS: (Omit<ProgramFields, "items"> & {
 })[] = [
   {
     goal: "fat_burn",
-    title: { en: "Big muscles, brisk walk", ja: "大きな筋肉と早歩き" },
+    title: { en: "Warm up and walk", ja: "温めて歩く" },
     summary: {
       en: "Wake your legs and back, then walk while you're warm.",
       ja: "脚と背中を動かして、温まった体で歩きます。",
@@ -28,7 +28,7 @@ export const PROGRAM_SEEDS: (Omit<ProgramFields, "items"> & {
   },
   {
     goal: "bulk",
-    title: { en: "Push, pull, press", ja: "胸・背中・脚の基本" },
+    title: { en: "Push, pull, press", ja: "全身の基本" },
     summary: {
       en: "Three basic lifts. Add weight once the last rep feels easy.",
       ja: "基本の3種目です。最後の1回が楽になったら重さを増やしましょう。",
@@ -41,7 +41,7 @@ export const PROGRAM_SEEDS: (Omit<ProgramFields, "items"> & {
   },
   {
     goal: "shoulder",
-    title: { en: "After the desk", ja: "デスクワークのあとに" },
+    title: { en: "After the desk", ja: "仕事のあとに" },
     summary: {
       en: "Light, wide movements to get your shoulder blades moving.",
       ja: "軽い重さで大きく動かし、肩甲骨まわりをほぐします。",
@@ -54,7 +54,7 @@ export const PROGRAM_SEEDS: (Omit<ProgramFields, "items"> & {
   },
   {
     goal: "posture",
-    title: { en: "Stand taller", ja: "すっと伸びた背すじ" },
+    title: { en: "Stand taller", ja: "背すじすっきり" },
     summary: {
       en: "Strengthen the back and stomach that hold you upright.",
       ja: "体をまっすぐ支える背中とお腹を鍛えます。",
@@ -67,7 +67,7 @@ export const PROGRAM_SEEDS: (Omit<ProgramFields, "items"> & {
   },
   {
     goal: "hip",
-    title: { en: "Lift and shape", ja: "上向きのお尻づくり" },
+    title: { en: "Lift and shape", ja: "お尻を上向きに" },
     summary: {
       en: "Work your buttocks from the side and from behind.",
       ja: "お尻を横と後ろの両方から鍛えます。",

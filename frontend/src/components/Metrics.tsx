@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: space.xs,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xxs,
   },
 });

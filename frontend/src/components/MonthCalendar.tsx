@@ -158,7 +158,14 @@ function Day({ date }: { date?: { dateString: string; day: number } }) {
 }
 
 const styles = StyleSheet.create({
-  calendar: { paddingLeft: 0, paddingRight: 0 },
+  // Seven full targets fit the narrowest phone only by reaching into the gutters.
+  calendar: {
+    paddingLeft: 0,
+    paddingRight: 0,
+    alignSelf: "center",
+    width: "100%",
+    minWidth: WEEK.length * size.target,
+  },
   month: { flex: 1 },
   weekdays: { paddingVertical: space.xs },
   weekday: { flex: 1 },

@@ -48,6 +48,7 @@ export function Segmented<Value extends string | number>({
               <Text
                 variant="label"
                 align="center"
+                maxFontSizeMultiplier={1.5}
                 color={selected ? "ink" : "secondary"}
               >
                 {option.label}

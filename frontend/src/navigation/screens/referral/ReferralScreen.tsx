@@ -52,7 +52,12 @@ function InvitationCard({ code, credit, currency }: Invitation) {
         justify="center"
         style={[styles.codeBox, { borderColor: colors.ink }]}
       >
-        <Text variant="metric" selectable style={styles.code}>
+        <Text
+          variant="metric"
+          maxFontSizeMultiplier={1.3}
+          selectable
+          style={styles.code}
+        >
           {code}
         </Text>
         <IconButton
@@ -144,6 +149,7 @@ export function ReferralScreen() {
 
 const styles = StyleSheet.create({
   codeBox: {
+    maxWidth: "100%",
     paddingVertical: space.xs,
     paddingLeft: space.xl,
     paddingRight: space.sm,

@@ -1,7 +1,7 @@
 import { BOARD_SQUARES } from "@gym/contract/rewards/rewards";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon } from "../../../../components";
+import { Icon, Text } from "../../../../components";
 import { useReduceMotion } from "../../../../hooks/useReduceMotion";
 import { useI18n } from "../../../../i18n";
 import { radius, size, space, stroke, useTheme } from "../../../../theme";
@@ -23,6 +23,23 @@ function useHopping(position: number): number {
     return () => clearTimeout(hop);
   }, [shown, position]);
   return reduceMotion ? position : shown;
+}
+
+/** The numbers show which way the piece goes. A lap ends where it began, on the flag. */
+function SquareFace({
+  square,
+  hasPiece,
+}: {
+  square: number;
+  hasPiece: boolean;
+}) {
+  if (hasPiece) return <Icon name="walk" color="onInk" />;
+  if (square === 0) return <Icon name="flag-outline" size={size.iconSmall} />;
+  return (
+    <Text variant="label" tabular maxFontSizeMultiplier={1.4}>
+      {square}
+    </Text>
+  );
 }
 
 export function BoardSquares({ position }: { position: number }) {
@@ -48,10 +65,7 @@ export function BoardSquares({ position }: { position: number }) {
               },
             ]}
           >
-            {square === piece && <Icon name="walk" color="onInk" />}
-            {square !== piece && square === BOARD_SQUARES - 1 && (
-              <Icon name="flag-outline" size={size.iconSmall} />
-            )}
+            <SquareFace square={square} hasPiece={square === piece} />
           </View>
         </View>
       ))}
