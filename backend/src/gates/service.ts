@@ -133,7 +133,8 @@ export class GateService extends EventEmitter<{
   private async save(
     ...signs: [string, Date, Date | null, Date | null]
   ): Promise<void> {
-    for (const row of await repository.saveSigns(this.platform.db, ...signs))
+    const { urgentDb } = this.platform;
+    for (const row of await repository.saveSigns(urgentDb, ...signs))
       this.announce(row);
   }
 

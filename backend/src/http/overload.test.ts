@@ -9,7 +9,8 @@ async function play(arrivals: number[], capacity: number, lag = 0) {
   for (const count of arrivals) {
     const before = overload.refused;
     for (let index = 0; index < count; index++)
-      if (overload.admit()) overload.track(new Promise((finish) => queue.push(finish)));
+      if (overload.admit())
+        overload.track(new Promise((finish) => queue.push(finish)));
     for (const finish of queue.splice(0, capacity)) finish();
     await Promise.resolve();
     overload.tick(lag);

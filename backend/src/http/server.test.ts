@@ -23,7 +23,7 @@ test("invalid input names each field, in the caller's language", async () => {
   expect(status).toBe(422);
   expect(body.fields).toEqual({
     name: "保存できない文字が含まれています。",
-    birthDate: "正しく入力してください。",
+    birthDate: "生年月日を入力してください。",
     email: "メールアドレスを name@example.com の形式で入力してください。",
     password: "8文字以上で入力してください。",
   });

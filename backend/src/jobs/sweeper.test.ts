@@ -47,13 +47,24 @@ test("ended sign-ins, codes and counts of tries are deleted, and a live sign-in 
   onTestFinished(stop);
   const [leaving, staying] = await client.makeMembers(2);
   await client.call(authRoutes.logOut, { body: leaving });
-  await client.call(authRoutes.sendPhoneCode, { body: { phone: freshPhone() } });
+  await client.call(authRoutes.sendPhoneCode, {
+    body: { phone: freshPhone() },
+  });
+  // The admin is signed in too.
   const counts = () =>
     Promise.all(
-      ["signIn", "refreshToken", "oneTimeCode", "tryCounter"].map(async (table) => (await db.selectFrom(table).selectAll().execute()).length),
+      ["signIn", "refreshToken", "oneTimeCode", "tryCounter"].map(
+        async (table) =>
+          (await db.selectFrom(table).selectAll().execute()).length,
+      ),
     );
-  expect(await counts()).toEqual([2, 2, 1, expect.toSatisfy((count) => count > 0)]);
+  expect(await counts()).toEqual([
+    3,
+    3,
+    1,
+    expect.toSatisfy((count) => count > 0),
+  ]);
   await client.moveClock(new Date(Number(await client.now()) + 2 * DAY));
-  expect(await counts()).toEqual([1, 1, 0, 0]);
+  expect(await counts()).toEqual([2, 2, 0, 0]);
   await client.refresh(staying);
 });

@@ -17,7 +17,7 @@ const ENTRY = { exercise: "Squat", sets: 1, reps: 9, weightKg: 0, minutes: 5 };
 
 /**
  * Newcomers who each sign up, pay, book, go in, log a workout and go out. As the app and a gate do, they repeat a
- * request that got a 503 or no answer, and nothing else. `servers` are asked in turn.
+ * request that got a 503, no answer or "still confirming", and nothing else. `servers` are asked in turn.
  */
 export async function startTraffic(
   servers: () => TestClient[],
@@ -40,16 +40,23 @@ export async function startTraffic(
       });
       if (!answer) seen.unanswered++;
       else if (answer.status === 503) seen.unavailable++;
-      else {
+      else if (answer.body.code !== "payment_pending") {
         const { status, body } = answer;
-        assert(accepted.includes(status), `${route.path}: ${status} ${JSON.stringify(body)}`);
+        assert(
+          accepted.includes(status),
+          `${route.path}: ${status} ${JSON.stringify(body)}`,
+        );
         return body;
       }
     }
   }
 
   async function signUp() {
-    const body = { ...PERSON, email: freshEmail(), password: "a long password" };
+    const body = {
+      ...PERSON,
+      email: freshEmail(),
+      password: "a long password",
+    };
     const answer = await insist(authRoutes.signUp, { body }, [201, 409]);
     // Taken, by a first try whose answer was lost.
     return answer.code ? insist(authRoutes.logIn, { body }) : answer;
@@ -66,12 +73,18 @@ export async function startTraffic(
     const card = { cardToken: cardToken() };
     const joined = await insist(membershipRoutes.join, { as, body: card });
     assert.equal(joined.state, "active");
-    const startAt = new Date(Date.parse(gym.at(1, "00:00")) + slot++ * 10 * MINUTE);
+    const startAt = new Date(
+      Date.parse(gym.at(1, "00:00")) + slot++ * 10 * MINUTE,
+    );
     const wanted = { locationId: gym.id, type: booth.type, startAt };
-    confirmed.booking.push((await insist(bookingRoutes.book, { as, body: wanted })).id);
+    confirmed.booking.push(
+      (await insist(bookingRoutes.book, { as, body: wanted })).id,
+    );
     assert.equal(await scan(as, "in"), "entered");
     const log = { id: randomUUID(), date: gym.day(0), entries: [ENTRY] };
-    confirmed.workout.push((await insist(workoutRoutes.create, { as, body: log })).id);
+    confirmed.workout.push(
+      (await insist(workoutRoutes.create, { as, body: log })).id,
+    );
     assert.equal(await scan(as, "out"), "left");
     confirmed.member.push(as.member.id);
   }
@@ -126,5 +139,9 @@ export async function assertStoredOnce(
     [booking, "select id from booking"],
     [workout, "select id from workout"],
   ])
-    assert.deepEqual((await query(text)).map(({ id }) => id).sort(), ids.toSorted(), text);
+    assert.deepEqual(
+      (await query(text)).map(({ id }) => id).sort(),
+      ids.toSorted(),
+      text,
+    );
 }
