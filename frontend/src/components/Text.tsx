@@ -4,7 +4,7 @@ import {
 } from "react-native";
 import {
   maxFontScale,
-  typeScale,
+  textFace,
   useTheme,
   type ColorName,
   type TextVariant,
@@ -26,6 +26,7 @@ export function Text({
   align,
   heading,
   tabular,
+  maxFontSizeMultiplier = maxFontScale[variant],
   style,
   ...rest
 }: TextProps) {
@@ -34,11 +35,11 @@ export function Text({
     variant === "overline" || variant === "caption" ? "secondary" : "ink";
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScale[variant]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...(heading && { role: "heading", "aria-level": heading })}
       {...rest}
       style={[
-        typeScale[variant],
+        textFace(variant, maxFontSizeMultiplier ?? undefined),
         { color: colors[color ?? usualColor], textAlign: align, flexShrink: 1 },
         tabular && { fontVariant: ["tabular-nums"] },
         style,

@@ -5,7 +5,7 @@ import {
   maxFontScale,
   size,
   space,
-  typeScale,
+  textFace,
   useTheme,
   type TextVariant,
 } from "../theme";
@@ -22,7 +22,7 @@ type InputProps = TextInputProps & {
 export function BareInput({ variant = "input", style, ...rest }: InputProps) {
   const { colors } = useTheme();
   // A line height pushes a single line off centre on iOS.
-  const { lineHeight: _, ...face } = typeScale[variant];
+  const { lineHeight: _, ...face } = textFace(variant);
   return (
     <TextInput
       placeholderTextColor={colors.secondary}

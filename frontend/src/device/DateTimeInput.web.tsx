@@ -1,4 +1,4 @@
-import { radius, space, typeScale, useTheme } from "../theme";
+import { radius, space, textFace, useTheme } from "../theme";
 import type { DateTimeInputProps } from "./dateTimeValue";
 
 export function DateTimeInput({
@@ -32,7 +32,7 @@ export function DateTimeInput({
         color: value ? colors.ink : colors.secondary,
         fontFamily:
           '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Arial, sans-serif',
-        fontSize: typeScale.input.fontSize,
+        fontSize: textFace("input").fontSize,
       }}
     />
   );

@@ -3,8 +3,10 @@ import * as SecureStore from "expo-secure-store";
 import { fakeServer } from "../../test/fakeServer";
 import { closeApp, MEMBER_ID, signInAs } from "../../test/render";
 import { signOut } from "../api/authService";
+import { refreshShownData } from "../api/connection";
 import { credentials } from "../api/credentials";
 import { memberService } from "../api/memberService";
+import { membershipService } from "../api/membershipService";
 import { keepStateCurrent, restoreState } from "./launch";
 import { saveCache } from "./savedCache";
 import { savedValue } from "./savedValue";
@@ -49,6 +51,20 @@ test("an offline launch has the last data, even after a failed refresh of it", a
   expect(store.getState().session.memberId).toBe(MEMBER_ID);
   expect(cachedName()).toBe("Member A");
   expect(draft.get()).toBe("private words");
+});
+
+test("a refresh keeps the answers that no screen is showing", async () => {
+  const cached = () =>
+    membershipService.endpoints.membership.select()(store.getState()).data;
+  fakeServer({ "GET /membership": { state: "active" } });
+  const shown = store.dispatch(
+    membershipService.endpoints.membership.initiate(),
+  );
+  await shown;
+  shown.unsubscribe();
+  fakeServer({});
+  await refreshShownData();
+  expect(cached()).toEqual({ state: "active" });
 });
 
 test("when secure storage throws at launch, nobody is signed in and unsent logs wait for their owner", async () => {

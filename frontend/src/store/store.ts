@@ -1,6 +1,7 @@
 import { combineSlices, configureStore } from "@reduxjs/toolkit";
 import { useDispatch, useSelector } from "react-redux";
 import { api } from "../api/api";
+import { keepUnshownAnswers } from "../api/keepUnshownAnswers";
 import { savedSlice } from "./savedSlice";
 import { sessionSlice } from "./sessionSlice";
 
@@ -12,6 +13,7 @@ export const store = configureStore({
   // Both checks walk the whole cache on every action, which stalls a development build.
   middleware: (defaults) =>
     defaults({ immutableCheck: false, serializableCheck: false }).concat(
+      keepUnshownAnswers,
       api.middleware,
     ),
   enhancers: (defaults) => defaults({ autoBatch: { type: "tick" } }),

@@ -1,3 +1,4 @@
+export * from "./fontScale";
 export * from "./tokens";
 export * from "./typeScale";
 export * from "./useTheme";

@@ -7,9 +7,16 @@ const face = (
   lineHeight: number,
   fontWeight: TextStyle["fontWeight"],
   letterSpacing = 0,
-): TextStyle => ({ fontSize, lineHeight, fontWeight, letterSpacing });
+): TextStyle & { fontSize: number; lineHeight: number } => ({
+  fontSize,
+  lineHeight,
+  fontWeight,
+  letterSpacing,
+});
 
-const tabular: TextStyle = { fontVariant: ["tabular-nums"] };
+const tabular: Pick<TextStyle, "fontVariant"> = {
+  fontVariant: ["tabular-nums"],
+};
 
 export const typeScale = {
   giant: { ...face(84, 92, "700", -3), ...tabular },

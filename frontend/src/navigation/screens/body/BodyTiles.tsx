@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useWindowDimensions } from "react-native";
 import { Row, StatTile } from "../../../components";
 import { useToday } from "../../../hooks/useToday";
 import { useI18n } from "../../../i18n";
-import { size } from "../../../theme";
+import { size, useFontScale } from "../../../theme";
 import { DECIMALS, MEASURES, rangeOf, type Measure } from "./trend";
 import { useLatestReadings, useStepDays } from "./useBodyLogs";
 
@@ -34,7 +33,7 @@ function useLatestFigures() {
 export function BodyTiles() {
   const { t } = useI18n();
   const figure = useLatestFigures();
-  const flexBasis = size.ring * useWindowDimensions().fontScale;
+  const flexBasis = size.ring * useFontScale();
   return (
     <Row wrap align="stretch">
       {MEASURES.map((measure) => (

@@ -2,7 +2,6 @@ import { parseTypedNumber } from "@gym/contract/logs/typedNumber";
 import type { MealItem } from "@gym/contract/meals/meal";
 import { MACROS, portionOf } from "@gym/contract/meals/nutrition";
 import { useState } from "react";
-import { useWindowDimensions } from "react-native";
 import {
   Card,
   FormTextField,
@@ -11,7 +10,7 @@ import {
   Text,
 } from "../../../components";
 import { useI18n } from "../../../i18n";
-import { size } from "../../../theme";
+import { size, useFontScale } from "../../../theme";
 import { FoodMatches } from "./FoodMatches";
 import {
   parsedItem,
@@ -32,7 +31,7 @@ export function ItemFields({ form, index, onRemove }: ItemFieldsProps) {
   const { t } = useI18n();
   const path = `items.${index}` as const;
   const number = index + 1;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const column = { flexGrow: 1, flexBasis: size.hero * fontScale };
   const [search, setSearch] = useState("");
   // The portion from which other amounts are scaled.

@@ -1,8 +1,8 @@
 import { Fragment, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button, Text } from "../../../../components";
 import { useI18n } from "../../../../i18n";
-import { space } from "../../../../theme";
+import { space, useLargeText } from "../../../../theme";
 import type { ListedSlot, Offer } from "../offers";
 import { groupByDayPart } from "../slotTimes";
 import type { SlotChoice } from "../useSlotChoice";
@@ -16,7 +16,6 @@ const LOOKS = {
   yours: "own",
   waiting: "own",
 } as const;
-const LARGE_TEXT = 1.3;
 
 interface SlotGridProps {
   slots: ListedSlot[];
@@ -29,7 +28,7 @@ interface SlotGridProps {
 export function SlotGrid({ slots, offer, chosen, onChoose }: SlotGridProps) {
   const { t } = useI18n();
   const words = useSlotWords();
-  const columns = useWindowDimensions().fontScale > LARGE_TEXT ? 2 : 4;
+  const columns = useLargeText() ? 2 : 4;
   const width = `${100 / columns}%` as const;
 
   function stateOf(slot: ListedSlot) {

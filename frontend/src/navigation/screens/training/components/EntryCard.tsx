@@ -1,5 +1,5 @@
 import { useController, useFormState, type Control } from "react-hook-form";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import {
   BareInput,
   Card,
@@ -10,7 +10,14 @@ import {
   Text,
 } from "../../../../components";
 import { useI18n } from "../../../../i18n";
-import { radius, size, space, stroke, useTheme } from "../../../../theme";
+import {
+  radius,
+  size,
+  space,
+  stroke,
+  useTheme,
+  useFontScale,
+} from "../../../../theme";
 import type { WorkoutForm } from "../workoutDrafts";
 
 const FIGURES = ["sets", "reps", "weightKg", "minutes"] as const;
@@ -76,7 +83,7 @@ function FigureInput<Output>({
 }: EntryProps<Output> & { figure: (typeof FIGURES)[number] }) {
   const { colors } = useTheme();
   const { t } = useI18n();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { invalid },
