@@ -43,6 +43,9 @@ jest.mock("expo-secure-store", () => {
   };
 });
 
+// Tests press faster than a thumb, and all in one place.
+jest.mock("../src/device/secondTap", () => ({ isSecondTap: () => false }));
+
 // The query cache's day-long timers must not keep Jest alive.
 const startTimer = global.setTimeout;
 global.setTimeout = (action, delay, ...rest) => {

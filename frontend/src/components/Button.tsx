@@ -103,6 +103,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: size.button,
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

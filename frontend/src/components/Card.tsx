@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { radius, shadow, size, space, stroke, useTheme } from "../theme";
+import { Beside } from "./Beside";
 import { Icon, type IconName } from "./Icon";
 import { Row, Stack } from "./Stack";
 import { Tappable } from "./Tappable";
@@ -59,12 +60,12 @@ export function RowCard({
     <Card shape="row" {...card}>
       <Row gap="md">
         {icon && <Icon name={icon} />}
-        <Stack gap="xxs" grow>
+        <Beside trailing={trailing}>
           {overline ? <Text variant="overline">{overline}</Text> : null}
           <Text variant="row">{title}</Text>
           {detail ? <Text variant="caption">{detail}</Text> : null}
-        </Stack>
-        {trailing ?? (card.onPress && <Chevron />)}
+        </Beside>
+        {trailing == null && card.onPress && <Chevron />}
       </Row>
       {children}
     </Card>

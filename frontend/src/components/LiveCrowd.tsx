@@ -7,6 +7,7 @@ import { useOnline } from "../api/connection";
 import { streaming } from "../api/liveCrowding";
 import { useServerNow } from "../hooks/useServerNow";
 import { useI18n } from "../i18n";
+import { useLargeText } from "../theme";
 import { CROWD_TONES, CrowdPill } from "./Pill";
 import { ProgressBar } from "./Progress";
 import { Row, Stack } from "./Stack";
@@ -36,6 +37,7 @@ interface LiveCrowdProps {
 /** A gym's crowding: the level in words, the count and how old they are. */
 export function LiveCrowd({ occupancy, compact }: LiveCrowdProps) {
   const { t } = useI18n();
+  const largeText = useLargeText();
   const online = useOnline();
   const { level, count, capacity = 1, updatedAt } = occupancy ?? {};
   const people = count
@@ -44,7 +46,7 @@ export function LiveCrowd({ occupancy, compact }: LiveCrowdProps) {
 
   if (compact)
     return (
-      <Stack gap="xs" align="flex-end">
+      <Stack gap="xs" align={largeText ? "flex-start" : "flex-end"}>
         <CrowdPill level={level} />
         {level && (
           <Text variant="caption" tabular>

@@ -1,8 +1,8 @@
-import type { PropsWithChildren } from "react";
+import { useEffect, useRef, type PropsWithChildren } from "react";
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useReduceMotion } from "../hooks/useReduceMotion";
-import { size, space, useTheme } from "../theme";
+import { duration, size, space, useTheme } from "../theme";
 
 export interface OverlayProps extends PropsWithChildren {
   visible: boolean;
@@ -21,6 +21,12 @@ export function Overlay({
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const reduceMotion = useReduceMotion();
+  // A double tap on whatever opens it would otherwise close it again.
+  const openedAt = useRef(0);
+  useEffect(() => {
+    openedAt.current = Date.now();
+  }, [visible]);
+  const isSettled = () => Date.now() - openedAt.current > duration.doubleTap;
 
   return (
     <Modal
@@ -35,7 +41,7 @@ export function Overlay({
       <View
         aria-hidden
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-        onStartShouldSetResponder={() => true}
+        onStartShouldSetResponder={isSettled}
         onResponderRelease={onClose}
       />
       <KeyboardAvoidingView

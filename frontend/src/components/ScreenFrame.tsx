@@ -12,6 +12,7 @@ import { haptics } from "../device/haptics";
 import { useGoBack } from "../hooks/useGoBack";
 import { useI18n } from "../i18n";
 import { size, space, stroke, useTheme } from "../theme";
+import { Beside } from "./Beside";
 import { IconButton } from "./IconButton";
 import { Row, Stack } from "./Stack";
 import { Text } from "./Text";
@@ -84,15 +85,14 @@ export function ScreenFrame({
   const underContent = footer ? 0 : homeBar;
 
   const heading = title !== undefined && (
-    <Row gap="md" style={styles.heading}>
-      <Stack gap="xs" grow>
+    <Row style={styles.heading}>
+      <Beside gap="xs" trailing={!hasBar && actions && <Row>{actions}</Row>}>
         {overline ? <Text variant="overline">{overline}</Text> : null}
         <Text variant="title" heading={1}>
           {title}
         </Text>
         {subtitle ? <Text color="secondary">{subtitle}</Text> : null}
-      </Stack>
-      {!hasBar && actions && <Row>{actions}</Row>}
+      </Beside>
     </Row>
   );
 

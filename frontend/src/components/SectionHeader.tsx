@@ -12,7 +12,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, count, trailing }: SectionHeaderProps) {
   return (
-    <Row justify="space-between" style={styles.header}>
+    <Row wrap justify="space-between" style={styles.header}>
       <Text variant="overline" heading={2}>
         {title}
       </Text>

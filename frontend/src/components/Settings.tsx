@@ -6,7 +6,8 @@ import {
 } from "react";
 import { StyleSheet, View } from "react-native";
 import { haptics } from "../device/haptics";
-import { radius, size, space, stroke, useTheme } from "../theme";
+import { radius, size, space, stroke, useLargeText, useTheme } from "../theme";
+import { Beside } from "./Beside";
 import { Card, Chevron } from "./Card";
 import { Icon, type IconName } from "./Icon";
 import { SectionHeader } from "./SectionHeader";
@@ -57,14 +58,19 @@ interface RowWords {
   icon?: IconName;
 }
 
-function Words({ label, detail, icon }: RowWords) {
+function Words({
+  label,
+  detail,
+  icon,
+  trailing,
+}: RowWords & { trailing?: ReactNode }) {
   return (
     <>
       {icon && <Icon name={icon} />}
-      <Stack gap="xxs" style={styles.words}>
+      <Beside trailing={trailing}>
         <Text variant="input">{label}</Text>
         {detail ? <Text variant="caption">{detail}</Text> : null}
-      </Stack>
+      </Beside>
     </>
   );
 }
@@ -82,17 +88,18 @@ export function ValueRow({
   onPress,
   ...words
 }: ValueRowProps) {
-  const content = (
+  const large = useLargeText();
+  const after = (
     <>
-      <Words {...words} />
       {value ? (
-        <Text color="secondary" align="right" style={styles.value}>
+        <Text color="secondary" style={!large && styles.value}>
           {value}
         </Text>
       ) : null}
       {trailing}
     </>
   );
+  const content = <Words {...words} trailing={after} />;
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Tappable onPress={onPress} style={styles.row}>
@@ -178,8 +185,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   centred: { justifyContent: "center" },
-  words: { flex: 1 },
-  value: { maxWidth: "60%" },
+  value: { maxWidth: "60%", textAlign: "right" },
   track: {
     width: size.iconLarge,
     padding: space.xs,

@@ -1,9 +1,12 @@
+import { useId } from "react";
 import {
   Pressable,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from "react-native";
+import { isSecondTap } from "../device/secondTap";
 import { opacity } from "../theme";
 
 export interface TappableProps extends Omit<
@@ -16,6 +19,9 @@ export interface TappableProps extends Omit<
   dimWhenDisabled?: boolean;
 }
 
+let lastPressed = "";
+const notePress = (control: string) => (lastPressed = control);
+
 /** The base of every control: a button by default, dimmed while pressed. */
 export function Tappable({
   role = "button",
@@ -24,6 +30,13 @@ export function Tappable({
   dimWhenDisabled = true,
   ...rest
 }: TappableProps) {
+  const control = useId() + (rest["aria-label"] ?? "");
+  // The second half of a double tap must not press what the first put under the thumb.
+  const press = (event?: GestureResponderEvent) => {
+    if (event && isSecondTap(event) && control !== lastPressed) return;
+    notePress(control);
+    onPress?.();
+  };
   // In a browser Pressable answers the space bar for buttons alone.
   const spaceBar = role !== "button" && {
     onKeyDown(event: { key?: string; preventDefault(): void }) {
@@ -35,7 +48,7 @@ export function Tappable({
   return (
     <Pressable
       role={role}
-      onPress={() => onPress?.()}
+      onPress={press}
       {...spaceBar}
       {...rest}
       style={({ pressed }) => [

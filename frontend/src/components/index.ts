@@ -1,4 +1,5 @@
 export { Banner, RetryBanner } from "./Banner";
+export { Beside } from "./Beside";
 export { BottomSheet } from "./BottomSheet";
 export { BrandMark } from "./BrandMark";
 export { Button, type ButtonProps } from "./Button";

@@ -55,7 +55,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 variant="tiny"
                 color={color}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={1.2}
               >
                 {t(label)}
               </Text>

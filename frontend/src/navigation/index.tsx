@@ -13,6 +13,7 @@ import { useI18n } from "../i18n";
 import { useStage } from "../store/session";
 import { useTheme } from "../theme";
 import { FIRST_SCREEN } from "./firstScreen";
+import { returnAfterSignIn } from "./returnAfterSignIn";
 import { RootStack } from "./rootStack";
 
 const Navigation = createStaticNavigation(RootStack);
@@ -78,7 +79,10 @@ export function AppNavigation() {
       theme={theme}
       linking={linking}
       documentTitle={{ formatter: () => t("common.appName") }}
-      onReady={noteShownScreen}
+      onReady={() => {
+        noteShownScreen();
+        if (stage === "guest") void returnAfterSignIn();
+      }}
       onStateChange={noteShownScreen}
     />
   );

@@ -58,4 +58,4 @@ export const shadow = {
   floating: { boxShadow: "0 8px 24px rgba(0,0,0,0.22)" },
 } as const;
 
-export const duration = { quick: 200, fill: 600 } as const;
+export const duration = { quick: 200, doubleTap: 300, fill: 600 } as const;

@@ -214,7 +214,7 @@ export const account = defineStrings({
     },
     deletion: {
       row: "アカウントを削除",
-      title: "アカウントを削除しますか？",
+      title: "アカウントの削除",
       subtitle: "この操作は取り消せません。",
       paidDays: { other: "お支払い済みの残り%{count}日分が失われます" },
       cancelInstead:

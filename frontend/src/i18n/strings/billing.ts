@@ -304,7 +304,7 @@ export const billing = defineStrings({
       signInTitle: "サインインして退会",
       signInMessage: "スマートフォンがなくても、ここで手続きできます。",
       signIn: "サインイン",
-      reasonTitle: "退会の理由を教えてください",
+      reasonTitle: "退会の理由",
       reasonSubtitle: "回答は任意です。",
       reason: {
         no_time: "通う時間がない",

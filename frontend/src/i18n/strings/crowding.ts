@@ -4,7 +4,7 @@ export const crowding = defineStrings({
   en: {
     people: "%{people} people",
     few: "%{most} or fewer",
-    room: "Room for %{capacity}",
+    room: "Capacity %{capacity}",
     meter: "How full the gym is",
     live: "Live · updated just now",
     justNow: "Updated just now",

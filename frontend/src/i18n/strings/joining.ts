@@ -70,7 +70,7 @@ export const joining = defineStrings({
       browse: "店舗を見る",
     },
     details: {
-      title: "あなたについて教えてください",
+      title: "お客様情報の入力",
       subtitle: "かんたん3ステップで、今日から通えます。",
       checkBirthDate: "上の生年月日をご確認ください。",
       adults: "18歳以上の方がご入会いただけます。",

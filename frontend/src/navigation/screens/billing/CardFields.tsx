@@ -1,5 +1,4 @@
 import { useWatch } from "react-hook-form";
-import { StyleSheet } from "react-native";
 import { useConfigQuery } from "../../../api/configService";
 import { serverNow } from "../../../api/serverClock";
 import {
@@ -10,7 +9,7 @@ import {
   Stack,
 } from "../../../components";
 import { useI18n } from "../../../i18n";
-import { size } from "../../../theme";
+import { size, useFontScale } from "../../../theme";
 import {
   brandOf,
   testCardValues,
@@ -30,6 +29,7 @@ export function CardFields({ form, onSubmit }: CardFieldsProps) {
   const { control } = form;
   const { data: config } = useConfigQuery();
   const number = useWatch({ control, name: "number" });
+  const half = { flexGrow: 1, flexBasis: size.hero * useFontScale() };
   const digits = { control, inputMode: "numeric", autoCorrect: false } as const;
 
   return (
@@ -64,7 +64,7 @@ export function CardFields({ form, onSubmit }: CardFieldsProps) {
           placeholder={t("billing.card.expiryPattern")}
           autoComplete="cc-exp"
           tidy={tidyExpiry}
-          containerStyle={styles.half}
+          containerStyle={half}
           onSubmitEditing={() => form.setFocus("cvc")}
         />
         <FormTextField
@@ -73,14 +73,10 @@ export function CardFields({ form, onSubmit }: CardFieldsProps) {
           label={t("billing.card.cvc")}
           autoComplete="cc-csc"
           tidy={tidyCvc}
-          containerStyle={styles.half}
+          containerStyle={half}
           onSubmitEditing={onSubmit}
         />
       </Row>
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexBasis: size.hero },
-});

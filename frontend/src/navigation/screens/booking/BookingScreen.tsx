@@ -81,7 +81,7 @@ export function BookingScreen({ route }: StaticScreenProps<Params>) {
   return (
     <Screen
       bar={
-        <Text variant="row" numberOfLines={1}>
+        <Text variant="row" numberOfLines={2} maxFontSizeMultiplier={1.2}>
           {gym?.name}
         </Text>
       }

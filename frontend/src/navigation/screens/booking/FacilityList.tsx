@@ -5,7 +5,14 @@ import type {
 import { useNavigation } from "@react-navigation/native";
 import { Fragment } from "react";
 import { useFacilityOffersQuery } from "../../../api/bookingService";
-import { Button, Card, Row, Separator, Stack, Text } from "../../../components";
+import {
+  Beside,
+  Button,
+  Card,
+  Row,
+  Separator,
+  Text,
+} from "../../../components";
 import { useI18n } from "../../../i18n";
 import { useLive } from "./useBookingFlow";
 import { kindsAt } from "./useSlotChoice";
@@ -29,6 +36,18 @@ export function FacilityList({ gym }: { gym: GymLocation }) {
       : t("booking.fullyBooked");
   }
 
+  const bookButton = (type: BookableType) => (
+    <Button
+      small
+      variant="outlined"
+      label={t("booking.book")}
+      aria-label={t("booking.bookKind", { kind: words.kind(type) })}
+      onPress={() =>
+        navigation.navigate("Booking", { locationId: gym.id, type })
+      }
+    />
+  );
+
   return (
     <Card aria-label={t("booking.facilities")}>
       {types.map((type, index) => {
@@ -36,8 +55,8 @@ export function FacilityList({ gym }: { gym: GymLocation }) {
         return (
           <Fragment key={type}>
             {index > 0 && <Separator />}
-            <Row gap="md">
-              <Stack gap="xxs" grow>
+            <Row>
+              <Beside trailing={kind && bookButton(kind)}>
                 <Text variant="row">{t(`common.facility.${type}`)}</Text>
                 <Text variant="caption">
                   {kind
@@ -48,18 +67,7 @@ export function FacilityList({ gym }: { gym: GymLocation }) {
                           : "booking.notBookable",
                       )}
                 </Text>
-              </Stack>
-              {kind && (
-                <Button
-                  small
-                  variant="outlined"
-                  label={t("booking.book")}
-                  aria-label={t("booking.bookKind", { kind: words.kind(kind) })}
-                  onPress={() =>
-                    navigation.navigate("Booking", { locationId: gym.id, type })
-                  }
-                />
-              )}
+              </Beside>
             </Row>
           </Fragment>
         );

@@ -2,8 +2,7 @@ import type { Occupancy } from "@gym/contract/crowding/occupancy";
 import type { GymSummary } from "@gym/contract/locations/search";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { StyleSheet } from "react-native";
-import { Card, LiveCrowd, Row, Stack, Text } from "../../../components";
+import { Beside, Card, LiveCrowd, Row, Text } from "../../../components";
 import { useI18n } from "../../../i18n";
 import { distanceText, openStateText } from "./gymWording";
 
@@ -37,22 +36,16 @@ export const GymRow = memo(function GymRow({
   ];
   return (
     <Card shape="row" onPress={() => openGym(gym.id)}>
-      <Row wrap gap="md">
-        <Stack gap="xxs" style={styles.words}>
+      <Row>
+        <Beside trailing={<LiveCrowd compact occupancy={occupancy} />}>
           {overline ? <Text variant="overline">{overline}</Text> : null}
           <Text variant="row">{gym.name}</Text>
           <Text variant="caption">{facts.filter(Boolean).join(" · ")}</Text>
           <Text variant="caption" color={gym.openNow ? "ink" : "dangerText"}>
             {openStateText(gym, now, words)}
           </Text>
-        </Stack>
-        <LiveCrowd compact occupancy={occupancy} />
+        </Beside>
       </Row>
     </Card>
   );
-});
-
-const styles = StyleSheet.create({
-  // With large text the crowding drops to a line of its own.
-  words: { flexGrow: 1, flexBasis: "40%" },
 });

@@ -1,6 +1,7 @@
 import type { FoundSlot } from "@gym/contract/booking/slots";
 import { Button, RowCard, Text } from "../../../../components";
 import { useI18n } from "../../../../i18n";
+import { useLargeText } from "../../../../theme";
 import type { BookingFlow } from "../useBookingFlow";
 import { useSlotWords } from "../useSlotWords";
 
@@ -13,6 +14,7 @@ export function FoundSlotRow({
 }) {
   const { t, format } = useI18n();
   const words = useSlotWords();
+  const largeText = useLargeText();
   const slot = { ...found, state: "free" as const };
   const action = flow.action(slot);
   const reason = words.reason(flow.offer(slot));
@@ -35,7 +37,7 @@ export function FoundSlotRow({
           {...action}
           small
           variant="outlined"
-          style={{ maxWidth: "45%" }}
+          style={!largeText && { maxWidth: "45%" }}
         />
       }
     >
