@@ -2,6 +2,7 @@ import type { ExpoConfig } from "expo/config";
 import firebase from "./firebaseFiles";
 
 // The development variant has its own name and ids, so it installs beside the store build.
+// Only it may use plain HTTP, to reach a sandbox on the local network.
 const isDevelopment = process.env.APP_VARIANT === "development";
 const applicationId = `com.conveniencestoregym.app${isDevelopment ? ".dev" : ""}`;
 // Without one, Android draws the map as the web does.
@@ -17,6 +18,18 @@ const FIREBASE_PLUGINS: NonNullable<ExpoConfig["plugins"]> = [
   "@react-native-firebase/crashlytics",
 ];
 
+const JAPANESE_PROMPTS = {
+  NSBluetoothAlwaysUsageDescription:
+    "体組成計やウォッチの記録を読み取るためにBluetoothを使用します。",
+  NSCameraUsageDescription: "食事を撮影するためにカメラを使用します。",
+  NSHealthShareUsageDescription:
+    "体重とあわせて表示し、チャレンジに反映するために歩数を読み取ります。",
+  NSHealthUpdateUsageDescription: "このアプリはヘルスケアに書き込みません。",
+  NSLocationWhenInUseUsageDescription:
+    "近くのジムから順に表示するために位置情報を使用します。",
+  NSPhotoLibraryUsageDescription: "選んだ写真を食事の記録に使用します。",
+};
+
 const config: ExpoConfig = {
   name: isDevelopment ? "Gym (Dev)" : "Convenience Store Gym",
   slug: "convenience-store-gym",
@@ -29,10 +42,18 @@ const config: ExpoConfig = {
     bundleIdentifier: applicationId,
     googleServicesFile: firebase.ios,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: isDevelopment },
+    },
   },
   android: {
     package: applicationId,
     permissions: ["android.permission.health.READ_STEPS"],
+    // The template and expo-brightness ask for these. We brighten only our own window.
+    blockedPermissions: [
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_SETTINGS",
+    ],
     googleServicesFile: firebase.android,
     adaptiveIcon: {
       foregroundImage: "./assets/mark-white-inset.png",
@@ -40,17 +61,20 @@ const config: ExpoConfig = {
       backgroundColor: "#000000",
     },
   },
+  locales: { ja: { ios: JAPANESE_PROMPTS } },
   web: { output: "single", favicon: "./assets/icon.png" },
   extra: {
+    isDevelopment,
     hasCrashlytics: firebase.hasCrashlytics,
     hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey),
   },
   experiments: { baseUrl: "/app" },
   plugins: [
+    "./plugins/withLibraryFixes",
     [
       "expo-build-properties",
       {
-        android: { minSdkVersion: 26 },
+        android: { minSdkVersion: 26, usesCleartextTraffic: isDevelopment },
         ios: firebase.hasCrashlytics ? FIREBASE_LINKING : {},
       },
     ],

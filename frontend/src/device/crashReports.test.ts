@@ -26,6 +26,10 @@ beforeEach(() => {
     setGlobalHandler: (next) => (handler = next),
   };
   jest.replaceProperty(global, "__DEV__", false);
+  jest.replaceProperty(process, "env", {
+    ...process.env,
+    EXPO_PUBLIC_API_URL: "https://gym.example",
+  });
 });
 afterEach(() => jest.restoreAllMocks());
 

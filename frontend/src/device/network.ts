@@ -1,6 +1,12 @@
 import NetInfo from "@react-native-community/netinfo";
+import Constants from "expo-constants";
 
 export const serverOrigin = process.env.EXPO_PUBLIC_API_URL ?? "";
+
+// Before iOS 17 the system itself lets plain HTTP through to a bare IP address.
+const mayUseHttp = __DEV__ || Constants.expoConfig?.extra?.isDevelopment;
+if (!mayUseHttp && !serverOrigin.startsWith("https://"))
+  throw new Error("A store build needs an https:// EXPO_PUBLIC_API_URL");
 
 export function watchNetwork(
   onChange: (connected: boolean) => void,
