@@ -15,6 +15,8 @@ import { useFormSubmit } from "../../../hooks/useFormSubmit";
 import { useOpenLink } from "../../../hooks/useOpenLink";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useI18n } from "../../../i18n";
+import { kindOf } from "../../../store/logQueue/logKinds";
+import { logQueue } from "../../../store/logQueue/queue";
 import { wipeMemberValues } from "../../../store/savedValue";
 import { joinIntent } from "../../onboarding/draft";
 import { EditPage, WithMember } from "./components/EditPage";
@@ -35,7 +37,9 @@ function DeletionForm({ me }: { me: Member }) {
   const form = useSchemaForm(proof.schema, BLANK_PROOF);
   const submission = useFormSubmit(form, async (body) => {
     await deleteAccount({ body }).unwrap();
+    const unsent = logQueue.get();
     await signOut();
+    for (const change of unsent) kindOf(change).release?.(change.log);
     await Promise.all([wipeMemberValues(me.id), joinIntent.clear()]);
     showToast(t("account.deletion.done"));
   });
