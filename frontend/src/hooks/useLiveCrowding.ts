@@ -1,12 +1,14 @@
 import { MINUTE, SECOND } from "@gym/contract/core/durations";
 import { isFresh, type Occupancy } from "@gym/contract/crowding/occupancy";
-import { useCallback, useEffect } from "react";
+import { useCallback, useEffect, useSyncExternalStore } from "react";
 import { readings, watchCrowding } from "../api/liveCrowding";
 import { useOnScreen } from "./useOnScreen";
 import { useServerNow } from "./useServerNow";
 
 /** A watched gym is heard from more often than this, so an older reading is left over from an earlier screen. */
 const LEFT_OVER_AFTER = 2 * MINUTE;
+
+const ignoreChanges = () => () => {};
 
 /** A phone that has lost its link ages the reading by itself. */
 function asOf(occupancy: Occupancy, now: number): Occupancy {
@@ -21,9 +23,14 @@ function asOf(occupancy: Occupancy, now: number): Occupancy {
  * live reading, else `fallback` (such as a search row's), and with no level once that is stale.
  */
 export function useLiveCrowding(locationIds: readonly string[]) {
-  const known = readings.useValue();
+  const onScreen = useOnScreen();
+  // A hidden screen does not render for the readings that another one watches.
+  const known = useSyncExternalStore(
+    onScreen ? readings.subscribe : ignoreChanges,
+    readings.get,
+  );
   const now = useServerNow(5 * SECOND);
-  const watched = useOnScreen() ? locationIds.join(",") : "";
+  const watched = onScreen ? locationIds.join(",") : "";
 
   useEffect(
     () => (watched ? watchCrowding(watched.split(",")) : undefined),

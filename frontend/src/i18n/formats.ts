@@ -21,6 +21,8 @@ const WEEKDAY_PATTERNS = { narrow: "dd", short: "ddd", long: "dddd" };
 
 /** Times are on a 24-hour clock in both languages. With no offset, an instant is shown in the phone's zone. */
 export function formatsFor(language: Language) {
+  // Making a formatter costs far more than using one, above all on Android.
+  const numberFormats: Intl.NumberFormat[] = [];
   const day = (calendarDay: string, style: DateStyle = "weekday") =>
     moment
       .utc(calendarDay)
@@ -49,7 +51,10 @@ export function formatsFor(language: Language) {
     weekday: (index: number, style: keyof typeof WEEKDAY_PATTERNS = "short") =>
       moment.utc(0).day(index).locale(language).format(WEEKDAY_PATTERNS[style]),
     number: (value: number, maximumFractionDigits = 0) =>
-      value.toLocaleString(language, { maximumFractionDigits }),
+      (numberFormats[maximumFractionDigits] ??= new Intl.NumberFormat(
+        language,
+        { maximumFractionDigits },
+      )).format(value),
     money: (minorUnits: number, currency: string) =>
       moneyInWords(minorUnits, currency, language),
   };
