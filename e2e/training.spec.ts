@@ -174,6 +174,7 @@ test("a refused log stays in view, across a restart, until it is retried", async
   await page.reload();
   await button(page, "1 log couldn't be sent").click();
   await expect(page.getByText("Please check what you entered.")).toBeVisible();
+  await expect(page.getByText("Squat", { exact: true })).toBeVisible();
   await snap(page, "unsent");
   await button(page, "Retry").click();
   await expect(page.getByText("Nothing is waiting")).toBeVisible();

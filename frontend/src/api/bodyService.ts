@@ -3,6 +3,7 @@ import {
   type BodyMetric,
 } from "@gym/contract/body/bodyMetric";
 import { stepRoutes, type StepDay } from "@gym/contract/body/steps";
+import { describeReading, describeSteps } from "../i18n/describeBody";
 import { defineLogKind } from "../store/logQueue/logKind";
 import { defineService } from "./defineService";
 
@@ -22,6 +23,7 @@ export const { useReadingsQuery, useLatestReadingsQuery, useStepDaysQuery } =
 export const readingLog = defineLogKind<BodyMetric>({
   name: "bodyMetric",
   label: "sync.kinds.bodyMetric",
+  describe: describeReading,
   routes: bodyMetricRoutes,
   invalidates: ["Readings"],
 });
@@ -29,6 +31,7 @@ export const readingLog = defineLogKind<BodyMetric>({
 export const stepLog = defineLogKind<StepDay & { id: string }>({
   name: "steps",
   label: "sync.kinds.steps",
+  describe: ({ steps }, i18n) => describeSteps(steps, i18n),
   routes: { create: stepRoutes.create },
   invalidates: ["Steps"],
 });

@@ -60,6 +60,7 @@ export async function downloadPhoto(photoRef: string, signal: AbortSignal) {
 export const mealLog = defineLogKind<LocalMeal>({
   name: "meal",
   label: "sync.kinds.meal",
+  describe: ({ items }) => items.map(({ name }) => name).join(" · "),
   routes: mealRoutes,
   invalidates: ["Meals"],
   async prepare({ localPhoto, photoRef, photoRefused }, asMember) {

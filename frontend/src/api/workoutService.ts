@@ -14,6 +14,8 @@ export const { useWorkoutsQuery, useWorkoutStreaksQuery } = workoutService;
 export const workoutLog = defineLogKind<Workout>({
   name: "workout",
   label: "sync.kinds.workout",
+  describe: ({ entries }) =>
+    entries.map(({ exercise }) => exercise).join(" · "),
   routes: workoutRoutes,
   invalidates: ["Workouts"],
 });

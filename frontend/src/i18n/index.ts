@@ -12,6 +12,8 @@ const toolsFor = (language: Language) => ({
   format: formatsFor(language),
 });
 
+export type LanguageTools = ReturnType<typeof toolsFor>;
+
 export const languageTools = { en: toolsFor("en"), ja: toolsFor("ja") };
 
 export const LanguageContext = createContext<Language>("en");

@@ -1,6 +1,6 @@
 import type { Route } from "@gym/contract/core/route";
 import { callRoute } from "../../api/callRoute";
-import type { TextKey } from "../../i18n";
+import type { LanguageTools, TextKey } from "../../i18n";
 import type { DatedLog, LogChange } from "./changes";
 import { enqueue } from "./queue";
 
@@ -8,6 +8,8 @@ export interface LogKind<Log extends DatedLog = DatedLog> {
   /** Stored with each queued change, so it must never be renamed. */
   name: string;
   label: TextKey;
+  /** One line that tells it from the day's other logs, for the list of unsent ones. */
+  describe(log: Log, i18n: LanguageTools): string;
   /** A kind that is only ever created needs no other route. */
   routes: { create: Route; correct?: Route; remove?: Route };
   /** The tags of the queries that a delivery makes stale. */

@@ -25,9 +25,9 @@ import {
 import { haptics } from "../../../device/haptics";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useI18n } from "../../../i18n";
+import { describeReading } from "../../../i18n/describeBody";
 import { dayOf, daysBetween } from "../../../utils/dates";
 import { pastDay } from "../log/pastDay";
-import { describeReading } from "./describeReading";
 import { useLatestReadings } from "./useBodyLogs";
 
 const formSchema = z.object({

@@ -14,9 +14,9 @@ import {
 } from "../../../components";
 import type { QueryLike } from "../../../components/QueryView";
 import { useI18n } from "../../../i18n";
+import { describeReading, describeSteps } from "../../../i18n/describeBody";
 import { size } from "../../../theme";
 import { SyncMark } from "../sync/SyncMark";
-import { describeReading } from "./describeReading";
 import {
   MEASURES,
   rangeOf,
@@ -107,7 +107,7 @@ export function Trends({ today, measure, onMeasure, onEdit }: TrendsProps) {
           row={({ date, steps, source, sync }) => (
             <ValueRow
               key={date}
-              label={`${format.number(steps)} ${t("body.unit.steps")}`}
+              label={describeSteps(steps, i18n)}
               detail={`${format.day(date)} · ${t(`body.source.${source}`)}`}
               trailing={<SyncMark state={sync} />}
             />

@@ -17,9 +17,9 @@ import type {
 } from "../../../device/bluetooth/transport";
 import { haptics } from "../../../device/haptics";
 import { useI18n } from "../../../i18n";
+import { describeReading, describeSteps } from "../../../i18n/describeBody";
 import { store } from "../../../store/store";
 import { dayOf } from "../../../utils/dates";
-import { describeReading } from "./describeReading";
 
 const SEARCH_FOR = 20 * SECOND;
 
@@ -92,7 +92,7 @@ export function useDevice(kind: DeviceKind) {
     const steps = await readWatch(connection);
     if (steps === null || memberNow() !== memberId) return undefined;
     await logSteps({ date: dayOf(serverNow()), steps, source: "watch" });
-    return `${i18n.format.number(steps)} ${i18n.t("body.unit.steps")}`;
+    return describeSteps(steps, i18n);
   }
 
   const read = (deviceId: string) =>

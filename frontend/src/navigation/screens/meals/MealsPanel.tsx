@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import type { LocalMeal } from "../../../api/mealService";
+import { mealLog, type LocalMeal } from "../../../api/mealService";
 import {
   Card,
   Chevron,
@@ -55,9 +55,10 @@ export function MealsPanel() {
 }
 
 function MealRow({ meal }: { meal: Synced<LocalMeal> }) {
-  const { t, format } = useI18n();
+  const i18n = useI18n();
+  const { t, format } = i18n;
   const navigation = useNavigation();
-  const { id, date, eatenAt, items, totalKcal, localPhoto, photoRef } = meal;
+  const { id, date, eatenAt, totalKcal, localPhoto, photoRef } = meal;
   const kcal = t("meals.kcal", { kcal: format.number(totalKcal) });
   return (
     <Card
@@ -72,7 +73,7 @@ function MealRow({ meal }: { meal: Synced<LocalMeal> }) {
         />
         <Stack gap="xxs" align="flex-start" grow>
           <Text variant="row" numberOfLines={2}>
-            {items.map(({ name }) => name).join(" · ")}
+            {mealLog.describe(meal, i18n)}
           </Text>
           <Text variant="caption">{`${format.time(eatenAt)} · ${kcal}`}</Text>
           <SyncMark state={meal.sync} />

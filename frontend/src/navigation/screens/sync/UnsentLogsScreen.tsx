@@ -66,11 +66,13 @@ function ChangeCard({
   change: LogChange;
   onDiscard: () => void;
 }) {
-  const { t, format } = useI18n();
+  const i18n = useI18n();
+  const { t, format } = i18n;
+  const kind = kindOf(change);
   return (
     <RowCard
-      overline={format.day(change.log.date)}
-      title={t(kindOf(change).label)}
+      overline={`${format.day(change.log.date)} · ${t(kind.label)}`}
+      title={kind.describe(change.log, i18n) || t(kind.label)}
       detail={t(`sync.actions.${change.action}`)}
       trailing={<SyncMark state={isWaiting(change) ? "waiting" : "setAside"} />}
     >

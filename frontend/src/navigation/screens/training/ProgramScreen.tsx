@@ -1,13 +1,12 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { usePrograms } from "../../../api/catalogueService";
-import { Button, EmptyBox, QueryView, Screen, Text } from "../../../components";
+import { EmptyBox, QueryView, Screen, Text } from "../../../components";
 import { useI18n } from "../../../i18n";
 import { ProgramOutline } from "./components/ProgramOutline";
-import { useOpenEditor } from "./useOpenEditor";
+import { StartSession } from "./components/StartSession";
 
 export function ProgramScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { t } = useI18n();
-  const openEditor = useOpenEditor();
   const query = usePrograms();
   const program = query.currentData?.items.find(
     ({ id }) => id === route.params.id,
@@ -17,14 +16,7 @@ export function ProgramScreen({ route }: StaticScreenProps<{ id: string }>) {
       overline={program && t(`training.goals.${program.goal}`)}
       title={program?.title ?? t("training.programs.title")}
       subtitle={program?.summary}
-      footer={
-        program && (
-          <Button
-            label={t("training.today.start")}
-            onPress={() => openEditor.session(program)}
-          />
-        )
-      }
+      footer={program && <StartSession program={program} />}
     >
       <QueryView query={query}>
         {() =>

@@ -5,19 +5,17 @@ import {
   Button,
   FeatureCard,
   IconButton,
-  Pill,
   Screen,
   SettingsGroup,
   SkeletonCards,
   ValueRow,
 } from "../../../components";
-import { useToday } from "../../../hooks/useToday";
 import { useI18n } from "../../../i18n";
+import { StartSession } from "./components/StartSession";
 import { StreakTiles } from "./components/StreakTiles";
 import { UnfinishedWorkouts } from "./components/UnfinishedWorkouts";
 import { useOpenEditor } from "./useOpenEditor";
 import { useTrainingWords } from "./useTrainingWords";
-import { useWorkouts } from "./useWorkouts";
 import { followedProgramId } from "./workoutDrafts";
 
 export function TrainScreen() {
@@ -72,9 +70,6 @@ function TodaysSession() {
   const { t } = useI18n();
   const words = useTrainingWords();
   const navigation = useNavigation();
-  const openEditor = useOpenEditor();
-  const today = useToday();
-  const { workouts } = useWorkouts();
   const programId = followedProgramId.useValue();
   const { data, isLoading } = usePrograms();
   const program = data?.items.find(({ id }) => id === programId);
@@ -94,23 +89,13 @@ function TodaysSession() {
       </FeatureCard>
     );
 
-  const isDone = workouts.some(
-    (workout) => workout.date === today && workout.programId === program.id,
-  );
   return (
     <FeatureCard
       overline={t(`training.goals.${program.goal}`)}
       title={program.title}
       detail={words.exercises(program.items)}
     >
-      {isDone && (
-        <Pill tone="ink" icon="checkmark" label={t("training.today.done")} />
-      )}
-      <Button
-        variant={isDone ? "outlined" : "filled"}
-        label={t(isDone ? "training.today.again" : "training.today.start")}
-        onPress={() => openEditor.session(program)}
-      />
+      <StartSession program={program} />
     </FeatureCard>
   );
 }
