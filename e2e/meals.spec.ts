@@ -132,6 +132,20 @@ test("a meal photographed offline is sent with its photo on reconnecting", async
     .toMatchObject([{ totalKcal: 155, photoRef: expect.any(String) }]);
 });
 
+test("a reload asks before it drops a half-typed meal", async ({
+  page,
+  api,
+}) => {
+  await signIn(page, await api.makeMember(), MEALS);
+  await button(page, "Enter by hand").click();
+  await field(page, "Name").fill("Toast");
+  await expect(button(page, /^Toast .*Estimate/)).toBeVisible(READING);
+  const question = page.waitForEvent("dialog");
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await question).dismiss();
+  await expect(field(page, "Name")).toHaveValue("Toast");
+});
+
 test.describe("in Japanese on a small phone", () => {
   test.use({ locale: "ja-JP", viewport: { width: 320, height: 640 } });
 

@@ -1,14 +1,15 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
+import { askBeforeUnloading } from "../device/unloading";
 import { useGoBack } from "./useGoBack";
 
 /** Holds a screen with unsaved work open while it asks. `leave` goes back without asking. */
 export function useLeaveGuard(hasUnsavedWork: boolean) {
   const [stage, setStage] = useState<"open" | "asking" | "leaving">("open");
   const goBack = useEffectEvent(useGoBack());
-  usePreventRemove(hasUnsavedWork && stage !== "leaving", () =>
-    setStage("asking"),
-  );
+  const isHeld = hasUnsavedWork && stage !== "leaving";
+  usePreventRemove(isHeld, () => setStage("asking"));
+  useEffect(() => (isHeld ? askBeforeUnloading() : undefined), [isHeld]);
   useEffect(() => {
     if (stage === "leaving") goBack();
   }, [stage]);

@@ -56,7 +56,8 @@ export function Trends({ today, measure, onMeasure, onEdit }: TrendsProps) {
         value: measure === "weight" ? weightKg : bodyFatPct,
       }));
   const query: QueryLike<unknown> = isSteps ? steps.query : body.query;
-  const isLoading = !query.currentData && !query.error && values.length === 0;
+  // With no answer at hand, an empty chart would claim that nothing was recorded.
+  const isKnown = query.currentData !== undefined || values.length > 0;
 
   return (
     <>
@@ -76,9 +77,8 @@ export function Trends({ today, measure, onMeasure, onEdit }: TrendsProps) {
             unit: t(`body.unit.${measure}`),
           })}
         </Text>
-        {isLoading ? (
-          <Skeleton height={size.chart} />
-        ) : (
+        {!isKnown && !query.error && <Skeleton height={size.chart} />}
+        {isKnown && (
           <TrendChart
             measure={measure}
             span={span}

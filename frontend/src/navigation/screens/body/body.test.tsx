@@ -96,6 +96,16 @@ test("a phone with no health store says so; a weight is read in any notation, an
   expect(queued()).toMatchObject([{ weightKg: 68.4, date: daysAgo(0) }]);
 });
 
+test("a chart that could not be loaded does not claim that nothing was recorded", async () => {
+  fakeServer({});
+  await signInAs();
+  renderScreen(<BodyPanel />);
+  expect(
+    await screen.findByRole("button", { name: "Retry" }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText(/Nothing recorded/)).toBeNull();
+});
+
 test("pairing a scale logs its weighing", async () => {
   jest.spyOn(bluetooth, "prepare").mockResolvedValue("ready");
   jest

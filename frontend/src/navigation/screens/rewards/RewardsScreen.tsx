@@ -36,10 +36,12 @@ export function RewardsScreen() {
           </>
         )}
       </QueryView>
-      {board.data && (
+      {challenges.data && (
         <>
           <SectionHeader title={t("rewards.board.title")} />
-          <DiceBoard board={board.data} mayPlay={mayPlay} />
+          <QueryView compact query={board}>
+            {(data) => <DiceBoard board={data} mayPlay={mayPlay} />}
+          </QueryView>
         </>
       )}
       <OddsGroup />

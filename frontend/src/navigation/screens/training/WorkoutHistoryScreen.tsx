@@ -56,7 +56,7 @@ export function WorkoutHistoryScreen() {
             title={
               day ? format.day(day, "long") : t("training.history.workouts")
             }
-            count={shown.length}
+            count={shown.length || undefined}
           />
         </>
       }
