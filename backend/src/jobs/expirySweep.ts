@@ -29,6 +29,7 @@ export function retentionSweep(
   const [key, from] = [sql.ref(retention.key), sql.ref(retention.from)];
   return {
     name: `expired ${name}`,
+    onlyTidies: true,
     async nextDue() {
       const { rows } = await sql<{
         first: Date | null;

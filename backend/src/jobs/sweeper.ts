@@ -11,9 +11,11 @@ export interface Sweep {
   nextDue(): Promise<Date | null>;
   /** Does one bounded batch of the work due by `now` and returns its size. Each row handled must stop being due. */
   run(now: Date): Promise<number>;
+  /** Set when it only deletes what readers already ignore, so that a moving clock need not stop for it. */
+  onlyTidies?: boolean;
 }
 
-const POLL_EVERY = SECOND;
+export const POLL_EVERY = SECOND;
 const LONGEST_PAUSE = 15 * SECOND;
 const RETRY_AFTER = SECOND / 20;
 const MOST_IDLE_RETRIES = 100;
@@ -48,12 +50,17 @@ export class Sweeper {
     reach?: (due: Date) => Promise<void>,
   ): Promise<void> {
     let idleRetries = 0;
-    for (
-      let next = await this.earliest(until);
-      next;
-      next = await this.earliest(until)
-    ) {
+    const all = this.sweeps.filter((sweep) => !(reach && sweep.onlyTidies));
+    const busy = new Set<Sweep>();
+    for (;;) {
+      const now = new Date(Math.min(Number(this.clock.now()), Number(until)));
+      // Asking every sweep is most of a step's cost, and is needed only before the clock moves on.
+      const next =
+        (await this.earliest([...busy], now)) ??
+        (await this.earliest(all, until));
+      if (!next) break;
       await reach?.(next.due);
+      busy.add(next.sweep);
       idleRetries = (await this.runBatch(next.sweep)) > 0 ? 0 : idleRetries + 1;
       if (idleRetries > MOST_IDLE_RETRIES)
         throw new Error(
@@ -73,10 +80,10 @@ export class Sweeper {
     }
   }
 
-  private async earliest(until: Date) {
+  private async earliest(sweeps: Sweep[], until: Date) {
     await Promise.allSettled(this.running.values());
     const dues = await Promise.all(
-      this.sweeps.map(async (sweep) => ({ sweep, due: await sweep.nextDue() })),
+      sweeps.map(async (sweep) => ({ sweep, due: await sweep.nextDue() })),
     );
     return dues
       .flatMap(({ sweep, due }) =>
