@@ -31,6 +31,19 @@ export const DETECTED_DISHES: Record<string, string> = {
 
 type Portions = (dishes: string[], language: Language) => Promise<MealItem[]>;
 
+function startPool() {
+  const pool = new Piscina<DetectorTask, string[]>({
+    filename: packagePath("backend/dist/server/detector.worker.js"),
+    minThreads: 0,
+    maxThreads: 1,
+    maxQueue: MOST_WAITING,
+    idleTimeout: 10 * MINUTE,
+  });
+  // Unheard, a worker that dies between photos would end the process. One that dies on a photo fails that photo.
+  pool.on("error", () => undefined);
+  return pool;
+}
+
 /** COCO-SSD in one worker thread, which starts with the first photo and ends when idle. It cannot judge amounts. */
 export class Detector implements Recogniser {
   private pool?: Piscina<DetectorTask, string[]>;
@@ -46,13 +59,7 @@ export class Detector implements Recogniser {
       .resize(SIDE, SIDE, { fit: "fill" })
       .raw()
       .toBuffer();
-    this.pool ??= new Piscina({
-      filename: packagePath("backend/dist/server/detector.worker.js"),
-      minThreads: 0,
-      maxThreads: 1,
-      maxQueue: MOST_WAITING,
-      idleTimeout: 10 * MINUTE,
-    });
+    this.pool ??= startPool();
     const seen = await this.pool.run(
       { modelFolder: this.modelFolder, rgb, side: SIDE },
       { signal },
