@@ -22,6 +22,7 @@ import { referralController } from "../referrals/controller";
 import { auditStaffWrites } from "../office/auditHook";
 import { officeController } from "../office/controller";
 import { rewardAdminController, rewardController } from "../rewards/controller";
+import { limitDailyUse } from "../security/dailyAllowances";
 import { staffController } from "../staff/controller";
 import { utcOffsetMinutes } from "../time/localDay";
 import { workoutController } from "../workouts/controller";
@@ -73,6 +74,7 @@ export function addRoutes(
   services: Services,
 ): void {
   auditStaffWrites(api, services);
+  limitDailyUse(api, platform.clock);
   serviceController(api, platform);
   inboxController(api, services);
   rewardController(api, services);

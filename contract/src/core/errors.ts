@@ -70,6 +70,11 @@ export const commonErrors = defineErrors({
     en: "Too many tries. Please wait a little and try again.",
     ja: "試行回数が多すぎます。しばらくしてからお試しください。",
   },
+  too_many_today: {
+    status: 429,
+    en: "That is the most for one day. Please try again tomorrow.",
+    ja: "1日の上限に達しました。明日もう一度お試しください。",
+  },
   server_fault: {
     status: 500,
     en: "Something went wrong on our side. Please try again.",
