@@ -3,13 +3,11 @@ import { credentialRoutes } from "@gym/contract/accounts/credentials";
 import { memberRoutes } from "@gym/contract/accounts/member";
 import { privacyRoutes } from "@gym/contract/accounts/privacy";
 import { DAY, HOUR, MINUTE } from "@gym/contract/core/durations";
-import { workoutRoutes } from "@gym/contract/training/workout";
 import { sql } from "kysely";
-import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { codeSentTo, signUpByEmail, signUpByPhone } from "../../test/accounts";
-import { billingOf, testCardToken } from "../../test/billing";
-import { makeGymWithDoor } from "../../test/door";
+import { billingOf } from "../../test/billing";
+import { memberWithEverything } from "../../test/memberWithEverything";
 import { useTestServer } from "../../test/server";
 import { after } from "../time/clock";
 
@@ -18,24 +16,6 @@ const remove = (as, body) =>
   client.send(privacyRoutes.deleteAccount, { as, body });
 const paidDays = async (as) =>
   (await client.call(privacyRoutes.deletionPreview, { as })).paidDaysGivenUp;
-
-/** A paying member with a visit and a workout. `secret` is in their name and in the workout. */
-async function memberWithRecords() {
-  const secret = randomUUID();
-  const as = await signUpByEmail(client);
-  await client.call(memberRoutes.changeMe, { as, body: { name: secret } });
-  await billingOf(client, as).join(await testCardToken(client));
-  await (await makeGymWithDoor(client)).enter(as);
-  const entries = [
-    { exercise: secret, sets: 1, reps: 10, weightKg: 0, minutes: 5 },
-  ];
-  const date = (await client.now()).toISOString().slice(0, 10);
-  await client.call(workoutRoutes.create, {
-    as,
-    body: { id: randomUUID(), date, entries },
-  });
-  return { ...as, secret };
-}
 
 /** The sandbox's own tables stand for the outside world, so they are left out. */
 async function tablesHolding(text) {
@@ -56,8 +36,8 @@ async function tablesHolding(text) {
 
 test("an export holds the member's own records, and no secret of ours", async () => {
   const [member, other] = [
-    await memberWithRecords(),
-    await memberWithRecords(),
+    await memberWithEverything(client),
+    await memberWithEverything(client),
   ];
   const data = await client.call(privacyRoutes.exportData, { as: member });
   expect(data).toMatchObject({
@@ -68,6 +48,11 @@ test("an export holds the member's own records, and no secret of ours", async ()
     devices: [{ current: true }],
   });
   const text = JSON.stringify(data);
+  for (const [kind, id] of Object.entries(member.records))
+    expect(text, kind).toContain(id);
+  const empty = Object.keys(data).filter((part) => data[part]?.length === 0);
+  // The member was invited, and has invited nobody.
+  expect(empty).toEqual(["referrals"]);
   expect(text).toContain(`"exercise":"${member.secret}"`);
   for (const hidden of [other.secret, other.id, "argon2", member.refreshToken])
     expect(text).not.toContain(hidden);
@@ -83,17 +68,31 @@ test("deletion needs the password", async () => {
 });
 
 test("deletion leaves nothing personal in any table, keeps payments and visits, and stops the billing", async () => {
-  const member = await memberWithRecords();
-  expect(await tablesHolding(member.secret)).toEqual(["member", "workout"]);
+  const member = await memberWithEverything(client);
+  expect(await tablesHolding(member.secret)).toEqual([
+    "meal",
+    "member",
+    "membership_event",
+    "workout",
+  ]);
   expect((await remove(member, { password: member.password })).status).toBe(
     204,
   );
 
   for (const personal of [member.secret, member.email, member.referralCode])
     expect(await tablesHolding(personal)).toEqual([]);
-  expect(await tablesHolding(member.id)).toEqual(
-    expect.arrayContaining(["payment", "visit"]),
-  );
+  await client.moveClock(after(await client.now(), MINUTE));
+  // These hold the blanked member's id, and nothing that names or describes a person.
+  expect(await tablesHolding(member.id)).toEqual([
+    "booking_guard",
+    "member",
+    "membership",
+    "membership_event",
+    "payment",
+    "referral",
+    "sign_in",
+    "visit",
+  ]);
   expect((await client.send(memberRoutes.me, { as: member })).status).toBe(401);
   expect((await client.send(authRoutes.refresh, { body: member })).status).toBe(
     401,

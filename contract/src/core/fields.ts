@@ -5,12 +5,18 @@ export const id = z.guid().toLowerCase();
 export const idParams = z.object({ id });
 
 const PLAUSIBLE_YEAR = /^(19|2\d)\d\d-/;
+// No zone is further from UTC, and PostgreSQL refuses an offset past 15 hours.
+const PLAUSIBLE_OFFSET = /(Z|[+-](0\d|1[0-4]):\d\d)$/;
 
 /** A calendar day, `YYYY-MM-DD`. */
 export const calendarDate = z.iso.date().regex(PLAUSIBLE_YEAR);
 
 /** An ISO 8601 instant. The server always answers in UTC. */
-export const instant = z.iso.datetime({ offset: true }).regex(PLAUSIBLE_YEAR);
+export const instant = z.iso
+  .datetime({ offset: true })
+  .max(40)
+  .regex(PLAUSIBLE_YEAR)
+  .regex(PLAUSIBLE_OFFSET);
 
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const isStorable = (value: string) =>

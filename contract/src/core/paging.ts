@@ -3,7 +3,13 @@ import { text } from "./fields";
 
 /** Spread into a route's query: `z.object({ ...pageQuery(), q })`. */
 export const pageQuery = (usual = 50, most = 500) => ({
-  limit: z.coerce.number<number>().int().min(1).max(most).default(usual),
+  limit: z.coerce
+    .number<number>()
+    .int()
+    .min(1)
+    .overwrite((limit) => Math.min(limit, most))
+    .default(usual)
+    .describe(`A page holds ${most} at most, whatever is asked.`),
   cursor: text(200).optional(),
 });
 
