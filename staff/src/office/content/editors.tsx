@@ -1,4 +1,5 @@
 import type { Route } from "@gym/contract/core/route";
+import { Box } from "@mui/material";
 import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import type { z } from "zod";
@@ -47,7 +48,7 @@ export function editorsOf<Item extends { id: string; version: number }>({
     label: "Actions",
     align: "right",
     render: (item) => (
-      <>
+      <Box sx={{ display: "flex", justifyContent: "flex-end" }}>
         <FormButton
           wide
           label="Edit"
@@ -78,7 +79,7 @@ export function editorsOf<Item extends { id: string; version: number }>({
             done="Removed"
           />
         )}
-      </>
+      </Box>
     ),
   };
   return { addButton, actionsColumn };

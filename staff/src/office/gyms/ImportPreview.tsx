@@ -16,6 +16,15 @@ import { weekInWords } from "./hours";
 const lines = (texts: string[]) =>
   texts.map((text, index) => <div key={index}>{text}</div>);
 
+/** "Machines, Golf ×2" */
+const facilitiesInWords = (types: ImportedGym["facilities"]) =>
+  [...new Set(types)]
+    .map((type) => {
+      const count = types.filter((other) => other === type).length;
+      return FACILITY_WORDS[type] + (count > 1 ? ` ×${count}` : "");
+    })
+    .join(", ");
+
 export function ImportProblems({ error }: { error: Error }) {
   const problems = ((error instanceof Refusal && error.body.problems) ||
     []) as FileProblem[];
@@ -99,26 +108,22 @@ export function ImportPreview({ result }: { result: ImportResult }) {
               },
               {
                 label: "Place",
-                render: ({ lat, lng, timeZone }) =>
-                  lines([`${lat}, ${lng}`, timeZone]),
+                render: ({ lat, lng, timeZone, capacity }) =>
+                  lines([`${lat}, ${lng}`, timeZone, `Capacity ${capacity}`]),
               },
-              { label: "Capacity", render: ({ capacity }) => capacity },
               {
                 label: "Hours",
-                render: ({ openHours }) => (
+                render: ({ openHours, closedDates }) => (
                   <Box sx={{ minWidth: 170 }}>
                     {lines(weekInWords(openHours))}
+                    {closedDates.length > 0 &&
+                      `Closed ${closedDates.join(", ")}`}
                   </Box>
                 ),
               },
               {
-                label: "Closed",
-                render: ({ closedDates }) => closedDates.join(", "),
-              },
-              {
                 label: "Facilities",
-                render: ({ facilities }) =>
-                  facilities.map((type) => FACILITY_WORDS[type]).join(", "),
+                render: ({ facilities }) => facilitiesInWords(facilities),
               },
               { label: "Notes", render: ({ notes }) => lines(notes) },
             ]}

@@ -31,7 +31,8 @@ function Menu() {
       sx={{
         display: "flex",
         flexDirection: { md: "column" },
-        overflowX: { xs: "auto", md: "visible" },
+        flexWrap: { xs: "wrap", md: "nowrap" },
+        order: { xs: 1, md: 0 },
         width: 1,
       }}
     >
@@ -90,10 +91,13 @@ export const Layout = ({ children }: { children: ReactNode }) => (
           overflowY: "auto",
           p: 1.5,
           display: "flex",
-          flexDirection: "column",
+          flexDirection: { md: "column" },
+          flexWrap: { xs: "wrap", md: "nowrap" },
+          justifyContent: "space-between",
           gap: 1.5,
           borderRight: { md: 1 },
-          borderColor: { md: "divider" },
+          borderBottom: { xs: 1, md: 0 },
+          borderColor: { xs: "divider", md: "divider" },
         }}
       >
         <Box sx={{ px: 1.75, pt: 2 }}>

@@ -53,7 +53,11 @@ const Tiles = ({ peopleInside, gyms }: Overview) => (
     sx={{
       display: "grid",
       gap: 1.25,
-      gridTemplateColumns: "repeat(auto-fit, minmax(138px, 1fr))",
+      gridTemplateColumns: {
+        xs: "repeat(2, 1fr)",
+        sm: "repeat(3, 1fr)",
+        lg: "repeat(6, 1fr)",
+      },
     }}
   >
     <Tile count={peopleInside} unit="">
