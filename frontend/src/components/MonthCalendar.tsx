@@ -166,7 +166,7 @@ const styles = StyleSheet.create({
     width: "100%",
     minWidth: WEEK.length * size.target,
   },
-  month: { flex: 1 },
+  month: { flex: 1, paddingLeft: space.md },
   weekdays: { paddingVertical: space.xs },
   weekday: { flex: 1 },
   day: {
