@@ -2,7 +2,7 @@ import { bodyMetricRoutes } from "@gym/contract/body/bodyMetric";
 import { stepRoutes } from "@gym/contract/body/steps";
 import type { Services } from "../app/services";
 import type { Api } from "../http/api";
-import { answerCreated } from "../logs/controller";
+import { answerCreated } from "../memberLogs/controller";
 
 export function bodyController(
   api: Api,

@@ -2,7 +2,7 @@ import type { BodyMetric, SentBodyMetric } from "@gym/contract/body/bodyMetric";
 import type { MemberService } from "../accounts/memberService";
 import type { Platform } from "../app/platform";
 import { transact } from "../db/transaction";
-import { LogService, type LogDefinition } from "../logs/service";
+import { LogService, type LogDefinition } from "../memberLogs/service";
 import { localDayAt } from "../time/localDay";
 import { findTwin, lockReadings } from "./metricRepository";
 

@@ -1,7 +1,7 @@
 import type { StepDay } from "@gym/contract/body/steps";
 import { calendarDate } from "@gym/contract/core/fields";
 import type { Page } from "@gym/contract/core/paging";
-import type { LogRange } from "@gym/contract/logs/logRoutes";
+import type { LogRange } from "@gym/contract/memberLogs/logRoutes";
 import type { MemberService } from "../accounts/memberService";
 import type { Platform } from "../app/platform";
 import { readCursor, toPage } from "../http/paging";

@@ -1,6 +1,6 @@
 import type { BodyMetric } from "@gym/contract/body/bodyMetric";
 import type { StepDay } from "@gym/contract/body/steps";
-import type { LogColumns } from "../logs/tables";
+import type { LogColumns } from "../memberLogs/tables";
 
 declare module "../db/tables" {
   interface Tables {

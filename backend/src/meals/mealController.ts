@@ -4,7 +4,7 @@ import { mealRoutes } from "@gym/contract/meals/meal";
 import type { Services } from "../app/services";
 import type { Api } from "../http/api";
 import { languageOf } from "../http/language";
-import { answerCreated } from "../logs/controller";
+import { answerCreated } from "../memberLogs/controller";
 
 export function mealController(api: Api, { meals, foods }: Services): void {
   api.handle(mealRoutes.list, ({ memberId, query }) =>

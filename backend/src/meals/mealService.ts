@@ -4,8 +4,8 @@ import type { MemberService } from "../accounts/memberService";
 import type { Platform } from "../app/platform";
 import type { Db } from "../db/tables";
 import { transact } from "../db/transaction";
-import type { LogKey } from "../logs/tables";
-import { LogService } from "../logs/service";
+import type { LogKey } from "../memberLogs/tables";
+import { LogService } from "../memberLogs/service";
 import { localDayAt } from "../time/localDay";
 import { reviewPhotoOfMeal } from "./photoRepository";
 

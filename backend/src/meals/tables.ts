@@ -1,6 +1,6 @@
 import type { MealItem } from "@gym/contract/meals/meal";
 import type { Json } from "../db/tables";
-import type { LogColumns } from "../logs/tables";
+import type { LogColumns } from "../memberLogs/tables";
 
 declare module "../db/tables" {
   interface Tables {

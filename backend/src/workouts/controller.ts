@@ -1,7 +1,7 @@
 import { workoutRoutes } from "@gym/contract/training/workout";
 import type { Services } from "../app/services";
 import type { Api } from "../http/api";
-import { answerCreated } from "../logs/controller";
+import { answerCreated } from "../memberLogs/controller";
 
 export function workoutController(api: Api, { workouts }: Services): void {
   api.handle(workoutRoutes.list, ({ memberId, query }) =>

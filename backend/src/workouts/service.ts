@@ -1,7 +1,7 @@
 import type { Streaks, Workout } from "@gym/contract/training/workout";
 import type { MemberService } from "../accounts/memberService";
 import type { Platform } from "../app/platform";
-import { LogService } from "../logs/service";
+import { LogService } from "../memberLogs/service";
 import { readStreaks } from "./repository";
 
 export class WorkoutService extends LogService<"workout", Workout> {

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { calendarDate, id, instant, text } from "../core/fields";
 import { LANGUAGES } from "../core/language";
 import { defineRoute } from "../core/route";
-import { wholeNumber } from "../logs/typedNumber";
+import { wholeNumber } from "../memberLogs/typedNumber";
 import { referralCode } from "../referrals/referral";
 
 export const memberName = text(80);

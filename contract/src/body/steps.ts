@@ -2,8 +2,8 @@ import { z } from "zod";
 import { calendarDate } from "../core/fields";
 import { pageOf } from "../core/paging";
 import { defineRoute } from "../core/route";
-import { logRangeQuery } from "../logs/logRoutes";
-import { wholeNumber } from "../logs/typedNumber";
+import { logRangeQuery } from "../memberLogs/logRoutes";
+import { wholeNumber } from "../memberLogs/typedNumber";
 
 /** A day shows the first of these that has a value. */
 export const STEP_SOURCES = ["health_store", "watch", "manual"] as const;

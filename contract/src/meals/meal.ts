@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { calendarDate, id, instant, optionalText, text } from "../core/fields";
-import { defineLogRoutes } from "../logs/logRoutes";
+import { defineLogRoutes } from "../memberLogs/logRoutes";
 
 export const MOST_MEAL_ITEMS = 50;
 

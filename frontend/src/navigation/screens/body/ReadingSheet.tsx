@@ -7,7 +7,7 @@ import {
 import {
   optionalTypedNumber,
   typedNumber,
-} from "@gym/contract/logs/typedNumber";
+} from "@gym/contract/memberLogs/typedNumber";
 import { randomUUID } from "expo-crypto";
 import moment from "moment";
 import { useState } from "react";

@@ -1,5 +1,5 @@
 import { stepCount } from "@gym/contract/body/steps";
-import { typedNumber } from "@gym/contract/logs/typedNumber";
+import { typedNumber } from "@gym/contract/memberLogs/typedNumber";
 import { z } from "zod";
 import { logSteps } from "../../../api/bodyService";
 import {

@@ -1,5 +1,5 @@
 import { dailyKcalTarget } from "@gym/contract/accounts/member";
-import { typedNumber } from "@gym/contract/logs/typedNumber";
+import { typedNumber } from "@gym/contract/memberLogs/typedNumber";
 import type { Meal } from "@gym/contract/meals/meal";
 import { MACROS, macroShares } from "@gym/contract/meals/nutrition";
 import { useState } from "react";

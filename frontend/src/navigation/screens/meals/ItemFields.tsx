@@ -1,4 +1,4 @@
-import { parseTypedNumber } from "@gym/contract/logs/typedNumber";
+import { parseTypedNumber } from "@gym/contract/memberLogs/typedNumber";
 import type { MealItem } from "@gym/contract/meals/meal";
 import { MACROS, portionOf } from "@gym/contract/meals/nutrition";
 import { useState } from "react";

@@ -1,4 +1,4 @@
-import { parseTypedNumber } from "@gym/contract/logs/typedNumber";
+import { parseTypedNumber } from "@gym/contract/memberLogs/typedNumber";
 import { MOST_MEAL_ITEMS } from "@gym/contract/meals/meal";
 import { totalKcalOf } from "@gym/contract/meals/nutrition";
 import moment from "moment";

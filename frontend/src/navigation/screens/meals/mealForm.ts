@@ -1,7 +1,7 @@
 import {
   optionalTypedNumber,
   typedNumber,
-} from "@gym/contract/logs/typedNumber";
+} from "@gym/contract/memberLogs/typedNumber";
 import { foodName, grams, kcal, type MealItem } from "@gym/contract/meals/meal";
 import type { UseFormReturn } from "react-hook-form";
 import { z } from "zod";

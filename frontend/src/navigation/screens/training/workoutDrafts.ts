@@ -1,4 +1,4 @@
-import { typedNumber } from "@gym/contract/logs/typedNumber";
+import { typedNumber } from "@gym/contract/memberLogs/typedNumber";
 import {
   MOST_ENTRIES,
   workoutEntrySchema,

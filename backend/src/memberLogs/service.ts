@@ -1,6 +1,6 @@
 import { calendarDate } from "@gym/contract/core/fields";
 import type { Page } from "@gym/contract/core/paging";
-import type { LogRange } from "@gym/contract/logs/logRoutes";
+import type { LogRange } from "@gym/contract/memberLogs/logRoutes";
 import { z } from "zod";
 import type { MemberService } from "../accounts/memberService";
 import type { Platform } from "../app/platform";
