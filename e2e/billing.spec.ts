@@ -2,7 +2,8 @@ import { memberRoutes } from "@gym/contract/accounts/member";
 import { DAY } from "@gym/contract/core/durations";
 import { TEST_CARDS } from "@gym/contract/membership/card";
 import type { Page } from "@playwright/test";
-import { billingOf, makeProspect } from "../backend/test/billing";
+import { signUpByEmail } from "../backend/test/accounts";
+import { billingOf } from "../backend/test/billing";
 import { bookingGym, bookingsOf } from "../backend/test/booking";
 import type { TestClient } from "../backend/test/client";
 import { makeGymWithDoor } from "../backend/test/door";
@@ -32,7 +33,7 @@ async function typeCard(page: Page, number: string) {
 }
 
 async function openPaymentStep(page: Page, api: TestClient) {
-  const prospect = await makeProspect(api);
+  const prospect = await signUpByEmail(api);
   const gym = await api.makeGym({ name: `Paying Gym ${prospect.id}` });
   await api.call(memberRoutes.changeMe, {
     as: prospect,

@@ -1,4 +1,3 @@
-import { authRoutes } from "@gym/contract/accounts/auth";
 import { MINUTE } from "@gym/contract/core/durations";
 import { TEST_CARDS } from "@gym/contract/membership/card";
 import { membershipRoutes } from "@gym/contract/membership/membership";
@@ -7,23 +6,12 @@ import {
   sandboxBillingRoutes,
   type BillingOutcome,
 } from "@gym/contract/sandbox/billing";
-import { randomUUID } from "node:crypto";
 import type { TestClient } from "./client";
 
 export interface Payer {
   id: string;
   accessToken: string;
   refreshToken: string;
-}
-
-/** Someone who has signed up and not yet paid. */
-export async function makeProspect(client: TestClient) {
-  const email = `prospect-${randomUUID()}@gym.example`;
-  const password = "a password for tests";
-  const { member, ...tokens } = await client.call(authRoutes.signUp, {
-    body: { name: "Member A", birthDate: "1990-01-01", email, password },
-  });
-  return { id: member.id, email, password, member, ...tokens };
 }
 
 export async function testCardToken(

@@ -1,6 +1,7 @@
 import { DAY, HOUR } from "@gym/contract/core/durations";
 import { afterAll, afterEach, describe, expect, test } from "vitest";
-import { billingOf, makeProspect } from "../../test/billing";
+import { signUpByEmail } from "../../test/accounts";
+import { billingOf } from "../../test/billing";
 import { startGatewayServer } from "../../test/gatewayServer";
 import { useTestServer } from "../../test/server";
 import { HttpGateway } from "../providers/httpGateway";
@@ -26,7 +27,7 @@ let current;
 afterEach(() => current && memberships.cancel(current.id).catch(() => null));
 
 async function prospect() {
-  const member = (current = await makeProspect(client));
+  const member = (current = await signUpByEmail(client));
   return {
     member,
     ...billingOf(client, member),

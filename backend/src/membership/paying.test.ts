@@ -4,7 +4,8 @@ import { paymentRoutes } from "@gym/contract/membership/payments";
 import { sandboxBillingRoutes } from "@gym/contract/sandbox/billing";
 import { sandboxRoutes } from "@gym/contract/sandbox/controls";
 import { describe, expect, test } from "vitest";
-import { billingOf, makeProspect, testCardToken } from "../../test/billing";
+import { signUpByEmail } from "../../test/accounts";
+import { billingOf, testCardToken } from "../../test/billing";
 import { useTestServer } from "../../test/server";
 import { periodEnd } from "./schedule";
 
@@ -21,7 +22,7 @@ const changes = [];
 memberships.changing.listen((_, change) => void changes.push(change));
 
 const withBilling = (member) => ({ member, ...billingOf(client, member) });
-const prospect = async () => withBilling(await makeProspect(client));
+const prospect = async () => withBilling(await signUpByEmail(client));
 const activeMember = async () => withBilling(await client.makeMember());
 
 const noticesOf = ({ member }) =>

@@ -1,7 +1,8 @@
 import { TEST_CARDS } from "@gym/contract/membership/card";
 import { sandboxBillingRoutes } from "@gym/contract/sandbox/billing";
 import { describe, expect, onTestFinished, test } from "vitest";
-import { billingOf, makeProspect, testCardToken } from "../../test/billing";
+import { signUpByEmail } from "../../test/accounts";
+import { billingOf, testCardToken } from "../../test/billing";
 import { TestClient } from "../../test/client";
 import { postgresUrl, runSql } from "../../test/database";
 import { startGatewayServer } from "../../test/gatewayServer";
@@ -39,7 +40,7 @@ async function twoServers() {
 describe.runIf(postgresUrl)("on two servers at once", () => {
   test("twenty payments by one prospect charge once", async () => {
     const { client, otherClient } = await twoServers();
-    const member = await makeProspect(client);
+    const member = await signUpByEmail(client);
     const answers = await Promise.all(
       Array.from({ length: 20 }, async (_, index) =>
         billingOf(index % 2 ? client : otherClient, member).join(
@@ -134,8 +135,8 @@ describe.runIf(postgresUrl)("as real processes", () => {
       "serve",
     );
     const doomed = await start();
-    const renewing = await makeProspect(doomed.client);
-    const joining = await makeProspect(doomed.client);
+    const renewing = await signUpByEmail(doomed.client);
+    const joining = await signUpByEmail(doomed.client);
     await billingOf(doomed.client, renewing).join(gateway.tokenFor());
 
     const held = [1, 2].map(() => gateway.hold("charge", "after"));
@@ -166,7 +167,7 @@ describe.runIf(postgresUrl)("as real processes", () => {
       "sandbox",
     );
     const { client, output, stop } = await start();
-    const payer = billingOf(client, await makeProspect(client));
+    const payer = billingOf(client, await signUpByEmail(client));
     const refused = "4111111111111111";
     await client.send(sandboxBillingRoutes.cardTokens, {
       body: { number: refused, expMonth: 1, expYear: 2099, cvc: "123" },

@@ -6,7 +6,8 @@ import {
   type GymQuery,
 } from "@gym/contract/staff/overview";
 import { expect, test } from "vitest";
-import { billingOf, makeProspect, testCardToken } from "../../test/billing";
+import { signUpByEmail } from "../../test/accounts";
+import { billingOf, testCardToken } from "../../test/billing";
 import { bookingGym } from "../../test/booking";
 import { makeDoor, makeGymWithDoor } from "../../test/door";
 import { useTestServer } from "../../test/server";
@@ -72,7 +73,7 @@ test("trends count by the chain's day, without simulated visitors", async () => 
     .set({ simulated: true })
     .where("id", "=", simulated!.id)
     .execute();
-  await billingOf(client, await makeProspect(client)).join(
+  await billingOf(client, await signUpByEmail(client)).join(
     await testCardToken(client, "declined"),
   );
   const { days, cancellationReasons } = await client.call(routes.trends);

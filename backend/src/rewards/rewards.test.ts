@@ -9,7 +9,8 @@ import {
 import { workoutRoutes } from "@gym/contract/training/workout";
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
-import { billingOf, makeProspect, testCardToken } from "../../test/billing";
+import { signUpByEmail } from "../../test/accounts";
+import { billingOf, testCardToken } from "../../test/billing";
 import { postgresUrl } from "../../test/database";
 import { makeGymWithDoor } from "../../test/door";
 import { useTestServer } from "../../test/server";
@@ -141,7 +142,7 @@ test("typed steps do not count, and measured ones do", async () => {
 
 test("nothing is earned, drawn or rolled without a running membership", async () => {
   await offerOnly("workout");
-  const prospect = await makeProspect(client);
+  const prospect = await signUpByEmail(client);
   await train(prospect);
   expect((await draw(prospect)).body.code).toBe("membership_inactive");
   expect((await client.send(rewardRoutes.roll, { as: prospect })).status).toBe(

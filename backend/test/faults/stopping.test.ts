@@ -2,7 +2,8 @@ import { once } from "node:events";
 import { connect } from "node:net";
 import { text } from "node:stream/consumers";
 import { expect, onTestFinished, test } from "vitest";
-import { billingOf, makeProspect } from "../billing";
+import { signUpByEmail } from "../accounts";
+import { billingOf } from "../billing";
 import { postgresUrl } from "../database";
 import { startGatewayServer } from "../gatewayServer";
 import { spawnServer } from "../serverProcess";
@@ -30,7 +31,7 @@ test.runIf(postgresUrl)(
     const charge = gateway.hold("charge", "after");
     const joining = billingOf(
       server.client,
-      await makeProspect(server.client),
+      await signUpByEmail(server.client),
     ).join(gateway.tokenFor());
     await charge.arrived;
 

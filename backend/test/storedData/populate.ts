@@ -13,8 +13,8 @@ import { videoAdminRoutes } from "@gym/contract/staff/catalogue";
 import { workoutRoutes } from "@gym/contract/training/workout";
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { freshPhone } from "../accounts";
-import { billingOf, makeProspect, testCardToken } from "../billing";
+import { freshPhone, signUpByEmail } from "../accounts";
+import { billingOf, testCardToken } from "../billing";
 import { bookingGym } from "../booking";
 import type { TestClient } from "../client";
 import { codeOf, makeDoor } from "../door";
@@ -75,7 +75,7 @@ export async function populate(client: TestClient) {
   const gym = await bookingGym(client);
   const door = await makeDoor(client, gym.id);
   const [friend, leaver] = await client.makeMembers(2, gym.id);
-  const as = await makeProspect(client);
+  const as = await signUpByEmail(client);
   const { referralCode } = await client.call(memberRoutes.me, { as: friend });
   await client.call(memberRoutes.changeMe, {
     as,
