@@ -19,6 +19,7 @@ import { readCursor, toPage } from "../http/paging";
 import type { Sweep } from "../jobs/sweeper";
 import type { LocationDirectory } from "../locations/directoryService";
 import { after } from "../time/clock";
+import { isoOrNull } from "../time/iso";
 import { localDay } from "../time/localDay";
 import { calendarFile } from "./calendarFile";
 import type { Wish } from "./decision";
@@ -108,7 +109,7 @@ export class BookingService {
     return {
       bookings: toCounted(bookings),
       waits: await this.waits.list(memberId),
-      membershipEndsAt: endsAt?.toISOString() ?? null,
+      membershipEndsAt: isoOrNull(endsAt),
     };
   }
 

@@ -15,6 +15,7 @@ import { readCursor, toPage } from "../http/paging";
 import type { Sweep } from "../jobs/sweeper";
 import type { LocationDirectory } from "../locations/directoryService";
 import { after } from "../time/clock";
+import { isoOrNull } from "../time/iso";
 import { utcOffsetMinutes } from "../time/localDay";
 import * as repository from "./visitRepository";
 import type { VisitRow } from "./visitRepository";
@@ -140,7 +141,7 @@ export class VisitService {
       locationId: gym.id,
       locationName: gym.name,
       entryAt: row.entryAt.toISOString(),
-      exitAt: exitAt?.toISOString() ?? null,
+      exitAt: isoOrNull(exitAt),
       closedBy,
       utcOffsetMinutes: utcOffsetMinutes(gym.timeZone, row.entryAt),
     };

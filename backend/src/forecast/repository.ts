@@ -2,6 +2,7 @@ import { HOUR } from "@gym/contract/core/durations";
 import { LONGEST_VISIT } from "@gym/contract/entry/visit";
 import { sql } from "kysely";
 import type { Db } from "../db/tables";
+import { utcDate } from "../time/iso";
 import type { Coverage } from "./tables";
 
 export interface HourlyCount {
@@ -16,8 +17,6 @@ export interface Reading {
   count: number;
 }
 
-const utcDay = (at: Date) => at.toISOString().slice(0, 10);
-
 /** Oldest first, from the start of `from`'s UTC day. */
 export async function readHours(
   db: Db,
@@ -28,7 +27,7 @@ export async function readHours(
     .selectFrom("crowdDay")
     .select(["day", "counts"])
     .where("locationId", "=", locationId)
-    .where("day", ">=", utcDay(from))
+    .where("day", ">=", utcDate(from))
     .orderBy("day")
     .execute();
   return days.flatMap(({ day, counts }) => {
@@ -46,7 +45,7 @@ export async function saveHours(db: Db, hours: HourlyCount[]): Promise<void> {
     { id: string; day: string; counts: unknown[] }
   >();
   for (const { locationId: id, at, count } of hours) {
-    const day = utcDay(at);
+    const day = utcDate(at);
     const row = days.get(id + day) ?? { id, day, counts: new Array(24) };
     row.counts[at.getUTCHours()] = count;
     days.set(id + day, row);
@@ -71,7 +70,7 @@ export async function deleteDaysBefore(
   await db
     .deleteFrom("crowdDay")
     .where(sql<boolean>`location_id = any(${locationIds})`)
-    .where("day", "<", utcDay(before))
+    .where("day", "<", utcDate(before))
     .execute();
 }
 

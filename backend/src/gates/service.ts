@@ -7,6 +7,7 @@ import { found } from "../http/apiError";
 import type { Callers } from "../http/api";
 import type { LocationDirectory } from "../locations/directoryService";
 import { digest, randomSecret } from "../security/secrets";
+import { isoOrNull } from "../time/iso";
 import * as repository from "./repository";
 import type { GateRow } from "./repository";
 
@@ -28,9 +29,9 @@ const presentGate = (row: GateRow): Gate => ({
   locationId: row.locationId,
   name: row.name,
   createdAt: row.createdAt.toISOString(),
-  lastHeardAt: row.lastHeardAt?.toISOString() ?? null,
-  lastCountedAt: row.lastCountedAt?.toISOString() ?? null,
-  revokedAt: row.revokedAt?.toISOString() ?? null,
+  lastHeardAt: isoOrNull(row.lastHeardAt),
+  lastCountedAt: isoOrNull(row.lastCountedAt),
+  revokedAt: isoOrNull(row.revokedAt),
 });
 
 /** Every gate, in memory: its key, and when it last gave a sign of life. */

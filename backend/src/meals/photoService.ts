@@ -10,6 +10,7 @@ import type { MembershipService } from "../membership/service";
 import { PhotoStore } from "../providers/photoStore";
 import type { TryService } from "../security/tryService";
 import { after } from "../time/clock";
+import { utcDate } from "../time/iso";
 import { cleanPhoto } from "./cleanPhoto";
 import * as repository from "./photoRepository";
 
@@ -22,7 +23,7 @@ type Photo = Awaited<ReturnType<typeof repository.listPhotos>>[number];
 
 /** The date comes first, so that an unpacked folder sorts by it. */
 const fileNameOf = ({ id, createdAt }: Photo) =>
-  `${createdAt.toISOString().slice(0, 10)}-${id}.jpg`;
+  `${utcDate(createdAt)}-${id}.jpg`;
 
 export class PhotoService {
   private readonly store: PhotoStore;

@@ -4,13 +4,12 @@ import type { Membership, Offer } from "@gym/contract/membership/membership";
 import { billAfterCredit } from "@gym/contract/membership/money";
 import type { Payment } from "@gym/contract/membership/payments";
 import { stateAt } from "@gym/contract/membership/state";
+import { isoOrNull } from "../time/iso";
 import { utcOffsetMinutes } from "../time/localDay";
 import { priceFor, type Plan } from "./account";
 import { cardWarningTime, periodEnd } from "./schedule";
 import type { MembershipRow, PaymentRow } from "./tables";
 import { termsIn } from "./terms";
-
-const iso = (at: Date | null) => at?.toISOString() ?? null;
 
 // Leaves out the gateway's reference.
 const summarise = ({ brand, last4, expMonth, expYear }: CardSummary) => ({
@@ -38,9 +37,9 @@ export function presentMembership(
     id: row.id,
     memberId: row.memberId,
     state,
-    startedAt: iso(row.startedAt),
-    currentPeriodEnd: iso(row.currentPeriodEnd),
-    endsAt: iso(row.endsAt ?? row.endedAt),
+    startedAt: isoOrNull(row.startedAt),
+    currentPeriodEnd: isoOrNull(row.currentPeriodEnd),
+    endsAt: isoOrNull(row.endsAt ?? row.endedAt),
     price,
     currency,
     credit,
@@ -51,7 +50,7 @@ export function presentMembership(
     },
     declineReason: state === "suspended" ? row.declineReason : null,
     termsVersion: row.termsVersion,
-    termsAcceptedAt: iso(row.termsAcceptedAt),
+    termsAcceptedAt: isoOrNull(row.termsAcceptedAt),
     paymentCustomerRef: row.memberId,
     paymentSubscriptionRef: row.id,
     utcOffsetMinutes: utcOffsetMinutes(plan.zone, row.currentPeriodEnd ?? now),
@@ -88,10 +87,10 @@ export const presentPayment = (row: PaymentRow, zone: string): Payment => ({
   currency: row.currency,
   card: row.card && summarise(row.card),
   failure: row.failure,
-  periodStart: iso(row.periodStart),
-  periodEnd: iso(row.periodEnd),
+  periodStart: isoOrNull(row.periodStart),
+  periodEnd: isoOrNull(row.periodEnd),
   refundPending: row.state === "paid" && row.refundRequestedAt !== null,
-  refundedAt: iso(row.refundedAt),
+  refundedAt: isoOrNull(row.refundedAt),
   createdAt: row.createdAt.toISOString(),
   utcOffsetMinutes: utcOffsetMinutes(zone, row.createdAt),
 });

@@ -2,6 +2,7 @@ import { DAY } from "@gym/contract/core/durations";
 import type { CardSummary } from "@gym/contract/membership/card";
 import { DateTime } from "luxon";
 import { after } from "../time/clock";
+import { utcDate } from "../time/iso";
 import { localDay } from "../time/localDay";
 import type { MembershipRow } from "./tables";
 
@@ -21,7 +22,7 @@ export function nextRetry(suspendedAt: Date, now: Date): Date | null {
 /** A card works until the end of the month printed on it. */
 export function cardWarningTime(card: CardSummary, zone: string): Date {
   const nextMonth = new Date(Date.UTC(card.expYear, card.expMonth));
-  const { start } = localDay(zone, nextMonth.toISOString().slice(0, 10));
+  const { start } = localDay(zone, utcDate(nextMonth));
   return new Date(start - CARD_WARNING_DAYS * DAY);
 }
 

@@ -19,6 +19,7 @@ import type { GateService } from "../gates/service";
 import { searchText, searchWords } from "../gymSearch/searchText";
 import type { LocationDirectory } from "../locations/directoryService";
 import { openStateAt } from "../locations/openingHours";
+import { isoOrNull } from "../time/iso";
 import { numberedPage } from "./numberedPage";
 
 type LiveGate = ReturnType<GateService["liveAt"]>[number];
@@ -103,8 +104,8 @@ export class GymStatusService {
         id: gate.id,
         name: gate.name,
         health: await this.healthOf(gym, gate),
-        lastHeardAt: gate.lastHeardAt?.toISOString() ?? null,
-        lastCountedAt: gate.lastCountedAt?.toISOString() ?? null,
+        lastHeardAt: isoOrNull(gate.lastHeardAt),
+        lastCountedAt: isoOrNull(gate.lastCountedAt),
       })),
     );
   }

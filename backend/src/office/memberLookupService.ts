@@ -13,6 +13,7 @@ import type { Platform } from "../app/platform";
 import { found } from "../http/apiError";
 import type { MembershipService } from "../membership/service";
 import { after } from "../time/clock";
+import { isoOrNull } from "../time/iso";
 import * as repository from "./memberRepository";
 import { numberedPage } from "./numberedPage";
 
@@ -36,7 +37,7 @@ export class MemberLookupService {
     return {
       ...this.present(row),
       birthDate: row.deletedAt ? null : row.birthDate,
-      deletedAt: row.deletedAt?.toISOString() ?? null,
+      deletedAt: isoOrNull(row.deletedAt),
       membership: await this.memberships.get(id),
       history: history.map(({ event, reason, note, at }) => ({
         event,

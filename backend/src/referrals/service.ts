@@ -19,6 +19,7 @@ import type { Sweep } from "../jobs/sweeper";
 import type { MembershipService } from "../membership/service";
 import type { NoticeService } from "../notices/service";
 import { keyedHash } from "../security/secrets";
+import { isoOrNull } from "../time/iso";
 import { rewardNotice } from "./notices";
 import * as repository from "./repository";
 
@@ -31,7 +32,7 @@ const presentReferral = (row: repository.ReferralRow): Referral => ({
   id: row.id,
   state: row.state,
   createdAt: row.createdAt.toISOString(),
-  rewardedAt: row.rewardedAt?.toISOString() ?? null,
+  rewardedAt: isoOrNull(row.rewardedAt),
   credit: row.credit,
 });
 

@@ -18,6 +18,7 @@ import { ApiError, found } from "../http/apiError";
 import { readCursor, toPage } from "../http/paging";
 import type { MembershipService } from "../membership/service";
 import { readableCode } from "../security/secrets";
+import { isoOrNull } from "../time/iso";
 import type { ChallengeService } from "./challengeService";
 import { listPrizes, takeFromStock } from "./contentRepository";
 import {
@@ -36,13 +37,13 @@ const presentTicket = (row: tickets.TicketRow, language: Language): Ticket => ({
   earnedFor: row.earnedFor,
   state: row.drawnAt ? "drawn" : "unused",
   earnedAt: row.earnedAt.toISOString(),
-  drawnAt: row.drawnAt?.toISOString() ?? null,
+  drawnAt: isoOrNull(row.drawnAt),
   prizeId: row.prizeId,
   prize: row.prize && {
     name: row.prize.name[language],
     claim: row.prize.claim[language],
     claimCode: row.claimCode ?? "",
-    handedOverAt: row.handedOverAt?.toISOString() ?? null,
+    handedOverAt: isoOrNull(row.handedOverAt),
   },
 });
 

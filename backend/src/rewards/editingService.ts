@@ -16,6 +16,7 @@ import {
 import { seedOnce } from "../db/serverState";
 import { found } from "../http/apiError";
 import { readCursor, toPage } from "../http/paging";
+import { isoOrNull } from "../time/iso";
 import * as content from "./contentRepository";
 import { listWins, markHandedOver } from "./ticketRepository";
 
@@ -28,7 +29,7 @@ const presentWin = (
   name: found(row.prize).name.en,
   claimCode: found(row.claimCode),
   wonAt: found(row.drawnAt).toISOString(),
-  handedOverAt: row.handedOverAt?.toISOString() ?? null,
+  handedOverAt: isoOrNull(row.handedOverAt),
 });
 
 /** Staff's side of challenges, prizes and wins. */

@@ -2,6 +2,7 @@ import { DAY, MINUTE } from "@gym/contract/core/durations";
 import { WEEKDAYS, type Weekday } from "@gym/contract/locations/openHours";
 import { LRUCache } from "lru-cache";
 import { DateTime } from "luxon";
+import { utcDate } from "./iso";
 
 /** One calendar day in one zone. Instants here are milliseconds since 1970. */
 export interface LocalDay {
@@ -17,9 +18,6 @@ export interface LocalDay {
 // Zone arithmetic costs tens of microseconds, and every scan, slot and search needs it.
 const days = new LRUCache<string, LocalDay>({ max: 20_000 });
 const latestDays = new Map<string, LocalDay>();
-
-const utcDate = (instant: number) =>
-  new Date(instant).toISOString().slice(0, 10);
 
 export const addDays = (date: string, count: number): string =>
   utcDate(Date.parse(date) + count * DAY);
