@@ -9,7 +9,7 @@ import {
 } from "../backend/test/accounts";
 import { billingOf, testCardToken } from "../backend/test/billing";
 import { expect, expectAccessible, signIn, snap, test } from "./support";
-import { field, heading, press } from "./support/joining";
+import { field, heading, press } from "./support/controls";
 
 const homeTab = (page) => page.getByRole("tab", { name: "Home" });
 

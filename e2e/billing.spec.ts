@@ -21,9 +21,8 @@ import {
   payButton,
   payWithTestCard,
 } from "./support/billing";
+import { button } from "./support/controls";
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
 const field = (page: Page, name: string) => page.getByRole("textbox", { name });
 
 async function typeCard(page: Page, number: string) {

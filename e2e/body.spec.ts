@@ -1,13 +1,10 @@
 import { bodyMetricRoutes } from "@gym/contract/body/bodyMetric";
 import { stepRoutes } from "@gym/contract/body/steps";
 import { DAY } from "@gym/contract/core/durations";
-import type { Page } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 import { localDayAt } from "../backend/src/time/localDay";
 import { expect, expectAccessible, signIn, snap, test } from "./support";
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
+import { button } from "./support/controls";
 
 test("acceptance check 7: without step access, Body shows the Enable card and manual entry works", async ({
   page,

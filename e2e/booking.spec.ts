@@ -6,11 +6,10 @@ import { locationAdminRoutes } from "@gym/contract/staff/locations";
 import type { Page } from "@playwright/test";
 import { bookingGym, bookingsOf } from "../backend/test/booking";
 import { expect, expectAccessible, signIn, snap, test } from "./support";
+import { button, press } from "./support/controls";
 
 const DAYTIME = everyDay({ open: "09:00", close: "22:00" });
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
 const pickerOf = (gym, day = 2) =>
   `/app/book?locationId=${gym.id}&type=golf&date=${gym.day(day)}`;
 const card = (page: Page, time: string) =>
@@ -21,10 +20,6 @@ const closeOn = (api, gym, day: number) =>
     params: { id: gym.id },
     body: { closedDates: [gym.day(day)] },
   });
-
-async function press(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) await button(page, name).click();
-}
 
 test("acceptance check 4: a slot booked by one member shows as taken and is refused to another", async ({
   page,

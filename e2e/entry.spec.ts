@@ -12,17 +12,13 @@ import {
   test,
   visibleQrCode,
 } from "./support";
+import { button, heading } from "./support/controls";
 import {
   fakeCameraFlags,
   filmScreen,
   kioskLink,
   verdictOf,
 } from "./support/kiosk";
-
-const button = (page: Page, name: string) =>
-  page.getByRole("button", { name, exact: true });
-const heading = (page: Page, name: string) =>
-  page.getByRole("heading", { name });
 
 async function openEntryQr(page: Page, api: TestClient, gymName: string) {
   const door = await makeGymWithDoor(api, { name: gymName });

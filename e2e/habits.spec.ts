@@ -1,6 +1,6 @@
 import { bookingGym } from "../backend/test/booking";
 import { expect, signIn, test } from "./support";
-import { field, heading, press } from "./support/joining";
+import { field, heading, press } from "./support/controls";
 
 test("the second half of a double tap presses nothing new", async ({
   page,

@@ -8,14 +8,12 @@ import {
 import { billingOf } from "../backend/test/billing";
 import { bookingGym, bookingsOf } from "../backend/test/booking";
 import { expect, expectAccessible, signIn, snap, test } from "./support";
+import { field, heading, press } from "./support/controls";
 import {
   chooseGym,
-  field,
   fillDetails,
   fillPerson,
-  heading,
-  payWithTestCard,
-  press,
+  typeCardAndJoin,
 } from "./support/joining";
 
 const gymStep = (page) => heading(page, "Which gym is closest?");
@@ -48,7 +46,7 @@ test("acceptance check 1: three steps with the test card lead to Home as an acti
   await expectAccessible(page);
   await press(page, "Continue");
 
-  await payWithTestCard(page);
+  await typeCardAndJoin(page);
   await expect(entryButton(page)).toBeVisible();
   const { member, ...tokens } = await api.call(authRoutes.logIn, {
     body: account,
@@ -171,7 +169,7 @@ test("a friend's link fills in their code, and both are rewarded", async ({
   await chooseGym(page, gym.name);
   await snap(page, "sign-up-gym");
   await press(page, "Continue");
-  await payWithTestCard(page);
+  await typeCardAndJoin(page);
   await expect(entryButton(page)).toBeVisible();
 
   await inviter.reload();
@@ -203,7 +201,7 @@ test("a prospect's Book leads through sign-up, and a restart, back to that slot"
   await press(page, "Continue");
   await expect(paymentStep(page)).toBeVisible();
   await page.goto("/app/");
-  await payWithTestCard(page);
+  await typeCardAndJoin(page);
 
   await press(page, "Book");
   await press(page, "Confirm booking");
@@ -248,7 +246,7 @@ test.describe("by phone", () => {
     await press(page, "Continue");
     await chooseGym(page, gym.name);
     await press(page, "Continue");
-    await payWithTestCard(page);
+    await typeCardAndJoin(page);
     await expect(entryButton(page)).toBeVisible();
 
     await passMinute();

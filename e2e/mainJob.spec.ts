@@ -1,7 +1,8 @@
 import { makeGymWithDoor } from "../backend/test/door";
 import { desktop, expect, readQrCode, test } from "./support";
 import { cancelMembership, payWithTestCard } from "./support/billing";
-import { chooseGym, fillDetails, heading, press } from "./support/joining";
+import { heading, press } from "./support/controls";
+import { chooseGym, fillDetails } from "./support/joining";
 import { kioskLink, typeAtKiosk, verdictOf } from "./support/kiosk";
 
 test("the main job: join, enter, see the crowd, book, and cancel", async ({

@@ -4,13 +4,12 @@ import { existsSync, readFileSync } from "node:fs";
 import { packagePath } from "../backend/src/config/paths";
 import { emptyTablePicture, orangesPicture } from "../backend/test/photos";
 import { expect, expectAccessible, signIn, snap, test } from "./support";
+import { button } from "./support/controls";
 
 const MEALS = "/app/log?panel=meals";
 // The first photo waits for the detector to load.
 const READING = { timeout: 30_000 };
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
 const field = (page: Page, name: string) =>
   page.getByRole("textbox", { name, exact: true }).last();
 const summary = (page: Page) => page.getByRole("group", { name: "Eaten" });

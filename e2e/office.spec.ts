@@ -15,7 +15,8 @@ import {
   snap,
   test,
 } from "./support";
-import { choose, fillIn, openOffice, panel, press } from "./support/office";
+import { press } from "./support/controls";
+import { choose, fillIn, openOffice, panel } from "./support/office";
 
 test.use(desktop);
 

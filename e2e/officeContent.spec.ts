@@ -6,7 +6,8 @@ import {
 } from "@gym/contract/staff/rewards";
 import { makeGymWithDoor } from "../backend/test/door";
 import { desktop, expect, expectAccessible, snap, test } from "./support";
-import { choose, fillIn, openOffice, panel, press } from "./support/office";
+import { press } from "./support/controls";
+import { choose, fillIn, openOffice, panel } from "./support/office";
 
 // The catalogue is the whole chain's, so other tests must not see these changes.
 test.use({ ...desktop, ownServer: {} });

@@ -3,9 +3,8 @@ import { workoutRoutes } from "@gym/contract/training/workout";
 import type { Page } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 import { expect, expectAccessible, signIn, snap, test } from "./support";
+import { button } from "./support/controls";
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: typeof name === "string" });
 const figure = (page: Page, name: string) =>
   page.getByRole("textbox", { name });
 const dayInTokyo = (daysAgo: number) =>

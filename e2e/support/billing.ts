@@ -1,4 +1,5 @@
 import { expect, type Page } from "@playwright/test";
+import { press } from "./controls";
 
 export const payButton = (page: Page) =>
   page.getByRole("button", { name: /^Pay ¥/ });
@@ -11,13 +12,13 @@ export async function payWithTestCard(page: Page) {
 
 /** From Home to the page that says the membership is cancelled. */
 export async function cancelMembership(page: Page) {
-  for (const name of [
+  await press(
+    page,
     "Account",
     "Cancel membership",
     "Continue",
     "Confirm cancellation",
-  ])
-    await page.getByRole("button", { name, exact: true }).click();
+  );
   await expect(
     page.getByRole("heading", { name: "Your membership is cancelled" }),
   ).toBeVisible();

@@ -1,16 +1,7 @@
 import { TEST_CARDS } from "@gym/contract/membership/card";
 import type { Page } from "@playwright/test";
 import { freshEmail } from "../../backend/test/accounts";
-
-export const press = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true }).click();
-
-/** Screens further down the stack stay in the page, hidden. */
-export const field = (page: Page, label: string) =>
-  page.getByLabel(label, { exact: true }).filter({ visible: true });
-
-export const heading = (page: Page, name: string | RegExp) =>
-  page.getByRole("heading", { name, exact: true });
+import { field, press } from "./controls";
 
 export async function fillPerson(page: Page, birthDate = "1990-04-01") {
   await field(page, "Name").fill("Member A");
@@ -32,8 +23,8 @@ export async function chooseGym(page: Page, name: string) {
   await page.getByRole("radio", { name }).click();
 }
 
-/** Step 3 of sign-up. */
-export async function payWithTestCard(page: Page) {
+/** Step 3 of sign-up, with the card typed as a member would. */
+export async function typeCardAndJoin(page: Page) {
   await field(page, "Card number").fill(TEST_CARDS.good);
   await field(page, "Expiry").fill(
     `12/${(new Date().getFullYear() + 3) % 100}`,

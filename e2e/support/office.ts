@@ -1,5 +1,6 @@
 import type { Locator, Page } from "@playwright/test";
 import { ADMIN } from "../../backend/test/client";
+import { press } from "./controls";
 
 /** Signs in to the back office through its form, and opens `path`. */
 export async function openOffice(page: Page, path = "/", staff = ADMIN) {
@@ -17,9 +18,6 @@ export async function fillIn(
   for (const [label, value] of Object.entries(fields))
     await within.getByLabel(label, { exact: true }).fill(value);
 }
-
-export const press = (within: Page | Locator, name: string | RegExp) =>
-  within.getByRole("button", { name, exact: true }).click();
 
 export async function choose(page: Page, label: string, option: string) {
   await page.getByRole("combobox", { name: label }).click();
