@@ -1,8 +1,7 @@
 import type { Payment } from "@gym/contract/membership/payments";
 import { useNavigation } from "@react-navigation/native";
-import { itemsOf } from "../../../api/defineService";
 import { usePaymentsInfiniteQuery } from "../../../api/membershipService";
-import { EmptyBox, ListScreen, QueryView, RowCard } from "../../../components";
+import { PagedListScreen, RowCard } from "../../../components";
 import { useI18n } from "../../../i18n";
 import { PaymentPill } from "./PaymentPill";
 
@@ -10,18 +9,11 @@ export function PaymentsScreen() {
   const { t } = useI18n();
   const payments = usePaymentsInfiniteQuery();
   return (
-    <ListScreen
+    <PagedListScreen<Payment>
       title={t("billing.payments.title")}
-      data={itemsOf(payments.currentData)}
-      keyExtractor={(payment) => payment.id}
+      query={payments}
       renderItem={({ item }) => <PaymentRow payment={item} />}
-      paging={payments}
-      onRefresh={payments.refetch}
-      empty={
-        <QueryView query={payments}>
-          {() => <EmptyBox message={t("billing.payments.empty")} />}
-        </QueryView>
-      }
+      emptyMessage={t("billing.payments.empty")}
     />
   );
 }

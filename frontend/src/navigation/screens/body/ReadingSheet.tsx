@@ -98,6 +98,7 @@ export function ReadingSheet({
     finish(t("body.reading.saved"));
   });
 
+  // Not a ConfirmSheet: iOS cannot open one sheet while another closes.
   if (reading && deleting) {
     const remove = async () => {
       await readingLog.remove(reading);

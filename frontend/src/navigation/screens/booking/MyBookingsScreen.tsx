@@ -12,14 +12,13 @@ import {
   useHoldingsQuery,
 } from "../../../api/bookingService";
 import { refreshShownData } from "../../../api/connection";
-import { itemsOf } from "../../../api/defineService";
 import { useRemindersQuery } from "../../../api/reminderService";
 import {
   Banner,
   Button,
   EmptyBox,
   IconButton,
-  ListScreen,
+  PagedListScreen,
   QueryView,
   SectionHeader,
 } from "../../../components";
@@ -94,7 +93,7 @@ export function MyBookingsScreen() {
 
   return (
     <>
-      <ListScreen
+      <PagedListScreen<Booking>
         title={t("booking.mine.title")}
         onRefresh={refreshShownData}
         actions={
@@ -110,15 +109,9 @@ export function MyBookingsScreen() {
             <SectionHeader title={t("booking.mine.history")} />
           </>
         }
-        data={itemsOf(history.currentData)}
-        paging={history}
-        keyExtractor={({ id }) => id}
+        query={history}
         renderItem={({ item }) => <HistoryRow booking={item} />}
-        empty={
-          <QueryView compact query={history}>
-            {() => <EmptyBox message={t("booking.mine.noHistory")} />}
-          </QueryView>
-        }
+        emptyMessage={t("booking.mine.noHistory")}
         footer={
           <Button
             label={t("booking.title")}

@@ -1,14 +1,6 @@
 import type { Visit } from "@gym/contract/entry/visit";
-import { itemsOf } from "../../../api/defineService";
 import { useVisitsInfiniteQuery } from "../../../api/entryService";
-import {
-  EmptyBox,
-  ListScreen,
-  Pill,
-  QueryView,
-  RowCard,
-  Text,
-} from "../../../components";
+import { PagedListScreen, Pill, RowCard, Text } from "../../../components";
 import { useI18n } from "../../../i18n";
 import { useLengthOfStay } from "./useLengthOfStay";
 
@@ -50,18 +42,11 @@ export function VisitsScreen() {
   const { t } = useI18n();
   const query = useVisitsInfiniteQuery();
   return (
-    <ListScreen
+    <PagedListScreen<Visit>
       title={t("entry.history.title")}
-      data={itemsOf(query.data)}
-      keyExtractor={(visit) => visit.id}
+      query={query}
       renderItem={({ item }) => <VisitRow visit={item} />}
-      paging={query}
-      onRefresh={query.refetch}
-      empty={
-        <QueryView query={query}>
-          {() => <EmptyBox message={t("entry.history.empty")} />}
-        </QueryView>
-      }
+      emptyMessage={t("entry.history.empty")}
     />
   );
 }

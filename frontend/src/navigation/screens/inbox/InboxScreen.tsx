@@ -5,14 +5,7 @@ import {
   useMarkNoticesReadMutation,
   useNoticesInfiniteQuery,
 } from "../../../api/inboxService";
-import {
-  EmptyBox,
-  ListScreen,
-  Pill,
-  QueryView,
-  RowCard,
-  Text,
-} from "../../../components";
+import { PagedListScreen, Pill, RowCard, Text } from "../../../components";
 import { useOpenLink } from "../../../hooks/useOpenLink";
 import { useI18n } from "../../../i18n";
 
@@ -51,18 +44,11 @@ export function InboxScreen() {
   }, [markRead, newestUnread]);
 
   return (
-    <ListScreen
+    <PagedListScreen<Notice>
       title={t("inbox.title")}
-      data={notices}
-      keyExtractor={(notice) => String(notice.id)}
+      query={query}
       renderItem={({ item }) => <NoticeCard notice={item} />}
-      paging={query}
-      onRefresh={query.refetch}
-      empty={
-        <QueryView query={query}>
-          {() => <EmptyBox message={t("inbox.empty")} />}
-        </QueryView>
-      }
+      emptyMessage={t("inbox.empty")}
     />
   );
 }

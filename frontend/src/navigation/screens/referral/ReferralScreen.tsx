@@ -1,17 +1,15 @@
 import type { Invitation, Referral } from "@gym/contract/referrals/referral";
 import { setStringAsync } from "expo-clipboard";
 import { StyleSheet } from "react-native";
-import { itemsOf } from "../../../api/defineService";
 import {
   useInvitationQuery,
   useReferralsInfiniteQuery,
 } from "../../../api/referralService";
 import {
   Button,
-  EmptyBox,
   IconButton,
   IconDisc,
-  ListScreen,
+  PagedListScreen,
   Pill,
   QueryView,
   Row,
@@ -112,7 +110,7 @@ export function ReferralScreen() {
   }
 
   return (
-    <ListScreen
+    <PagedListScreen<Referral>
       header={
         <>
           <QueryView query={invitationQuery}>
@@ -121,19 +119,12 @@ export function ReferralScreen() {
           <SectionHeader title={t("referral.list")} />
         </>
       }
-      data={itemsOf(list.data)}
+      query={list}
       extraData={invitation}
-      keyExtractor={(referral) => referral.id}
       renderItem={({ item }) => (
         <ReferralRow referral={item} currency={invitation?.currency} />
       )}
-      paging={list}
-      onRefresh={list.refetch}
-      empty={
-        <QueryView compact query={list}>
-          {() => <EmptyBox message={t("referral.empty")} />}
-        </QueryView>
-      }
+      emptyMessage={t("referral.empty")}
       footer={
         invitation && (
           <Button

@@ -1,14 +1,6 @@
 import type { Ticket } from "@gym/contract/rewards/rewards";
-import { itemsOf } from "../../../api/defineService";
 import { useTicketsInfiniteQuery } from "../../../api/rewardService";
-import {
-  EmptyBox,
-  ListScreen,
-  Pill,
-  QueryView,
-  RowCard,
-  Text,
-} from "../../../components";
+import { PagedListScreen, Pill, RowCard, Text } from "../../../components";
 import { useI18n } from "../../../i18n";
 import { ClaimCode } from "./components/DrawResult";
 
@@ -45,18 +37,11 @@ export function PrizeHistoryScreen() {
   const { t } = useI18n();
   const query = useTicketsInfiniteQuery({ query: { drawn: true } });
   return (
-    <ListScreen
+    <PagedListScreen<Ticket>
       title={t("rewards.history.title")}
-      data={itemsOf(query.data)}
-      keyExtractor={(ticket) => ticket.id}
+      query={query}
       renderItem={({ item }) => <DrawCard ticket={item} />}
-      paging={query}
-      onRefresh={query.refetch}
-      empty={
-        <QueryView query={query}>
-          {() => <EmptyBox message={t("rewards.history.empty")} />}
-        </QueryView>
-      }
+      emptyMessage={t("rewards.history.empty")}
     />
   );
 }
