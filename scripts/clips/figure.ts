@@ -12,7 +12,7 @@ import {
 } from "./drawing";
 
 export const TORSO = 62;
-export const ARM = [36, 34] as const;
+const ARM = [36, 34] as const;
 export const LEG = [50, 50] as const;
 export const ANKLE_LEVEL = FLOOR - 7;
 

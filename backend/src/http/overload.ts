@@ -5,10 +5,10 @@ import { entryRoutes } from "@gym/contract/entry/visit";
 import type { Logger } from "pino";
 
 /** More than a whole gym sends at once. */
-export const ALWAYS_ROOM_FOR = 250;
+const ALWAYS_ROOM_FOR = 250;
 /** A burst of this many is worked off, however long that takes. */
 export const LARGEST_BURST = 2000;
-export const SUSTAINED_TICKS = 5;
+const SUSTAINED_TICKS = 5;
 const MOST_SECONDS_OF_WORK = 2;
 const MOST_LAG = SECOND;
 

@@ -17,7 +17,7 @@ import {
 import type { MembershipEvent, MembershipRow, PaymentRow } from "./tables";
 import { TERMS_VERSION } from "./terms";
 
-export const FIRST_CHECK_AFTER = 30 * SECOND;
+const FIRST_CHECK_AFTER = 30 * SECOND;
 
 export interface Plan {
   price: number;

@@ -6,7 +6,7 @@ import { utcDate } from "../time/iso";
 import { localDay } from "../time/localDay";
 import type { MembershipRow } from "./tables";
 
-export const RETRY_DAYS = [1, 3, 5, 7, 10, 14];
+const RETRY_DAYS = [1, 3, 5, 7, 10, 14];
 export const SUSPENSION_DAYS = 30;
 const CARD_WARNING_DAYS = 30;
 

@@ -1,4 +1,4 @@
-export const ADULT_AGE = 18;
+const ADULT_AGE = 18;
 
 /** Comparing as text makes someone born on 29 February come of age on 1 March. */
 export function isAdultOn(birthDate: string, today: string): boolean {

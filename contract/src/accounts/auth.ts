@@ -18,7 +18,7 @@ export const tokenPairSchema = z.object({
 });
 export type TokenPair = z.infer<typeof tokenPairSchema>;
 
-export const signedInSchema = tokenPairSchema.extend({ member: memberSchema });
+const signedInSchema = tokenPairSchema.extend({ member: memberSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
 
 export const passwordLoginSchema = z.object({ email, password: givenPassword });

@@ -7,7 +7,6 @@ import { wholeNumber } from "../memberLogs/typedNumber";
 
 /** A day shows the first of these that has a value. */
 export const STEP_SOURCES = ["health_store", "watch", "manual"] as const;
-export type StepSource = (typeof STEP_SOURCES)[number];
 
 export const stepCount = wholeNumber(0, 200_000);
 

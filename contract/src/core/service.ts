@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { defineRoute } from "./route";
 
-export const configSchema = z.object({
+const configSchema = z.object({
   mode: z.enum(["sandbox", "production"]),
   price: z
     .int()
@@ -16,7 +16,6 @@ export const configSchema = z.object({
   sendsMail: z.boolean(),
   sendsTexts: z.boolean(),
 });
-export type ServiceConfig = z.infer<typeof configSchema>;
 
 export const serviceRoutes = {
   health: defineRoute({

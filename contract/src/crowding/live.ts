@@ -19,7 +19,7 @@ const gymsQuery = z.object({
     .describe("Up to 100 gym ids, separated by commas"),
 });
 
-export const gymOccupancySchema = occupancySchema.extend({ locationId: id });
+const gymOccupancySchema = occupancySchema.extend({ locationId: id });
 export type GymOccupancy = z.infer<typeof gymOccupancySchema>;
 
 /** One event of the stream of several gyms. `now` is the server's clock, in milliseconds since 1970. */

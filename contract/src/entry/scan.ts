@@ -61,7 +61,7 @@ export const verdictFor = (
   reason,
 });
 
-export const gateIdentitySchema = z.object({
+const gateIdentitySchema = z.object({
   id,
   name: z.string(),
   locationId: id,

@@ -10,7 +10,7 @@ export const CODE_REFRESH_EVERY = 30 * SECOND;
 /** A visit that nobody closes ends this long after its entry. */
 export const LONGEST_VISIT = 4 * HOUR;
 
-export const VISIT_ENDINGS = [
+const VISIT_ENDINGS = [
   "gate",
   "member",
   "reentry",
@@ -30,14 +30,14 @@ export const visitSchema = z.object({
 });
 export type Visit = z.infer<typeof visitSchema>;
 
-export const entryCodeSchema = z.object({
+const entryCodeSchema = z.object({
   token: z.string().describe("Letters and digits, read in any case"),
   issuedAt: instant,
   expiresAt: instant,
 });
 export type EntryCode = z.infer<typeof entryCodeSchema>;
 
-export const presenceSchema = z.object({
+const presenceSchema = z.object({
   visit: visitSchema.nullable(),
   lastScan: z
     .object({ at: instant, direction: z.enum(DIRECTIONS) })

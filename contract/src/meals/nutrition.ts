@@ -5,7 +5,7 @@ export type Macro = (typeof MACROS)[number];
 
 const KCAL_PER_GRAM = { proteinG: 4, fatG: 9, carbG: 4 };
 
-export const sumOf = (items: MealItem[], figure: Macro | "kcal"): number =>
+const sumOf = (items: MealItem[], figure: Macro | "kcal"): number =>
   items.reduce((sum, item) => sum + item[figure], 0);
 
 export const totalKcalOf = (items: MealItem[]): number =>

@@ -87,7 +87,6 @@ export const verificationSchema = z.object({
   paymentId: id,
   verificationUrl: z.string(),
 });
-export type Verification = z.infer<typeof verificationSchema>;
 
 const change = { access: "member", response: membershipSchema } as const;
 

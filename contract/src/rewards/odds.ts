@@ -4,7 +4,7 @@ export interface Outcome {
   weight: number;
 }
 
-export const liveWeight = ({ isPrize, stock, weight }: Outcome): number =>
+const liveWeight = ({ isPrize, stock, weight }: Outcome): number =>
   isPrize && stock <= 0 ? 0 : weight;
 
 export const totalWeight = (outcomes: Outcome[]): number =>

@@ -5,7 +5,7 @@ import { defineRoute } from "../core/route";
 import { locationParams } from "../crowding/live";
 import { occupancySchema } from "../crowding/occupancy";
 
-export const gateSchema = z.object({
+const gateSchema = z.object({
   id,
   locationId: id,
   name: text(60),

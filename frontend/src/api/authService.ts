@@ -14,11 +14,7 @@ import { memberReceived } from "./memberService";
 import { membershipReceived } from "./membershipService";
 
 /** Signs in with any route's answer. The membership is read first, so the wrong screen never flashes. */
-export async function startSession({
-  member,
-  accessToken,
-  refreshToken,
-}: SignedIn) {
+async function startSession({ member, accessToken, refreshToken }: SignedIn) {
   const membership = await httpClient
     .get<Membership>(membershipRoutes.membership.path, {
       headers: { Authorization: `Bearer ${accessToken}` },

@@ -1,7 +1,7 @@
 import { serviceRoutes } from "@gym/contract/core/service";
 import { defineService } from "./defineService";
 
-export const configService = defineService((endpoint) => ({
+const configService = defineService((endpoint) => ({
   config: endpoint.query(serviceRoutes.config),
 }));
 

@@ -17,7 +17,7 @@ export const unsentLeave = savedValue<{
   leftAt: string;
 } | null>({ key: "unsentLeave", version: 1, initial: null, scope: "member" });
 
-export const entryService = defineService((endpoint) => ({
+const entryService = defineService((endpoint) => ({
   presence: endpoint.query(entryRoutes.presence, { provides: ["Visits"] }),
   visits: endpoint.pagedList(entryRoutes.visits, { provides: ["Visits"] }),
   leaveVisit: endpoint.mutation(entryRoutes.leave, { invalidates: ["Visits"] }),

@@ -21,7 +21,7 @@ interface ChoiceCardProps extends ChoiceWords {
   role?: "radio" | "checkbox";
 }
 
-export function ChoiceCard({
+function ChoiceCard({
   label,
   hint,
   icon,

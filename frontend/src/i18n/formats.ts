@@ -59,5 +59,3 @@ export function formatsFor(language: Language) {
       moneyInWords(minorUnits, currency, language),
   };
 }
-
-export type Formats = ReturnType<typeof formatsFor>;

@@ -3,8 +3,7 @@ import { createContext, useContext } from "react";
 import { formatsFor } from "./formats";
 import { translatorFor } from "./translate";
 
-export type { TextKey, Translate } from "./translate";
-export type { Formats } from "./formats";
+export type { TextKey } from "./translate";
 
 const toolsFor = (language: Language) => ({
   language,

@@ -5,8 +5,7 @@ import { keepUnshownAnswers } from "../api/keepUnshownAnswers";
 import { savedSlice } from "./savedSlice";
 import { sessionSlice } from "./sessionSlice";
 
-/** A feature adds its own slice with `slice.injectInto(rootReducer)`. */
-export const rootReducer = combineSlices(api, sessionSlice, savedSlice);
+const rootReducer = combineSlices(api, sessionSlice, savedSlice);
 
 export const store = configureStore({
   reducer: rootReducer,

@@ -17,7 +17,7 @@ export interface Size {
 }
 
 export const TILE = 256;
-export const WIDEST_ZOOM = 1;
+const WIDEST_ZOOM = 1;
 export const CLOSEST_ZOOM = 18;
 const NEIGHBOURHOOD_ZOOM = 14;
 const MOST_LATITUDE = 85;
