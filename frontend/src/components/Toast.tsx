@@ -13,7 +13,7 @@ const toast = observable<{ message: string } | null>(null);
 /** A brief confirmation. It follows the member to the next screen. */
 export const showToast = (message: string) => toast.set({ message });
 
-/** Each screen has one, since a phone's modal would cover one at the root. */
+/** Each screen has one, so that it sits above that screen's footer. */
 export function ToastOutlet({ bottom }: { bottom: number }) {
   const { colors } = useTheme();
   const latest = toast.useValue();

@@ -32,8 +32,9 @@ export function defineScreen<Component>(
 ) {
   const stages: Stage[] = AUDIENCES[audience];
   const useIsShown = (): boolean => stages.includes(useStage());
+  // Not a system modal: iOS can freeze when one is dismissed together with a sheet that it shows.
   const presentation: NativeStackNavigationOptions = modal
-    ? { presentation: "fullScreenModal", animation: "slide_from_bottom" }
+    ? { animation: "slide_from_bottom", gestureEnabled: false }
     : {};
   return {
     get screen() {
