@@ -72,6 +72,9 @@ interface ListScreenProps<Item>
   };
 }
 
+const FIRST_ROWS = 7;
+const SCREENFULS_KEPT = 9;
+
 /** A page that is one long list. */
 export function ListScreen<Item>({
   data,
@@ -105,6 +108,8 @@ export function ListScreen<Item>({
           ListFooterComponent={after ? <Stack>{after}</Stack> : null}
           onViewableItemsChanged={onViewableItemsChanged}
           onEndReached={fetchMore}
+          initialNumToRender={FIRST_ROWS}
+          windowSize={SCREENFULS_KEPT}
         />
       )}
     </ScreenFrame>

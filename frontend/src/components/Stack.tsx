@@ -1,5 +1,5 @@
-import { View, type ViewProps, type ViewStyle } from "react-native";
-import { space } from "../theme";
+import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
+import { sharedStyle, space } from "../theme";
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof space | "none";
@@ -9,6 +9,10 @@ interface StackProps extends ViewProps {
   grow?: boolean;
 }
 
+const gapOf = sharedStyle("gap");
+const alignedTo = sharedStyle("alignItems");
+const justifiedTo = sharedStyle("justifyContent");
+
 export function Stack({
   gap = "md",
   align,
@@ -17,11 +21,11 @@ export function Stack({
   style,
   ...rest
 }: StackProps) {
-  const layout = {
-    gap: gap === "none" ? 0 : space[gap],
-    alignItems: align,
-    justifyContent: justify,
-  };
+  const layout = [
+    gapOf(gap === "none" ? 0 : space[gap]),
+    alignedTo(align),
+    justifiedTo(justify),
+  ];
   return <View {...rest} style={[layout, grow && { flex: 1 }, style]} />;
 }
 
@@ -31,10 +35,12 @@ export function Row({ wrap, style, ...rest }: StackProps & { wrap?: boolean }) {
       gap="sm"
       align="center"
       {...rest}
-      style={[
-        { flexDirection: "row", flexWrap: wrap ? "wrap" : "nowrap" },
-        style,
-      ]}
+      style={[styles.row, wrap && styles.wrap, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row" },
+  wrap: { flexWrap: "wrap" },
+});

@@ -1,9 +1,11 @@
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from "react-native";
 import {
   maxFontScale,
+  sharedStyle,
   textFace,
   useTheme,
   type ColorName,
@@ -19,6 +21,9 @@ export interface TextProps extends NativeTextProps {
   /** For figures that change, so that they don't jiggle. */
   tabular?: boolean;
 }
+
+const inColor = sharedStyle("color");
+const alignedTo = sharedStyle("textAlign");
 
 export function Text({
   variant = "body",
@@ -40,10 +45,17 @@ export function Text({
       {...rest}
       style={[
         textFace(variant, maxFontSizeMultiplier ?? undefined),
-        { color: colors[color ?? usualColor], textAlign: align, flexShrink: 1 },
-        tabular && { fontVariant: ["tabular-nums"] },
+        styles.shrink,
+        inColor(colors[color ?? usualColor]),
+        alignedTo(align),
+        tabular && styles.tabular,
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  shrink: { flexShrink: 1 },
+  tabular: { fontVariant: ["tabular-nums"] },
+});

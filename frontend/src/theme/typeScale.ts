@@ -1,4 +1,4 @@
-import type { TextStyle } from "react-native";
+import { StyleSheet, type TextStyle } from "react-native";
 
 export const SERIF_FAMILY = "LibreCaslonText";
 
@@ -18,7 +18,7 @@ const tabular: Pick<TextStyle, "fontVariant"> = {
   fontVariant: ["tabular-nums"],
 };
 
-export const typeScale = {
+export const typeScale = StyleSheet.create({
   giant: { ...face(84, 92, "700", -3), ...tabular },
   figure: { ...face(48, 54, "700", -2), ...tabular },
   headline: face(36, 41, "700", -1.2),
@@ -37,7 +37,7 @@ export const typeScale = {
   caption: face(13, 18, "400"),
   overline: { ...face(12, 16, "600", 1.2), textTransform: "uppercase" },
   tiny: face(11, 14, "600"),
-} satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof typeScale;
 

@@ -54,7 +54,7 @@ function Legend({ columns }: { columns: ChartColumn[] }) {
     columns.some((column) => column[series]),
   );
   return (
-    <Row wrap gap="lg" style={styles.legend}>
+    <Row wrap gap="lg" style={{ rowGap: space.xs }}>
       {drawn.map((series) => (
         <Row key={series} gap="xs">
           <View
@@ -183,7 +183,6 @@ const styles = StyleSheet.create({
     marginTop: space.xxs,
     paddingRight: space.xxs,
   },
-  legend: { rowGap: space.xs },
   swatch: {
     width: size.dot,
     height: size.iconSmall - space.xs,
