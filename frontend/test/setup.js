@@ -13,7 +13,10 @@ jest.mock(
 jest.mock("react-native-worklets", () =>
   require("react-native-worklets/src/mock"),
 );
-jest.mock("expo-linking", () => ({ createURL: () => "conveniencegym://" }));
+jest.mock("expo-linking", () => ({
+  createURL: () => "conveniencegym://",
+  getInitialURL: async () => null,
+}));
 jest.mock("expo-glass-effect", () => ({ isLiquidGlassAvailable: () => false }));
 jest.mock("expo-font", () => ({
   isLoaded: () => true,
@@ -24,7 +27,15 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: "Wheels",
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.mock("expo-video", () => ({}));
+jest.mock("expo-video", () => {
+  const player = {
+    play() {},
+    pause() {},
+    addListener: () => ({ remove() {} }),
+  };
+  return { VideoView: "VideoView", useVideoPlayer: () => player };
+});
+jest.mock("expo-crypto", () => require("node:crypto"));
 jest.mock("react-native-ble-plx", () => ({}));
 jest.mock(
   "react-native-health-connect",

@@ -17,7 +17,7 @@ import { returnAfterSignIn } from "./returnAfterSignIn";
 import { RootStack } from "./rootStack";
 
 const Navigation = createStaticNavigation(RootStack);
-const container = createNavigationContainerRef<ParamListBase>();
+export const container = createNavigationContainerRef<ParamListBase>();
 
 const FRESH_FOR = 10 * SECOND;
 

@@ -30,7 +30,7 @@ async function openBody() {
   );
 }
 
-test("with step access denied, the Enable card leads to Settings and steps can be typed", async () => {
+test("acceptance check 7: with step access denied, the Enable card leads to Settings and steps can be typed", async () => {
   Object.assign(health, { isAvailable: true, totals: { [daysAgo(0)]: 5300 } });
   await openBody();
   await press("Allow step access");

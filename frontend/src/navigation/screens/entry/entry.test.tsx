@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Brightness from "expo-brightness";
 import * as KeepAwake from "expo-keep-awake";
 import { AppState, Platform } from "react-native";
+import QRCode from "react-native-qrcode-svg";
 import { scheduled } from "../../../../test/fakeNotifications";
 import { fakeServer, refusal } from "../../../../test/fakeServer";
 import { renderScreen, signInAs } from "../../../../test/render";
@@ -77,6 +78,8 @@ beforeEach(async () => {
   AppState.addEventListener.mockClear();
   await signInAs();
 });
+
+afterEach(() => jest.useRealTimers());
 
 test("the screen is bright and awake while the code is in front, and as it was otherwise", async () => {
   serve();
@@ -157,4 +160,26 @@ test("a nudge is set for 90 minutes after entry, and “I've left” takes it aw
   await waitFor(() =>
     expect([visit, scheduled.size, unsentLeave.get()]).toEqual([null, 0, null]),
   );
+});
+
+test("acceptance check 2: after 31 s a new code has replaced the old one", async () => {
+  jest.useFakeTimers();
+  let issued = 0;
+  serve({
+    "POST /entry-token": () => ({
+      token: `CODE${++issued}`,
+      issuedAt: iso(),
+      expiresAt: iso(MINUTE),
+    }),
+  });
+  const drawnCode = () => screen.UNSAFE_getByType(QRCode).props.value;
+  async function wait(seconds) {
+    for (let passed = 0; passed < seconds; passed++)
+      await act(() => jest.advanceTimersByTimeAsync(1000));
+  }
+  renderScreen(<EntryQrScreen />);
+  await wait(28);
+  expect(drawnCode()).toBe("CODE1");
+  await wait(3);
+  expect(drawnCode()).toBe("CODE2");
 });
