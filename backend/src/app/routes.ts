@@ -1,33 +1,31 @@
-import { serviceRoutes } from "@gym/contract/core/service";
-import { sql } from "kysely";
 import { accountController } from "../accounts/controller";
-import { crowdingController } from "../crowding/controller";
-import { entryController } from "../entry/controller";
+import { bodyController } from "../body/controller";
 import { bookingController } from "../booking/controller";
 import { catalogueAdminController } from "../catalogue/adminController";
 import { catalogueController } from "../catalogue/controller";
-import { gateController } from "../gates/controller";
+import { crowdingController } from "../crowding/controller";
+import { entryController } from "../entry/controller";
 import { forecastController } from "../forecast/controller";
-import { gymSearchController } from "../gymSearch/controller";
+import { gateController } from "../gates/controller";
 import { gymFileController } from "../gymFiles/controller";
+import { gymSearchController } from "../gymSearch/controller";
 import type { Api, Authenticators } from "../http/api";
 import { locationAdminController } from "../locations/adminController";
-import { bodyController } from "../body/controller";
-import { photoController } from "../meals/photoController";
 import { mealController } from "../meals/mealController";
+import { photoController } from "../meals/photoController";
 import { membershipController } from "../membership/controller";
 import { inboxController } from "../notices/controller";
-import { reminderController } from "../reminders/controller";
-import { referralController } from "../referrals/controller";
 import { auditStaffWrites } from "../office/auditHook";
 import { officeController } from "../office/controller";
+import { referralController } from "../referrals/controller";
+import { reminderController } from "../reminders/controller";
 import { rewardAdminController, rewardController } from "../rewards/controller";
 import { limitDailyUse } from "../security/dailyAllowances";
 import { staffController } from "../staff/controller";
-import { utcOffsetMinutes } from "../time/localDay";
 import { workoutController } from "../workouts/controller";
 import type { Platform } from "./platform";
 import type { Services } from "./services";
+import { statusController } from "./statusController";
 
 export function authenticators({
   signIns,
@@ -45,29 +43,6 @@ export function authenticators({
   };
 }
 
-function serviceController(
-  api: Api,
-  { urgentDb, settings, clock, providers }: Platform,
-): void {
-  api.handle(serviceRoutes.health, async () => {
-    await sql`select 1`.execute(urgentDb);
-    return { status: "ok" as const };
-  });
-  api.handle(serviceRoutes.config, () => ({
-    mode: settings.mode,
-    price: settings.MONTHLY_FEE,
-    currency: settings.CURRENCY,
-    cardTokenUrl:
-      (settings.mode === "production" && settings.CARD_TOKEN_URL) ||
-      "/sandbox/card-tokens",
-    timeZone: settings.CHAIN_TIME_ZONE,
-    utcOffsetMinutes: utcOffsetMinutes(settings.CHAIN_TIME_ZONE, clock.now()),
-    helpPhone: settings.HELP_PHONE ?? null,
-    sendsMail: providers.mailer !== null,
-    sendsTexts: providers.texts !== null,
-  }));
-}
-
 export function addRoutes(
   api: Api,
   platform: Platform,
@@ -75,7 +50,7 @@ export function addRoutes(
 ): void {
   auditStaffWrites(api, services);
   limitDailyUse(api, platform.clock);
-  serviceController(api, platform);
+  statusController(api, platform);
   inboxController(api, services);
   rewardController(api, services);
   rewardAdminController(api, services);
@@ -85,23 +60,17 @@ export function addRoutes(
   gymFileController(api, services);
   gymSearchController(api, services);
   forecastController(api, services);
-
   catalogueController(api, services);
   catalogueAdminController(api, services);
   workoutController(api, services);
   reminderController(api, services);
-
   bookingController(api, services);
-
   bodyController(api, services);
   mealController(api, services);
   photoController(api, services);
-
   accountController(api, services);
   referralController(api, services);
-
   membershipController(api, services);
-
   gateController(api, services);
   entryController(api, services);
   crowdingController(api, services);

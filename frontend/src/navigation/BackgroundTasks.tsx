@@ -18,14 +18,9 @@ const MEMBER_TASKS: Record<string, ComponentType> = {
   ReturnAfterJoining,
   MessageLanguage,
   VisitTask,
-  // Sending queued logs
   LogSending,
-
-  // Scheduling reminders
   VisitReminders,
   BookingReminders,
-
-  // Importing steps
   StepImport,
 };
 

@@ -5,7 +5,6 @@ import { MembershipSection } from "../billing/MembershipSection";
 
 /** Groups at the top of Account, shown to members only. */
 export const ACCOUNT_SECTIONS: Record<string, ComponentType> = {
-  // Membership
   MembershipSection,
 };
 

@@ -13,38 +13,19 @@ import { UnfinishedWorkouts } from "../training/components/UnfinishedWorkouts";
 
 /** Home's round buttons, left to right. */
 export const HOME_BUTTONS: Record<string, ComponentType> = {
-  // Inbox
   InboxButton,
-
-  // Account
   AccountButton,
 };
 
 /** Home's cards, top to bottom. One with nothing to show returns null. */
 export const HOME_CARDS: Record<string, ComponentType> = {
-  // Membership alert
   MembershipAlert,
-
-  // Entry QR
   EntryButton,
-
-  // Current visit
   CurrentVisitCard,
-
-  // Home gym's crowding
   HomeGymCard,
-
-  // Next booking
   NextBookingCard,
-
-  // Steps and weight
   StepsAndWeight,
-
-  // Unfinished workout
   UnfinishedWorkouts,
-
-  // Daily challenge
   DailyChallengeCard,
-
   VerifyEmailCard,
 };

@@ -1,0 +1,28 @@
+import { serviceRoutes } from "@gym/contract/core/service";
+import { sql } from "kysely";
+import type { Api } from "../http/api";
+import { utcOffsetMinutes } from "../time/localDay";
+import type { Platform } from "./platform";
+
+export function statusController(
+  api: Api,
+  { urgentDb, settings, clock, providers }: Platform,
+): void {
+  api.handle(serviceRoutes.health, async () => {
+    await sql`select 1`.execute(urgentDb);
+    return { status: "ok" as const };
+  });
+  api.handle(serviceRoutes.config, () => ({
+    mode: settings.mode,
+    price: settings.MONTHLY_FEE,
+    currency: settings.CURRENCY,
+    cardTokenUrl:
+      (settings.mode === "production" && settings.CARD_TOKEN_URL) ||
+      "/sandbox/card-tokens",
+    timeZone: settings.CHAIN_TIME_ZONE,
+    utcOffsetMinutes: utcOffsetMinutes(settings.CHAIN_TIME_ZONE, clock.now()),
+    helpPhone: settings.HELP_PHONE ?? null,
+    sendsMail: providers.mailer !== null,
+    sendsTexts: providers.texts !== null,
+  }));
+}
