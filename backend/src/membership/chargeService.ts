@@ -9,7 +9,7 @@ import type {
   PaymentGateway,
 } from "../providers/paymentGateway";
 import { after } from "../time/clock";
-import { isByMember } from "./account";
+import { isByMember } from "./billingAccount";
 import type { LedgerService } from "./ledgerService";
 import * as payments from "./paymentRepository";
 import * as repository from "./repository";

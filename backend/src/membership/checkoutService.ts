@@ -11,7 +11,7 @@ import type { Platform } from "../app/platform";
 import { ApiError, found } from "../http/apiError";
 import type { SavedCard } from "../providers/paymentGateway";
 import { after } from "../time/clock";
-import { isByMember, priceFor, type Account } from "./account";
+import { isByMember, priceFor, type BillingAccount } from "./billingAccount";
 import type { ChargeService } from "./chargeService";
 import type { LedgerService } from "./ledgerService";
 import { countFailuresSince, findPayments } from "./paymentRepository";
@@ -85,7 +85,7 @@ export class CheckoutService {
   }
 
   /** A new attempt opens only when no other is in flight; until then the step is to finish that one. */
-  private nextStep(account: Account, { purpose, card, shown }: Order) {
+  private nextStep(account: BillingAccount, { purpose, card, shown }: Order) {
     const { row, pending } = account;
     found(row.erased ? null : row);
     if (grantsAccess(row.state)) {

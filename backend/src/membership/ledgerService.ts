@@ -6,7 +6,7 @@ import type { Db } from "../db/tables";
 import { transact } from "../db/transaction";
 import { found } from "../http/apiError";
 import type { NoticeService } from "../notices/service";
-import { Account, type News, type Plan } from "./account";
+import { BillingAccount, type News, type Plan } from "./billingAccount";
 import { findPayments } from "./paymentRepository";
 import * as repository from "./repository";
 import { dueTime } from "./schedule";
@@ -18,7 +18,7 @@ export interface StandingChange extends Standing {
   at: Date;
 }
 
-/** Locks memberships, lets their `Account`s decide, and writes all that follows in the same transaction. */
+/** Locks memberships, lets their `BillingAccount`s decide, and writes all that follows in the same transaction. */
 export class LedgerService {
   readonly changing = new Hook<[tx: Db, change: StandingChange]>();
   readonly firstPaid = new Hook<[tx: Db, memberId: string, at: Date]>();
@@ -38,7 +38,7 @@ export class LedgerService {
 
   async change<Result>(
     memberId: string,
-    decide: (account: Account) => Result,
+    decide: (account: BillingAccount) => Result,
     db = this.platform.db,
   ): Promise<{ result: Result; row: MembershipRow }> {
     const [changed] = await this.changeEach(
@@ -51,7 +51,7 @@ export class LedgerService {
 
   changeEach<Result>(
     memberIds: string[],
-    decide: (account: Account) => Result,
+    decide: (account: BillingAccount) => Result,
     db = this.platform.db,
   ): Promise<Result[]> {
     return transact(db, async (tx) =>
@@ -62,7 +62,7 @@ export class LedgerService {
   changeDue<Result>(
     now: Date,
     limit: number,
-    decide: (account: Account) => Result,
+    decide: (account: BillingAccount) => Result,
   ): Promise<Result[]> {
     return transact(this.platform.db, async (tx) =>
       this.apply(tx, await repository.lockDue(tx, now, limit), decide),
@@ -87,7 +87,7 @@ export class LedgerService {
   private async apply<Result>(
     tx: Db,
     rows: MembershipRow[],
-    decide: (account: Account) => Result,
+    decide: (account: BillingAccount) => Result,
   ): Promise<Result[]> {
     const pending = await findPayments(
       tx,
@@ -98,7 +98,12 @@ export class LedgerService {
     const now = this.platform.clock.now();
     const accounts = rows.map(
       (row) =>
-        new Account(row, pendingOf.get(row.memberId) ?? null, this.plan, now),
+        new BillingAccount(
+          row,
+          pendingOf.get(row.memberId) ?? null,
+          this.plan,
+          now,
+        ),
     );
     const results = accounts.map(decide);
     await this.write(tx, accounts);
@@ -108,7 +113,7 @@ export class LedgerService {
     return results;
   }
 
-  private async write(tx: Db, accounts: Account[]): Promise<void> {
+  private async write(tx: Db, accounts: BillingAccount[]): Promise<void> {
     for (const { row } of accounts) row.dueAt = dueTime(row);
     const changed = accounts
       .filter(({ row, before }) => !isDeepStrictEqual(row, before))
@@ -124,7 +129,7 @@ export class LedgerService {
     );
   }
 
-  private async runHooks(tx: Db, accounts: Account[]): Promise<void> {
+  private async runHooks(tx: Db, accounts: BillingAccount[]): Promise<void> {
     for (const { row, events } of accounts) {
       const latest = events.at(-1);
       if (!latest) continue;

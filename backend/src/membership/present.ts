@@ -6,7 +6,7 @@ import type { Payment } from "@gym/contract/membership/payments";
 import { stateAt } from "@gym/contract/membership/state";
 import { isoOrNull } from "../time/iso";
 import { utcOffsetMinutes } from "../time/localDay";
-import { priceFor, type Plan } from "./account";
+import { priceFor, type Plan } from "./billingAccount";
 import { cardWarningTime, periodEnd } from "./schedule";
 import type { MembershipRow, PaymentRow } from "./tables";
 import { termsIn } from "./terms";

@@ -17,7 +17,7 @@ import type { Platform } from "../app/platform";
 import type { Db } from "../db/tables";
 import { ApiError, found } from "../http/apiError";
 import type { SavedCard } from "../providers/paymentGateway";
-import type { Account, Leaving } from "./account";
+import type { BillingAccount, Leaving } from "./billingAccount";
 import type { ChargeService } from "./chargeService";
 import type { LedgerService } from "./ledgerService";
 import { eraseCards } from "./paymentRepository";
@@ -92,7 +92,7 @@ export class MembershipService {
     cancellation: Cancellation = {},
     staffId?: string,
   ): Promise<Membership> {
-    const cancel = (account: Account) => {
+    const cancel = (account: BillingAccount) => {
       if (!account.allows("cancelled")) assertRunning(account.row.state);
       account.cancel(leavingOf(cancellation, staffId));
     };

@@ -9,7 +9,7 @@ import { moneyInWords } from "@gym/contract/membership/money";
 import { DECLINE_WORDING } from "@gym/contract/membership/payments";
 import type { NewNotice } from "../notices/service";
 import { dateInWords, dateTimeInWords } from "../time/wording";
-import type { News } from "./account";
+import type { News } from "./billingAccount";
 import type { PaymentRow } from "./tables";
 
 interface Setting {

@@ -51,7 +51,7 @@ export function priceFor(row: MembershipRow, plan: Plan) {
  * The billing rules for one member at one instant, with no I/O.
  * It changes its own copy of the row and collects what else must be written with it.
  */
-export class Account {
+export class BillingAccount {
   readonly row: MembershipRow;
   readonly payments = new Set<PaymentRow>();
   readonly events: MembershipEvent[] = [];
