@@ -27,6 +27,13 @@ export type RouteRequest<R extends Route> = {
   [P in Part & keyof R]: z.input<R[P]>;
 };
 
+/** A `RouteRequest` of any route, for the code that sends it. */
+export interface RequestParts {
+  params?: Record<string, unknown>;
+  query?: object;
+  body?: unknown;
+}
+
 /** What a handler receives once the request has been checked. */
 export type RouteInput<R extends Route> = {
   [P in Part & keyof R]: z.output<R[P]>;

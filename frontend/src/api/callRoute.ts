@@ -1,6 +1,7 @@
 import { commonErrors } from "@gym/contract/core/errors";
 import {
   routeUrl,
+  type RequestParts,
   type Route,
   type RouteRequest,
   type RouteResponse,
@@ -29,12 +30,6 @@ export interface CallOptions {
   asMember?: string;
   responseType?: "text" | "blob" | "arraybuffer";
   timeout?: number;
-}
-
-export interface RequestParts {
-  params?: Record<string, unknown>;
-  query?: object;
-  body?: unknown;
 }
 
 function credentialsOf(memberId: string | undefined): Credentials {

@@ -1,12 +1,16 @@
 import { wholePage, type Page } from "@gym/contract/core/paging";
-import type { Route, RouteResponse } from "@gym/contract/core/route";
+import type {
+  RequestParts,
+  Route,
+  RouteResponse,
+} from "@gym/contract/core/route";
 import type { ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
 import type {
   EndpointBuilder,
   EndpointDefinitions,
 } from "@reduxjs/toolkit/query";
 import { api, type RouteQuery } from "./api";
-import type { CallArgument, RequestParts } from "./callRoute";
+import type { CallArgument } from "./callRoute";
 import type { Failure } from "./failure";
 
 type Builder = EndpointBuilder<RouteQuery, string, "api">;

@@ -6,6 +6,7 @@ import {
 import { commonErrors, type ErrorBody } from "@gym/contract/core/errors";
 import {
   routeUrl,
+  type RequestParts,
   type Route,
   type RouteRequest,
   type RouteResponse,
@@ -29,10 +30,7 @@ export class Refusal extends Error {
 export const isRefusal = (error: unknown, code: string): error is Refusal =>
   error instanceof Refusal && error.body.code === code;
 
-interface Parts {
-  params?: Record<string, unknown>;
-  query?: object;
-  body?: unknown;
+interface Parts extends RequestParts {
   /** Sent as it is, under its own type, in place of a JSON body. */
   file?: Blob;
 }
