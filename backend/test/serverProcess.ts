@@ -19,9 +19,15 @@ export async function spawnServer(
     command = "sandbox",
     built = false,
     program = built ? FROM_BUNDLE : FROM_SOURCE,
-  }: { command?: string; built?: boolean; program?: string[] } = {},
+    node = process.execPath,
+  }: {
+    command?: string;
+    built?: boolean;
+    program?: string[];
+    node?: string;
+  } = {},
 ) {
-  const child = spawn(process.execPath, [...program, command], {
+  const child = spawn(node, [...program, command], {
     env: { PATH: process.env.PATH, ...environment },
     stdio: ["ignore", "pipe", "pipe"],
   });
@@ -35,7 +41,9 @@ export async function spawnServer(
     for (const stream of [child.stdout, child.stderr]) {
       stream.on("data", (chunk: Buffer) => {
         if (output.length < MOST_OUTPUT_KEPT) output += chunk.toString();
-        address ??= /(http:\/\/127\.0\.0\.1:\d+)\/app\//.exec(output)?.[1];
+        address ??= /(http:\/\/127\.0\.0\.1:\d+)\/(app\/|graphql)/.exec(
+          output,
+        )?.[1];
         if (address) resolve(address);
       });
     }

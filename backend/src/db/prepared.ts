@@ -12,10 +12,11 @@ export function prepared<Params extends unknown[], Row = never>(
   text: string,
 ) {
   statementNames.set(text, name);
-  return async (db: Db, ...params: Params): Promise<Row[]> => {
+  const run = async (db: Db, ...params: Params): Promise<Row[]> => {
     const { rows } = await db.executeQuery<Row>(
       CompiledQuery.raw(text, params),
     );
     return rows;
   };
+  return Object.assign(run, { text });
 }
