@@ -9,7 +9,7 @@ import { LONGEST_VISIT } from "@gym/contract/entry/visit";
 import type { Span } from "../locations/openingHours";
 import { LONGEST_SLOT, slotTime } from "./grid";
 
-// Pieces of SQL that several statements share. Each argument is a parameter's mark, such as `$2`, never a value.
+// Pieces of SQL that several statements share. Each argument is a column or a parameter's mark, such as `$2`, never a value.
 
 // The same calendar day can have begun this long ago in another zone.
 const DAY_ANYWHERE = 51 * HOUR;

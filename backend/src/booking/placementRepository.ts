@@ -1,5 +1,6 @@
 import type { Standing } from "@gym/contract/membership/state";
 import { sql } from "kysely";
+import { batched } from "../db/batched";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
 import {
@@ -17,71 +18,90 @@ interface Facts extends Standing {
   busy: Busy[];
 }
 
+interface Wanted {
+  memberId: string;
+  locationId: string;
+  kind: string;
+  startAt: string;
+  at: string;
+}
+
+const WANTED = {
+  memberId: "uuid",
+  locationId: "uuid",
+  kind: "text",
+  startAt: "timestamptz",
+  at: "timestamptz",
+};
+
 /** Everything that a decision needs, from one snapshot. */
-export const readFacts = prepared<
-  [
-    memberId: string,
-    locationId: string,
-    type: string,
-    startAt: string,
-    now: string,
-  ],
-  { facts: Omit<Facts, "endsAt"> & { endsAt: string | null } }
+export const readFacts = batched<
+  Wanted,
+  { facts: (Omit<Facts, "endsAt"> & { endsAt: string | null }) | null }
 >(
   "booking facts",
-  `select json_build_object(
-    'state', state, 'endsAt', ends_at,
-    'memberVersion', coalesce((select version from booking_guard where member_id = $1), 0),
-    'gymVersion', (select version from location where id = $2),
-    'bookings', ${recentBookings("$1", "$5::timestamptz")},
-    'busy', ${busySpans("$2", "$3", "$4::timestamptz", `$4 + ${interval(LONGEST_SLOT)}`)}
-  ) as facts from membership where member_id = $1`,
+  WANTED,
+  `select n, (
+    select json_build_object(
+      'state', state, 'endsAt', ends_at,
+      'memberVersion', coalesce((select version from booking_guard where member_id = "memberId"), 0),
+      'gymVersion', (select version from location where id = "locationId"),
+      'bookings', ${recentBookings('"memberId"', "at")},
+      'busy', ${busySpans('"locationId"', "kind", '"startAt"', `"startAt" + ${interval(LONGEST_SLOT)}`)}
+    ) from membership where member_id = "memberId"
+  ) as facts from given`,
 );
 
-export type GuardedWrite = [
-  memberId: string,
-  memberVersion: number,
-  locationId: string,
-  gymVersion: number,
-  type: string,
-  facilityId: string,
-  startAt: string,
-  endAt: string,
-];
+export interface GuardedWrite extends Wanted {
+  memberVersion: number;
+  gymVersion: number;
+  facilityId: string;
+  endAt: string;
+  movingId?: string;
+}
 
 // An edit holds the gym's row FOR UPDATE, so it either sees this booking or makes this statement write nothing.
-const guarded = (write: string) => `
-  with gym as (select from location where id = $3 and version = $4 for key share),
-  guard as (
-    insert into booking_guard select $1, 1 from gym
-    on conflict (member_id) do update set version = booking_guard.version + 1 where booking_guard.version = $2
-    returning member_id
-  ),
-  placed as (${write} returning booking.id),
-  wait as (
-    delete from booking_wait
-    where member_id = $1 and location_id = $3 and type = $5 and start_at = $7 and exists (select from placed)
-  )
-  select id from placed`;
+// At most one of a member's writes is admitted: a second would change their guard twice, which fails the batch.
+const guarded = (name: string, write: string) =>
+  batched<GuardedWrite, { id: string }>(
+    name,
+    {
+      ...WANTED,
+      memberVersion: "integer",
+      gymVersion: "integer",
+      facilityId: "uuid",
+      endAt: "timestamptz",
+      movingId: "uuid",
+    },
+    `, unedited as (
+      select * from given where exists (select from location where id = "locationId" and version = "gymVersion" for key share)
+    ), guard as (
+      insert into booking_guard select "memberId", "memberVersion" + 1 from unedited
+      on conflict (member_id) do update set version = excluded.version where booking_guard.version = excluded.version - 1
+      returning member_id, version
+    ), admitted as (
+      select unedited.* from unedited join guard on member_id = "memberId" and version = "memberVersion" + 1
+    ), written as (${write} returning booking.id, booking.member_id),
+    placed as (select admitted.*, id from admitted join written on member_id = "memberId"),
+    wait as (
+      delete from booking_wait using placed
+      where member_id = "memberId" and location_id = "locationId" and type = kind and start_at = "startAt"
+    )
+    select n, id from placed`,
+  );
 
 /** Writes nothing if the slot is lost or either version has moved. */
-export const insertBooking = prepared<
-  [...GuardedWrite, now: string],
-  { id: string }
->(
+export const insertBooking = guarded(
   "insert booking",
-  guarded(`insert into booking (member_id, facility_id, start_at, end_at, state, created_at)
-    select member_id, $6, $7, $8, 'booked', $9 from guard on conflict do nothing`),
+  `insert into booking (member_id, facility_id, start_at, end_at, state, created_at)
+   select "memberId", "facilityId", "startAt", "endAt", 'booked', at from admitted on conflict do nothing`,
 );
 
 /** Writes nothing if either version has moved or the booking is gone; a lost slot breaks a constraint. */
-export const moveBooking = prepared<
-  [...GuardedWrite, id: string],
-  { id: string }
->(
+export const moveBooking = guarded(
   "move booking",
-  guarded(`update booking set facility_id = $6, start_at = $7, end_at = $8, moves = moves + 1
-    from guard where booking.id = $9 and booking.state = 'booked'`),
+  `update booking set facility_id = "facilityId", start_at = "startAt", end_at = "endAt", moves = moves + 1
+   from admitted where booking.id = "movingId" and booking.state = 'booked'`,
 );
 
 export const readBusy = prepared<

@@ -32,19 +32,21 @@ export class PlacementService {
       if ("held" in decision) return { booking: decision.held, isNew: false };
       const { gym, now } = situation.timetable;
       const { booth, cell } = decision.seat;
-      const write: repository.GuardedWrite = [
-        wish.memberId,
-        situation.memberVersion,
-        gym.id,
-        gym.version,
-        wish.type,
-        booth.id,
-        cell.time.startAt,
-        cell.time.endAt,
-      ];
-      const [placed] = await (wish.movingId
-        ? repository.moveBooking(db, ...write, wish.movingId)
-        : repository.insertBooking(db, ...write, new Date(now).toISOString()));
+      const write = wish.movingId
+        ? repository.moveBooking
+        : repository.insertBooking;
+      const placed = await write(db, {
+        memberId: wish.memberId,
+        memberVersion: situation.memberVersion,
+        locationId: gym.id,
+        gymVersion: gym.version,
+        kind: wish.type,
+        facilityId: booth.id,
+        startAt: cell.time.startAt,
+        endAt: cell.time.endAt,
+        at: new Date(now).toISOString(),
+        movingId: wish.movingId,
+      });
       if (!placed) continue;
       this.slots.changed(db, gym.id, wish.type);
       const booking: Booking = {
@@ -70,16 +72,16 @@ export class PlacementService {
   ): Promise<Situation & { memberVersion: number }> {
     const now = this.platform.clock.now();
     for (;;) {
-      const [row] = await repository.readFacts(
-        db,
+      const row = await repository.readFacts(db, {
         memberId,
         locationId,
-        type,
-        new Date(start).toISOString(),
-        now.toISOString(),
+        kind: type,
+        startAt: new Date(start).toISOString(),
+        at: now.toISOString(),
+      });
+      const { state, endsAt, gymVersion, memberVersion, ...facts } = found(
+        row?.facts,
       );
-      const { state, endsAt, gymVersion, memberVersion, ...facts } =
-        found(row).facts;
       let gym = this.directory.get(locationId);
       if (gym?.version !== gymVersion)
         gym = await this.directory.readFrom(db, locationId);

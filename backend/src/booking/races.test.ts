@@ -42,7 +42,12 @@ describe.runIf(postgresUrl)("races between two server processes", async () => {
   async function atTheWrite(count: number, race, meanwhile = async () => {}) {
     const barrier = new pg.Client(environment.DATABASE_URL);
     await barrier.connect();
-    await barrier.query("begin; lock table booking in exclusive mode");
+    // A locked row breaks up a batch, so that its racers can be counted. A lone racer leaves the gym free to edit.
+    await barrier.query(
+      count > 1
+        ? "begin; select from location for update"
+        : "begin; lock table booking in exclusive mode",
+    );
     const answers = Promise.all(race());
     await untilBlocked(count)
       .then(meanwhile)
@@ -230,7 +235,9 @@ describe.runIf(postgresUrl)("races between two server processes", async () => {
       alter table booking drop constraint ex_booking_overlap;
       create function freeze_version() returns trigger language plpgsql
         as 'begin new.version = tg_argv[0]; return new; end';
-      create trigger frozen before insert or update on booking_guard for each row execute function freeze_version(0);
+      create function reset_guard() returns trigger language plpgsql
+        as 'begin update booking_guard set version = 0 where member_id = new.member_id; return null; end';
+      create trigger frozen after insert or update on booking_guard for each row when (new.version > 0) execute function reset_guard();
     `.execute(db);
     expect((await manyOnOneSlot())[201]).toBeGreaterThan(1);
     expect((await oneOnManySlots())[201]).toBeGreaterThan(2);

@@ -153,20 +153,19 @@ export class EntryService {
 
   private async pass(attempt: Attempt, version: number): Promise<boolean> {
     const { locationId, direction, now } = attempt;
-    const [passage] = await repository
-      .spendCode(
-        this.platform.db,
-        attempt.memberId,
-        attempt.nonce,
-        version,
-        now.toISOString(),
+    const passage = await repository
+      .spendCode(this.platform.db, {
+        memberId: attempt.memberId,
+        nonce: attempt.nonce,
+        membershipVersion: version,
+        at: now.toISOString(),
         direction,
         locationId,
-        attempt.fingerprint,
-        PASSED[direction],
-      )
+        fingerprint: attempt.fingerprint,
+        reason: PASSED[direction],
+      })
       .catch((error: unknown) => {
-        if (violates(error, "gate_scan_pkey")) return [];
+        if (violates(error, "gate_scan_pkey")) return undefined;
         throw error;
       });
     if (!passage) return false;

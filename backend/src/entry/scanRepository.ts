@@ -1,5 +1,6 @@
 import type { Direction, ScanReason } from "@gym/contract/entry/scan";
 import type { Standing } from "@gym/contract/membership/state";
+import { batched } from "../db/batched";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
 import { closing } from "./visitRepository";
@@ -32,42 +33,51 @@ export interface Passage {
  * No row comes back, and nothing changes, if the code is not the live one or the membership's version has moved.
  * It fails on `gate_scan_pkey` if this same scan was refused before.
  *
- * The later steps test columns of `spent`, not parameters: otherwise PostgreSQL would plan the statement anew each time.
  * `opened` reads `closed` so that the old visit is shut before the unique index sees the new one.
  */
-export const spendCode = prepared<
-  [
-    memberId: string,
-    nonce: string,
-    membershipVersion: number,
-    now: string,
-    direction: Direction,
-    locationId: string,
-    fingerprint: string | null,
-    reason: ScanReason,
-  ],
+export const spendCode = batched<
+  {
+    memberId: string;
+    nonce: string;
+    membershipVersion: number;
+    at: string;
+    direction: Direction;
+    locationId: string;
+    fingerprint: string | null;
+    reason: ScanReason;
+  },
   Passage
 >(
   "spend_entry_code",
-  `with spent as (
-     update entry_token set used = true, last_scan_at = $4::timestamptz, last_direction = $5
-     where member_id = $1 and nonce = $2 and not used
-       and (select version from membership where member_id = $1) = $3
-     returning last_direction = 'in' as entering, $7::text as fingerprint
+  {
+    memberId: "uuid",
+    nonce: "text",
+    membershipVersion: "integer",
+    at: "timestamptz",
+    direction: "text",
+    locationId: "uuid",
+    fingerprint: "text",
+    reason: "text",
+  },
+  `, spent as (
+     update entry_token t set used = true, last_scan_at = at, last_direction = direction
+     from given where member_id = "memberId" and t.nonce = given.nonce and not used
+       and (select version from membership where member_id = "memberId") = "membershipVersion"
+     returning given.*
    ), closed as (
-     update visit set ${closing("$4", "case when entering then 'reentry' else 'gate' end")}
-     from spent where member_id = $1 and exit_at is null
-     returning id, location_id
+     update visit set ${closing("at", "case direction when 'in' then 'reentry' else 'gate' end")}
+     from spent where member_id = "memberId" and exit_at is null
+     returning n, id, location_id
    ), opened as (
      insert into visit (member_id, location_id, entry_at)
-     select $1, $6, $4 from spent where entering and (select count(*) from closed) >= 0
-     returning id
+     select "memberId", "locationId", at from spent where direction = 'in' and (select count(*) from closed) >= 0
+     returning id, member_id
    ), answered as (
      insert into gate_scan (key, reason, expires_at)
-     select fingerprint, $8, $4 + ${ANSWERS_KEPT_FOR} from spent where fingerprint is not null
+     select fingerprint, reason, at + ${ANSWERS_KEPT_FOR} from spent where fingerprint is not null
    )
-   select opened.id as opened_id, closed.id as closed_id, closed.location_id as closed_location_id
-   from spent left join opened on true left join closed on true`,
+   select n, opened.id as opened_id, closed.id as closed_id, closed.location_id as closed_location_id
+   from spent left join closed using (n) left join opened on opened.member_id = "memberId"`,
 );
 
 export interface ScanFacts extends VersionedStanding {
