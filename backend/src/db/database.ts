@@ -51,6 +51,8 @@ async function openEngine(settings: Settings, log: Logger): Promise<Engine> {
     idleTimeoutMillis: 0,
     // Frees the locks of a process whose machine vanished in mid-transaction.
     idle_in_transaction_session_timeout: 60 * SECOND,
+    // Compiling a query takes longer than any of ours runs.
+    options: "-c jit=off",
   };
   const close = () => Promise.resolve(watchdog.stop());
   return { poolConfig, turns, watchdog, close };
