@@ -5,7 +5,7 @@ import {
   TRANSITIONS,
   type Trigger,
 } from "@gym/contract/membership/transitions";
-import { randomUUID } from "node:crypto";
+import { v4 as randomUuid, v5 as derivedUuid } from "uuid";
 import type { ChargeOutcome, SavedCard } from "../providers/paymentGateway";
 import { after } from "../time/clock";
 import {
@@ -37,7 +37,7 @@ export type News = { at: Date } & (
   | { kind: "ended" }
 );
 
-export const isByMember = ({ kind }: PaymentRow): boolean =>
+export const isByMember = ({ kind }: Pick<PaymentRow, "kind">): boolean =>
   kind === "join" || kind === "recovery";
 
 /** A running membership keeps its price; joining or rejoining takes today's. */
@@ -150,14 +150,19 @@ export class BillingAccount {
   private open(kind: PaymentRow["kind"], card: SavedCard | null, at: Date) {
     const { row } = this;
     const { price, currency } = priceFor(row, this.plan);
+    const attempt = ++row.attempts;
+    const period = row.periodsPaid + 1;
     const payment: PaymentRow = {
-      id: randomUUID(),
+      // A restored backup makes its renewals again; the same key keeps the gateway from taking them twice.
+      id: isByMember({ kind })
+        ? randomUuid()
+        : derivedUuid(`${period} ${attempt}`, row.id),
       memberId: row.memberId,
       membershipId: row.id,
-      attempt: ++row.attempts,
+      attempt,
       kind,
       state: "pending",
-      period: row.periodsPaid + 1,
+      period,
       price,
       currency,
       ...billAfterCredit(price, row.credit),
