@@ -4,13 +4,10 @@ import type { Page } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 import { expect, expectAccessible, signIn, snap, test } from "./support";
 import { button } from "./support/controls";
+import { dayInTokyo } from "./support/days";
 
 const figure = (page: Page, name: string) =>
   page.getByRole("textbox", { name });
-const dayInTokyo = (daysAgo: number) =>
-  new Date(Date.now() - daysAgo * 86_400_000).toLocaleDateString("sv", {
-    timeZone: "Asia/Tokyo",
-  });
 const workoutOn = (date: string) => ({
   id: randomUUID(),
   date,

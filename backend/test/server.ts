@@ -1,12 +1,13 @@
 import { afterAll } from "vitest";
 import { readSettings, type Environment } from "../src/config/settings";
 import { assembleSandbox } from "../src/sandbox/sandbox";
+import { after } from "../src/time/clock";
 import { ADMIN, TestClient } from "./client";
 import { scratchStorage } from "./storage";
 
 /**
  * A real sandbox server in this process. Sweeps run only when a test moves the clock through the client;
- * `server.clock.moveTo` moves it without them, as if every job were late.
+ * `wait` and `server.clock.moveTo` move it without them, as if every job were late.
  */
 export async function startTestServer(overrides: Environment = {}) {
   const storage = await scratchStorage();
@@ -23,6 +24,8 @@ export async function startTestServer(overrides: Environment = {}) {
     environment,
     client: new TestClient(server.url()),
     db: server.platform.db,
+    wait: (milliseconds: number) =>
+      server.clock.moveTo(after(server.clock.now(), milliseconds)),
     stop,
   };
 }

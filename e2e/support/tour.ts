@@ -7,6 +7,7 @@ import { catalogueRoutes } from "@gym/contract/training/catalogue";
 import { workoutRoutes } from "@gym/contract/training/workout";
 import { randomUUID } from "node:crypto";
 import type { Bearer, TestClient } from "../../backend/test/client";
+import { dayInTokyo } from "./days";
 
 /** A screen by its name in the app's navigation. `label` tells apart two stops at one screen. */
 export interface Stop {
@@ -54,11 +55,9 @@ const MEMBER_SCREENS = [
 ];
 
 const DAYS_LOGGED = 7;
-const dayInTokyo = (time: number) =>
-  new Date(time).toLocaleDateString("sv", { timeZone: "Asia/Tokyo" });
 
 async function logDay(api: TestClient, as: Bearer, time: number) {
-  const [date, at] = [dayInTokyo(time), new Date(time).toISOString()];
+  const [date, at] = [dayInTokyo(0, time), new Date(time).toISOString()];
   const entry = {
     exercise: "Leg press",
     sets: 2,
@@ -89,7 +88,7 @@ export async function prepareTour(api: TestClient) {
   const now = (await api.now()).getTime();
   for (let days = 0; days < DAYS_LOGGED; days++)
     await logDay(api, as, now - days * DAY);
-  const startAt = `${dayInTokyo(now + DAY)}T03:00:00.000Z`;
+  const startAt = `${dayInTokyo(0, now + DAY)}T03:00:00.000Z`;
   await api.call(bookingRoutes.book, {
     as,
     body: { locationId: gym.id, type: "golf", startAt },

@@ -14,11 +14,10 @@ import {
 import { useTestServer } from "../../test/server";
 import { after } from "../time/clock";
 
-const { client, server, db } = await useTestServer({
+const { client, server, db, wait } = await useTestServer({
   CODES_PER_DAY: "260",
   LOG_LEVEL: "silent",
 });
-const pass = (time) => server.clock.moveTo(after(server.clock.now(), time));
 const ask = (phone) =>
   client.send(authRoutes.sendPhoneCode, { body: { phone } });
 const logIn = (phone, code) =>
@@ -27,7 +26,7 @@ const otherThan = (code) => (code === "000000" ? "000001" : "000000");
 
 async function memberWithCode() {
   const { phone } = await signUpByPhone(client);
-  await pass(MINUTE);
+  await wait(MINUTE);
   await ask(phone);
   return { phone, code: await codeSentTo(client, phone) };
 }
@@ -40,7 +39,7 @@ test("national, international and full-width spellings are one number", async ()
     "０９０ー１２３４−５６７８",
     "＋８１　９０　１２３４　５６７８",
   ]) {
-    await pass(MINUTE);
+    await wait(MINUTE);
     expect((await ask(spelling)).status).toBe(202);
     const { body } = await logIn(spelling, await codeSentTo(client, phone));
     expect(body.member).toMatchObject({
@@ -80,7 +79,7 @@ test.each([
   [10, 401],
 ])("after %i minutes a code gets %i", async (minutes, status) => {
   const { phone, code } = await memberWithCode();
-  await pass(minutes * MINUTE);
+  await wait(minutes * MINUTE);
   expect((await logIn(phone, code)).status).toBe(status);
 });
 
@@ -110,11 +109,11 @@ test("a recipient gets one code a minute and five a day", async () => {
   for (let sent = 0; sent < 5; sent++) {
     const answers = await Promise.all([ask(phone), ask(phone)]);
     expect(answers.map(({ status }) => status).sort()).toEqual([202, 429]);
-    await pass(MINUTE);
+    await wait(MINUTE);
   }
   expect((await ask(phone)).body.code).toBe("too_many_codes");
   expect(await messagesTo(client, phone)).toHaveLength(5);
-  await pass(DAY);
+  await wait(DAY);
   expect((await ask(phone)).status).toBe(202);
 });
 
@@ -195,7 +194,7 @@ test("a reset replaces the password, lifts a lock and signs other devices out", 
 });
 
 test("200 people behind one address all get codes, up to the day's total", async () => {
-  await pass(DAY);
+  await wait(DAY);
   const statuses = async (first, count) =>
     (
       await Promise.all(

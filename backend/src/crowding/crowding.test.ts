@@ -13,13 +13,10 @@ import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { makeDoor, makeGymWithDoor } from "../../test/door";
 import { openEventStream } from "../../test/eventStream";
 import { startTestServer, useTestServer } from "../../test/server";
-import { after } from "../time/clock";
 import { MOST_UNSENT_BYTES, sendEvent } from "./eventStreams";
 
-const { client, server } = await useTestServer();
+const { client, server, wait } = await useTestServer();
 /** Time passes, and no job runs. */
-const wait = (time: number) =>
-  server.clock.moveTo(after(server.clock.now(), time));
 const soon = (check: () => void) => vi.waitFor(check, { timeout: 20 * SECOND });
 
 async function watch<Data = Occupancy>(path: string) {

@@ -12,9 +12,7 @@ import { codeOf, makeDoor, makeGymWithDoor } from "../../test/door";
 import { useTestServer } from "../../test/server";
 import { after } from "../time/clock";
 
-const { client, server, db } = await useTestServer();
-const wait = (time: number) =>
-  server.clock.moveTo(after(server.clock.now(), time));
+const { client, server, db, wait } = await useTestServer();
 
 const refused = (reason: string) => ({
   open: false,

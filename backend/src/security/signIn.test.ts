@@ -7,25 +7,24 @@ import { expect, test } from "vitest";
 import { useTestServer } from "../../test/server";
 import { after } from "../time/clock";
 
-const { client, server, db } = await useTestServer();
+const { client, db, wait } = await useTestServer();
 const refresh = (refreshToken) =>
   client.send(authRoutes.refresh, { body: { refreshToken } });
-const pass = (time) => server.clock.moveTo(after(server.clock.now(), time));
 const statusOfMe = async (as) =>
   (await client.send(memberRoutes.me, { as })).status;
 
 test("an access token lives 15 minutes", async () => {
   const member = await client.makeMember();
-  await pass(14 * MINUTE);
+  await wait(14 * MINUTE);
   expect(await statusOfMe(member)).toBe(200);
-  await pass(MINUTE);
+  await wait(MINUTE);
   expect(await statusOfMe(member)).toBe(401);
 });
 
 test("a lost reply or parallel refreshes sign nobody out", async () => {
   const member = await client.makeMember();
   await refresh(member.refreshToken);
-  await pass(60 * MINUTE);
+  await wait(60 * MINUTE);
   const answers = await Promise.all([
     refresh(member.refreshToken),
     refresh(member.refreshToken),
@@ -39,9 +38,9 @@ test("reuse more than a minute after the successor's first use ends that sign-in
   const otherDevice = await client.call(authRoutes.logIn, { body: member });
   const second = (await refresh(member.refreshToken)).body;
   const third = (await refresh(second.refreshToken)).body;
-  await pass(30 * SECOND);
+  await wait(30 * SECOND);
   expect((await refresh(member.refreshToken)).status).toBe(200);
-  await pass(31 * SECOND);
+  await wait(31 * SECOND);
   expect((await refresh(member.refreshToken)).status).toBe(401);
   expect((await refresh(third.refreshToken)).status).toBe(401);
   expect(await statusOfMe(third)).toBe(401);
@@ -84,6 +83,6 @@ test("ten wrong passwords lock an account for 15 minutes, and right ones are not
   for (let tries = 0; tries < 10; tries++)
     expect(await logIn("wrong")).toBe(401);
   expect(await logIn(member.password)).toBe(429);
-  await pass(15 * MINUTE);
+  await wait(15 * MINUTE);
   expect(await logIn(member.password)).toBe(200);
 });
