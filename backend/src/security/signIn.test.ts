@@ -5,7 +5,6 @@ import { gateAdminRoutes } from "@gym/contract/staff/gates";
 import { staffSignInRoutes } from "@gym/contract/staff/signIn";
 import { expect, test } from "vitest";
 import { useTestServer } from "../../test/server";
-import { after } from "../time/clock";
 
 const { client, db, wait } = await useTestServer();
 const refresh = (refreshToken) =>
