@@ -50,7 +50,7 @@ async function photograph(page: Page) {
   await page
     .getByRole("heading", { name: "When to go" })
     .evaluate((heading) => {
-      heading.style.scrollMarginTop = "76px";
+      heading.style.scrollMarginTop = "86px";
       heading.scrollIntoView();
     });
   await shoot("light");

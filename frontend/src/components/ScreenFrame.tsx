@@ -22,6 +22,8 @@ export interface ScreenFrameProps {
   title?: string;
   overline?: string;
   subtitle?: string;
+  /** For a long page about one thing: the title moves into the top bar as it scrolls away. */
+  keepTitle?: boolean;
   /** The floating corner button. The default is `back`, or `none` on a tab. */
   leave?: "back" | "close" | "none";
   /** In place of going back. */
@@ -35,6 +37,8 @@ export interface ScreenFrameProps {
   /** Pull to refresh; the spinner shows until what it returns has settled. */
   onRefresh?: () => unknown;
 }
+
+const FRAME_MS = 16;
 
 function usePullToRefresh(onRefresh: ScreenFrameProps["onRefresh"]) {
   const { colors } = useTheme();
@@ -63,6 +67,7 @@ export function ScreenFrame({
   title,
   overline,
   subtitle,
+  keepTitle,
   leave,
   onLeave,
   actions,
@@ -76,6 +81,7 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   const refreshControl = usePullToRefresh(onRefresh);
+  const [titleInBar, setTitleInBar] = useState(false);
   const onTab = useContext(BottomTabBarHeightContext) !== undefined;
 
   const corner = leave ?? (onTab ? "none" : "back");
@@ -106,7 +112,14 @@ export function ScreenFrame({
     >
       <View role="main" style={styles.fill}>
         {hasBar && (
-          <Row gap="lg" style={[styles.bar, floating && styles.floatingBar]}>
+          <Row
+            gap="lg"
+            style={[
+              styles.bar,
+              floating && styles.floatingBar,
+              titleInBar && [styles.solidBar, { backgroundColor: colors.page }],
+            ]}
+          >
             {corner !== "none" && (
               <IconButton
                 icon={corner === "back" ? "chevron-back" : "close"}
@@ -114,13 +127,31 @@ export function ScreenFrame({
                 onPress={onLeave ?? goBack}
               />
             )}
-            <View style={styles.barMiddle}>{bar}</View>
+            <View style={styles.barMiddle}>
+              {titleInBar ? (
+                <Text
+                  aria-hidden
+                  variant="row"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.2}
+                >
+                  {title}
+                </Text>
+              ) : (
+                bar
+              )}
+            </View>
             {actions && <Row>{actions}</Row>}
           </Row>
         )}
         <View style={styles.fill}>
           {children(heading, {
             refreshControl,
+            ...(keepTitle && {
+              scrollEventThrottle: FRAME_MS,
+              onScroll: ({ nativeEvent }) =>
+                setTitleInBar(nativeEvent.contentOffset.y > size.option),
+            }),
             keyboardShouldPersistTaps: "handled",
             contentContainerStyle: [
               styles.content,
@@ -158,6 +189,7 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   floatingBar: { position: "absolute", top: 0, left: 0, right: 0, zIndex: 1 },
+  solidBar: { paddingBottom: space.sm, pointerEvents: "auto" },
   barMiddle: { flex: 1, pointerEvents: "box-none" },
   content: {
     flexGrow: 1,

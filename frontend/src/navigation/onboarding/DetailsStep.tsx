@@ -49,7 +49,7 @@ export function DetailsStep({ step, total }: SignUpStepProps) {
         busy,
       }}
       banner={
-        errors.birthDate ? (
+        errors.birthDate && Object.keys(errors).length === 1 ? (
           <InlineError message={t("joining.details.checkBirthDate")} />
         ) : (
           <RetryBanner error={error} onRetry={submit} />

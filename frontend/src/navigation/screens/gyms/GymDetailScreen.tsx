@@ -91,6 +91,7 @@ export function GymDetailScreen({ route }: StaticScreenProps<{ id: string }>) {
     <Screen
       overline={shown?.area}
       title={shown?.name}
+      keepTitle
       onRefresh={refreshShownData}
     >
       <QueryView query={query}>
