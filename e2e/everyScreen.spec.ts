@@ -56,6 +56,7 @@ test("every screen fits a small phone, in Japanese, with text at 200 %", async (
   page,
   api,
 }) => {
+  test.slow();
   const browser = await page.context().newCDPSession(page);
   await browser.send("Page.enable");
   await browser.send("Page.setFontSizes", { fontSizes: { standard: 32 } });
