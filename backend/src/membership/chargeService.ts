@@ -15,7 +15,8 @@ import * as payments from "./paymentRepository";
 import * as repository from "./repository";
 import type { PaymentRow } from "./tables";
 
-const BATCH_SIZE = 250;
+// Members' requests wait while a batch is worked out.
+const BATCH_SIZE = 100;
 const AT_ONCE = { concurrency: 25 };
 const MEMBER_WAITS_AT_MOST = 15 * MINUTE;
 const UNKNOWN: ChargeOutcome = { status: "processing" };

@@ -36,6 +36,8 @@ function startPool() {
     filename: packagePath("backend/dist/server/detector.worker.js"),
     minThreads: 0,
     maxThreads: 1,
+    // When cores are short, bookings and doors come first.
+    niceIncrement: 10,
     maxQueue: MOST_WAITING,
     idleTimeout: 10 * MINUTE,
   });

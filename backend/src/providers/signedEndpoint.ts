@@ -1,5 +1,6 @@
 import { SECOND } from "@gym/contract/core/durations";
 import { createHmac } from "node:crypto";
+import { request } from "undici";
 import { systemClock } from "../time/clock";
 
 /** No usable answer came. The endpoint may or may not have acted. */
@@ -28,19 +29,23 @@ export class SignedEndpoint {
     const body = JSON.stringify(payload);
     const timestamp = String(Math.floor(systemClock.now().getTime() / SECOND));
     try {
-      const response = await fetch(`${this.url.replace(/\/$/, "")}/${action}`, {
-        method: "POST",
-        headers: {
-          "content-type": "application/json",
-          "x-timestamp": timestamp,
-          "x-signature": signatureOf(this.secret, timestamp, action, body),
+      // Much cheaper than `fetch`, and it follows no redirect.
+      const response = await request(
+        `${this.url.replace(/\/$/, "")}/${action}`,
+        {
+          method: "POST",
+          headers: {
+            "content-type": "application/json",
+            "x-timestamp": timestamp,
+            "x-signature": signatureOf(this.secret, timestamp, action, body),
+          },
+          body,
+          signal: AbortSignal.timeout(this.timeout),
         },
-        body,
-        redirect: "error",
-        signal: AbortSignal.timeout(this.timeout),
-      });
-      const answer = await response.text();
-      if (!response.ok) throw new Error(`status ${response.status}`);
+      );
+      const answer = await response.body.text();
+      if (response.statusCode >= 300)
+        throw new Error(`status ${response.statusCode}`);
       return answer ? JSON.parse(answer) : null;
     } catch (cause) {
       throw new EndpointFailure(`No usable answer to ${action}`, { cause });
