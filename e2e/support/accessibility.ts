@@ -1,8 +1,14 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
 
+/** Text that is fading in or out has no contrast worth measuring. Spinners never end, and are not waited for. */
+const ANIMATIONS_OVER = `document.getAnimations().every(
+  (animation) => animation.playState !== "running" || animation.effect.getTiming().iterations === Infinity
+)`;
+
 /** Fails on anything that axe rates serious or critical. */
 export async function expectAccessible(page: Page) {
+  await expect.poll(() => page.evaluate(ANIMATIONS_OVER)).toBe(true);
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ["violations"] })
     .analyze();

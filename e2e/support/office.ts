@@ -22,6 +22,7 @@ export async function fillIn(
 export async function choose(page: Page, label: string, option: string) {
   await page.getByRole("combobox", { name: label }).click();
   await page.getByRole("option", { name: option }).click();
+  await page.getByRole("listbox").waitFor({ state: "hidden" });
 }
 
 export const panel = (page: Page, name: string | RegExp) =>
