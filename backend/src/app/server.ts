@@ -47,13 +47,14 @@ export async function assembleServer(
   const platform: Platform = { ...parts, publicUrl: () => PUBLIC_URL ?? url() };
   const services = createServices(platform);
   const lifecycles = lifecyclesOf(services);
+  const overload = new Overload(platform.log);
   const sweeper = new Sweeper(
     lifecycles.flatMap((service) => service.sweeps ?? []),
     platform.clock,
     platform.log,
+    () => overload.isBusy,
   );
   const http = createHttpServer(platform);
-  const overload = new Overload(platform.log);
   const api = new Api(http, authenticators(services), overload);
   const metrics =
     METRICS_PORT === undefined

@@ -10,6 +10,7 @@ const ALWAYS_ROOM_FOR = 250;
 export const LARGEST_BURST = 2000;
 const SUSTAINED_TICKS = 5;
 const MOST_SECONDS_OF_WORK = 2;
+const BUSY_REQUESTS_A_SECOND = 500;
 const MOST_LAG = SECOND;
 
 /** What getting through a door takes, and what tells a proxy that the process lives. */
@@ -26,12 +27,21 @@ export class Overload {
   unfinished = 0;
   refused = 0;
   isShedding = false;
+  private admittedLastTick = 0;
   private thisTick = { admitted: 0, finished: 0, refused: 0 };
   private strain = { ticks: 0, admitted: 0 };
   private most = { unfinished: Infinity, admitted: Infinity };
   private timer?: NodeJS.Timeout;
 
   constructor(private readonly log: Pick<Logger, "warn">) {}
+
+  /** Far from overloaded, perhaps, but busy enough that background work would be felt. */
+  get isBusy(): boolean {
+    return (
+      Math.max(this.admittedLastTick, this.thisTick.admitted) >
+      BUSY_REQUESTS_A_SECOND
+    );
+  }
 
   start(): void {
     let last = performance.now();
@@ -69,6 +79,7 @@ export class Overload {
   tick(lag: number): void {
     const { admitted, finished, refused } = this.thisTick;
     this.thisTick = { admitted: 0, finished: 0, refused: 0 };
+    this.admittedLastTick = admitted;
     const isLagging = lag > MOST_LAG;
     const room = Math.max(ALWAYS_ROOM_FOR, finished * MOST_SECONDS_OF_WORK);
     this.strain =

@@ -9,8 +9,8 @@ export interface Sweep {
   name: string;
   /** When the earliest waiting work falls due, past or future; null when there is none. */
   nextDue(): Promise<Date | null>;
-  /** Does one bounded batch of the work due by `now` and returns its size. Each row handled must stop being due. */
-  run(now: Date): Promise<number>;
+  /** Does one bounded batch of the work due by `now` and returns its size. Each row handled must stop being due. `gently` asks for a small batch, as many requests are coming. */
+  run(now: Date, gently?: boolean): Promise<number>;
   /** Set when it only deletes what readers already ignore, so that a moving clock need not stop for it. */
   onlyTidies?: boolean;
 }
@@ -31,6 +31,7 @@ export class Sweeper {
     private readonly sweeps: Sweep[],
     private readonly clock: Clock,
     private readonly log: Logger,
+    private readonly isBusy = () => false,
   ) {}
 
   /** Each sweep has its own loop, so that a slow gateway holds up nothing else. */
@@ -95,7 +96,9 @@ export class Sweeper {
   private runBatch(sweep: Sweep): Promise<number> {
     const batch =
       this.running.get(sweep) ??
-      sweep.run(this.clock.now()).finally(() => this.running.delete(sweep));
+      sweep
+        .run(this.clock.now(), this.isBusy())
+        .finally(() => this.running.delete(sweep));
     this.running.set(sweep, batch);
     return batch;
   }

@@ -17,6 +17,7 @@ import type { PaymentRow } from "./tables";
 
 // Members' requests wait while a batch is worked out.
 const BATCH_SIZE = 100;
+const GENTLE_BATCH_SIZE = 5;
 const AT_ONCE = { concurrency: 25 };
 const MEMBER_WAITS_AT_MOST = 15 * MINUTE;
 const UNKNOWN: ChargeOutcome = { status: "processing" };
@@ -29,7 +30,8 @@ export class ChargeService {
     {
       name: "renewals",
       nextDue: () => repository.earliestDue(this.platform.db),
-      run: (now) => this.renewDue(now),
+      run: (now, gently) =>
+        this.renewDue(now, gently ? GENTLE_BATCH_SIZE : BATCH_SIZE),
     },
     {
       name: "unsettled payments",
@@ -79,8 +81,8 @@ export class ChargeService {
     });
   }
 
-  private async renewDue(now: Date): Promise<number> {
-    const opened = await this.ledger.changeDue(now, BATCH_SIZE, (account) =>
+  private async renewDue(now: Date, most: number): Promise<number> {
+    const opened = await this.ledger.changeDue(now, most, (account) =>
       account.doDueWork(),
     );
     await this.settle(
