@@ -66,12 +66,10 @@ export class ChallengeService {
     const { db, clock } = this.platform;
     const judgedThrough = addDays(today, -DAYS_OPEN);
     const player = await findPlayer(db, memberId);
-    const seen = await this.read(db, memberId, player, today);
-    if (
-      player?.judgedThrough === judgedThrough &&
-      ticketsOwed(seen).length === 0
-    )
-      return seen;
+    if (player?.judgedThrough === judgedThrough) {
+      const seen = await this.read(db, memberId, player, today);
+      if (ticketsOwed(seen).length === 0) return seen;
+    }
 
     return transact(db, async (tx) => {
       const records = await this.read(
