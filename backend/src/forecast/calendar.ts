@@ -22,7 +22,7 @@ export const weekdayLike = ({ weekday, holiday }: LocalHour): number =>
   holiday ? SUNDAY : weekday;
 
 async function loadCalendar(zone: string): Promise<Calendar> {
-  // Its data is large, and a server need not wait for it to start.
+  // Its data is large, and only a server with gyms needs it.
   const { default: Holidays } = await import("date-holidays");
   const country = getCountryForTimezone(zone)?.id;
   const holidays = new Holidays(country ?? "", { types: ["public"] });

@@ -35,6 +35,13 @@ export class ForecastService {
     this.outlookOf = this.hourly((gym) => this.workOutOutlook(gym));
   }
 
+  /** Loading the holidays holds the process up, so it is done before the first request. */
+  async start(): Promise<void> {
+    const zones = new Set(this.directory.all().map((gym) => gym.timeZone));
+    const now = this.platform.clock.now().getTime();
+    for (const zone of zones) (await calendarOf(zone))(now);
+  }
+
   async outlook(locationId: string): Promise<CrowdOutlook> {
     return this.outlookOf(await this.directory.require(locationId));
   }
