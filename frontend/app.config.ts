@@ -68,7 +68,7 @@ const config: ExpoConfig = {
     hasCrashlytics: firebase.hasCrashlytics,
     hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey),
   },
-  experiments: { baseUrl: "/app" },
+  experiments: { baseUrl: "/app", reactCompiler: true },
   plugins: [
     "./plugins/withLibraryFixes",
     [

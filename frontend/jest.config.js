@@ -22,6 +22,20 @@ const project = (platform) => ({
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
   moduleNameMapper: { "^@gym/contract/(.*)$": "<rootDir>/../contract/src/$1" },
+  // The app's own code goes through the React Compiler, as it does in a build.
+  transform: {
+    "/frontend/src/(?!.*\\.test\\.).*\\.tsx?$": [
+      "babel-jest",
+      {
+        caller: {
+          name: "metro",
+          bundler: "jest",
+          platform,
+          supportsReactCompiler: true,
+        },
+      },
+    ],
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED_PACKAGES.join("|")})`,
   ],

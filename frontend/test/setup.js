@@ -36,6 +36,7 @@ jest.mock("expo-video", () => {
   return { VideoView: "VideoView", useVideoPlayer: () => player };
 });
 jest.mock("expo-crypto", () => require("node:crypto"));
+jest.mock("react-native-maps", () => ({}));
 jest.mock("react-native-ble-plx", () => ({}));
 jest.mock(
   "react-native-health-connect",

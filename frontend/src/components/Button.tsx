@@ -5,6 +5,8 @@ import {
   type ViewStyle,
 } from "react-native";
 import {
+  edgeOf,
+  fillOf,
   radius,
   size,
   space,
@@ -69,8 +71,8 @@ export function Button({
       style={[
         styles.button,
         compact && styles.compact,
-        fill && { backgroundColor: colors[fill] },
-        border && { borderWidth: stroke.choice, borderColor: colors[border] },
+        fill && fillOf(colors[fill]),
+        border && [styles.outlined, edgeOf(colors[border])],
         style,
       ]}
     >
@@ -118,5 +120,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     borderRadius: radius.row,
   },
+  outlined: { borderWidth: stroke.choice },
   hidden: { opacity: 0 },
 });

@@ -1,6 +1,16 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { radius, shadow, size, space, stroke, useTheme } from "../theme";
+import {
+  edgeOf,
+  fillOf,
+  radius,
+  shadow,
+  sharedStyle,
+  size,
+  space,
+  stroke,
+  useTheme,
+} from "../theme";
 import { Beside } from "./Beside";
 import { Icon, type IconName } from "./Icon";
 import { Row, Stack } from "./Stack";
@@ -16,15 +26,15 @@ interface CardProps extends PropsWithChildren {
   testID?: string;
 }
 
+const roundedBy = sharedStyle("borderRadius");
+
 export function Card({ shape = "group", onPress, style, ...rest }: CardProps) {
   const { colors } = useTheme();
   const look = [
     styles.card,
-    {
-      backgroundColor: colors.card,
-      borderColor: colors.hairline,
-      borderRadius: radius[shape],
-    },
+    fillOf(colors.card),
+    edgeOf(colors.hairline),
+    roundedBy(radius[shape]),
     shape === "feature" && styles.feature,
     style,
   ];

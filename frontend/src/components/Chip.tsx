@@ -7,7 +7,15 @@ import {
   type ViewStyle,
 } from "react-native";
 import { haptics } from "../device/haptics";
-import { radius, size, space, stroke, useTheme } from "../theme";
+import {
+  edgeOf,
+  fillOf,
+  radius,
+  size,
+  space,
+  stroke,
+  useTheme,
+} from "../theme";
 import { Icon, type IconName } from "./Icon";
 import { pressedState, Tappable } from "./Tappable";
 import { Text } from "./Text";
@@ -47,8 +55,8 @@ export function Chip({
       <View
         style={[
           styles.chip,
-          { borderColor: selected ? colors.ink : colors.border },
-          selected && { backgroundColor: colors.ink },
+          edgeOf(selected ? colors.ink : colors.border),
+          selected && fillOf(colors.ink),
         ]}
       >
         {icon && <Icon name={icon} size={size.iconSmall} color={color} />}

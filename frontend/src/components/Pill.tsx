@@ -1,6 +1,14 @@
 import { StyleSheet, View } from "react-native";
 import { useI18n } from "../i18n";
-import { radius, size, space, stroke, useTheme } from "../theme";
+import {
+  edgeOf,
+  fillOf,
+  radius,
+  size,
+  space,
+  stroke,
+  useTheme,
+} from "../theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
@@ -27,16 +35,14 @@ export function Pill({ label, tone = "neutral", icon, testID }: PillProps) {
       <View
         style={[
           styles.pill,
-          {
-            backgroundColor: colors[fill],
-            borderColor: colors[dot ? "hairline" : fill],
-          },
+          fillOf(colors[fill]),
+          edgeOf(colors[dot ? "hairline" : fill]),
         ]}
       >
         {icon ? (
           <Icon name={icon} size={size.iconSmall} color={text} />
         ) : (
-          dot && <View style={[styles.dot, { backgroundColor: colors[dot] }]} />
+          dot && <View style={[styles.dot, fillOf(colors[dot])]} />
         )}
         <Text variant="label" color={text}>
           {label}

@@ -1,4 +1,4 @@
-import { useEffect, useState, type PropsWithChildren } from "react";
+import { useEffect, useRef, useState, type PropsWithChildren } from "react";
 import { ActivityIndicator, Animated, StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 import { useReduceMotion } from "../hooks/useReduceMotion";
@@ -41,15 +41,16 @@ export function ProgressBar({
   const reduceMotion = useReduceMotion();
   const share = clamped(value);
   const [filled] = useState(() => new Animated.Value(share));
+  const target = useRef(share);
 
   useEffect(() => {
-    const fill = Animated.timing(filled, {
+    if (target.current === share) return;
+    target.current = share;
+    Animated.timing(filled, {
       toValue: share,
       duration: reduceMotion ? 0 : duration.fill,
       useNativeDriver: false,
-    });
-    fill.start();
-    return () => fill.stop();
+    }).start();
   }, [filled, share, reduceMotion]);
 
   const width = filled.interpolate({

@@ -56,6 +56,7 @@ interface ListScreenProps<Item>
       | "renderItem"
       | "keyExtractor"
       | "extraData"
+      | "initialNumToRender"
       | "onViewableItemsChanged"
     > {
   /** Between the title and the items. */
@@ -81,6 +82,7 @@ export function ListScreen<Item>({
   renderItem,
   keyExtractor,
   extraData,
+  initialNumToRender = FIRST_ROWS,
   onViewableItemsChanged,
   header,
   empty,
@@ -108,7 +110,7 @@ export function ListScreen<Item>({
           ListFooterComponent={after ? <Stack>{after}</Stack> : null}
           onViewableItemsChanged={onViewableItemsChanged}
           onEndReached={fetchMore}
-          initialNumToRender={FIRST_ROWS}
+          initialNumToRender={initialNumToRender}
           windowSize={SCREENFULS_KEPT}
         />
       )}

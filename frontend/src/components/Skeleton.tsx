@@ -1,23 +1,13 @@
-import { useEffect, useState } from "react";
-import { Animated, Platform, type DimensionValue } from "react-native";
+import { useEffect, useState, type PropsWithChildren } from "react";
+import { Animated, Platform, View, type DimensionValue } from "react-native";
 import { useReduceMotion } from "../hooks/useReduceMotion";
 import { useI18n } from "../i18n";
 import { duration, opacity, radius, space, useTheme } from "../theme";
 import { Card } from "./Card";
 import { Stack } from "./Stack";
 
-interface SkeletonProps {
-  width?: DimensionValue;
-  height?: number;
-  shape?: keyof typeof radius;
-}
-
-export function Skeleton({
-  width = "100%",
-  height = space.lg,
-  shape = "bar",
-}: SkeletonProps) {
-  const { colors } = useTheme();
+/** One for a whole group: in a browser each pulse renders at every frame. */
+function Pulse({ children }: PropsWithChildren) {
   const reduceMotion = useReduceMotion();
   const [strength] = useState(() => new Animated.Value(1));
 
@@ -37,28 +27,41 @@ export function Skeleton({
   }, [strength, reduceMotion]);
 
   return (
-    <Animated.View
+    <Animated.View style={{ opacity: strength }}>{children}</Animated.View>
+  );
+}
+
+function Bar(size: { width?: DimensionValue; height: number }) {
+  const { colors } = useTheme();
+  return (
+    <View
       style={{
-        width,
-        height,
-        borderRadius: radius[shape],
+        ...size,
+        borderRadius: radius.bar,
         backgroundColor: colors.track,
-        opacity: strength,
       }}
     />
   );
 }
 
+export const Skeleton = ({ height }: { height: number }) => (
+  <Pulse>
+    <Bar height={height} />
+  </Pulse>
+);
+
 export function SkeletonCards({ count = 3 }: { count?: number }) {
   const { t } = useI18n();
   return (
-    <Stack accessible role="progressbar" aria-label={t("common.loading")}>
-      {Array.from({ length: count }, (_, index) => (
-        <Card key={index} shape="row">
-          <Skeleton width="55%" />
-          <Skeleton width="35%" height={space.md} />
-        </Card>
-      ))}
-    </Stack>
+    <Pulse>
+      <Stack accessible role="progressbar" aria-label={t("common.loading")}>
+        {Array.from({ length: count }, (_, index) => (
+          <Card key={index} shape="row">
+            <Bar width="55%" height={space.lg} />
+            <Bar width="35%" height={space.md} />
+          </Card>
+        ))}
+      </Stack>
+    </Pulse>
   );
 }

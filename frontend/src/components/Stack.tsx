@@ -26,7 +26,7 @@ export function Stack({
     alignedTo(align),
     justifiedTo(justify),
   ];
-  return <View {...rest} style={[layout, grow && { flex: 1 }, style]} />;
+  return <View {...rest} style={[layout, grow && styles.grow, style]} />;
 }
 
 export function Row({ wrap, style, ...rest }: StackProps & { wrap?: boolean }) {
@@ -41,6 +41,7 @@ export function Row({ wrap, style, ...rest }: StackProps & { wrap?: boolean }) {
 }
 
 const styles = StyleSheet.create({
+  grow: { flex: 1 },
   row: { flexDirection: "row" },
   wrap: { flexWrap: "wrap" },
 });

@@ -16,6 +16,8 @@ export function useSchemaForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: NoInfer<DefaultValues<Input>>,
 ) {
+  // react-hook-form changes `form` in place, so a remembered copy of it would go stale.
+  "use no memo";
   const { language } = useI18n();
   const form = useForm<Input, unknown, Output>({
     defaultValues,

@@ -2,7 +2,13 @@ import type { Language } from "@gym/contract/core/language";
 import { moneyInWords } from "@gym/contract/membership/money";
 import moment from "moment";
 import "moment/locale/ja";
-import { CLOCK_FORMAT, dayOf, momentAt, type Instant } from "../utils/dates";
+import {
+  CLOCK_FORMAT,
+  dayOf,
+  momentAt,
+  momentOn,
+  type Instant,
+} from "../utils/dates";
 
 // Loading a locale also makes it moment's default.
 moment.locale("en");
@@ -24,8 +30,7 @@ export function formatsFor(language: Language) {
   // Making a formatter costs far more than using one, above all on Android.
   const numberFormats: Intl.NumberFormat[] = [];
   const day = (calendarDay: string, style: DateStyle = "weekday") =>
-    moment
-      .utc(calendarDay)
+    momentOn(calendarDay)
       .locale(language)
       .format(DATE_PATTERNS[style][language]);
   const date = (

@@ -29,10 +29,14 @@ i18n.pluralization.register("ja", (_, count) => [
   "other",
 ]);
 
-export const translatorFor =
-  (locale: Language): Translate =>
-  (key, values) =>
-    i18n.t(key, { ...values, locale });
+export function translatorFor(locale: Language): Translate {
+  // A list asks for the same few words in every row.
+  const plain: Partial<Record<TextKey, string>> = {};
+  return (key, values) =>
+    values
+      ? i18n.t(key, { ...values, locale })
+      : (plain[key] ??= i18n.t<string>(key, { locale }));
+}
 
 /** For code outside components, which should use `useI18n`. */
 export const translate: Translate = (key, values) =>

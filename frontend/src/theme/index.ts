@@ -2,4 +2,4 @@ export * from "./fontScale";
 export * from "./tokens";
 export * from "./typeScale";
 export * from "./useTheme";
-export { sharedStyle } from "./sharedStyle";
+export * from "./sharedStyle";

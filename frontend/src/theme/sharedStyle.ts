@@ -14,3 +14,6 @@ export function sharedStyle<Name extends keyof TextStyle>(name: Name) {
     return styles.get(value);
   };
 }
+
+export const fillOf = sharedStyle("backgroundColor");
+export const edgeOf = sharedStyle("borderColor");

@@ -23,6 +23,9 @@ export function BodyPanel() {
   // A form starts afresh after each save and each midnight, and otherwise keeps what was typed.
   const [saves, setSaves] = useState(0);
   const formKey = `${saves}/${today}`;
+  // The forms' libraries load when one is first wanted.
+  const [hasForms, setHasForms] = useState(false);
+  if (sheet && !hasForms) setHasForms(true);
 
   function openReading(reading?: BodyMetric) {
     setEdited(reading);
@@ -65,21 +68,26 @@ export function BodyPanel() {
           onPress={() => navigation.navigate("Watch")}
         />
       </SettingsGroup>
-      <ReadingSheet
-        key={`reading/${formKey}/${edited?.id}`}
-        visible={sheet === "reading"}
-        today={today}
-        reading={edited}
-        onClose={() => setSheet(undefined)}
-        onDone={() => finish(measure === "steps" ? "weight" : measure)}
-      />
-      <StepsSheet
-        key={`steps/${formKey}`}
-        visible={sheet === "steps"}
-        today={today}
-        onClose={() => setSheet(undefined)}
-        onDone={() => finish("steps")}
-      />
+      {hasForms && (
+        <>
+          {" "}
+          <ReadingSheet
+            key={`reading/${formKey}/${edited?.id}`}
+            visible={sheet === "reading"}
+            today={today}
+            reading={edited}
+            onClose={() => setSheet(undefined)}
+            onDone={() => finish(measure === "steps" ? "weight" : measure)}
+          />
+          <StepsSheet
+            key={`steps/${formKey}`}
+            visible={sheet === "steps"}
+            today={today}
+            onClose={() => setSheet(undefined)}
+            onDone={() => finish("steps")}
+          />
+        </>
+      )}
     </>
   );
 }

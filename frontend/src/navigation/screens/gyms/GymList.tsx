@@ -19,6 +19,7 @@ import { useOpenStateClock } from "./useOpenStateClock";
 
 /** Rows are watched a block at a time, so that scrolling seldom has to reconnect. */
 const ROWS_PER_BLOCK = 15;
+const ROWS_UNDER_HEADER = 4;
 
 export interface GymViewProps {
   frame: { title: string; actions: ReactNode };
@@ -55,6 +56,7 @@ export function GymList({ frame, controls, filters, noMatch }: GymViewProps) {
       data={gyms}
       keyExtractor={({ id }) => id}
       paging={query}
+      initialNumToRender={ROWS_UNDER_HEADER}
       onViewableItemsChanged={followScroll}
       header={
         <>

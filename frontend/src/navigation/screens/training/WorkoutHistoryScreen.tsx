@@ -23,6 +23,8 @@ import { useOpenEditor } from "./useOpenEditor";
 import { totalMinutes, useTrainingWords } from "./useTrainingWords";
 import { monthOf, useWorkouts } from "./useWorkouts";
 
+const CARDS_UNDER_CALENDAR = 2;
+
 export function WorkoutHistoryScreen() {
   const { t, format } = useI18n();
   const today = useToday();
@@ -61,6 +63,7 @@ export function WorkoutHistoryScreen() {
         </>
       }
       data={shown}
+      initialNumToRender={CARDS_UNDER_CALENDAR}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <WorkoutCard

@@ -2,7 +2,7 @@ import { Fragment, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button, Text } from "../../../../components";
 import { useI18n } from "../../../../i18n";
-import { space, useLargeText } from "../../../../theme";
+import { sharedStyle, space, useLargeText } from "../../../../theme";
 import type { ListedSlot, Offer } from "../offers";
 import { groupByDayPart } from "../slotTimes";
 import type { SlotChoice } from "../useSlotChoice";
@@ -16,6 +16,8 @@ const LOOKS = {
   yours: "own",
   waiting: "own",
 } as const;
+
+const widthOf = sharedStyle("width");
 
 interface SlotGridProps {
   slots: ListedSlot[];
@@ -76,7 +78,7 @@ export function SlotGrid({ slots, offer, chosen, onChoose }: SlotGridProps) {
                 t(`booking.slot.${state}`),
               ];
               return (
-                <View key={slot.startAt} style={[styles.cell, { width }]}>
+                <View key={slot.startAt} style={[styles.cell, widthOf(width)]}>
                   <Tile
                     title={time}
                     detail={word}

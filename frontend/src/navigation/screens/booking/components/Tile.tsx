@@ -2,8 +2,15 @@ import { memo } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { pressedState, Tappable, Text } from "../../../../components";
 import { haptics } from "../../../../device/haptics";
-import { radius, size, space, stroke, useTheme } from "../../../../theme";
-
+import {
+  edgeOf,
+  fillOf,
+  radius,
+  size,
+  space,
+  stroke,
+  useTheme,
+} from "../../../../theme";
 import type { SlotChoice } from "../useSlotChoice";
 
 const LOOKS = {
@@ -68,10 +75,8 @@ export const Tile = memo(function Tile({
       onPress={choose}
       style={[
         styles.tile,
-        {
-          backgroundColor: colors[shade.fill],
-          borderColor: colors[shade.border],
-        },
+        fillOf(colors[shade.fill]),
+        edgeOf(colors[shade.border]),
         style,
       ]}
     >

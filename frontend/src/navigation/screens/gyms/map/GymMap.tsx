@@ -152,7 +152,7 @@ function SizedMap({ pins, size }: { pins: GymPin[]; size: Size }) {
   );
 }
 
-export default function GymMap({ pins }: { pins: GymPin[] }) {
+export function GymMap({ pins }: { pins: GymPin[] }) {
   const { colors } = useTheme();
   const { t } = useI18n();
   const [size, setSize] = useState<Size>();

@@ -1,12 +1,9 @@
 import { MINUTE } from "@gym/contract/core/durations";
-import { lazy, Suspense } from "react";
 import { useGymPinsQuery } from "../../../../api/locationService";
-import { QueryView, Screen, SkeletonCards } from "../../../../components";
+import { QueryView, Screen } from "../../../../components";
 import { useOnScreen } from "../../../../hooks/useOnScreen";
 import type { GymViewProps } from "../GymList";
-
-// The map's libraries are fetched only by those who open it.
-const GymMap = lazy(() => import("./GymMap"));
+import { GymMap } from "./GymMap";
 
 export function GymMapView({
   frame,
@@ -26,9 +23,7 @@ export function GymMapView({
           items.length === 0 ? (
             noMatch
           ) : (
-            <Suspense fallback={<SkeletonCards />}>
-              <GymMap key={JSON.stringify(filters)} pins={items} />
-            </Suspense>
+            <GymMap key={JSON.stringify(filters)} pins={items} />
           )
         }
       </QueryView>

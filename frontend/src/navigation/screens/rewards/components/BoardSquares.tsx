@@ -4,7 +4,15 @@ import { StyleSheet, View } from "react-native";
 import { Icon, Text } from "../../../../components";
 import { useReduceMotion } from "../../../../hooks/useReduceMotion";
 import { useI18n } from "../../../../i18n";
-import { radius, size, space, stroke, useTheme } from "../../../../theme";
+import {
+  edgeOf,
+  fillOf,
+  radius,
+  size,
+  space,
+  stroke,
+  useTheme,
+} from "../../../../theme";
 
 const COLUMNS = 5;
 const HOP_MILLISECONDS = 140;
@@ -59,10 +67,9 @@ export function BoardSquares({ position }: { position: number }) {
           <View
             style={[
               styles.disc,
-              { borderColor: square === piece ? colors.ink : colors.border },
-              square <= piece && {
-                backgroundColor: square === piece ? colors.ink : colors.track,
-              },
+              edgeOf(square === piece ? colors.ink : colors.border),
+              square <= piece &&
+                fillOf(square === piece ? colors.ink : colors.track),
             ]}
           >
             <SquareFace square={square} hasPiece={square === piece} />
