@@ -124,6 +124,22 @@ test("offline, the last list stays and its crowding turns to Unavailable by itse
   await expect(crowding(row(page, /Fading/), "Low")).toBeVisible();
 });
 
+test("the list opens offline though it was never opened before", async ({
+  page,
+  api,
+  context,
+}) => {
+  const gym = await api.makeGym({ name: "Never Opened" });
+  const listed = page.waitForResponse(/\/locations$/);
+  await signIn(page, await api.makeMember(gym.id));
+  await (await listed).finished();
+  await expect(row(page, /Never Opened/)).toBeVisible();
+
+  await context.setOffline(true);
+  await page.getByRole("tab", { name: "Gyms" }).click();
+  await expect(page.getByRole("heading", { name: "Locations" })).toBeVisible();
+});
+
 test("a member makes another gym their home, whose silent gate reads Unavailable", async ({
   page,
   api,

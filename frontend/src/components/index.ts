@@ -18,6 +18,7 @@ export { LiveCrowd } from "./LiveCrowd";
 export { MetricsRow, StatTile } from "./Metrics";
 export { MonthCalendar } from "./MonthCalendar";
 export { EmptyBox, IconDisc, Notice } from "./Notice";
+export { OnceWanted } from "./OnceWanted";
 export { PagedListScreen } from "./PagedListScreen";
 export { CROWD_TONES, Pill } from "./Pill";
 export { ProgressBar, Ring, Spinner } from "./Progress";

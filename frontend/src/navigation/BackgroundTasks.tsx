@@ -8,6 +8,7 @@ import { ReturnAfterJoining } from "./onboarding/ReturnAfterJoining";
 import { MessageLanguage } from "./screens/account/MessageLanguage";
 import { BookingReminders } from "./screens/booking/BookingReminders";
 import { VisitTask } from "./screens/entry/VisitTask";
+import { FirstGymList } from "./screens/gyms/FirstGymList";
 import { StepImport } from "./screens/body/stepImport";
 import { VisitReminders } from "./screens/reminders/VisitReminders";
 import { LogSending } from "./screens/sync/LogSending";
@@ -22,6 +23,7 @@ const MEMBER_TASKS: Record<string, ComponentType> = {
   VisitReminders,
   BookingReminders,
   StepImport,
+  FirstGymList,
 };
 
 function NotificationTaps() {

@@ -1,7 +1,12 @@
 import type { BodyMetric } from "@gym/contract/body/bodyMetric";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { Button, SettingsGroup, ValueRow } from "../../../components";
+import {
+  Button,
+  OnceWanted,
+  SettingsGroup,
+  ValueRow,
+} from "../../../components";
 import { useToday } from "../../../hooks/useToday";
 import { useI18n } from "../../../i18n";
 import { BodyTiles } from "./BodyTiles";
@@ -23,9 +28,6 @@ export function BodyPanel() {
   // A form starts afresh after each save and each midnight, and otherwise keeps what was typed.
   const [saves, setSaves] = useState(0);
   const formKey = `${saves}/${today}`;
-  // The forms' libraries load when one is first wanted.
-  const [hasForms, setHasForms] = useState(false);
-  if (sheet && !hasForms) setHasForms(true);
 
   function openReading(reading?: BodyMetric) {
     setEdited(reading);
@@ -68,26 +70,24 @@ export function BodyPanel() {
           onPress={() => navigation.navigate("Watch")}
         />
       </SettingsGroup>
-      {hasForms && (
-        <>
-          {" "}
-          <ReadingSheet
-            key={`reading/${formKey}/${edited?.id}`}
-            visible={sheet === "reading"}
-            today={today}
-            reading={edited}
-            onClose={() => setSheet(undefined)}
-            onDone={() => finish(measure === "steps" ? "weight" : measure)}
-          />
-          <StepsSheet
-            key={`steps/${formKey}`}
-            visible={sheet === "steps"}
-            today={today}
-            onClose={() => setSheet(undefined)}
-            onDone={() => finish("steps")}
-          />
-        </>
-      )}
+      <OnceWanted wanted={sheet !== undefined}>
+        {" "}
+        <ReadingSheet
+          key={`reading/${formKey}/${edited?.id}`}
+          visible={sheet === "reading"}
+          today={today}
+          reading={edited}
+          onClose={() => setSheet(undefined)}
+          onDone={() => finish(measure === "steps" ? "weight" : measure)}
+        />
+        <StepsSheet
+          key={`steps/${formKey}`}
+          visible={sheet === "steps"}
+          today={today}
+          onClose={() => setSheet(undefined)}
+          onDone={() => finish("steps")}
+        />
+      </OnceWanted>
     </>
   );
 }

@@ -1,24 +1,19 @@
-import { dailyKcalTarget } from "@gym/contract/accounts/member";
-import { typedNumber } from "@gym/contract/memberLogs/typedNumber";
 import type { Meal } from "@gym/contract/meals/meal";
 import { MACROS, macroShares } from "@gym/contract/meals/nutrition";
 import { useState } from "react";
-import { z } from "zod";
-import { useChangeMeMutation, useMeQuery } from "../../../api/memberService";
+import { useMeQuery } from "../../../api/memberService";
 import {
-  BottomSheet,
   Button,
   Card,
-  FormTextField,
+  OnceWanted,
   ProgressBar,
-  RetryBanner,
   Ring,
   Row,
   Stack,
   Text,
 } from "../../../components";
-import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useI18n } from "../../../i18n";
+import { TargetSheet } from "./TargetSheet";
 
 const MACRO_COLORS = {
   proteinG: "protein",
@@ -71,19 +66,9 @@ export function DaySummary({ meals }: { meals: Meal[] }) {
   );
 }
 
-const targetSchema = z.object({
-  dailyKcalTarget: typedNumber(dailyKcalTarget),
-});
-
 function Target({ eaten, target }: { eaten: number; target: number }) {
   const { t, format } = useI18n();
   const [isEditing, setEditing] = useState(false);
-  const [changeMe, { error, isLoading }] = useChangeMeMutation();
-  const form = useSchemaForm(targetSchema, { dailyKcalTarget: String(target) });
-  const save = form.handleSubmit(async (body) => {
-    const { error } = await changeMe({ body });
-    if (!error) setEditing(false);
-  });
   const standing = t(eaten > target ? "meals.over" : "meals.left", {
     kcal: format.number(Math.abs(target - eaten)),
   });
@@ -100,33 +85,13 @@ function Target({ eaten, target }: { eaten: number; target: number }) {
           onPress={() => setEditing(true)}
         />
       </Row>
-      <BottomSheet
-        visible={isEditing}
-        title={t("meals.target.title")}
-        onClose={() => setEditing(false)}
-        footer={
-          <Button
-            label={t("common.save")}
-            busy={isLoading}
-            onPress={() => void save()}
-          />
-        }
-      >
-        <FormTextField
-          control={form.control}
-          name="dailyKcalTarget"
-          label={t("meals.target.field")}
-          unit="kcal"
-          variant="figure"
-          inputMode="numeric"
-          onSubmitEditing={() => void save()}
+      <OnceWanted wanted={isEditing}>
+        <TargetSheet
+          target={target}
+          visible={isEditing}
+          onClose={() => setEditing(false)}
         />
-        <RetryBanner
-          error={error}
-          onRetry={() => void save()}
-          busy={isLoading}
-        />
-      </BottomSheet>
+      </OnceWanted>
     </Stack>
   );
 }

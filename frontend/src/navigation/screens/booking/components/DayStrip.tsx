@@ -25,7 +25,11 @@ export function DayStrip({ days, value, onChoose }: DayStripProps) {
   const animated = !useReduceMotion();
   const index = days.findIndex(({ date }) => date === value);
   const x = (Math.max(0, index - DAYS_KEPT_BEHIND) * width) / days.length;
-  useEffect(() => strip.current?.scrollTo({ x, animated }), [x, animated]);
+  const scrolledTo = useRef(0);
+  useEffect(() => {
+    if (x !== scrolledTo.current) strip.current?.scrollTo({ x, animated });
+    scrolledTo.current = x;
+  }, [x, animated]);
 
   function summary({ state, freeCount }: SlotDay) {
     if (state !== "open") return t(`booking.days.${state}`);
