@@ -88,7 +88,8 @@ export async function prepareTour(api: TestClient) {
   const now = (await api.now()).getTime();
   for (let days = 0; days < DAYS_LOGGED; days++)
     await logDay(api, as, now - days * DAY);
-  const startAt = `${dayInTokyo(0, now + DAY)}T03:00:00.000Z`;
+  const tomorrow = dayInTokyo(0, now + DAY);
+  const startAt = `${tomorrow}T03:00:00.000Z`;
   await api.call(bookingRoutes.book, {
     as,
     body: { locationId: gym.id, type: "golf", startAt },
@@ -101,7 +102,10 @@ export async function prepareTour(api: TestClient) {
     ...MEMBER_SCREENS.map((name) => ({ name })),
     { name: "Log", params: { panel: "meals" }, label: "Meals" },
     { name: "GymDetail", params: { id: gym.id } },
-    { name: "Booking", params: { locationId: gym.id, type: "golf" } },
+    {
+      name: "Booking",
+      params: { locationId: gym.id, type: "golf", date: tomorrow },
+    },
     { name: "FindSlot", params: { type: "golf" } },
     { name: "Receipt", params: { id: payment!.id } },
     { name: "Machine", params: { id: machine!.id } },

@@ -21,13 +21,20 @@ const widthOf = sharedStyle("width");
 
 interface SlotGridProps {
   slots: ListedSlot[];
+  most: number;
   offer: (slot: ListedSlot) => Offer;
   chosen?: ListedSlot;
   onChoose: (choice: SlotChoice) => void;
 }
 
 /** A day's slots by time of day. It opens at the first free one, with those before it folded away. */
-export function SlotGrid({ slots, offer, chosen, onChoose }: SlotGridProps) {
+export function SlotGrid({
+  slots,
+  most,
+  offer,
+  chosen,
+  onChoose,
+}: SlotGridProps) {
   const { t } = useI18n();
   const words = useSlotWords();
   const columns = useLargeText() ? 2 : 4;
@@ -65,7 +72,7 @@ export function SlotGrid({ slots, offer, chosen, onChoose }: SlotGridProps) {
           style={styles.earlier}
         />
       )}
-      {groupByDayPart(shown).map((group) => (
+      {groupByDayPart(shown.slice(0, most)).map((group) => (
         <Fragment key={group.part}>
           <Text variant="overline" heading={2}>
             {t(`booking.parts.${group.part}`)}

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { DateRow, EmptyBox, QueryView, Text } from "../../../../components";
 import { useI18n } from "../../../../i18n";
 import type { BookingFlow } from "../useBookingFlow";
@@ -5,6 +6,9 @@ import type { SlotChoice, useSlotChoice } from "../useSlotChoice";
 import { useSlotWords } from "../useSlotWords";
 import { DayStrip } from "./DayStrip";
 import { SlotGrid } from "./SlotGrid";
+
+/** About as many as fit under the days. The rest are drawn a moment later. */
+const SLOTS_IN_VIEW = 8;
 
 interface SlotPickerProps {
   choice: ReturnType<typeof useSlotChoice>;
@@ -16,6 +20,10 @@ export function SlotPicker({ choice, flow, onChoose }: SlotPickerProps) {
   const { t } = useI18n();
   const words = useSlotWords();
   const { type, days, day, slots } = choice;
+  const most = useDeferredValue(
+    slots.length > 0 ? Infinity : SLOTS_IN_VIEW,
+    SLOTS_IN_VIEW,
+  );
   const today = days[0]?.date;
   if (!day || !today)
     return <QueryView query={choice.daysQuery}>{() => null}</QueryView>;
@@ -45,6 +53,7 @@ export function SlotPicker({ choice, flow, onChoose }: SlotPickerProps) {
             <SlotGrid
               key={`${type} ${day.date}`}
               slots={slots}
+              most={most}
               offer={flow.offer}
               chosen={choice.slot}
               onChoose={onChoose}
