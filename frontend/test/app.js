@@ -1,8 +1,7 @@
 import { act, render, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { App } from "../src/App";
-
-export const PATIENTLY = { timeout: 50_000 };
+import { PATIENTLY } from "./controls";
 
 /** Renders the whole app, and waits for its first screen. */
 export async function launchApp() {

@@ -7,7 +7,8 @@ import { reportError } from "../src/device/crashReports";
 import { container } from "../src/navigation";
 import { RootStack } from "../src/navigation/rootStack";
 import { Tabs } from "../src/navigation/tabs";
-import { launchApp, PATIENTLY } from "./app";
+import { launchApp } from "./app";
+import { PATIENTLY } from "./controls";
 import "./render";
 
 jest.mock("../src/device/crashReports");

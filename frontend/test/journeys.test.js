@@ -3,7 +3,8 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { mealLog } from "../src/api/mealService";
 import { photoFiles } from "../src/device/photos/files";
 import { logQueue } from "../src/store/logQueue/queue";
-import { launchApp, openLink, PATIENTLY } from "./app";
+import { launchApp, openLink } from "./app";
+import { PATIENTLY, press } from "./controls";
 import { fakeServer, refusal } from "./fakeServer";
 import { MEMBER_ID, signInAs } from "./render";
 
@@ -30,10 +31,6 @@ const MEMBER = {
 };
 const NOTHING = { items: [], nextCursor: null };
 
-async function press(name) {
-  const button = await screen.findByRole("button", { name }, PATIENTLY);
-  await act(async () => fireEvent.press(button));
-}
 const type = (label, text) =>
   fireEvent.changeText(screen.getByLabelText(label), text);
 

@@ -1,6 +1,7 @@
 import { TEST_CARDS } from "@gym/contract/membership/card";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
+import { PATIENTLY, press } from "../../../../test/controls";
 import { fakeServer, refusal, TIMEOUT } from "../../../../test/fakeServer";
 import { MEMBER_ID, renderScreen, signInAs } from "../../../../test/render";
 import { billing } from "../../../api/billingService";
@@ -17,7 +18,6 @@ jest.mock("expo-web-browser", () => ({
   dismissBrowser: jest.fn(),
 }));
 
-const PATIENTLY = { timeout: 20_000 };
 const CARD = {
   number: TEST_CARDS.good,
   expMonth: 1,
@@ -38,10 +38,6 @@ const SERVER = {
   },
 };
 
-async function press(name) {
-  const button = await screen.findByRole("button", { name }, PATIENTLY);
-  await act(async () => fireEvent.press(button));
-}
 const shown = (text) => screen.findByText(text, {}, PATIENTLY);
 const State = () => <Text>{useMembershipQuery().data?.state}</Text>;
 

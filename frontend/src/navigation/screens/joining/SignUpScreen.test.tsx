@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { press } from "../../../../test/controls";
 import { fakeServer, refusal, TIMEOUT } from "../../../../test/fakeServer";
 import { MEMBER_ID, renderScreen } from "../../../../test/render";
 import { credentials } from "../../../api/credentials";
@@ -15,8 +16,6 @@ const SIGNED_IN = {
   member: { id: MEMBER_ID },
 };
 
-const press = (name) =>
-  act(async () => fireEvent.press(screen.getByRole("button", { name })));
 const type = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { permission, scheduled } from "../../../../test/fakeNotifications";
+import { press } from "../../../../test/controls";
 import { fakeServer, OFFLINE } from "../../../../test/fakeServer";
 import { closeApp, renderScreen, signInAs } from "../../../../test/render";
 import { RemindersScreen } from "./RemindersScreen";
@@ -14,10 +15,6 @@ const SUNDAY_AND_WEDNESDAY = {
 const triggers = () => [...scheduled.values()].map(({ trigger }) => trigger);
 const weekly = (...weekdays) =>
   weekdays.map((weekday) => ({ type: "weekly", weekday, hour: 7, minute: 0 }));
-const press = async (name) => {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-};
 
 async function launch(routes = {}) {
   fakeServer({
