@@ -13,6 +13,10 @@ import { MembershipNotice } from "./MembershipNotice";
 import { PaymentStep } from "./PaymentStep";
 import { UpdateCardScreen } from "./UpdateCardScreen";
 
+// Otherwise the progress bar is still filling, on a timer, between a test's steps.
+jest.mock("../../../hooks/useReduceMotion", () => ({
+  useReduceMotion: () => true,
+}));
 jest.mock("expo-web-browser", () => ({
   openBrowserAsync: jest.fn(() => new Promise(() => {})),
   dismissBrowser: jest.fn(),
