@@ -21,7 +21,7 @@ import {
   payButton,
   payWithTestCard,
 } from "./support/billing";
-import { button } from "./support/controls";
+import { button, press } from "./support/controls";
 
 const field = (page: Page, name: string) => page.getByRole("textbox", { name });
 
@@ -188,6 +188,30 @@ test("a receipt's link cancels on the web, without the phone", async ({
   await button(page, "Continue").click();
   await button(page, "Confirm cancellation").click();
   await expect(button(page, "Undo cancellation")).toBeVisible();
+});
+
+test("the browser's Back button keeps the reason and note for cancelling, until they are sent", async ({
+  page,
+  api,
+}) => {
+  const reason = page.getByRole("radio", { name: "I'm moving away" });
+  const note = page.getByRole("textbox");
+  await signIn(page, await api.makeMember());
+  await press(page, "Account", "Cancel membership");
+  await reason.click();
+  await note.pressSequentially("To Osaka");
+  await press(page, "Continue");
+  await page.goBack();
+
+  await press(page, "Cancel membership");
+  await expect(reason).toBeChecked();
+  await expect(note).toHaveValue("To Osaka");
+  await snap(page, "cancel-kept");
+  await press(page, "Continue", "Confirm cancellation", "Undo cancellation");
+
+  await press(page, "Cancel membership");
+  await expect(reason).not.toBeChecked();
+  await expect(note).toHaveValue("");
 });
 
 test.describe("as time passes", () => {

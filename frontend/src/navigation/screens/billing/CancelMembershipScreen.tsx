@@ -18,6 +18,7 @@ import {
 } from "../../../components";
 import { useGoBack } from "../../../hooks/useGoBack";
 import { useI18n } from "../../../i18n";
+import { savedValue } from "../../../store/savedValue";
 import { useStage } from "../../../store/session";
 import { joinIntent } from "../../onboarding/draft";
 import { NotFoundScreen } from "../NotFoundScreen";
@@ -27,6 +28,14 @@ import { useUndoCancellation } from "./useUndoCancellation";
 import { WithMembership } from "./WithMembership";
 
 const STEPS = 3;
+
+/** Saved as they are given, since a browser's Back button leaves the whole flow. */
+const answers = savedValue<{ reason?: CancelReason; note: string }>({
+  key: "cancelAnswers",
+  version: 1,
+  scope: "session",
+  initial: { note: "" },
+});
 
 /** Receipts link here, so it also opens for someone who is not signed in. */
 export function CancelMembershipScreen() {
@@ -72,9 +81,8 @@ function Questions({ membership }: { membership: Membership }) {
   const { t } = useI18n();
   const goBack = useGoBack();
   const [isConfirming, setConfirming] = useState(false);
-  const [reason, setReason] = useState<CancelReason>();
-  const [note, setNote] = useState("");
-  const { run, busy, error } = useBillingAction();
+  const { reason, note } = answers.useValue();
+  const { run, busy, error } = useBillingAction(() => void answers.clear());
   const cancel = () => void run(() => billing.cancel({ reason, note }));
 
   if (isConfirming)
@@ -115,14 +123,19 @@ function Questions({ membership }: { membership: Membership }) {
           label: t(`billing.cancel.reason.${value}`),
         }))}
         value={reason}
-        onChange={(chosen) => setReason(chosen === reason ? undefined : chosen)}
+        onChange={(chosen) =>
+          void answers.set({
+            note,
+            reason: chosen === reason ? undefined : chosen,
+          })
+        }
       />
       <TextField
         multiline
         label={t("billing.cancel.note")}
         maxLength={MOST_NOTE_LENGTH}
         value={note}
-        onChangeText={setNote}
+        onChangeText={(text) => void answers.set({ reason, note: text })}
       />
     </StepFrame>
   );

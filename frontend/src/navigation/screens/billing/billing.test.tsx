@@ -1,6 +1,7 @@
 import { TEST_CARDS } from "@gym/contract/membership/card";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
+import { BackHandler, Platform } from "react-native";
 import { PATIENTLY, press } from "../../../../test/controls";
 import { fakeServer, refusal, TIMEOUT } from "../../../../test/fakeServer";
 import { MEMBER_ID, renderScreen, signInAs } from "../../../../test/render";
@@ -123,6 +124,19 @@ describe("with the fake", () => {
     await shown("active");
     expect(screen.queryByText("Update your payment")).toBeNull();
   });
+
+  if (Platform.OS === "android")
+    test("the phone's Back button returns to the note about leaving", async () => {
+      const listen = jest.spyOn(BackHandler, "addEventListener");
+      await suspendedMember();
+      renderScreen(<CancelMembershipScreen />);
+      fireEvent.changeText(await screen.findByDisplayValue(""), "To Osaka");
+      await press("Continue");
+      await shown("Your membership ends now");
+      const [, onBack] = listen.mock.calls.at(-1);
+      act(() => expect(onBack()).toBe(true));
+      expect(screen.getByDisplayValue("To Osaka")).toBeOnTheScreen();
+    });
 
   test("a suspended member leaves at once", async () => {
     await suspendedMember();
