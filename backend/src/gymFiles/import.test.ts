@@ -243,6 +243,7 @@ test("an export runs no formula and imports again unchanged", async () => {
     "'=quoted",
     "-5 Gym",
     'Line\nbreak, "quotes"; more',
+    "<b>Two\r\n=2+2;,\r=3+3",
   ])
     await client.makeGym({ name, lat: -33.9 });
   const before = server.services.directory.all();

@@ -90,6 +90,7 @@ function parseRecords(
   try {
     parse(text, {
       delimiter,
+      record_delimiter: ["\r\n", "\n", "\r"],
       ltrim: true,
       relax_column_count: true,
       relax_quotes: true,
@@ -107,10 +108,11 @@ const unescapeFormula = (cell: string) =>
   cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell;
 
 export function readSheet(bytes: Buffer, encoding: string): Sheet {
-  const lines = decode(bytes, encoding).split(/\r\n?|\n/);
+  // Lines keep their endings, since one inside quotes is part of a cell.
+  const lines = decode(bytes, encoding).split(/(?<=\n|\r(?!\n))/);
   const { index, delimiter } = findHeader(lines);
   const [header, ...rows] = parseRecords(
-    lines.slice(index).join("\n"),
+    lines.slice(index).join(""),
     delimiter,
     index + 1,
   );
