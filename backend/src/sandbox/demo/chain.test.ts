@@ -1,12 +1,36 @@
 import { authRoutes } from "@gym/contract/accounts/auth";
+import { slotRoutes } from "@gym/contract/booking/slots";
 import { DAY } from "@gym/contract/core/durations";
+import { BOOKABLE_TYPES } from "@gym/contract/locations/location";
 import { locationRoutes } from "@gym/contract/locations/search";
 import { gateRoutes } from "@gym/contract/entry/scan";
+import { overviewRoutes } from "@gym/contract/staff/overview";
 import { expect, onTestFinished, test } from "vitest";
 import { codeOf } from "../../../test/door";
 import { spawnServer } from "../../../test/serverProcess";
 import { scratchStorage } from "../../../test/storage";
 import { after } from "../../time/clock";
+import { addDays, localDayAt } from "../../time/localDay";
+
+async function expectSomeBookings(client, gym) {
+  const today = localDayAt("Asia/Tokyo", await client.now()).date;
+  const states = [];
+  for (const type of BOOKABLE_TYPES) {
+    const { items } = await client.call(slotRoutes.gymSlots, {
+      params: { id: gym.id },
+      query: { type, date: addDays(today, 1) },
+    });
+    states.push(...items.map(({ state }) => state));
+  }
+  const taken = states.filter((state) => state === "taken").length;
+  expect(taken).toBeGreaterThan(0);
+  expect(taken).toBeLessThan(states.length / 3);
+
+  const { bookingsToday } = await client.call(overviewRoutes.overview);
+  expect(bookingsToday).toHaveLength(BOOKABLE_TYPES.length);
+  for (const { booked, attended } of bookingsToday)
+    expect(booked + attended).toBeGreaterThan(0);
+}
 
 async function expectAlive(client) {
   const { items } = await client.call(locationRoutes.search);
@@ -14,6 +38,7 @@ async function expectAlive(client) {
   expect(items.filter((gym) => gym.occupancy.level === null)).toEqual([]);
   expect(items[0]).toMatchObject({ openNow: true, simulated: true });
   expect(items[0].occupancy.count).toBeGreaterThanOrEqual(4);
+  await expectSomeBookings(client, items[0]);
 }
 
 test("the demo chain is alive at the first start, after a clock jump and after a kill", async () => {
