@@ -1,5 +1,5 @@
 import type { Insertable, Selectable } from "kysely";
-import { prepared } from "../db/prepared";
+import { batched } from "../db/batched";
 import type { Db, Tables } from "../db/tables";
 
 export type GateRow = Selectable<Tables["gate"]>;
@@ -33,20 +33,31 @@ export function revokeGate(db: Db, id: string, now: Date) {
     .executeTakeFirst();
 }
 
-export const saveSigns = prepared<
-  [
-    id: string,
-    heard: Date | null,
-    heartbeat: Date | null,
-    counted: Date | null,
-  ],
-  GateRow
->(
+export interface Signs {
+  gateId: string;
+  heard: Date;
+  heartbeat: Date | null;
+  counted: Date | null;
+}
+
+/** One gate may be in a batch twice, and an update takes only one row for it, so its signs are merged first. */
+export const saveSigns = batched<Signs, GateRow>(
   "save_gate_signs",
-  `update gate set
-     last_heard_at = greatest(last_heard_at, $2),
-     last_heartbeat_at = greatest(last_heartbeat_at, $3),
-     last_counted_at = greatest(last_counted_at, $4)
-   where id = $1
-   returning id, location_id, name, key_hash, created_at, last_heard_at, last_heartbeat_at, last_counted_at, revoked_at`,
+  {
+    gateId: "uuid",
+    heard: "timestamptz",
+    heartbeat: "timestamptz",
+    counted: "timestamptz",
+  },
+  `, saved as (
+     update gate set
+       last_heard_at = greatest(last_heard_at, heard),
+       last_heartbeat_at = greatest(last_heartbeat_at, heartbeat),
+       last_counted_at = greatest(last_counted_at, counted)
+     from (
+       select "gateId", max(heard) as heard, max(heartbeat) as heartbeat, max(counted) as counted from given group by 1
+     ) merged where id = "gateId"
+     returning id, location_id, name, key_hash, created_at, last_heard_at, last_heartbeat_at, last_counted_at, revoked_at
+   )
+   select n, saved.* from given join saved on id = "gateId"`,
 );

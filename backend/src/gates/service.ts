@@ -108,7 +108,7 @@ export class GateService extends EventEmitter<{
   }
 
   async noteHeartbeat(gateId: string, now: Date): Promise<void> {
-    await this.save(gateId, now, now, null);
+    await this.save({ gateId, heard: now, heartbeat: now, counted: null });
   }
 
   /** Never fails: the scan has been decided, and its answer must reach the door. */
@@ -122,21 +122,22 @@ export class GateService extends EventEmitter<{
     gate.lastHeardAt = later(gate.lastHeardAt, now);
     if (counted) gate.lastCountedAt = later(gate.lastCountedAt, now);
     if (!due) return;
-    await this.save(gateId, now, null, gate.lastCountedAt).catch(
-      (error: unknown) =>
-        this.platform.log.warn(
-          { err: error },
-          "A gate's last scan was not saved",
-        ),
+    await this.save({
+      gateId,
+      heard: now,
+      heartbeat: null,
+      counted: gate.lastCountedAt,
+    }).catch((error: unknown) =>
+      this.platform.log.warn(
+        { err: error },
+        "A gate's last scan was not saved",
+      ),
     );
   }
 
-  private async save(
-    ...signs: [string, Date, Date | null, Date | null]
-  ): Promise<void> {
-    const { urgentDb } = this.platform;
-    for (const row of await repository.saveSigns(urgentDb, ...signs))
-      this.announce(row);
+  private async save(signs: repository.Signs): Promise<void> {
+    const row = await repository.saveSigns(this.platform.urgentDb, signs);
+    if (row) this.announce(row);
   }
 
   private async load(
