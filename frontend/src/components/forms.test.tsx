@@ -3,6 +3,7 @@ import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { z } from "zod";
+import { press } from "../../test/controls";
 import { Button, FormDateField, FormTextField } from ".";
 import { renderScreen } from "../../test/render";
 import { useSchemaForm } from "../hooks/useSchemaForm";
@@ -28,9 +29,6 @@ function Form({ save }) {
     </>
   );
 }
-
-const press = (name) =>
-  act(async () => fireEvent.press(screen.getByRole("button", { name })));
 
 async function pickBirthDate(date) {
   await press("Birth date");

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
+import { press } from "../../../../test/controls";
 import { health, healthConnect } from "../../../../test/fakeHealth";
 import { fakeServer } from "../../../../test/fakeServer";
 import { renderScreen, signInAs } from "../../../../test/render";
@@ -13,11 +14,6 @@ import { trendOf } from "./trend";
 
 const daysAgo = (days) => addDays(dayOf(Date.now()), -days);
 const queued = () => logQueue.get().map(({ log }) => log);
-const press = async (name) => {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-};
-
 async function openBody() {
   const none = { items: [], nextCursor: null };
   fakeServer({ "GET /steps": none, "GET /body-metrics": none });
