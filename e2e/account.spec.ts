@@ -193,3 +193,21 @@ test("a member exports their data, then deletes their account", async ({
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
     .not.toMatch(new RegExp(`${member.id}|${member.email}`));
 });
+
+test("a change of language reaches what the server words", async ({
+  page,
+  api,
+}) => {
+  await signIn(page, await api.makeMember());
+  const card = page.getByRole("button", {
+    name: /^(Today's challenges|今日のチャレンジ)/i,
+  });
+  await expect(card).toBeVisible();
+
+  await press(page, "Account");
+  await press(page, /^Language/);
+  await page.getByRole("radio", { name: "日本語" }).click();
+  await press(page, "戻る");
+  await expect(card).toContainText("今日のチャレンジ");
+  await expect(card).not.toContainText(/[a-z]/i);
+});

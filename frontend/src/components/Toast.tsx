@@ -1,5 +1,4 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { radius, shadow, space, useTheme } from "../theme";
 import { observable } from "../utils/observable";
@@ -9,9 +8,14 @@ import { Text } from "./Text";
 const SHOWN_FOR_MS = 4000;
 
 const toast = observable<{ message: string } | null>(null);
+let hiding: ReturnType<typeof setTimeout> | undefined;
 
 /** A brief confirmation. It follows the member to the next screen. */
-export const showToast = (message: string) => toast.set({ message });
+export function showToast(message: string) {
+  toast.set({ message });
+  clearTimeout(hiding);
+  hiding = setTimeout(() => toast.set(null), SHOWN_FOR_MS);
+}
 
 /** Each screen has one, so that it sits above that screen's footer. */
 export function ToastOutlet({ bottom }: { bottom: number }) {
@@ -19,12 +23,6 @@ export function ToastOutlet({ bottom }: { bottom: number }) {
   const latest = toast.useValue();
   const shown = useIsFocused() ? latest : null;
   useAnnouncement(shown?.message);
-
-  useEffect(() => {
-    if (!shown) return;
-    const timer = setTimeout(() => toast.set(null), SHOWN_FOR_MS);
-    return () => clearTimeout(timer);
-  }, [shown]);
 
   if (!shown) return null;
   return (

@@ -1,5 +1,6 @@
 import { fieldMessages } from "@gym/contract/core/fieldMessages";
 import { toNestErrors } from "@hookform/resolvers";
+import { useEffect } from "react";
 import {
   get,
   useForm,
@@ -36,6 +37,10 @@ export function useSchemaForm<Input extends FieldValues, Output>(
       };
     },
   });
+
+  // Messages are kept as text, so those in the last language go.
+  const { clearErrors } = form;
+  useEffect(() => clearErrors(), [language, clearErrors]);
 
   /** Puts a refusal's `fields` beside this form's fields, and says whether there were any. */
   function showFieldErrors(error: unknown): boolean {

@@ -1,9 +1,10 @@
 import { api } from "../api/api";
-import { watchConnection } from "../api/connection";
+import { refreshShownData, watchConnection } from "../api/connection";
 import { credentials, loadCredentials } from "../api/credentials";
 import { clockOffset } from "../api/serverClock";
 import { reportError } from "../device/crashReports";
 import { clearNotifications } from "../device/notifications";
+import { activeLanguage } from "../i18n/activeLanguage";
 import { keepCacheSaved, restoreCache, saveCache } from "./savedCache";
 import {
   followOtherTabs,
@@ -47,6 +48,8 @@ export function keepStateCurrent(): () => void {
   const stops = [
     credentials.subscribe(followCredentials),
     clockOffset.subscribe((offset) => void savedClockOffset.set(offset)),
+    // The server words some answers, such as challenges and notices.
+    activeLanguage.subscribe(() => void refreshShownData()),
     keepCacheSaved(),
     followOtherTabs(),
     watchConnection(),

@@ -26,6 +26,7 @@ export function TargetSheet({ target, visible, onClose }: TargetSheetProps) {
   const [changeMe, { error, isLoading }] = useChangeMeMutation();
   const form = useSchemaForm(targetSchema, { dailyKcalTarget: String(target) });
   const save = form.handleSubmit(async (body) => {
+    if (isLoading) return;
     const { error } = await changeMe({ body });
     if (!error) onClose();
   });
