@@ -36,6 +36,12 @@ export class CrowdingService {
     private readonly headcount: HeadcountService,
   ) {}
 
+  /** Tells of each gym whose count or gates change. Time alone changes crowding too, unannounced. */
+  onChange(listener: (locationId: string) => void): void {
+    this.gates.on("changed", listener);
+    this.headcount.on("changed", listener);
+  }
+
   /** For staff and for the server's own records. */
   exactOccupancy(locationId: string): ExactOccupancy {
     const { count, capacity, fresh, heardAt } = this.read(locationId);

@@ -2,9 +2,7 @@ import { SECOND } from "@gym/contract/core/durations";
 import { STREAM_REPEATS_EVERY } from "@gym/contract/crowding/live";
 import type { Occupancy } from "@gym/contract/crowding/occupancy";
 import type { Platform } from "../app/platform";
-import type { GateService } from "../gates/service";
 import type { CrowdingService } from "./crowdingService";
-import type { HeadcountService } from "./headcountService";
 
 /** Changes this close together go out as one event. */
 const GATHER_MILLISECONDS = 10;
@@ -42,11 +40,8 @@ export class WatchService {
   constructor(
     private readonly platform: Platform,
     private readonly crowding: CrowdingService,
-    gates: GateService,
-    headcount: HeadcountService,
   ) {
-    gates.on("changed", (locationId) => this.touch(locationId));
-    headcount.on("changed", (locationId) => this.touch(locationId));
+    crowding.onChange((locationId) => this.touch(locationId));
   }
 
   start(): Promise<void> {

@@ -3,14 +3,10 @@ import { outlineRoutes } from "@gym/contract/locations/outline";
 import { locationRoutes } from "@gym/contract/locations/search";
 import type { Services } from "../app/services";
 import type { Api } from "../http/api";
-import { PageWriter } from "./pageWriter";
 
 export function gymSearchController(api: Api, { gymSearch }: Services): void {
-  const pages = new PageWriter();
   api.handle(locationRoutes.search, ({ query, reply }) =>
-    reply
-      .type("application/json; charset=utf-8")
-      .send(pages.json(gymSearch.search(query))),
+    reply.type("application/json; charset=utf-8").send(gymSearch.search(query)),
   );
   api.handle(locationRoutes.pins, ({ query }) =>
     wholePage(gymSearch.pins(query)),

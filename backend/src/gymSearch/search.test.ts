@@ -1,3 +1,4 @@
+import { MINUTE } from "@gym/contract/core/durations";
 import { everyDay } from "@gym/contract/locations/openHours";
 import { outlineRoutes } from "@gym/contract/locations/outline";
 import { locationRoutes } from "@gym/contract/locations/search";
@@ -186,6 +187,24 @@ test("the outline covers each country that has a gym", async () => {
   expect(await westernmost()).toBe(123);
   await client.makeGym({ timeZone: "Europe/Berlin" });
   expect(await westernmost()).toBe(6);
+});
+
+test("a row follows each heartbeat and scan at once, and goes stale with time", async () => {
+  const { id } = await client.makeGym({ name: "Followed", capacity: 10 });
+  const door = await makeDoor(client, id);
+  const [last, ...others] = await client.makeMembers(5);
+  const crowd = async () =>
+    (await search({ q: "followed" })).items[0].occupancy;
+
+  expect(await crowd()).toMatchObject({ level: null });
+  await door.heartbeat();
+  expect(await crowd()).toMatchObject({ level: "low", count: null });
+  await door.enter(...others);
+  expect(await crowd()).toMatchObject({ level: "medium", count: 4 });
+  await door.enter(last);
+  expect(await crowd()).toMatchObject({ count: 5 });
+  await client.moveClock(new Date(Number(await client.now()) + 11 * MINUTE));
+  expect(await crowd()).toMatchObject({ level: null, count: null });
 });
 
 test("an unknown gym is 404", async () => {

@@ -1,4 +1,3 @@
-import type { Page } from "@gym/contract/core/paging";
 import { CROWD_LEVELS } from "@gym/contract/crowding/occupancy";
 import type { GymLocation } from "@gym/contract/locations/location";
 import type {
@@ -25,6 +24,7 @@ import {
 } from "./gymIndex";
 import { outlineOf } from "./outline";
 import { searchText, searchWords } from "./searchText";
+import { WrittenRows } from "./writtenRows";
 
 /** Further than this, another gym is no alternative. */
 const ALTERNATIVE_WITHIN_KM = 20;
@@ -51,8 +51,8 @@ const nextChangeOf = remembered(({ changesAt }: OpenState, zone: string) =>
 const hasAll = (text: string, words: string[]) =>
   words.every((word) => text.includes(word));
 
-function matcher({ q = "", facility, openNow }: GymFilters, now: number) {
-  const words = searchWords(q);
+function matcher({ q, facility, openNow }: GymFilters, now: number) {
+  const words = q ? searchWords(q) : [];
   return (location: GymLocation): boolean =>
     (words.length === 0 || hasAll(textOf(location), words)) &&
     (!facility || location.facilities.some(({ type }) => type === facility)) &&
@@ -61,17 +61,22 @@ function matcher({ q = "", facility, openNow }: GymFilters, now: number) {
 
 /** The public view of the gyms, answered from memory. */
 export class GymSearchService {
+  private readonly rows = new WrittenRows((gym, now) => this.summary(gym, now));
+
   constructor(
     private readonly platform: Platform,
     private readonly directory: LocationDirectory,
     private readonly crowding: CrowdingService,
-  ) {}
+  ) {
+    crowding.onChange((locationId) => this.rows.forget(locationId));
+  }
 
   nearest(position: Position, options: NearbyOptions): NearbyGym[] {
     return indexOf(this.directory.all()).nearest(position, options);
   }
 
-  search(query: GymSearchQuery): Page<GymSummary> {
+  /** A page of `GymSummary`, as JSON. */
+  search(query: GymSearchQuery): string {
     const { lat, lng, limit } = query;
     const now = this.now();
     const accept = matcher(query, now);
@@ -81,12 +86,13 @@ export class GymSearchService {
       lat === undefined || lng === undefined
         ? this.oldest(wanted, accept)
         : this.nearest({ lat, lng }, { limit: wanted, accept });
-    return toPage<(typeof matches)[number], GymSummary>(
+    const { items, nextCursor } = toPage<(typeof matches)[number], string>(
       matches.slice(skipped),
       limit,
       () => skipped + limit,
-      ({ location, distanceKm }) => this.summary(location, distanceKm, now),
+      ({ location, distanceKm }) => this.rows.json(location, distanceKm, now),
     );
+    return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
   }
 
   pins(filters: GymFilters): GymPin[] {
@@ -137,7 +143,7 @@ export class GymSearchService {
       },
     });
     return nearby
-      ? this.summary(nearby.location, nearby.distanceKm, now)
+      ? { ...this.summary(nearby.location, now), distanceKm: nearby.distanceKm }
       : null;
   }
 
@@ -165,11 +171,9 @@ export class GymSearchService {
 
   private summary(
     location: GymLocation,
-    distanceKm: number | null,
     now: number,
-  ): GymSummary {
+  ): Omit<GymSummary, "distanceKm"> {
     const { id, name, area, lat, lng, simulated } = location;
-    const { openNow, nextChange, occupancy } = this.status(location, now);
     return {
       id,
       name,
@@ -177,10 +181,7 @@ export class GymSearchService {
       lat,
       lng,
       simulated,
-      distanceKm,
-      openNow,
-      nextChange,
-      occupancy,
+      ...this.status(location, now),
     };
   }
 }

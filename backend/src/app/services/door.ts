@@ -21,7 +21,7 @@ export function doorServices(platform: Platform, { directory, members }: Core) {
     gates,
     headcount,
     crowding,
-    watches: new WatchService(platform, crowding, gates, headcount),
+    watches: new WatchService(platform, crowding),
     entry: new EntryService(urgent, directory, gates, headcount, members),
     visits: new VisitService(platform, directory, headcount, members),
     gymSearch: new GymSearchService(platform, directory, crowding),
