@@ -31,15 +31,17 @@ create index idx_gate_scan_expiry on gate_scan (expires_at);
 
 create table visit (
   id uuid primary key default gen_random_uuid(),
-  member_id uuid not null references member,
-  location_id uuid not null references location,
-  entry_at timestamptz not null,
+  member_id uuid references member,
+  location_id uuid references location,
+  entry_at timestamptz,
   exit_at timestamptz,
-  closed_by text
+  closed_by text,
+  -- In place of NOT NULL, which lets newer versions of PostgreSQL drop the second condition of the indexes below.
+  constraint ck_visit_whole check (num_nulls(member_id, location_id, entry_at) = 0)
 );
-create unique index uq_visit_open on visit (member_id) where exit_at is null;
 create index idx_visit_member on visit (member_id, entry_at);
 -- The second condition always holds. It keeps each index from queries that do not name its column: with statistics
--- taken while the gyms were empty, the planner would otherwise walk every open visit to find one member's.
+-- taken while the gyms were empty, the planner would otherwise walk every open visit to find a few.
+create unique index uq_visit_open on visit (member_id) where exit_at is null and member_id is not null;
 create index idx_visit_open_location on visit (location_id) where exit_at is null and location_id is not null;
 create index idx_visit_open_age on visit (entry_at) where exit_at is null and entry_at is not null;

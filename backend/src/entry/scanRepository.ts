@@ -33,6 +33,7 @@ export interface Passage {
  * No row comes back, and nothing changes, if the code is not the live one or the membership's version has moved.
  * It fails on `gate_scan_pkey` if this same scan was refused before.
  *
+ * `closed` looks up one member at a time: on statistics taken at night, a join would walk every open visit.
  * `opened` reads `closed` so that the old visit is shut before the unique index sees the new one.
  */
 export const spendCode = batched<
@@ -66,7 +67,8 @@ export const spendCode = batched<
      returning given.*
    ), closed as (
      update visit set ${closing("at", "case direction when 'in' then 'reentry' else 'gate' end")}
-     from spent where member_id = "memberId" and exit_at is null
+     from spent
+     where id = (select id from visit where member_id = "memberId" and exit_at is null) and closed_by is null
      returning n, id, location_id
    ), opened as (
      insert into visit (member_id, location_id, entry_at)
