@@ -71,7 +71,6 @@ export function BodyPanel() {
         />
       </SettingsGroup>
       <OnceWanted wanted={sheet !== undefined}>
-        {" "}
         <ReadingSheet
           key={`reading/${formKey}/${edited?.id}`}
           visible={sheet === "reading"}
