@@ -1,13 +1,13 @@
 import type { Language } from "@gym/contract/core/language";
 import { createContext, useContext } from "react";
 import { formatsFor } from "./formats";
-import { translatorFor } from "./translate";
+import { translators } from "./translate";
 
 export type { TextKey } from "./translate";
 
 const toolsFor = (language: Language) => ({
   language,
-  t: translatorFor(language),
+  t: translators[language],
   format: formatsFor(language),
 });
 

@@ -29,7 +29,7 @@ i18n.pluralization.register("ja", (_, count) => [
   "other",
 ]);
 
-export function translatorFor(locale: Language): Translate {
+function translatorFor(locale: Language): Translate {
   // A list asks for the same few words in every row.
   const plain: Partial<Record<TextKey, string>> = {};
   return (key, values) =>
@@ -38,6 +38,8 @@ export function translatorFor(locale: Language): Translate {
       : (plain[key] ??= i18n.t<string>(key, { locale }));
 }
 
+export const translators = { en: translatorFor("en"), ja: translatorFor("ja") };
+
 /** For code outside components, which should use `useI18n`. */
 export const translate: Translate = (key, values) =>
-  translatorFor(activeLanguage.get())(key, values);
+  translators[activeLanguage.get()](key, values);
