@@ -31,9 +31,9 @@ const otherWorkspace = {
   message: "Workspaces share code only through @gym/contract.",
 };
 const nodeModule = { regex: "^node:", message: "The contract does no I/O." };
-const sandbox = {
-  regex: "^\\..*/sandbox/",
-  message: "Production never loads sandbox/; only the command line imports it.",
+const farClimb = {
+  regex: "^(\\.\\./){3}",
+  message: "Use the alias: # on the server, @/ in the app and the back office.",
 };
 const foreignRepository = {
   regex: "^(\\.\\./)+[^.].*/\\w*repository$",
@@ -57,31 +57,70 @@ const axios = {
   message: "Reach the server through a service in api/.",
 };
 
-const feature = [otherWorkspace, sandbox, foreignRepository];
-const SANDBOX_USERS = ["backend/src/{cli.ts,cli/**,sandbox/**}"];
-const layer = (name, Name) => [`backend/src/**/{${name},*${Name}}.ts`];
+/** The server's areas, and those below each that it may import. docs/architecture.md draws them. */
+const AREAS_BELOW = {
+  platform: [],
+  gyms: [],
+  members: ["gyms"],
+  door: ["members", "gyms"],
+  habits: ["members"],
+  booking: ["door", "members", "gyms"],
+  office: ["booking", "habits", "door", "members", "gyms"],
+  sandbox: ["office", "booking", "habits", "door", "members", "gyms"],
+  main: ["sandbox", "office", "booking", "habits", "door", "members", "gyms"],
+};
+
+const layer = (name, Name) => `{${name},*${Name}}.ts`;
+
+function areaRules([area, below]) {
+  const allowed = ["platform/.+", "seed/.+", "events", ...below].join("|");
+  const always = [
+    otherWorkspace,
+    farClimb,
+    foreignRepository,
+    {
+      regex: `^#(?!(${allowed})$)`,
+      message: `${area} imports only #platform/… and the public files of: ${below.join(", ") || "no area"}.`,
+    },
+  ];
+  const kinds = [
+    ["*.ts", []],
+    [layer("controller", "Controller"), [anyRepository]],
+    [layer("service", "Service"), [controller]],
+    [layer("repository", "Repository"), [controller, service]],
+  ];
+  // A relative path must not climb out of the area, so each depth has its own limit.
+  return [0, 1, 2].flatMap((depth) => {
+    const folder = `backend/src/${area}/${"*/".repeat(depth)}`;
+    const outOfArea = {
+      regex: `^(\\.\\./){${depth + 1}}`,
+      message: "Import another area through its public file, such as #members.",
+    };
+    return kinds.map(([file, bans]) =>
+      banImports([folder + file], [...always, outOfArea, ...bans]),
+    );
+  });
+}
 
 const importDirections = [
-  banImports(["{backend,frontend,staff}/src/**"], [otherWorkspace]),
-  banImports(["contract/src/**"], [otherWorkspace, nodeModule]),
+  banImports(["{frontend,staff}/src/**"], [otherWorkspace, farClimb]),
+  banImports(["contract/src/**"], [otherWorkspace, farClimb, nodeModule]),
   banImports(
     ["frontend/src/**"],
-    [otherWorkspace, axios],
+    [otherWorkspace, farClimb, axios],
     ["frontend/src/api/**"],
   ),
-  banImports(["backend/src/**"], feature),
-  banImports(SANDBOX_USERS, [otherWorkspace, foreignRepository]),
-  banImports(layer("controller", "Controller"), [
-    otherWorkspace,
-    sandbox,
-    anyRepository,
-  ]),
-  banImports(layer("service", "Service"), [...feature, controller]),
-  banImports(layer("repository", "Repository"), [
-    ...feature,
-    controller,
-    service,
-  ]),
+  ...Object.entries(AREAS_BELOW).flatMap(areaRules),
+  {
+    files: ["backend/src/main/*.ts"],
+    ignores: ["backend/src/main/sandbox.ts"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        { name: "#sandbox", message: "Production never loads the sandbox." },
+      ],
+    },
+  },
 ];
 
 const COLOUR = "/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\\()/i";
@@ -165,7 +204,7 @@ export default defineConfig(
   ),
   banSyntax(
     ["backend/src/**"],
-    ["backend/src/{time,sandbox}/**"],
+    ["backend/src/{platform/time,sandbox}/**"],
     "Time is an argument: ask the injected clock.",
     [
       "MemberExpression[object.name=/^Date(Time)?$/][property.name='now']",

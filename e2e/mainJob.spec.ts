@@ -1,6 +1,6 @@
 import { makeGymWithDoor } from "../backend/test/door";
 import { desktop, expect, readQrCode, test } from "./support";
-import { cancelMembership, payWithTestCard } from "./support/billing";
+import { cancelMembership, payWithTestCard } from "./support/membership";
 import { heading, press } from "./support/controls";
 import { chooseGym, fillDetails } from "./support/joining";
 import { kioskLink, typeAtKiosk, verdictOf } from "./support/kiosk";

@@ -1,6 +1,6 @@
-import { memberRoutes } from "@gym/contract/accounts/member";
-import { membershipRoutes } from "@gym/contract/membership/membership";
-import { locationAdminRoutes } from "@gym/contract/staff/locations";
+import { memberRoutes } from "@gym/contract/members/accounts/member";
+import { membershipRoutes } from "@gym/contract/members/membership/membership";
+import { locationAdminRoutes } from "@gym/contract/office/locations";
 import { bookingGym } from "../backend/test/booking";
 import { makeDoor } from "../backend/test/door";
 import { desktop, expect, signIn, snap, test } from "./support";

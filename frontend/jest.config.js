@@ -21,7 +21,11 @@ const project = (platform) => ({
   resolver: "react-native-worklets/jest/resolver",
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
-  moduleNameMapper: { "^@gym/contract/(.*)$": "<rootDir>/../contract/src/$1" },
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/src/$1",
+    "^@test/(.*)$": "<rootDir>/test/$1",
+    "^@gym/contract/(.*)$": "<rootDir>/../contract/src/$1",
+  },
   // The app's own code goes through the React Compiler, as it does in a build.
   transform: {
     "/frontend/src/(?!.*\\.test\\.).*\\.tsx?$": [

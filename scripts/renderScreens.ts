@@ -1,6 +1,6 @@
 // Photographs five screens of the app on the demo chain, for the README: docs/images/app.webp.
 // Usage: npm run screens
-import { locationRoutes } from "@gym/contract/locations/search";
+import { locationRoutes } from "@gym/contract/door/search";
 import { chromium, type Page } from "@playwright/test";
 import sharp from "sharp";
 import { signIn } from "../e2e/support/signIn";

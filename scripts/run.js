@@ -109,7 +109,7 @@ const commands = {
   e2e: (args) => typescript("scripts/e2e.ts", args),
   bench: (args) => typescript("bench/run.ts", args),
   backtest: (args) =>
-    typescript("backend/src/forecast/backtest.ts", args, {
+    typescript("backend/src/door/forecast/backtest.ts", args, {
       cwd: process.env.INIT_CWD,
     }),
   "check-package": (args) => typescript("scripts/checkPackage.ts", args),

@@ -9,6 +9,7 @@ export default defineConfig(({ mode }) => {
     root: `src/${source}`,
     base: `/${address}/`,
     plugins: [react()],
+    resolve: { tsconfigPaths: true },
     build: { outDir: `../../dist/${address}`, emptyOutDir: true },
   };
 });

@@ -1,4 +1,4 @@
-import { authRoutes } from "@gym/contract/accounts/auth";
+import { authRoutes } from "@gym/contract/members/accounts/auth";
 import { sandboxRoutes } from "@gym/contract/sandbox/controls";
 import { randomInt, randomUUID } from "node:crypto";
 import type { TestClient } from "./client";

@@ -1,9 +1,9 @@
 import { bookingRoutes } from "@gym/contract/booking/bookings";
 import { slotRoutes } from "@gym/contract/booking/slots";
-import type { BookableType } from "@gym/contract/locations/location";
-import { inboxRoutes } from "@gym/contract/notices/inbox";
-import type { NewLocation } from "@gym/contract/staff/locations";
-import { addDays, localDayAt } from "../src/time/localDay";
+import type { BookableType } from "@gym/contract/gyms/location";
+import { inboxRoutes } from "@gym/contract/members/inbox";
+import type { NewLocation } from "@gym/contract/office/locations";
+import { addDays, localDayAt } from "#platform/time/localDay";
 import type { Bearer, TestClient } from "./client";
 
 /** A gym with one booth of each kind given, and short ways to book there. Days count from today in Tokyo. */

@@ -1,23 +1,23 @@
-import { SERVER_TIME_HEADER } from "@gym/contract/core/durations";
-import { errorBodySchema, type ErrorBody } from "@gym/contract/core/errors";
+import { SERVER_TIME_HEADER } from "@gym/contract/platform/durations";
+import { errorBodySchema, type ErrorBody } from "@gym/contract/platform/errors";
 import {
   routeUrl,
   type Route,
   type RouteRequest,
   type RouteResponse,
-} from "@gym/contract/core/route";
-import { serviceRoutes } from "@gym/contract/core/service";
-import { authRoutes } from "@gym/contract/accounts/auth";
-import type { BookableType } from "@gym/contract/locations/location";
-import { everyDay } from "@gym/contract/locations/openHours";
+} from "@gym/contract/platform/route";
+import { serviceRoutes } from "@gym/contract/platform/service";
+import { authRoutes } from "@gym/contract/members/accounts/auth";
+import type { BookableType } from "@gym/contract/gyms/location";
+import { everyDay } from "@gym/contract/gyms/openHours";
 import { sandboxRoutes, type TestMember } from "@gym/contract/sandbox/controls";
-import { gateAdminRoutes } from "@gym/contract/staff/gates";
+import { gateAdminRoutes } from "@gym/contract/office/gates";
 import {
   locationAdminRoutes,
   type NewFacility,
   type NewLocation,
-} from "@gym/contract/staff/locations";
-import { staffSignInRoutes } from "@gym/contract/staff/signIn";
+} from "@gym/contract/office/locations";
+import { staffSignInRoutes } from "@gym/contract/office/signIn";
 import assert from "node:assert/strict";
 
 export const ADMIN = {

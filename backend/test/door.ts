@@ -1,8 +1,8 @@
-import { crowdingRoutes } from "@gym/contract/crowding/live";
-import { gateRoutes, type Direction } from "@gym/contract/entry/scan";
-import { entryRoutes } from "@gym/contract/entry/visit";
-import { gateAdminRoutes } from "@gym/contract/staff/gates";
-import type { NewLocation } from "@gym/contract/staff/locations";
+import { crowdingRoutes } from "@gym/contract/door/crowding/live";
+import { gateRoutes, type Direction } from "@gym/contract/door/entry/scan";
+import { entryRoutes } from "@gym/contract/door/entry/visit";
+import { gateAdminRoutes } from "@gym/contract/office/gates";
+import type { NewLocation } from "@gym/contract/office/locations";
 import type { Bearer, TestClient } from "./client";
 
 export const codeOf = async (client: TestClient, member: Bearer) =>

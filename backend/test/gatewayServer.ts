@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { createServer, type IncomingMessage } from "node:http";
 import type { AddressInfo } from "node:net";
 import { text } from "node:stream/consumers";
-import { signatureOf } from "../src/providers/signedEndpoint";
+import { signatureOf } from "#platform/providers/signedEndpoint";
 
 const SECRET = "a gateway secret of 32 characters or more";
 
@@ -27,7 +27,7 @@ function signal() {
   return { fire, fired };
 }
 
-/** A payment gateway on loopback that speaks the protocol of docs/payments.md, and misbehaves on request. */
+/** A payment gateway on loopback that speaks the protocol of docs/members/payments.md, and misbehaves on request. */
 export async function startGatewayServer() {
   const charges = new Map<string, Charge>();
   const declining = new Set<string>();

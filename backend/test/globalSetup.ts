@@ -1,8 +1,8 @@
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { openFoundation } from "../src/app/platform";
-import { readSettings } from "../src/config/settings";
+import { openFoundation } from "#platform/platform";
+import { readSettings } from "#platform/config/settings";
 import { postgresUrl } from "./database";
 
 /** Making an embedded database takes seconds, so it is made once and copied. */

@@ -1,11 +1,11 @@
-import { MINUTE } from "@gym/contract/core/durations";
-import { TEST_CARDS } from "@gym/contract/membership/card";
-import { membershipRoutes } from "@gym/contract/membership/membership";
-import { paymentRoutes } from "@gym/contract/membership/payments";
+import { MINUTE } from "@gym/contract/platform/durations";
+import { TEST_CARDS } from "@gym/contract/members/membership/card";
+import { membershipRoutes } from "@gym/contract/members/membership/membership";
+import { paymentRoutes } from "@gym/contract/members/membership/payments";
 import {
   sandboxBillingRoutes,
   type BillingOutcome,
-} from "@gym/contract/sandbox/billing";
+} from "@gym/contract/sandbox/gateway";
 import type { TestClient } from "./client";
 
 export interface Payer {

@@ -1,7 +1,7 @@
 import { afterAll } from "vitest";
-import { readSettings, type Environment } from "../src/config/settings";
-import { assembleSandbox } from "../src/sandbox/sandbox";
-import { after } from "../src/time/clock";
+import { readSettings, type Environment } from "#platform/config/settings";
+import { assembleSandbox } from "#main/sandbox";
+import { after } from "#platform/time/clock";
 import { ADMIN, TestClient } from "./client";
 import { scratchStorage } from "./storage";
 

@@ -1,13 +1,13 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { packagePath } from "../src/config/paths";
-import type { Environment } from "../src/config/settings";
+import { packagePath } from "#platform/paths";
+import type { Environment } from "#platform/config/settings";
 import { TestClient } from "./client";
 
 const FROM_SOURCE = [
   "--import",
   import.meta.resolve("tsx"),
-  packagePath("backend/src/cli.ts"),
+  packagePath("backend/src/main/cli.ts"),
 ];
 const FROM_BUNDLE = [packagePath("backend/dist/server/cli.js")];
 const MOST_OUTPUT_KEPT = 2_000_000;

@@ -1,5 +1,5 @@
-import { staffAccountRoutes } from "@gym/contract/staff/accounts";
-import { staffSignInRoutes, type StaffRole } from "@gym/contract/staff/signIn";
+import { staffAccountRoutes } from "@gym/contract/office/accounts";
+import { staffSignInRoutes, type StaffRole } from "@gym/contract/office/signIn";
 import { randomUUID } from "node:crypto";
 import type { TestClient } from "./client";
 

@@ -1,12 +1,12 @@
 import { readFile } from "node:fs/promises";
 import { bookingRoutes } from "@gym/contract/booking/bookings";
-import { BOOKABLE_TYPES } from "@gym/contract/locations/location";
-import { everyDay } from "@gym/contract/locations/openHours";
-import { locationAdminRoutes } from "@gym/contract/staff/locations";
+import { BOOKABLE_TYPES } from "@gym/contract/gyms/location";
+import { everyDay } from "@gym/contract/gyms/openHours";
+import { locationAdminRoutes } from "@gym/contract/office/locations";
 import type { Page } from "@playwright/test";
-import { bookingGym, bookingsOf } from "../backend/test/booking";
-import { expect, expectAccessible, signIn, snap, test } from "./support";
-import { button, press } from "./support/controls";
+import { bookingGym, bookingsOf } from "../../backend/test/booking";
+import { expect, expectAccessible, signIn, snap, test } from "../support";
+import { button, press } from "../support/controls";
 
 const DAYTIME = everyDay({ open: "09:00", close: "22:00" });
 

@@ -1,7 +1,7 @@
 import { chromium, type Page } from "@playwright/test";
-import type { TestClient } from "../backend/test/client";
-import { makeGymWithDoor } from "../backend/test/door";
-import { chromiumOptions } from "../scripts/lib/chromium";
+import type { TestClient } from "../../backend/test/client";
+import { makeGymWithDoor } from "../../backend/test/door";
+import { chromiumOptions } from "../../scripts/lib/chromium";
 import {
   desktop,
   expect,
@@ -11,14 +11,14 @@ import {
   snap,
   test,
   visibleQrCode,
-} from "./support";
-import { button, heading } from "./support/controls";
+} from "../support";
+import { button, heading } from "../support/controls";
 import {
   fakeCameraFlags,
   filmScreen,
   kioskLink,
   verdictOf,
-} from "./support/kiosk";
+} from "../support/kiosk";
 
 async function openEntryQr(page: Page, api: TestClient, gymName: string) {
   const door = await makeGymWithDoor(api, { name: gymName });

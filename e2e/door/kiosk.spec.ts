@@ -1,7 +1,7 @@
-import { gateAdminRoutes } from "@gym/contract/staff/gates";
-import { codeOf, makeGymWithDoor } from "../backend/test/door";
-import { desktop, expect, expectAccessible, snap, test } from "./support";
-import { kioskLink, typeAtKiosk, verdictOf } from "./support/kiosk";
+import { gateAdminRoutes } from "@gym/contract/office/gates";
+import { codeOf, makeGymWithDoor } from "../../backend/test/door";
+import { desktop, expect, expectAccessible, snap, test } from "../support";
+import { kioskLink, typeAtKiosk, verdictOf } from "../support/kiosk";
 
 test.use(desktop);
 

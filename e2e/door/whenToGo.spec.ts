@@ -1,5 +1,5 @@
-import { locationRoutes } from "@gym/contract/locations/search";
-import { expect, expectAccessible, signIn, snap, test } from "./support";
+import { locationRoutes } from "@gym/contract/door/search";
+import { expect, expectAccessible, signIn, snap, test } from "../support";
 
 test.use({ ownServer: { DEMO_DATA: "on" } });
 

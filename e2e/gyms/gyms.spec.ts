@@ -1,6 +1,6 @@
-import { everyDay } from "@gym/contract/locations/openHours";
-import { makeDoor } from "../backend/test/door";
-import { expect, expectAccessible, signIn, snap, test } from "./support";
+import { everyDay } from "@gym/contract/gyms/openHours";
+import { makeDoor } from "../../backend/test/door";
+import { expect, expectAccessible, signIn, snap, test } from "../support";
 
 const row = (page, name) => page.getByRole("button", { name });
 const crowding = (scope, level) =>

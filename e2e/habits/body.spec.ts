@@ -1,10 +1,10 @@
-import { bodyMetricRoutes } from "@gym/contract/body/bodyMetric";
-import { stepRoutes } from "@gym/contract/body/steps";
-import { DAY } from "@gym/contract/core/durations";
+import { bodyMetricRoutes } from "@gym/contract/habits/body/bodyMetric";
+import { stepRoutes } from "@gym/contract/habits/body/steps";
+import { DAY } from "@gym/contract/platform/durations";
 import { randomUUID } from "node:crypto";
-import { localDayAt } from "../backend/src/time/localDay";
-import { expect, expectAccessible, signIn, snap, test } from "./support";
-import { button } from "./support/controls";
+import { localDayAt } from "../../backend/src/platform/time/localDay";
+import { expect, expectAccessible, signIn, snap, test } from "../support";
+import { button } from "../support/controls";
 
 test("acceptance check 7: without step access, Body shows the Enable card and manual entry works", async ({
   page,

@@ -1,10 +1,10 @@
-import { mealRoutes } from "@gym/contract/meals/meal";
+import { mealRoutes } from "@gym/contract/habits/meals/meal";
 import type { Page } from "@playwright/test";
 import { existsSync, readFileSync } from "node:fs";
-import { packagePath } from "../backend/src/config/paths";
-import { emptyTablePicture, orangesPicture } from "../backend/test/photos";
-import { expect, expectAccessible, signIn, snap, test } from "./support";
-import { button } from "./support/controls";
+import { packagePath } from "../../backend/src/platform/paths";
+import { emptyTablePicture, orangesPicture } from "../../backend/test/photos";
+import { expect, expectAccessible, signIn, snap, test } from "../support";
+import { button } from "../support/controls";
 
 const MEALS = "/app/log?panel=meals";
 // The first photo waits for the detector to load.

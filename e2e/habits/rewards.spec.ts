@@ -1,12 +1,12 @@
-import { rewardRoutes } from "@gym/contract/rewards/rewards";
+import { rewardRoutes } from "@gym/contract/habits/rewards/rewards";
 import {
   challengeAdminRoutes,
   prizeAdminRoutes,
-} from "@gym/contract/staff/rewards";
-import { workoutRoutes } from "@gym/contract/training/workout";
+} from "@gym/contract/office/rewards";
+import { workoutRoutes } from "@gym/contract/habits/workout";
 import { randomUUID } from "node:crypto";
-import { makeGymWithDoor } from "../backend/test/door";
-import { expect, expectAccessible, signIn, snap, test } from "./support";
+import { makeGymWithDoor } from "../../backend/test/door";
+import { expect, expectAccessible, signIn, snap, test } from "../support";
 
 test("acceptance check 9: after today's roll the button is disabled", async ({
   page,

@@ -1,10 +1,10 @@
-import { reminderRoutes } from "@gym/contract/reminders/reminders";
-import { workoutRoutes } from "@gym/contract/training/workout";
+import { reminderRoutes } from "@gym/contract/habits/reminders";
+import { workoutRoutes } from "@gym/contract/habits/workout";
 import type { Page } from "@playwright/test";
 import { randomUUID } from "node:crypto";
-import { expect, expectAccessible, signIn, snap, test } from "./support";
-import { button } from "./support/controls";
-import { dayInTokyo } from "./support/days";
+import { expect, expectAccessible, signIn, snap, test } from "../support";
+import { button } from "../support/controls";
+import { dayInTokyo } from "../support/days";
 
 const figure = (page: Page, name: string) =>
   page.getByRole("textbox", { name });

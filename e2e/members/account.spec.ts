@@ -1,15 +1,15 @@
-import { authRoutes } from "@gym/contract/accounts/auth";
-import { memberRoutes } from "@gym/contract/accounts/member";
+import { authRoutes } from "@gym/contract/members/accounts/auth";
+import { memberRoutes } from "@gym/contract/members/accounts/member";
 import { readFile } from "node:fs/promises";
 import {
   codeSentTo,
   freshEmail,
   freshPhone,
   signUpByEmail,
-} from "../backend/test/accounts";
-import { billingOf, testCardToken } from "../backend/test/billing";
-import { expect, expectAccessible, signIn, snap, test } from "./support";
-import { field, heading, press } from "./support/controls";
+} from "../../backend/test/accounts";
+import { billingOf, testCardToken } from "../../backend/test/membership";
+import { expect, expectAccessible, signIn, snap, test } from "../support";
+import { field, heading, press } from "../support/controls";
 
 const homeTab = (page) => page.getByRole("tab", { name: "Home" });
 

@@ -1,5 +1,5 @@
-import { billingOf } from "../backend/test/billing";
-import { expect, expectAccessible, signIn, snap, test } from "./support";
+import { billingOf } from "../../backend/test/membership";
+import { expect, expectAccessible, signIn, snap, test } from "../support";
 
 test("a notice waits in the inbox until it is read, and opens its subject", async ({
   page,

@@ -1,20 +1,20 @@
-import { authRoutes } from "@gym/contract/accounts/auth";
-import { MINUTE } from "@gym/contract/core/durations";
+import { authRoutes } from "@gym/contract/members/accounts/auth";
+import { MINUTE } from "@gym/contract/platform/durations";
 import {
   codeSentTo,
   freshPhone,
   signUpByEmail,
-} from "../backend/test/accounts";
-import { billingOf } from "../backend/test/billing";
-import { bookingGym, bookingsOf } from "../backend/test/booking";
-import { expect, expectAccessible, signIn, snap, test } from "./support";
-import { field, heading, press } from "./support/controls";
+} from "../../backend/test/accounts";
+import { billingOf } from "../../backend/test/membership";
+import { bookingGym, bookingsOf } from "../../backend/test/booking";
+import { expect, expectAccessible, signIn, snap, test } from "../support";
+import { field, heading, press } from "../support/controls";
 import {
   chooseGym,
   fillDetails,
   fillPerson,
   typeCardAndJoin,
-} from "./support/joining";
+} from "../support/joining";
 
 const gymStep = (page) => heading(page, "Which gym is closest?");
 const paymentStep = (page) =>

@@ -1,12 +1,12 @@
-import { memberRoutes } from "@gym/contract/accounts/member";
-import { DAY } from "@gym/contract/core/durations";
-import { TEST_CARDS } from "@gym/contract/membership/card";
+import { memberRoutes } from "@gym/contract/members/accounts/member";
+import { DAY } from "@gym/contract/platform/durations";
+import { TEST_CARDS } from "@gym/contract/members/membership/card";
 import type { Page } from "@playwright/test";
-import { signUpByEmail } from "../backend/test/accounts";
-import { billingOf } from "../backend/test/billing";
-import { bookingGym, bookingsOf } from "../backend/test/booking";
-import type { TestClient } from "../backend/test/client";
-import { makeGymWithDoor } from "../backend/test/door";
+import { signUpByEmail } from "../../backend/test/accounts";
+import { billingOf } from "../../backend/test/membership";
+import { bookingGym, bookingsOf } from "../../backend/test/booking";
+import type { TestClient } from "../../backend/test/client";
+import { makeGymWithDoor } from "../../backend/test/door";
 import {
   expect,
   expectAccessible,
@@ -15,13 +15,13 @@ import {
   snap,
   test,
   visibleQrCode,
-} from "./support";
+} from "../support";
 import {
   cancelMembership,
   payButton,
   payWithTestCard,
-} from "./support/billing";
-import { button, press } from "./support/controls";
+} from "../support/membership";
+import { button, press } from "../support/controls";
 
 const field = (page: Page, name: string) => page.getByRole("textbox", { name });
 

@@ -1,13 +1,13 @@
-import { catalogueRoutes } from "@gym/contract/training/catalogue";
-import { rewardRoutes } from "@gym/contract/rewards/rewards";
+import { catalogueRoutes } from "@gym/contract/habits/catalogue";
+import { rewardRoutes } from "@gym/contract/habits/rewards/rewards";
 import {
   challengeAdminRoutes,
   prizeAdminRoutes,
-} from "@gym/contract/staff/rewards";
-import { makeGymWithDoor } from "../backend/test/door";
-import { desktop, expect, expectAccessible, snap, test } from "./support";
-import { press } from "./support/controls";
-import { choose, fillIn, openOffice, panel } from "./support/office";
+} from "@gym/contract/office/rewards";
+import { makeGymWithDoor } from "../../backend/test/door";
+import { desktop, expect, expectAccessible, snap, test } from "../support";
+import { press } from "../support/controls";
+import { choose, fillIn, openOffice, panel } from "../support/office";
 
 // The catalogue is the whole chain's, so other tests must not see these changes.
 test.use({ ...desktop, ownServer: {} });
@@ -37,7 +37,7 @@ test("staff add a machine with its video and use it in a program", async ({
     page.getByText("This is not a complete MP4 video."),
   ).toBeVisible();
   await picker.setInputFiles(
-    new URL("../backend/assets/clips/bike.mp4", import.meta.url).pathname,
+    new URL("../../backend/assets/clips/bike.mp4", import.meta.url).pathname,
   );
   await page.getByLabel("How-to video").waitFor();
   await snap(page, "office-machine");

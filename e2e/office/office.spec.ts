@@ -1,12 +1,12 @@
 import { readFile } from "node:fs/promises";
-import { bookingAdminRoutes } from "@gym/contract/staff/bookings";
-import { locationAdminRoutes } from "@gym/contract/staff/locations";
-import { overviewRoutes } from "@gym/contract/staff/overview";
-import { addDays, localDayAt } from "../backend/src/time/localDay";
-import { billingOf } from "../backend/test/billing";
-import { bookingGym, bookingsOf } from "../backend/test/booking";
-import { makeDoor } from "../backend/test/door";
-import { makeStaff } from "../backend/test/staff";
+import { bookingAdminRoutes } from "@gym/contract/office/bookings";
+import { locationAdminRoutes } from "@gym/contract/office/locations";
+import { overviewRoutes } from "@gym/contract/office/overview";
+import { addDays, localDayAt } from "../../backend/src/platform/time/localDay";
+import { billingOf } from "../../backend/test/membership";
+import { bookingGym, bookingsOf } from "../../backend/test/booking";
+import { makeDoor } from "../../backend/test/door";
+import { makeStaff } from "../../backend/test/staff";
 import {
   desktop,
   expect,
@@ -14,9 +14,9 @@ import {
   signIn,
   snap,
   test,
-} from "./support";
-import { press } from "./support/controls";
-import { choose, fillIn, openOffice, panel } from "./support/office";
+} from "../support";
+import { press } from "../support/controls";
+import { choose, fillIn, openOffice, panel } from "../support/office";
 
 test.use(desktop);
 

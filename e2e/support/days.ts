@@ -1,4 +1,4 @@
-import { DAY } from "@gym/contract/core/durations";
+import { DAY } from "@gym/contract/platform/durations";
 
 /** The chain's calendar day, `YYYY-MM-DD`, some days before `now`. */
 export const dayInTokyo = (daysAgo: number, now = Date.now()) =>

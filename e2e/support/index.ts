@@ -5,7 +5,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from "@playwright/test";
-import type { Environment } from "../../backend/src/config/settings";
+import type { Environment } from "../../backend/src/platform/config/settings";
 import type { TestClient } from "../../backend/test/client";
 import { PageProblems } from "./pageProblems";
 import { startSandboxServer, type SandboxServer } from "./sandboxServer";

@@ -1,4 +1,4 @@
-import { TEST_CARDS } from "@gym/contract/membership/card";
+import { TEST_CARDS } from "@gym/contract/members/membership/card";
 import type { Page } from "@playwright/test";
 import { freshEmail } from "../../backend/test/accounts";
 import { field, press } from "./controls";

@@ -1,4 +1,4 @@
-import type { Environment } from "../../backend/src/config/settings";
+import type { Environment } from "../../backend/src/platform/config/settings";
 import { spawnServer } from "../../backend/test/serverProcess";
 import { scratchStorage } from "../../backend/test/storage";
 

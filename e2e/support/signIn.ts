@@ -1,5 +1,5 @@
-import { authRoutes, type SignedIn } from "@gym/contract/accounts/auth";
-import { serviceRoutes } from "@gym/contract/core/service";
+import { authRoutes, type SignedIn } from "@gym/contract/members/accounts/auth";
+import { serviceRoutes } from "@gym/contract/platform/service";
 import type { Page } from "@playwright/test";
 import { TestClient } from "../../backend/test/client";
 

@@ -1,10 +1,10 @@
-import { bodyMetricRoutes } from "@gym/contract/body/bodyMetric";
+import { bodyMetricRoutes } from "@gym/contract/habits/body/bodyMetric";
 import { bookingRoutes } from "@gym/contract/booking/bookings";
-import { DAY } from "@gym/contract/core/durations";
-import { mealRoutes } from "@gym/contract/meals/meal";
-import { paymentRoutes } from "@gym/contract/membership/payments";
-import { catalogueRoutes } from "@gym/contract/training/catalogue";
-import { workoutRoutes } from "@gym/contract/training/workout";
+import { DAY } from "@gym/contract/platform/durations";
+import { mealRoutes } from "@gym/contract/habits/meals/meal";
+import { paymentRoutes } from "@gym/contract/members/membership/payments";
+import { catalogueRoutes } from "@gym/contract/habits/catalogue";
+import { workoutRoutes } from "@gym/contract/habits/workout";
 import { randomUUID } from "node:crypto";
 import type { Bearer, TestClient } from "../../backend/test/client";
 import { dayInTokyo } from "./days";

@@ -1,6 +1,6 @@
 import { act, render, screen } from "@testing-library/react-native";
-import { fakeServer } from "../test/fakeServer";
-import { signInAs } from "../test/render";
+import { fakeServer } from "@test/fakeServer";
+import { signInAs } from "@test/render";
 import { signOut } from "./api/authService";
 import { App } from "./App";
 

@@ -1,4 +1,4 @@
-import { SERVER_TIME_HEADER } from "@gym/contract/core/durations";
+import { SERVER_TIME_HEADER } from "@gym/contract/platform/durations";
 import { AxiosError } from "axios";
 import { httpClient } from "../src/api/httpClient";
 

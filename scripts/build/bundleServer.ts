@@ -14,7 +14,7 @@ export async function bundleServer(outdir: string) {
   });
   await build({
     absWorkingDir: projectRoot,
-    entryPoints: ["backend/src/cli.ts", ...workers],
+    entryPoints: ["backend/src/main/cli.ts", ...workers],
     entryNames: "[name]",
     outdir,
     bundle: true,

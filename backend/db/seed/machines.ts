@@ -1,5 +1,5 @@
-import type { Wording } from "@gym/contract/core/language";
-import type { Muscle, Place } from "@gym/contract/training/catalogue";
+import type { Wording } from "@gym/contract/platform/language";
+import type { Muscle, Place } from "@gym/contract/habits/catalogue";
 
 interface MachineSeed {
   name: Wording;

@@ -1,4 +1,4 @@
-import type { ProgramFields } from "@gym/contract/staff/catalogue";
+import type { ProgramFields } from "@gym/contract/office/catalogue";
 import type { MACHINE_SEEDS } from "./machines";
 
 type ItemSeed = [

@@ -1,4 +1,7 @@
-import type { ChallengeFields, PrizeFields } from "@gym/contract/staff/rewards";
+import type {
+  ChallengeFields,
+  PrizeFields,
+} from "@gym/contract/office/rewards";
 
 export const CHALLENGE_SEEDS: ChallengeFields[] = [
   {

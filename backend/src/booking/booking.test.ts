@@ -1,7 +1,7 @@
 import { bookingRoutes } from "@gym/contract/booking/bookings";
 import { slotRoutes } from "@gym/contract/booking/slots";
-import { everyDay } from "@gym/contract/locations/openHours";
-import { locationAdminRoutes } from "@gym/contract/staff/locations";
+import { everyDay } from "@gym/contract/gyms/openHours";
+import { locationAdminRoutes } from "@gym/contract/office/locations";
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import {
@@ -10,8 +10,8 @@ import {
   cancelBooking,
   outcomeOf,
   tally,
-} from "../../test/booking";
-import { useTestServer } from "../../test/server";
+} from "#test/booking";
+import { useTestServer } from "#test/server";
 
 const { client } = await useTestServer();
 // A Monday, five days before Berlin's clocks go forward.

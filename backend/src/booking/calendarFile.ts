@@ -1,7 +1,7 @@
 import type { Booking } from "@gym/contract/booking/bookings";
-import type { Language } from "@gym/contract/core/language";
-import { FACILITY_NAMES } from "@gym/contract/locations/facilityNames";
-import type { GymLocation } from "@gym/contract/locations/location";
+import type { Language } from "@gym/contract/platform/language";
+import { FACILITY_NAMES } from "@gym/contract/gyms/facilityNames";
+import type { GymLocation } from "@gym/contract/gyms/location";
 import ical, { ICalEventStatus } from "ical-generator";
 
 // The library escapes line feeds, but a lone carriage return also ends a line for some readers.

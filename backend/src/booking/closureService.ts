@@ -1,15 +1,18 @@
 import { nearestSlots } from "@gym/contract/booking/slotTimes";
-import type { GymLocation } from "@gym/contract/locations/location";
-import type { NewOutage, Outage } from "@gym/contract/staff/bookings";
-import { locationAdminErrors } from "@gym/contract/staff/locations";
+import type { GymLocation } from "@gym/contract/gyms/location";
+import type { NewOutage, Outage } from "@gym/contract/office/bookings";
+import { locationAdminErrors } from "@gym/contract/office/locations";
 import { randomUUID } from "node:crypto";
-import type { Platform } from "../app/platform";
-import type { Db } from "../db/tables";
-import { ApiError, found, invalidField } from "../http/apiError";
-import type { LocationDirectory } from "../locations/directoryService";
-import { openStateAt } from "../locations/openingHours";
-import type { EditOptions, LocationService } from "../locations/service";
-import type { NoticeService } from "../notices/service";
+import type { Platform } from "#platform/platform";
+import type { Db } from "#platform/db/tables";
+import { ApiError, found, invalidField } from "#platform/http/apiError";
+import {
+  openStateAt,
+  type EditOptions,
+  type LocationDirectory,
+  type LocationService,
+} from "#gyms";
+import type { NoticeService } from "#members";
 import type { BookingRow } from "./fragments";
 import { boothsOf, freeSlots, overlaps } from "./grid";
 import * as outageRepository from "./outageRepository";
@@ -57,11 +60,14 @@ export class ClosureService {
     waits: WaitService,
     private readonly notices: NoticeService,
   ) {
-    locations.editing.listen(async (tx, gym, options) => {
-      const cancelled = await this.cancelHit(tx, gym, options);
-      await waits.serveLine(tx, gym.id);
-      await this.tell(tx, gym, cancelled);
-    });
+    platform.events.gymEditing.listen(
+      "booking/closureService",
+      async (tx, gym, options) => {
+        const cancelled = await this.cancelHit(tx, gym, options);
+        await waits.serveLine(tx, gym.id);
+        await this.tell(tx, gym, cancelled);
+      },
+    );
   }
 
   async outages(locationId: string): Promise<Outage[]> {

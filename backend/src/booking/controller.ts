@@ -1,12 +1,12 @@
 import { bookingRoutes } from "@gym/contract/booking/bookings";
 import { slotRoutes } from "@gym/contract/booking/slots";
-import { wholePage } from "@gym/contract/core/paging";
-import { bookingAdminRoutes } from "@gym/contract/staff/bookings";
-import type { Services } from "../app/services";
-import type { Api } from "../http/api";
-import { languageOf } from "../http/language";
+import { wholePage } from "@gym/contract/platform/paging";
+import { bookingAdminRoutes } from "@gym/contract/office/bookings";
+import type { BookingArea } from "./wiring";
+import type { Api } from "#platform/http/api";
+import { languageOf } from "#platform/http/language";
 
-function slotController(api: Api, { slots, slotFinder }: Services): void {
+function slotController(api: Api, { slots, slotFinder }: BookingArea): void {
   api.handle(slotRoutes.facilitySlots, ({ params, query }) =>
     slots.ofFacility(params.id, query.date).then(wholePage),
   );
@@ -24,7 +24,7 @@ function slotController(api: Api, { slots, slotFinder }: Services): void {
   );
 }
 
-function memberController(api: Api, { bookings, waits }: Services): void {
+function memberController(api: Api, { bookings, waits }: BookingArea): void {
   api.handle(bookingRoutes.book, async ({ memberId, body, reply }) => {
     const { booking, isNew } = await bookings.book(memberId, body);
     if (!isNew) reply.code(200);
@@ -61,7 +61,7 @@ function memberController(api: Api, { bookings, waits }: Services): void {
   );
 }
 
-function adminController(api: Api, { bookings, closures }: Services): void {
+function adminController(api: Api, { bookings, closures }: BookingArea): void {
   api.handle(bookingAdminRoutes.daySheet, ({ params, query }) =>
     bookings.daySheet(params.id, query.date).then(wholePage),
   );
@@ -76,7 +76,7 @@ function adminController(api: Api, { bookings, closures }: Services): void {
   );
 }
 
-export function bookingController(api: Api, services: Services): void {
+export function bookingController(api: Api, services: BookingArea): void {
   slotController(api, services);
   memberController(api, services);
   adminController(api, services);

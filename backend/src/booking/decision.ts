@@ -1,20 +1,20 @@
 import type { Booking } from "@gym/contract/booking/bookings";
 import { bookingErrors } from "@gym/contract/booking/errors";
 import { limitOn } from "@gym/contract/booking/limits";
-import type { ErrorKind } from "@gym/contract/core/errors";
+import type { ErrorKind } from "@gym/contract/platform/errors";
 import type {
   BookableType,
   Facility,
   FacilityType,
-} from "@gym/contract/locations/location";
+} from "@gym/contract/gyms/location";
 import {
   grantsAccess,
   standingErrors,
   stateAt,
   type Standing,
-} from "@gym/contract/membership/state";
-import { openSpansOn } from "../locations/openingHours";
-import { localDayAt } from "../time/localDay";
+} from "@gym/contract/members/membership/state";
+import { openSpansOn } from "#gyms";
+import { localDayAt } from "#platform/time/localDay";
 import {
   boothState,
   gridOf,

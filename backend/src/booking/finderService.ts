@@ -4,12 +4,15 @@ import type {
   SlotTime,
 } from "@gym/contract/booking/slots";
 import { startsBetween } from "@gym/contract/booking/slotTimes";
-import type { GymLocation } from "@gym/contract/locations/location";
-import type { ForecastService } from "../forecast/forecastService";
-import { GymIndex, type NearbyGym } from "../gymSearch/gymIndex";
-import type { GymSearchService } from "../gymSearch/service";
-import { found } from "../http/apiError";
-import type { LocationDirectory } from "../locations/directoryService";
+import type { GymLocation } from "@gym/contract/gyms/location";
+import {
+  GymIndex,
+  type ForecastService,
+  type GymSearchService,
+  type NearbyGym,
+} from "#door";
+import { found } from "#platform/http/apiError";
+import type { LocationDirectory } from "#gyms";
 import { boothsOf, freeSlots, timeOf } from "./grid";
 import type { SlotService } from "./slotService";
 

@@ -4,9 +4,9 @@ import {
   ARRIVAL_GRACE,
   countsTowardsLimits,
 } from "@gym/contract/booking/limits";
-import { HOUR } from "@gym/contract/core/durations";
-import { LONGEST_VISIT } from "@gym/contract/entry/visit";
-import type { Span } from "../locations/openingHours";
+import { HOUR } from "@gym/contract/platform/durations";
+import { LONGEST_VISIT } from "@gym/contract/door/entry/visit";
+import type { Span } from "#gyms";
 import { LONGEST_SLOT, slotTime } from "./grid";
 
 // Pieces of SQL that several statements share. Each argument is a column or a parameter's mark, such as `$2`, never a value.

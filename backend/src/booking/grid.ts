@@ -1,21 +1,21 @@
 import type { Slot, SlotTime } from "@gym/contract/booking/slots";
-import { MINUTE } from "@gym/contract/core/durations";
+import { MINUTE } from "@gym/contract/platform/durations";
 import {
   SLOT_MINUTES,
   type Facility,
   type FacilityType,
   type GymLocation,
-} from "@gym/contract/locations/location";
+} from "@gym/contract/gyms/location";
 import { LRUCache } from "lru-cache";
 import { DateTime } from "luxon";
-import { openSpansOn, type Span } from "../locations/openingHours";
+import { openSpansOn, type Span } from "#gyms";
 import {
   addDays,
   localDay,
   localDayAt,
   utcOffsetMinutes,
   type LocalDay,
-} from "../time/localDay";
+} from "#platform/time/localDay";
 
 export const LONGEST_SLOT = Math.max(...SLOT_MINUTES) * MINUTE;
 

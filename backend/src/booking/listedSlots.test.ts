@@ -1,10 +1,10 @@
-import { DAY, MINUTE } from "@gym/contract/core/durations";
-import { SLOT_MINUTES } from "@gym/contract/locations/location";
-import { WEEKDAYS } from "@gym/contract/locations/openHours";
+import { DAY, MINUTE } from "@gym/contract/platform/durations";
+import { SLOT_MINUTES } from "@gym/contract/gyms/location";
+import { WEEKDAYS } from "@gym/contract/gyms/openHours";
 import fc from "fast-check";
 import { expect, it } from "vitest";
-import { useTestServer } from "../../test/server";
-import { addDays, localDay } from "../time/localDay";
+import { useTestServer } from "#test/server";
+import { addDays, localDay } from "#platform/time/localDay";
 import { decide } from "./decision";
 import { slotsOn } from "./grid";
 

@@ -1,5 +1,5 @@
 import type { Insertable } from "kysely";
-import type { Db, Tables } from "../db/tables";
+import type { Db, Tables } from "#platform/db/tables";
 
 export function outagesAt(db: Db, locationId: string, now: Date) {
   return db

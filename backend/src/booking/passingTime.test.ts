@@ -1,16 +1,16 @@
-import { privacyRoutes } from "@gym/contract/accounts/privacy";
-import { DAY, HOUR, MINUTE } from "@gym/contract/core/durations";
+import { privacyRoutes } from "@gym/contract/members/accounts/privacy";
+import { DAY, HOUR, MINUTE } from "@gym/contract/platform/durations";
 import { describe, expect, it } from "vitest";
-import { billingOf } from "../../test/billing";
+import { billingOf } from "#test/membership";
 import {
   bookingGym,
   bookingNotices,
   bookingsOf,
   cancelBooking,
   outcomeOf,
-} from "../../test/booking";
-import { makeDoor } from "../../test/door";
-import { useTestServer } from "../../test/server";
+} from "#test/booking";
+import { makeDoor } from "#test/door";
+import { useTestServer } from "#test/server";
 
 const { client, server, db } = await useTestServer();
 await client.moveClock("2041-03-25T09:10:00+09:00");

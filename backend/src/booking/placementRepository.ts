@@ -1,8 +1,8 @@
-import type { Standing } from "@gym/contract/membership/state";
+import type { Standing } from "@gym/contract/members/membership/state";
 import { sql } from "kysely";
-import { batched } from "../db/batched";
-import { prepared } from "../db/prepared";
-import type { Db } from "../db/tables";
+import { batched } from "#platform/db/batched";
+import { prepared } from "#platform/db/prepared";
+import type { Db } from "#platform/db/tables";
 import {
   busySpans,
   recentBookings,

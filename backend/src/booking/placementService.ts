@@ -1,10 +1,10 @@
 import type { Booking } from "@gym/contract/booking/bookings";
-import { commonErrors } from "@gym/contract/core/errors";
-import type { BookableType } from "@gym/contract/locations/location";
-import type { Platform } from "../app/platform";
-import type { Db } from "../db/tables";
-import { ApiError, found } from "../http/apiError";
-import type { LocationDirectory } from "../locations/directoryService";
+import { commonErrors } from "@gym/contract/platform/errors";
+import type { BookableType } from "@gym/contract/gyms/location";
+import type { Platform } from "#platform/platform";
+import type { Db } from "#platform/db/tables";
+import { ApiError, found } from "#platform/http/apiError";
+import type { LocationDirectory } from "#gyms";
 import { decide, type Refusal, type Situation, type Wish } from "./decision";
 import { toCounted } from "./fragments";
 import { boothsOf } from "./grid";

@@ -1,18 +1,13 @@
 import { bookingRoutes } from "@gym/contract/booking/bookings";
-import { DAY } from "@gym/contract/core/durations";
-import { locationAdminRoutes } from "@gym/contract/staff/locations";
+import { DAY } from "@gym/contract/platform/durations";
+import { locationAdminRoutes } from "@gym/contract/office/locations";
 import { sql } from "kysely";
 import { afterAll, describe, expect, it } from "vitest";
-import { billingOf } from "../../test/billing";
-import {
-  bookingGym,
-  bookingsOf,
-  cancelBooking,
-  tally,
-} from "../../test/booking";
-import { postgresUrl, runSql } from "../../test/database";
-import { startTestServer } from "../../test/server";
-import { spawnServer } from "../../test/serverProcess";
+import { billingOf } from "#test/membership";
+import { bookingGym, bookingsOf, cancelBooking, tally } from "#test/booking";
+import { postgresUrl, runSql } from "#test/database";
+import { startTestServer } from "#test/server";
+import { spawnServer } from "#test/serverProcess";
 import pg from "pg";
 
 describe.runIf(postgresUrl)("races between two server processes", async () => {
@@ -143,11 +138,14 @@ describe.runIf(postgresUrl)("races between two server processes", async () => {
     const gym = await bookingGym(client);
     const member = await client.makeMember();
     let booking;
-    server.services.locations.editing.listen(async (_tx, { id }) => {
-      if (id !== gym.id) return;
-      booking = gym.book(member, gym.at(1, "10:00"), "golf", second.client);
-      await untilBlocked(1);
-    });
+    server.platform.events.gymEditing.listen(
+      "booking/closureService",
+      async (_tx, { id }) => {
+        if (id !== gym.id) return;
+        booking = gym.book(member, gym.at(1, "10:00"), "golf", second.client);
+        await untilBlocked(1);
+      },
+    );
     await close(gym);
     expect(tally([await booking])).toEqual({ gym_closed: 1 });
   });

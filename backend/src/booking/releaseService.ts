@@ -1,10 +1,10 @@
 import type { CancelCause } from "@gym/contract/booking/bookings";
 import { outlastsMembership } from "@gym/contract/booking/limits";
-import type { Platform } from "../app/platform";
-import type { Db } from "../db/tables";
-import type { Sweep } from "../jobs/sweeper";
-import type { MembershipService, StandingChange } from "../membership/service";
-import type { NoticeService } from "../notices/service";
+import type { Platform } from "#platform/platform";
+import type { Db } from "#platform/db/tables";
+import type { Sweep } from "#platform/jobs/sweeper";
+import type { MembershipChange } from "#events";
+import type { NoticeService } from "#members";
 import { toBooking, type BookingRow } from "./fragments";
 import { holdGyms, lockMember } from "./placementRepository";
 import * as repository from "./repository";
@@ -31,9 +31,11 @@ export class ReleaseService {
     private readonly slots: SlotService,
     private readonly waits: WaitService,
     private readonly notices: NoticeService,
-    memberships: MembershipService,
   ) {
-    memberships.changing.listen((tx, change) => this.follow(tx, change));
+    platform.events.membershipChanged.listen(
+      "booking/releaseService",
+      (tx, change) => this.follow(tx, change),
+    );
   }
 
   /** Cancels those that are still booked and returns them. */
@@ -80,7 +82,7 @@ export class ReleaseService {
 
   private async follow(
     tx: Db,
-    { memberId, state, endsAt }: StandingChange,
+    { memberId, state, endsAt }: MembershipChange,
   ): Promise<void> {
     if (state === "ended") return this.releaseFrom(tx, memberId);
     if (state === "cancel_scheduled" && endsAt)

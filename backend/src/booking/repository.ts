@@ -1,7 +1,7 @@
 import type { BookingQuery, CancelCause } from "@gym/contract/booking/bookings";
 import { SUSPENDED_RELEASE } from "@gym/contract/booking/limits";
-import { prepared } from "../db/prepared";
-import type { Db } from "../db/tables";
+import { prepared } from "#platform/db/prepared";
+import type { Db } from "#platform/db/tables";
 import {
   BOOKINGS,
   bookingRow,

@@ -1,6 +1,6 @@
-import { isSqlError } from "../db/failures";
-import type { Db } from "../db/tables";
-import { transact } from "../db/transaction";
+import { isSqlError } from "#platform/db/failures";
+import type { Db } from "#platform/db/tables";
+import { transact } from "#platform/db/transaction";
 
 const MOST_TRIES = 5;
 // A deadlock, or a move that lost its slot to a unique or exclusion constraint.

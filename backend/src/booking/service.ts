@@ -6,21 +6,20 @@ import type {
   NewBooking,
 } from "@gym/contract/booking/bookings";
 import { bookingErrors } from "@gym/contract/booking/errors";
-import { id as idField, instant } from "@gym/contract/core/fields";
-import type { Language } from "@gym/contract/core/language";
-import type { Page } from "@gym/contract/core/paging";
-import type { DaySheetLine } from "@gym/contract/staff/bookings";
+import { id as idField, instant } from "@gym/contract/platform/fields";
+import type { Language } from "@gym/contract/platform/language";
+import type { Page } from "@gym/contract/platform/paging";
+import type { DaySheetLine } from "@gym/contract/office/bookings";
 import { z } from "zod";
-import type { MemberService } from "../accounts/memberService";
-import type { Platform } from "../app/platform";
-import type { Db } from "../db/tables";
-import { ApiError, found } from "../http/apiError";
-import { readCursor, toPage } from "../http/paging";
-import type { Sweep } from "../jobs/sweeper";
-import type { LocationDirectory } from "../locations/directoryService";
-import { after } from "../time/clock";
-import { isoOrNull } from "../time/iso";
-import { localDay } from "../time/localDay";
+import type { Platform } from "#platform/platform";
+import type { Db } from "#platform/db/tables";
+import { ApiError, found } from "#platform/http/apiError";
+import { readCursor, toPage } from "#platform/http/paging";
+import type { Sweep } from "#platform/jobs/sweeper";
+import type { LocationDirectory } from "#gyms";
+import { after } from "#platform/time/clock";
+import { isoOrNull } from "#platform/time/iso";
+import { localDay } from "#platform/time/localDay";
 import { calendarFile } from "./calendarFile";
 import type { Wish } from "./decision";
 import { toBooking, toCounted, type BookingRow } from "./fragments";
@@ -57,14 +56,18 @@ export class BookingService {
     private readonly placement: PlacementService,
     private readonly releases: ReleaseService,
     private readonly waits: WaitService,
-    members: MemberService,
   ) {
-    members.creating.listen(insertGuards);
-    members.exporting.listen((memberId) => this.export(memberId));
-    members.erasing.listen(async (tx, memberId) => {
-      await releases.releaseFrom(tx, memberId);
-      await repository.deleteBookingsOf(tx, memberId);
-    });
+    platform.events.membersCreated.listen("booking/service", insertGuards);
+    platform.events.memberExporting.listen("booking/service", (memberId) =>
+      this.export(memberId),
+    );
+    platform.events.memberErasing.listen(
+      "booking/service",
+      async (tx, memberId) => {
+        await releases.releaseFrom(tx, memberId);
+        await repository.deleteBookingsOf(tx, memberId);
+      },
+    );
   }
 
   async book(memberId: string, request: NewBooking) {

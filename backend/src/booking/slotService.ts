@@ -1,16 +1,16 @@
 import type { FacilityOffer, Slot, SlotDay } from "@gym/contract/booking/slots";
-import { MINUTE } from "@gym/contract/core/durations";
+import { MINUTE } from "@gym/contract/platform/durations";
 import {
   BOOKABLE_TYPES,
   type BookableType,
   type FacilityType,
   type GymLocation,
-} from "@gym/contract/locations/location";
+} from "@gym/contract/gyms/location";
 import { LRUCache } from "lru-cache";
-import type { Platform } from "../app/platform";
-import type { Db } from "../db/tables";
-import { afterCommit } from "../db/transaction";
-import type { LocationDirectory } from "../locations/directoryService";
+import type { Platform } from "#platform/platform";
+import type { Db } from "#platform/db/tables";
+import { afterCommit } from "#platform/db/transaction";
+import type { LocationDirectory } from "#gyms";
 import {
   bookableDates,
   boothsOf,

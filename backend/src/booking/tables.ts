@@ -1,8 +1,8 @@
 import type { Booking, CancelCause } from "@gym/contract/booking/bookings";
-import type { BookableType } from "@gym/contract/locations/location";
+import type { BookableType } from "@gym/contract/gyms/location";
 import type { Generated } from "kysely";
 
-declare module "../db/tables" {
+declare module "#platform/db/tables" {
   interface Tables {
     booking: {
       id: Generated<string>;

@@ -1,7 +1,7 @@
-import type { BookableType } from "@gym/contract/locations/location";
+import type { BookableType } from "@gym/contract/gyms/location";
 import { sql, type Insertable } from "kysely";
-import type { Db, Tables } from "../db/tables";
-import type { Span } from "../locations/openingHours";
+import type { Db, Tables } from "#platform/db/tables";
+import type { Span } from "#gyms";
 import { LONGEST_SLOT } from "./grid";
 
 const PLACE = sql<number>`(

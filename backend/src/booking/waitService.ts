@@ -5,14 +5,14 @@ import {
   MOST_WAITS,
   outlastsMembership,
 } from "@gym/contract/booking/limits";
-import { MINUTE } from "@gym/contract/core/durations";
-import { commonErrors, type ErrorKind } from "@gym/contract/core/errors";
-import type { Platform } from "../app/platform";
-import type { Db } from "../db/tables";
-import { ApiError, found } from "../http/apiError";
-import type { Sweep } from "../jobs/sweeper";
-import type { LocationDirectory } from "../locations/directoryService";
-import type { NoticeService } from "../notices/service";
+import { MINUTE } from "@gym/contract/platform/durations";
+import { commonErrors, type ErrorKind } from "@gym/contract/platform/errors";
+import type { Platform } from "#platform/platform";
+import type { Db } from "#platform/db/tables";
+import { ApiError, found } from "#platform/http/apiError";
+import type { Sweep } from "#platform/jobs/sweeper";
+import type { LocationDirectory } from "#gyms";
+import type { NoticeService } from "#members";
 import { decide, seatsAt, type Situation, type Wish } from "./decision";
 import { slotTime } from "./grid";
 import { holdGyms, lockMember } from "./placementRepository";

@@ -1,9 +1,9 @@
-import { privacyRoutes } from "@gym/contract/accounts/privacy";
+import { privacyRoutes } from "@gym/contract/members/accounts/privacy";
 import { bookingRoutes } from "@gym/contract/booking/bookings";
 import { slotRoutes } from "@gym/contract/booking/slots";
-import { everyDay } from "@gym/contract/locations/openHours";
-import { bookingAdminRoutes } from "@gym/contract/staff/bookings";
-import { locationAdminRoutes } from "@gym/contract/staff/locations";
+import { everyDay } from "@gym/contract/gyms/openHours";
+import { bookingAdminRoutes } from "@gym/contract/office/bookings";
+import { locationAdminRoutes } from "@gym/contract/office/locations";
 import { describe, expect, it } from "vitest";
 import {
   bookingGym,
@@ -11,8 +11,8 @@ import {
   bookingsOf,
   cancelBooking,
   outcomeOf,
-} from "../../test/booking";
-import { useTestServer } from "../../test/server";
+} from "#test/booking";
+import { useTestServer } from "#test/server";
 
 const { client, server } = await useTestServer();
 await client.moveClock("2041-03-25T09:10:00+09:00");

@@ -1,33 +1,23 @@
-import { ClosureService } from "../../booking/closureService";
-import { FinderService } from "../../booking/finderService";
-import { PlacementService } from "../../booking/placementService";
-import { ReleaseService } from "../../booking/releaseService";
-import { BookingService } from "../../booking/service";
-import { SlotService } from "../../booking/slotService";
-import { WaitService } from "../../booking/waitService";
-import type { Platform } from "../platform";
-import type { Billing } from "./billing";
-import type { Core } from "./core";
-import type { Door } from "./door";
-import type { Notices } from "./notices";
+import type { Door } from "#door";
+import type { Gyms } from "#gyms";
+import type { Members } from "#members";
+import type { Platform } from "#platform/platform";
+import { ClosureService } from "./closureService";
+import { FinderService } from "./finderService";
+import { PlacementService } from "./placementService";
+import { ReleaseService } from "./releaseService";
+import { BookingService } from "./service";
+import { SlotService } from "./slotService";
+import { WaitService } from "./waitService";
 
-export function bookingServices(
+export function createBooking(
   platform: Platform,
-  { directory, locations, members }: Core,
-  { notices }: Notices,
-  { memberships }: Billing,
-  { gymSearch, forecast }: Door,
+  { directory, locations, notices, gymSearch, forecast }: Gyms & Members & Door,
 ) {
   const slots = new SlotService(platform, directory);
   const placement = new PlacementService(platform, directory, slots);
   const waits = new WaitService(platform, directory, placement, notices);
-  const releases = new ReleaseService(
-    platform,
-    slots,
-    waits,
-    notices,
-    memberships,
-  );
+  const releases = new ReleaseService(platform, slots, waits, notices);
   return {
     slots,
     waits,
@@ -38,7 +28,6 @@ export function bookingServices(
       placement,
       releases,
       waits,
-      members,
     ),
     closures: new ClosureService(
       platform,
@@ -51,3 +40,5 @@ export function bookingServices(
     slotFinder: new FinderService(directory, slots, gymSearch, forecast),
   };
 }
+
+export type BookingArea = ReturnType<typeof createBooking>;

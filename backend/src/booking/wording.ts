@@ -1,9 +1,9 @@
 import type { SlotTime } from "@gym/contract/booking/slots";
-import { phrase, type Language } from "@gym/contract/core/language";
-import { FACILITY_NAMES } from "@gym/contract/locations/facilityNames";
-import type { BookableType } from "@gym/contract/locations/location";
-import type { NewNotice } from "../notices/service";
-import { dateTimeInWords } from "../time/wording";
+import { phrase, type Language } from "@gym/contract/platform/language";
+import { FACILITY_NAMES } from "@gym/contract/gyms/facilityNames";
+import type { BookableType } from "@gym/contract/gyms/location";
+import type { NewNotice } from "#members";
+import { dateTimeInWords } from "#platform/time/wording";
 
 const CANCELLED = {
   en: "Your booking was cancelled",

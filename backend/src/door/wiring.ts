@@ -1,17 +1,16 @@
-import { CrowdingService } from "../../crowding/crowdingService";
-import { HeadcountService } from "../../crowding/headcountService";
-import { WatchService } from "../../crowding/watchService";
-import { EntryService } from "../../entry/entryService";
-import { VisitService } from "../../entry/visitService";
-import { ForecastService } from "../../forecast/forecastService";
-import { CrowdHistoryService } from "../../forecast/historyService";
-import { GateService } from "../../gates/service";
-import { GymSearchService } from "../../gymSearch/service";
-import type { Platform } from "../platform";
-import type { Core } from "./core";
+import type { Gyms } from "#gyms";
+import type { Platform } from "#platform/platform";
+import { CrowdingService } from "./crowding/crowdingService";
+import { HeadcountService } from "./crowding/headcountService";
+import { WatchService } from "./crowding/watchService";
+import { EntryService } from "./entry/entryService";
+import { VisitService } from "./entry/visitService";
+import { ForecastService } from "./forecast/forecastService";
+import { CrowdHistoryService } from "./forecast/historyService";
+import { GateService } from "./gates/service";
+import { GymSearchService } from "./search/service";
 
-/** Gates and visits, and what follows from them: live crowding, the forecast and the search that shows both. */
-export function doorServices(platform: Platform, { directory, members }: Core) {
+export function createDoor(platform: Platform, { directory }: Gyms) {
   const urgent = { ...platform, db: platform.urgentDb };
   const gates = new GateService(platform, directory);
   const headcount = new HeadcountService(platform, directory);
@@ -22,12 +21,12 @@ export function doorServices(platform: Platform, { directory, members }: Core) {
     headcount,
     crowding,
     watches: new WatchService(platform, crowding),
-    entry: new EntryService(urgent, directory, gates, headcount, members),
-    visits: new VisitService(platform, directory, headcount, members),
+    entry: new EntryService(urgent, directory, gates, headcount),
+    visits: new VisitService(platform, directory, headcount),
     gymSearch: new GymSearchService(platform, directory, crowding),
     crowdHistory,
     forecast: new ForecastService(platform, directory, crowdHistory),
   };
 }
 
-export type Door = ReturnType<typeof doorServices>;
+export type Door = ReturnType<typeof createDoor>;

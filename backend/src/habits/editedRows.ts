@@ -1,12 +1,12 @@
-import { commonErrors } from "@gym/contract/core/errors";
+import { commonErrors } from "@gym/contract/platform/errors";
 import {
   catalogueErrors,
   MOST_CATALOGUE_ROWS,
-} from "@gym/contract/staff/catalogue";
+} from "@gym/contract/office/catalogue";
 import { sql, type Generated } from "kysely";
-import { ApiError, found } from "../http/apiError";
-import type { Db } from "./tables";
-import { transact } from "./transaction";
+import { ApiError, found } from "#platform/http/apiError";
+import type { Db } from "#platform/db/tables";
+import { transact } from "#platform/db/transaction";
 
 /** The short lists that staff keep. */
 export type EditedTable = "machine" | "program" | "challenge" | "prize";

@@ -1,10 +1,10 @@
 #!/usr/bin/env node
-import { SECOND } from "@gym/contract/core/durations";
+import { SECOND } from "@gym/contract/platform/durations";
 import { parseArgs } from "node:util";
-import { startProduction } from "./app/production";
-import type { Server } from "./app/server";
-import { readSettings } from "./config/settings";
-import { StartupError } from "./config/startupError";
+import { startProduction } from "./production";
+import type { Server } from "#platform/server";
+import { readSettings } from "#platform/config/settings";
+import { StartupError } from "#platform/config/startupError";
 
 const USAGE = `Usage: convenience-store-gym <command>
 
@@ -54,7 +54,7 @@ async function run(): Promise<void> {
         ...process.env,
         ...(values.lan && { HOST: "0.0.0.0" }),
       });
-      const { startSandbox } = await import("./sandbox/start");
+      const { startSandbox } = await import("./sandbox");
       return stopOnSignal(await startSandbox(settings));
     }
     case "serve":
@@ -64,7 +64,7 @@ async function run(): Promise<void> {
     case "backup":
     case "restore": {
       if (!file || positionals.length > 2) throw new StartupError(USAGE);
-      const commands = await import("./backup/commands");
+      const commands = await import("#platform/backup/commands");
       const settings = readSettings("sandbox", process.env);
       return console.log(await commands[command](settings, file));
     }

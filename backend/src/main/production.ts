@@ -1,12 +1,13 @@
-import type { Settings } from "../config/settings";
-import { HttpGateway } from "../providers/httpGateway";
-import type { Providers } from "../providers/providers";
-import { signedTextSender, smtpMailer } from "../providers/senders";
-import { SignedEndpoint } from "../providers/signedEndpoint";
-import { readableCode } from "../security/secrets";
-import { systemClock } from "../time/clock";
-import { openFoundation } from "./platform";
-import { assembleServer, type Server } from "./server";
+import type { Settings } from "#platform/config/settings";
+import { HttpGateway } from "#platform/providers/httpGateway";
+import type { Providers } from "#platform/providers/providers";
+import { signedTextSender, smtpMailer } from "#platform/providers/senders";
+import { SignedEndpoint } from "#platform/providers/signedEndpoint";
+import { readableCode } from "#platform/security/secrets";
+import { systemClock } from "#platform/time/clock";
+import { openFoundation } from "#platform/platform";
+import type { Server } from "#platform/server";
+import { assembleServer } from "./server";
 
 export async function startProduction(settings: Settings): Promise<Server> {
   const providers: Providers = {

@@ -1,8 +1,8 @@
 import { networkInterfaces } from "node:os";
-import type { Settings } from "../config/settings";
-import { keyFor } from "../security/secrets";
-import { DEMO_EMAIL, runDemoChain } from "./demo/chain";
-import { assembleSandbox, type Sandbox } from "./sandbox";
+import type { Settings } from "#platform/config/settings";
+import { keyFor } from "#platform/security/secrets";
+import { DEMO_EMAIL, openSandbox, runDemoChain, type Sandbox } from "#sandbox";
+import { assembleServer } from "./server";
 
 type Line = [label: string, value: string];
 
@@ -56,6 +56,9 @@ function printCodes({ outbox }: Sandbox): void {
     if (code) console.log(`Code for ${to}: ${code}`);
   });
 }
+
+export const assembleSandbox = (settings: Settings) =>
+  openSandbox(settings, assembleServer);
 
 export async function startSandbox(settings: Settings): Promise<Sandbox> {
   const sandbox = await assembleSandbox(settings);

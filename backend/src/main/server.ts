@@ -1,27 +1,17 @@
 import type { FastifyInstance } from "fastify";
 import type { AddressInfo } from "node:net";
-import { StartupError } from "../config/startupError";
-import { Api } from "../http/api";
-import { Overload } from "../http/overload";
-import { servePages } from "../http/pages";
-import { serveReference } from "../http/reference";
-import { createHttpServer, drain } from "../http/server";
-import { Sweeper } from "../jobs/sweeper";
-import type { Platform } from "./platform";
+import { createEvents } from "#events";
+import { StartupError } from "#platform/config/startupError";
+import { Api } from "#platform/http/api";
+import { Overload } from "#platform/http/overload";
+import { servePages } from "#platform/http/pages";
+import { serveReference } from "#platform/http/reference";
+import { createHttpServer, drain } from "#platform/http/server";
+import { Sweeper } from "#platform/jobs/sweeper";
+import type { Platform } from "#platform/platform";
+import type { Server, ServerParts } from "#platform/server";
 import { addRoutes, authenticators } from "./routes";
 import { createServices, lifecyclesOf, type Services } from "./services";
-
-export interface Server {
-  platform: Platform;
-  services: Services;
-  api: Api;
-  sweeper: Sweeper;
-  /** The address that it listens on, once it does. */
-  url(): string;
-  listen(): Promise<void>;
-  /** Answers the requests in flight, then lets go of everything. */
-  stop(): Promise<void>;
-}
 
 async function listenOn(
   http: FastifyInstance,
@@ -41,10 +31,14 @@ async function listenOn(
 
 /** Builds a server that is ready for a mode's own routes, and then for `listen`. */
 export async function assembleServer(
-  parts: Omit<Platform, "publicUrl">,
-): Promise<Server> {
+  parts: ServerParts,
+): Promise<Server<Services>> {
   const { HOST, PORT, PUBLIC_URL, METRICS_HOST, METRICS_PORT } = parts.settings;
-  const platform: Platform = { ...parts, publicUrl: () => PUBLIC_URL ?? url() };
+  const platform: Platform = {
+    ...parts,
+    events: createEvents(),
+    publicUrl: () => PUBLIC_URL ?? url(),
+  };
   const services = createServices(platform);
   const lifecycles = lifecyclesOf(services);
   const overload = new Overload(platform.log);
@@ -59,7 +53,7 @@ export async function assembleServer(
   const metrics =
     METRICS_PORT === undefined
       ? undefined
-      : (await import("../metrics/server")).createMetricsServer({
+      : (await import("#platform/metrics/server")).createMetricsServer({
           platform,
           http,
           overload,

@@ -1,42 +1,27 @@
-import type { Sweep } from "../../jobs/sweeper";
-import type { Platform } from "../platform";
-import { accountServices } from "./account";
-import { billingServices } from "./billing";
-import { bodyAndMealServices } from "./bodyAndMeals";
-import { bookingServices } from "./booking";
-import { coreServices } from "./core";
-import { doorServices } from "./door";
-import { noticeServices } from "./notices";
-import { officeServices } from "./office";
-import { rewardServices } from "./rewards";
-import { trainingServices } from "./training";
+import { createBooking } from "#booking";
+import { createDoor } from "#door";
+import { assertAllListen } from "#events";
+import { createGyms } from "#gyms";
+import { createHabits } from "#habits";
+import { createMembers } from "#members";
+import { createOffice } from "#office";
+import type { Sweep } from "#platform/jobs/sweeper";
+import type { Platform } from "#platform/platform";
+import { createSecurity } from "#platform/security/wiring";
 
-/** Builds each area after those that it calls. Listeners of a `Hook` run in this order. */
+/** Builds each area after those that it calls. */
 export function createServices(platform: Platform) {
-  const core = coreServices(platform);
-  const training = trainingServices(platform, core);
-  const notices = noticeServices(platform, core);
-  const billing = billingServices(platform, core, notices);
-  const door = doorServices(platform, core);
-  const booking = bookingServices(platform, core, notices, billing, door);
-  const bodyAndMeals = bodyAndMealServices(platform, core, billing);
-  const account = accountServices(platform, core, notices, billing);
-  const office = officeServices(platform, core, billing, door);
-  const rewards = rewardServices(platform, core, billing);
+  const base = { ...createSecurity(platform), ...createGyms(platform) };
+  const members = createMembers(platform, base);
+  const door = createDoor(platform, base);
+  const below = { ...base, ...members, ...door };
+  const habits = createHabits(platform, below);
+  const booking = createBooking(platform, below);
+  const office = createOffice(platform, below);
+  assertAllListen(platform.events);
 
   // Services start and stop in this order, and it breaks ties between sweeps when the sandbox's clock jumps.
-  return {
-    ...core,
-    ...office,
-    ...account,
-    ...training,
-    ...bodyAndMeals,
-    ...notices,
-    ...rewards,
-    ...booking,
-    ...billing,
-    ...door,
-  };
+  return { ...base, ...office, ...habits, ...booking, ...members, ...door };
 }
 
 export type Services = ReturnType<typeof createServices>;

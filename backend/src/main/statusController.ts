@@ -1,8 +1,8 @@
-import { serviceRoutes } from "@gym/contract/core/service";
+import { serviceRoutes } from "@gym/contract/platform/service";
 import { sql } from "kysely";
-import type { Api } from "../http/api";
-import { utcOffsetMinutes } from "../time/localDay";
-import type { Platform } from "./platform";
+import type { Api } from "#platform/http/api";
+import { utcOffsetMinutes } from "#platform/time/localDay";
+import type { Platform } from "#platform/platform";
 
 export function statusController(
   api: Api,

@@ -1,26 +1,51 @@
-import { ChargeService } from "../../membership/chargeService";
-import { CheckoutService } from "../../membership/checkoutService";
-import { LedgerService } from "../../membership/ledgerService";
-import { PaymentService } from "../../membership/paymentService";
-import { MembershipService } from "../../membership/service";
-import type { Platform } from "../platform";
-import type { Core } from "./core";
-import type { Notices } from "./notices";
+import type { Gyms } from "#gyms";
+import type { Platform } from "#platform/platform";
+import type { Security } from "#platform/security/wiring";
+import { AuthService } from "./accounts/authService";
+import { CodeService } from "./accounts/codeService";
+import { CredentialService } from "./accounts/credentialService";
+import { MemberService } from "./accounts/memberService";
+import { PrivacyService } from "./accounts/privacyService";
+import { DeliveryService } from "./inbox/deliveryService";
+import { NoticeService } from "./inbox/service";
+import { ChargeService } from "./membership/chargeService";
+import { CheckoutService } from "./membership/checkoutService";
+import { LedgerService } from "./membership/ledgerService";
+import { PaymentService } from "./membership/paymentService";
+import { MembershipService } from "./membership/service";
+import { ReferralService } from "./referrals/service";
 
-export function billingServices(
+export function createMembers(
   platform: Platform,
-  { members }: Core,
-  { notices }: Notices,
+  { signIns, tries, directory }: Security & Gyms,
 ) {
+  const members = new MemberService(platform, directory);
+  const codes = new CodeService(platform, tries);
+  const credentials = new CredentialService(platform, signIns, tries, codes);
+  const notices = new NoticeService(platform);
   const ledger = new LedgerService(platform, notices);
   const charges = new ChargeService(platform, ledger);
-  const memberships = new MembershipService(platform, ledger, charges, members);
+  const memberships = new MembershipService(platform, ledger, charges);
   return {
+    members,
+    codes,
+    credentials,
+    auth: new AuthService(platform, members, signIns, tries, codes),
+    privacy: new PrivacyService(
+      platform,
+      members,
+      credentials,
+      signIns,
+      memberships,
+    ),
+    referrals: new ReferralService(platform, members, memberships, notices),
+    notices,
+    deliveries: new DeliveryService(platform),
     charges,
     memberships,
     checkout: new CheckoutService(platform, ledger, charges, memberships),
-    payments: new PaymentService(platform, charges, members),
+    payments: new PaymentService(platform, charges),
   };
 }
 
-export type Billing = ReturnType<typeof billingServices>;
+export type Members = ReturnType<typeof createMembers>;

@@ -1,9 +1,9 @@
-import type { Route } from "@gym/contract/core/route";
+import type { Route } from "@gym/contract/platform/route";
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
-import type { Bearer } from "../../test/client";
-import { useTestServer } from "../../test/server";
-import { makeStaff } from "../../test/staff";
+import type { Bearer } from "#test/client";
+import { useTestServer } from "#test/server";
+import { makeStaff } from "#test/staff";
 
 const { client, server } = await useTestServer();
 const member = await client.makeMember();

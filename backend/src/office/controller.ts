@@ -1,8 +1,13 @@
-import { auditRoutes } from "@gym/contract/staff/audit";
-import { memberAdminRoutes } from "@gym/contract/staff/members";
-import { overviewRoutes } from "@gym/contract/staff/overview";
-import type { Services } from "../app/services";
-import type { Api } from "../http/api";
+import { auditRoutes } from "@gym/contract/office/audit";
+import { memberAdminRoutes } from "@gym/contract/office/members";
+import { overviewRoutes } from "@gym/contract/office/overview";
+import type { Members } from "#members";
+import type { Door } from "#door";
+import type { BookingArea } from "#booking";
+import type { Office } from "./wiring";
+import type { Api } from "#platform/http/api";
+
+type Services = Office & Members & Door & BookingArea;
 
 function memberAdminController(
   api: Api,

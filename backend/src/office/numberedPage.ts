@@ -1,8 +1,8 @@
-import type { Page } from "@gym/contract/core/paging";
+import type { Page } from "@gym/contract/platform/paging";
 import {
   MOST_ROWS_SKIPPED,
   type NumberedPageRequest,
-} from "@gym/contract/staff/paging";
+} from "@gym/contract/office/paging";
 
 /** Makes a page from the rows that follow the cursor; one beyond the limit shows that there are more. */
 export function numberedPage<Row>(

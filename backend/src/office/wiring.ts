@@ -1,26 +1,26 @@
-import { GymFileService } from "../../gymFiles/service";
-import { AuditService } from "../../office/auditService";
-import { GymStatusService } from "../../office/gymStatusService";
-import { MemberLookupService } from "../../office/memberLookupService";
-import { OverviewService } from "../../office/overviewService";
-import { StaffAccountService } from "../../staff/accountService";
-import type { Platform } from "../platform";
-import type { Billing } from "./billing";
-import type { Core } from "./core";
-import type { Door } from "./door";
+import type { Door } from "#door";
+import type { Gyms } from "#gyms";
+import type { Members } from "#members";
+import type { Platform } from "#platform/platform";
+import type { Security } from "#platform/security/wiring";
+import { AuditService } from "./audit/service";
+import { MemberLookupService } from "./lookup/service";
+import { GymStatusService } from "./overview/gymStatusService";
+import { OverviewService } from "./overview/service";
+import { StaffAccountService } from "./staff/accountService";
+import { StaffService } from "./staff/service";
 
-export function officeServices(
+export function createOffice(
   platform: Platform,
-  { signIns, tries, directory, locations, members }: Core,
-  { memberships }: Billing,
-  { gates, crowding, forecast }: Door,
+  below: Security & Gyms & Members & Door,
 ) {
-  const memberLookup = new MemberLookupService(platform, memberships);
+  const { signIns, tries, directory, gates, crowding, forecast } = below;
+  const memberLookup = new MemberLookupService(platform, below.memberships);
   return {
-    memberLookup,
+    staff: new StaffService(platform, signIns, tries),
     staffAccounts: new StaffAccountService(platform, signIns, tries),
-    audit: new AuditService(platform, members),
-    gymFiles: new GymFileService(platform, directory, locations),
+    memberLookup,
+    audit: new AuditService(platform),
     gymStatus: new GymStatusService(
       platform,
       directory,
@@ -31,3 +31,5 @@ export function officeServices(
     overview: new OverviewService(platform, directory, crowding, memberLookup),
   };
 }
+
+export type Office = ReturnType<typeof createOffice>;

@@ -1,6 +1,6 @@
 import { fileURLToPath } from "node:url";
 
-// The source (backend/src/config) and the bundle (backend/dist/server) are equally deep.
+// The source (backend/src/platform) and the bundle (backend/dist/server) are equally deep.
 const PACKAGE_ROOT = new URL("../../../", import.meta.url);
 
 export const packagePath = (relative: string): string =>

@@ -1,14 +1,15 @@
 import { pino, type Logger } from "pino";
-import type { Settings } from "../config/settings";
-import { StartupError } from "../config/startupError";
-import { Bus } from "../db/bus";
-import { openDatabase, type Database } from "../db/database";
-import { isPassingFailure } from "../db/failures";
-import { migrate } from "../db/migrate";
-import { stateOrInitial } from "../db/serverState";
-import type { Providers } from "../providers/providers";
-import { randomSecret } from "../security/secrets";
-import type { Clock } from "../time/clock";
+import type { Events } from "#events";
+import type { Settings } from "./config/settings";
+import { StartupError } from "./config/startupError";
+import { Bus } from "./db/bus";
+import { openDatabase, type Database } from "./db/database";
+import { isPassingFailure } from "./db/failures";
+import { migrate } from "./db/migrate";
+import { stateOrInitial } from "./db/serverState";
+import type { Providers } from "./providers/providers";
+import { randomSecret } from "./security/secrets";
+import type { Clock } from "./time/clock";
 
 /** What both modes share. */
 export interface Foundation extends Database {
@@ -22,6 +23,7 @@ export interface Foundation extends Database {
 export interface Platform extends Foundation {
   clock: Clock;
   providers: Providers;
+  events: Events;
   /** Where members reach the server, with no final slash, for links in messages. */
   publicUrl(): string;
 }

@@ -1,8 +1,8 @@
 import { sql } from "kysely";
 import { expect, onTestFinished, test } from "vitest";
-import { openFoundation } from "../../src/app/platform";
-import { readSettings } from "../../src/config/settings";
-import { testCardToken } from "../billing";
+import { openFoundation } from "#platform/platform";
+import { readSettings } from "#platform/config/settings";
+import { testCardToken } from "../membership";
 import { postgresUrl } from "../database";
 import { spawnServer } from "../serverProcess";
 import { scratchStorage } from "../storage";

@@ -1,5 +1,5 @@
-import { serviceRoutes } from "@gym/contract/core/service";
-import { gateAdminRoutes } from "@gym/contract/staff/gates";
+import { serviceRoutes } from "@gym/contract/platform/service";
+import { gateAdminRoutes } from "@gym/contract/office/gates";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { postgresUrl, runSql } from "../database";
 import { startGatewayServer } from "../gatewayServer";

@@ -1,10 +1,10 @@
-import { authRoutes } from "@gym/contract/accounts/auth";
-import { DAY } from "@gym/contract/core/durations";
-import { serviceRoutes } from "@gym/contract/core/service";
-import { reminderRoutes } from "@gym/contract/reminders/reminders";
+import { authRoutes } from "@gym/contract/members/accounts/auth";
+import { DAY } from "@gym/contract/platform/durations";
+import { serviceRoutes } from "@gym/contract/platform/service";
+import { reminderRoutes } from "@gym/contract/habits/reminders";
 import pg from "pg";
 import { expect, onTestFinished, test } from "vitest";
-import { LARGEST_BURST } from "../../src/http/overload";
+import { LARGEST_BURST } from "#platform/http/overload";
 import { bookingGym, tally } from "../booking";
 import { postgresUrl } from "../database";
 import { makeGymWithDoor } from "../door";

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import { expect, onTestFinished, test } from "vitest";
-import { openFoundation } from "../../src/app/platform";
-import { readSettings } from "../../src/config/settings";
+import { openFoundation } from "#platform/platform";
+import { readSettings } from "#platform/config/settings";
 import { postgresUrl } from "../database";
 import { scratchStorage } from "../storage";
 

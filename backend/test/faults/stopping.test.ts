@@ -3,7 +3,7 @@ import { connect } from "node:net";
 import { text } from "node:stream/consumers";
 import { expect, onTestFinished, test } from "vitest";
 import { signUpByEmail } from "../accounts";
-import { billingOf } from "../billing";
+import { billingOf } from "../membership";
 import { postgresUrl } from "../database";
 import { startGatewayServer } from "../gatewayServer";
 import { spawnServer } from "../serverProcess";

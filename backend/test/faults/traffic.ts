@@ -1,10 +1,10 @@
-import { authRoutes } from "@gym/contract/accounts/auth";
-import { MINUTE } from "@gym/contract/core/durations";
+import { authRoutes } from "@gym/contract/members/accounts/auth";
+import { MINUTE } from "@gym/contract/platform/durations";
 import { bookingRoutes } from "@gym/contract/booking/bookings";
-import { gateRoutes } from "@gym/contract/entry/scan";
-import { entryRoutes } from "@gym/contract/entry/visit";
-import { membershipRoutes } from "@gym/contract/membership/membership";
-import { workoutRoutes } from "@gym/contract/training/workout";
+import { gateRoutes } from "@gym/contract/door/entry/scan";
+import { entryRoutes } from "@gym/contract/door/entry/visit";
+import { membershipRoutes } from "@gym/contract/members/membership/membership";
+import { workoutRoutes } from "@gym/contract/habits/workout";
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";

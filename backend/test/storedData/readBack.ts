@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { createHash } from "node:crypto";
-import { authRoutes } from "@gym/contract/accounts/auth";
+import { authRoutes } from "@gym/contract/members/accounts/auth";
 import type { TestClient } from "../client";
 
 async function read(url: string, token: string) {

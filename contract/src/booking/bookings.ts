@@ -1,9 +1,9 @@
 import { z } from "zod";
-import { says } from "../core/fieldMessages";
-import { id, idParams, instant } from "../core/fields";
-import { pageOf, pageQuery } from "../core/paging";
-import { defineRoute } from "../core/route";
-import { FACILITY_TYPES } from "../locations/location";
+import { says } from "../platform/fieldMessages";
+import { id, idParams, instant } from "../platform/fields";
+import { pageOf, pageQuery } from "../platform/paging";
+import { defineRoute } from "../platform/route";
+import { FACILITY_TYPES } from "../gyms/location";
 import { USUAL_NOTICE_MINUTES } from "./limits";
 import { bookableType, slotTimeSchema } from "./slots";
 

@@ -1,4 +1,4 @@
-import { defineErrors } from "../core/errors";
+import { defineErrors } from "../platform/errors";
 import { MOST_UPCOMING, MOST_WAITS } from "./limits";
 
 const rule = (en: string, ja: string) => ({ status: 422, en, ja });

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from "../core/durations";
+import { HOUR, MINUTE } from "../platform/durations";
 import type { Booking } from "./bookings";
 
 export const MOST_UPCOMING = 2;

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from "../core/durations";
+import { DAY, HOUR, MINUTE } from "../platform/durations";
 import type { SlotTime } from "./slots";
 
 const sinceMidnight = (time: string) =>

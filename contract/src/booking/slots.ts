@@ -1,10 +1,10 @@
 import { z } from "zod";
-import { says } from "../core/fieldMessages";
-import { calendarDate, id, idParams, instant } from "../core/fields";
-import { pageOf } from "../core/paging";
-import { defineRoute } from "../core/route";
-import { CROWD_LEVELS } from "../crowding/occupancy";
-import { BOOKABLE_TYPES, FACILITY_TYPES } from "../locations/location";
+import { says } from "../platform/fieldMessages";
+import { calendarDate, id, idParams, instant } from "../platform/fields";
+import { pageOf } from "../platform/paging";
+import { defineRoute } from "../platform/route";
+import { CROWD_LEVELS } from "../door/crowding/occupancy";
+import { BOOKABLE_TYPES, FACILITY_TYPES } from "../gyms/location";
 
 export const bookableType = z.enum(BOOKABLE_TYPES);
 

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { defineRoute } from "../core/route";
+import { defineRoute } from "../platform/route";
 
 /** The side of the Web Mercator square in which the outline is drawn. */
 export const WORLD_SIZE = 65_536;

@@ -1,10 +1,10 @@
 import { z } from "zod";
-import { says } from "../core/fieldMessages";
-import { idParams, instant, optionalText, queryFlag } from "../core/fields";
-import { pageOf, pageQuery } from "../core/paging";
-import { defineRoute } from "../core/route";
-import { occupancySchema } from "../crowding/occupancy";
-import { FACILITY_TYPES, locationSchema } from "./location";
+import { says } from "../platform/fieldMessages";
+import { idParams, instant, optionalText, queryFlag } from "../platform/fields";
+import { pageOf, pageQuery } from "../platform/paging";
+import { defineRoute } from "../platform/route";
+import { occupancySchema } from "./crowding/occupancy";
+import { FACILITY_TYPES, locationSchema } from "../gyms/location";
 
 export const LONGEST_SEARCH = 120;
 

@@ -1,4 +1,4 @@
-import type { Language } from "../core/language";
+import type { Language } from "../platform/language";
 import type { FacilityType } from "./location";
 
 /** The same words in the app, in notices and in calendar files. */

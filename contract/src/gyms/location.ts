@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { says } from "../core/fieldMessages";
-import { calendarDate, id, text } from "../core/fields";
+import { says } from "../platform/fieldMessages";
+import { calendarDate, id, text } from "../platform/fields";
 import { openHoursSchema } from "./openHours";
 
 export const BOOKABLE_TYPES = [

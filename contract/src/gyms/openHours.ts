@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { says } from "../core/fieldMessages";
+import { says } from "../platform/fieldMessages";
 
 export const WEEKDAYS = [
   "mon",

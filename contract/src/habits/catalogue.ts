@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { id } from "../core/fields";
-import { LANGUAGES } from "../core/language";
-import { pageOf } from "../core/paging";
-import { defineRoute } from "../core/route";
+import { id } from "../platform/fields";
+import { LANGUAGES } from "../platform/language";
+import { pageOf } from "../platform/paging";
+import { defineRoute } from "../platform/route";
 import { workoutEntrySchema } from "./workout";
 
 export const MUSCLES = [

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { defineRoute } from "../core/route";
+import { defineRoute } from "../platform/route";
 
 const reminderSettingsSchema = z.object({
   /** The days of the visit reminder; 0 is Sunday. */

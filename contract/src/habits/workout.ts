@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { calendarDate, id, text } from "../core/fields";
-import { defineRoute } from "../core/route";
-import { defineLogRoutes } from "../memberLogs/logRoutes";
-import { wholeNumber } from "../memberLogs/typedNumber";
+import { calendarDate, id, text } from "../platform/fields";
+import { defineRoute } from "../platform/route";
+import { defineLogRoutes } from "./logs/logRoutes";
+import { wholeNumber } from "./logs/typedNumber";
 
 export const MOST_ENTRIES = 50;
 

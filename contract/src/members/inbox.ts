@@ -1,7 +1,7 @@
 import { z } from "zod";
-import { instant } from "../core/fields";
-import { pageOf, pageQuery } from "../core/paging";
-import { defineRoute } from "../core/route";
+import { instant } from "../platform/fields";
+import { pageOf, pageQuery } from "../platform/paging";
+import { defineRoute } from "../platform/route";
 
 const noticeSchema = z.object({
   id: z.int(),

@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { defineErrors } from "../core/errors";
-import { id, instant, optionalText } from "../core/fields";
-import { pageOf, pageQuery } from "../core/paging";
-import { defineRoute } from "../core/route";
+import { defineErrors } from "../platform/errors";
+import { id, instant, optionalText } from "../platform/fields";
+import { pageOf, pageQuery } from "../platform/paging";
+import { defineRoute } from "../platform/route";
 
 export const REFERRAL_CODE_LENGTH = 9;
 

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { defineErrors } from "../core/errors";
+import { defineErrors } from "../platform/errors";
 import {
   email,
   givenPassword,
@@ -8,9 +8,9 @@ import {
   instant,
   newPassword,
   text,
-} from "../core/fields";
-import { pageOf } from "../core/paging";
-import { defineRoute } from "../core/route";
+} from "../platform/fields";
+import { pageOf } from "../platform/paging";
+import { defineRoute } from "../platform/route";
 import { seenVersion } from "./locations";
 import { STAFF_ROLES } from "./signIn";
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
-import { id, instant } from "../core/fields";
-import { pageOf } from "../core/paging";
-import { defineRoute } from "../core/route";
+import { id, instant } from "../platform/fields";
+import { pageOf } from "../platform/paging";
+import { defineRoute } from "../platform/route";
 import { numberedPageQuery } from "./paging";
 
 const auditEntrySchema = z.object({

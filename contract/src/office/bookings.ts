@@ -1,15 +1,15 @@
 import { z } from "zod";
 import { bookingSchema } from "../booking/bookings";
-import { says } from "../core/fieldMessages";
+import { says } from "../platform/fieldMessages";
 import {
   calendarDate,
   id,
   idParams,
   instant,
   optionalText,
-} from "../core/fields";
-import { pageOf } from "../core/paging";
-import { defineRoute } from "../core/route";
+} from "../platform/fields";
+import { pageOf } from "../platform/paging";
+import { defineRoute } from "../platform/route";
 import { confirmQuery } from "./locations";
 
 const outageFields = z.object({

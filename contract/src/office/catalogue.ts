@@ -1,10 +1,10 @@
 import { z } from "zod";
-import { defineErrors } from "../core/errors";
-import { id, idParams, text } from "../core/fields";
-import { pageOf } from "../core/paging";
-import { defineRoute } from "../core/route";
-import { GOALS, MUSCLES, PLACES } from "../training/catalogue";
-import { workoutEntrySchema } from "../training/workout";
+import { defineErrors } from "../platform/errors";
+import { id, idParams, text } from "../platform/fields";
+import { pageOf } from "../platform/paging";
+import { defineRoute } from "../platform/route";
+import { GOALS, MUSCLES, PLACES } from "../habits/catalogue";
+import { workoutEntrySchema } from "../habits/workout";
 import { seenVersion } from "./locations";
 
 export const MOST_VIDEO_MB = 50;

@@ -1,9 +1,9 @@
 import { z } from "zod";
-import { id, idParams, instant, text } from "../core/fields";
-import { pageOf } from "../core/paging";
-import { defineRoute } from "../core/route";
-import { locationParams } from "../crowding/live";
-import { occupancySchema } from "../crowding/occupancy";
+import { id, idParams, instant, text } from "../platform/fields";
+import { pageOf } from "../platform/paging";
+import { defineRoute } from "../platform/route";
+import { locationParams } from "../door/crowding/live";
+import { occupancySchema } from "../door/crowding/occupancy";
 
 const gateSchema = z.object({
   id,

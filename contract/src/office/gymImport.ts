@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { defineErrors } from "../core/errors";
-import { queryFlag } from "../core/fields";
-import { defineRoute } from "../core/route";
-import { FACILITY_TYPES, locationFieldsSchema } from "../locations/location";
+import { defineErrors } from "../platform/errors";
+import { queryFlag } from "../platform/fields";
+import { defineRoute } from "../platform/route";
+import { FACILITY_TYPES, locationFieldsSchema } from "../gyms/location";
 import { confirmQuery } from "./locations";
 
 export const IMPORT_ENCODINGS = ["utf-8", "shift_jis", "windows-1252"] as const;

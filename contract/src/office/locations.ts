@@ -1,12 +1,12 @@
 import { z } from "zod";
-import { defineErrors } from "../core/errors";
-import { idParams, queryFlag } from "../core/fields";
-import { defineRoute } from "../core/route";
+import { defineErrors } from "../platform/errors";
+import { idParams, queryFlag } from "../platform/fields";
+import { defineRoute } from "../platform/route";
 import {
   facilitySchema,
   locationFieldsSchema,
   locationSchema,
-} from "../locations/location";
+} from "../gyms/location";
 
 /** Without `confirm`, a change that would cancel bookings gets 409 `bookings_affected` and their `count`. */
 export const confirmQuery = z.object({ confirm: queryFlag.optional() });

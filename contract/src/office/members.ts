@@ -7,17 +7,17 @@ import {
   instant,
   optionalText,
   queryFlag,
-} from "../core/fields";
-import { pageOf, pageQuery } from "../core/paging";
-import { defineRoute, type Route } from "../core/route";
-import { visitSchema } from "../entry/visit";
+} from "../platform/fields";
+import { pageOf, pageQuery } from "../platform/paging";
+import { defineRoute, type Route } from "../platform/route";
+import { visitSchema } from "../door/entry/visit";
 import {
   CANCEL_REASONS,
   cancellationSchema,
   membershipSchema,
-} from "../membership/membership";
-import { paymentSchema } from "../membership/payments";
-import { MEMBERSHIP_STATES } from "../membership/state";
+} from "../members/membership/membership";
+import { paymentSchema } from "../members/membership/payments";
+import { MEMBERSHIP_STATES } from "../members/membership/state";
 import { numberedPageQuery } from "./paging";
 
 /** Entering while already inside this often suggests that a code is being shared. */

@@ -6,13 +6,13 @@ import {
   instant,
   optionalText,
   queryFlag,
-} from "../core/fields";
-import { pageOf } from "../core/paging";
-import { defineRoute } from "../core/route";
-import { CROWD_LEVELS } from "../crowding/occupancy";
-import { BOOKABLE_TYPES, locationSchema } from "../locations/location";
-import { LONGEST_SEARCH } from "../locations/search";
-import { CANCEL_REASONS } from "../membership/membership";
+} from "../platform/fields";
+import { pageOf } from "../platform/paging";
+import { defineRoute } from "../platform/route";
+import { CROWD_LEVELS } from "../door/crowding/occupancy";
+import { BOOKABLE_TYPES, locationSchema } from "../gyms/location";
+import { LONGEST_SEARCH } from "../door/search";
+import { CANCEL_REASONS } from "../members/membership/membership";
 import { exactOccupancySchema } from "./gates";
 import { numberedPageQuery } from "./paging";
 

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { pageQuery } from "../core/paging";
+import { pageQuery } from "../platform/paging";
 
 export const MOST_ROWS_SKIPPED = 10_000;
 

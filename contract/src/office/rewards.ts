@@ -1,8 +1,14 @@
 import { z } from "zod";
-import { id, idParams, instant, optionalText, queryFlag } from "../core/fields";
-import { pageOf, pageQuery } from "../core/paging";
-import { defineRoute } from "../core/route";
-import { CHALLENGE_KINDS, wonPrizeSchema } from "../rewards/rewards";
+import {
+  id,
+  idParams,
+  instant,
+  optionalText,
+  queryFlag,
+} from "../platform/fields";
+import { pageOf, pageQuery } from "../platform/paging";
+import { defineRoute } from "../platform/route";
+import { CHALLENGE_KINDS, wonPrizeSchema } from "../habits/rewards/rewards";
 import { editingRoutes, inBothLanguages } from "./catalogue";
 
 const challengeFieldsSchema = z.object({

@@ -2,8 +2,8 @@ import {
   passwordLoginSchema,
   refreshSchema,
   tokenPairSchema,
-} from "../accounts/auth";
-import { defineRoute } from "../core/route";
+} from "../members/accounts/auth";
+import { defineRoute } from "../platform/route";
 
 export const STAFF_ROLES = ["admin", "operator"] as const;
 export type StaffRole = (typeof STAFF_ROLES)[number];

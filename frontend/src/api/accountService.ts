@@ -1,7 +1,7 @@
-import { credentialRoutes } from "@gym/contract/accounts/credentials";
-import { memberRoutes } from "@gym/contract/accounts/member";
-import { privacyRoutes } from "@gym/contract/accounts/privacy";
-import { photoRoutes } from "@gym/contract/meals/photos";
+import { credentialRoutes } from "@gym/contract/members/accounts/credentials";
+import { memberRoutes } from "@gym/contract/members/accounts/member";
+import { privacyRoutes } from "@gym/contract/members/accounts/privacy";
+import { photoRoutes } from "@gym/contract/habits/meals/photos";
 import { callRoute } from "./callRoute";
 import { credentials } from "./credentials";
 import { defineService } from "./defineService";

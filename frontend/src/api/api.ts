@@ -1,5 +1,5 @@
-import { DAY, SECOND } from "@gym/contract/core/durations";
-import type { Route } from "@gym/contract/core/route";
+import { DAY, SECOND } from "@gym/contract/platform/durations";
+import type { Route } from "@gym/contract/platform/route";
 import { createAction } from "@reduxjs/toolkit";
 import {
   createApi,

@@ -1,9 +1,9 @@
-import { authRoutes, type SignedIn } from "@gym/contract/accounts/auth";
+import { authRoutes, type SignedIn } from "@gym/contract/members/accounts/auth";
 import {
   membershipRoutes,
   type Membership,
-} from "@gym/contract/membership/membership";
-import { store } from "../store/store";
+} from "@gym/contract/members/membership/membership";
+import { store } from "@/store/store";
 import { api } from "./api";
 import { callRoute, type CallInput } from "./callRoute";
 import { credentials, saveCredentials } from "./credentials";

@@ -1,14 +1,14 @@
 import {
   cardTokenAnswer,
   type CardDetails,
-} from "@gym/contract/membership/card";
-import { serviceRoutes } from "@gym/contract/core/service";
+} from "@gym/contract/members/membership/card";
+import { serviceRoutes } from "@gym/contract/platform/service";
 import {
   membershipRoutes,
   type Cancellation,
   type Membership,
   type PaymentRequest,
-} from "@gym/contract/membership/membership";
+} from "@gym/contract/members/membership/membership";
 import { callRoute } from "./callRoute";
 import { httpClient } from "./httpClient";
 

@@ -1,10 +1,10 @@
 import {
   bodyMetricRoutes,
   type BodyMetric,
-} from "@gym/contract/body/bodyMetric";
-import { stepRoutes, type StepDay } from "@gym/contract/body/steps";
-import { describeReading, describeSteps } from "../i18n/describeBody";
-import { defineLogKind } from "../store/logQueue/logKind";
+} from "@gym/contract/habits/body/bodyMetric";
+import { stepRoutes, type StepDay } from "@gym/contract/habits/body/steps";
+import { describeReading, describeSteps } from "@/i18n/describeBody";
+import { defineLogKind } from "@/store/logQueue/logKind";
 import { defineService } from "./defineService";
 
 const bodyService = defineService((endpoint) => ({

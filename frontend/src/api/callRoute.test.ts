@@ -1,9 +1,9 @@
-import { authRoutes } from "@gym/contract/accounts/auth";
-import { memberRoutes } from "@gym/contract/accounts/member";
-import { HOUR } from "@gym/contract/core/durations";
+import { authRoutes } from "@gym/contract/members/accounts/auth";
+import { memberRoutes } from "@gym/contract/members/accounts/member";
+import { HOUR } from "@gym/contract/platform/durations";
 import * as SecureStore from "expo-secure-store";
-import { fakeServer, OFFLINE, refusal, TIMEOUT } from "../../test/fakeServer";
-import { MEMBER_ID, signInAs } from "../../test/render";
+import { fakeServer, OFFLINE, refusal, TIMEOUT } from "@test/fakeServer";
+import { MEMBER_ID, signInAs } from "@test/render";
 import { callRoute } from "./callRoute";
 import { credentials, saveCredentials } from "./credentials";
 import { online } from "./httpClient";

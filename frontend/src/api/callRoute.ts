@@ -1,11 +1,11 @@
-import { commonErrors } from "@gym/contract/core/errors";
+import { commonErrors } from "@gym/contract/platform/errors";
 import {
   routeUrl,
   type RequestParts,
   type Route,
   type RouteRequest,
   type RouteResponse,
-} from "@gym/contract/core/route";
+} from "@gym/contract/platform/route";
 import type { AxiosRequestConfig } from "axios";
 import { credentials, type Credentials } from "./credentials";
 import { localFailure, toFailure } from "./failure";

@@ -1,5 +1,5 @@
-import { catalogueRoutes } from "@gym/contract/training/catalogue";
-import { useI18n } from "../i18n";
+import { catalogueRoutes } from "@gym/contract/habits/catalogue";
+import { useI18n } from "@/i18n";
 import { defineService } from "./defineService";
 
 const { useMachinesQuery, useProgramsQuery } = defineService((endpoint) => ({

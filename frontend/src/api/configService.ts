@@ -1,4 +1,4 @@
-import { serviceRoutes } from "@gym/contract/core/service";
+import { serviceRoutes } from "@gym/contract/platform/service";
 import { defineService } from "./defineService";
 
 const configService = defineService((endpoint) => ({

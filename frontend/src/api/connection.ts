@@ -1,8 +1,8 @@
-import { SECOND } from "@gym/contract/core/durations";
-import { serviceRoutes } from "@gym/contract/core/service";
+import { SECOND } from "@gym/contract/platform/durations";
+import { serviceRoutes } from "@gym/contract/platform/service";
 import { AppState } from "react-native";
-import { watchNetwork } from "../device/network";
-import { store } from "../store/store";
+import { watchNetwork } from "@/device/network";
+import { store } from "@/store/store";
 import { api } from "./api";
 import { callRoute } from "./callRoute";
 import { online } from "./httpClient";

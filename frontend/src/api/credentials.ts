@@ -1,7 +1,7 @@
-import type { TokenPair } from "@gym/contract/accounts/auth";
-import { reportError } from "../device/crashReports";
-import { secureStorage } from "../device/secureStorage";
-import { observable } from "../utils/observable";
+import type { TokenPair } from "@gym/contract/members/accounts/auth";
+import { reportError } from "@/device/crashReports";
+import { secureStorage } from "@/device/secureStorage";
+import { observable } from "@/utils/observable";
 
 export interface Credentials extends TokenPair {
   memberId: string;

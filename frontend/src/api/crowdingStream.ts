@@ -1,9 +1,9 @@
-import { SECOND } from "@gym/contract/core/durations";
+import { SECOND } from "@gym/contract/platform/durations";
 import {
   crowdingRoutes,
   STREAM_REPEATS_EVERY,
   type CrowdingEvent,
-} from "@gym/contract/crowding/live";
+} from "@gym/contract/door/crowding/live";
 import { createParser } from "eventsource-parser";
 import { fetch } from "expo/fetch";
 import { serverUrl } from "./httpClient";

@@ -1,9 +1,9 @@
-import { wholePage, type Page } from "@gym/contract/core/paging";
+import { wholePage, type Page } from "@gym/contract/platform/paging";
 import type {
   RequestParts,
   Route,
   RouteResponse,
-} from "@gym/contract/core/route";
+} from "@gym/contract/platform/route";
 import type { ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
 import type {
   EndpointBuilder,

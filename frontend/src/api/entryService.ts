@@ -1,6 +1,6 @@
-import { entryRoutes, type EntryCode } from "@gym/contract/entry/visit";
+import { entryRoutes, type EntryCode } from "@gym/contract/door/entry/visit";
 import { demoDoorRoutes } from "@gym/contract/sandbox/demoDoor";
-import { savedValue } from "../store/savedValue";
+import { savedValue } from "@/store/savedValue";
 import { defineService } from "./defineService";
 
 /** The last code issued, for a door with no signal. */

@@ -1,6 +1,6 @@
-import { errorBodySchema } from "@gym/contract/core/errors";
+import { errorBodySchema } from "@gym/contract/platform/errors";
 import { isAxiosError } from "axios";
-import { translate } from "../i18n/translate";
+import { translate } from "@/i18n/translate";
 
 /** Why a call failed, as plain data. `message` is always fit to show. */
 export interface Failure {

@@ -1,9 +1,9 @@
-import { SECOND, SERVER_TIME_HEADER } from "@gym/contract/core/durations";
+import { SECOND, SERVER_TIME_HEADER } from "@gym/contract/platform/durations";
 import { create, isAxiosError, type AxiosResponse } from "axios";
-import { reportNetworkFailure } from "../device/crashReports";
-import { serverOrigin } from "../device/network";
-import { activeLanguage } from "../i18n/activeLanguage";
-import { observable } from "../utils/observable";
+import { reportNetworkFailure } from "@/device/crashReports";
+import { serverOrigin } from "@/device/network";
+import { activeLanguage } from "@/i18n/activeLanguage";
+import { observable } from "@/utils/observable";
 import { toFailure } from "./failure";
 import { noteServerTime } from "./serverClock";
 

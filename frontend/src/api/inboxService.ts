@@ -1,4 +1,4 @@
-import { inboxRoutes } from "@gym/contract/notices/inbox";
+import { inboxRoutes } from "@gym/contract/members/inbox";
 import { defineService } from "./defineService";
 
 // Most notices come of a change to the membership or to a booking.

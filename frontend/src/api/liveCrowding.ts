@@ -1,12 +1,12 @@
-import { SECOND } from "@gym/contract/core/durations";
+import { SECOND } from "@gym/contract/platform/durations";
 import {
   crowdingRoutes,
   MOST_WATCHED_GYMS,
   type GymOccupancy,
-} from "@gym/contract/crowding/live";
-import type { Occupancy } from "@gym/contract/crowding/occupancy";
+} from "@gym/contract/door/crowding/live";
+import type { Occupancy } from "@gym/contract/door/crowding/occupancy";
 import { AppState } from "react-native";
-import { observable } from "../utils/observable";
+import { observable } from "@/utils/observable";
 import { callRoute } from "./callRoute";
 import { readCrowdingStream } from "./crowdingStream";
 import { online } from "./httpClient";

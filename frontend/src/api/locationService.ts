@@ -1,6 +1,6 @@
-import { outlookRoutes } from "@gym/contract/crowding/outlook";
-import { outlineRoutes } from "@gym/contract/locations/outline";
-import { locationRoutes } from "@gym/contract/locations/search";
+import { outlookRoutes } from "@gym/contract/door/crowding/outlook";
+import { outlineRoutes } from "@gym/contract/door/outline";
+import { locationRoutes } from "@gym/contract/door/search";
 import { defineService } from "./defineService";
 
 export const locationService = defineService((endpoint) => ({

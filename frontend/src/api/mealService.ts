@@ -1,9 +1,12 @@
-import { foodRoutes } from "@gym/contract/meals/foods";
-import { mealRoutes, type Meal } from "@gym/contract/meals/meal";
-import { photoRoutes, RECOGNITION_TIMEOUT } from "@gym/contract/meals/photos";
+import { foodRoutes } from "@gym/contract/habits/meals/foods";
+import { mealRoutes, type Meal } from "@gym/contract/habits/meals/meal";
+import {
+  photoRoutes,
+  RECOGNITION_TIMEOUT,
+} from "@gym/contract/habits/meals/photos";
 import { fromByteArray } from "base64-js";
-import { photoFiles } from "../device/photos/files";
-import { defineLogKind } from "../store/logQueue/logKind";
+import { photoFiles } from "@/device/photos/files";
+import { defineLogKind } from "@/store/logQueue/logKind";
 import { callRoute, type CallOptions } from "./callRoute";
 import { defineService } from "./defineService";
 import { toFailure } from "./failure";

@@ -1,4 +1,7 @@
-import { memberRoutes, type Member } from "@gym/contract/accounts/member";
+import {
+  memberRoutes,
+  type Member,
+} from "@gym/contract/members/accounts/member";
 import type { UnknownAction } from "@reduxjs/toolkit";
 import { defineService } from "./defineService";
 

@@ -1,9 +1,9 @@
-import type { CardDetails } from "@gym/contract/membership/card";
+import type { CardDetails } from "@gym/contract/members/membership/card";
 import {
   membershipRoutes,
   type Membership,
-} from "@gym/contract/membership/membership";
-import { paymentRoutes } from "@gym/contract/membership/payments";
+} from "@gym/contract/members/membership/membership";
+import { paymentRoutes } from "@gym/contract/members/membership/payments";
 import type { UnknownAction } from "@reduxjs/toolkit";
 import { api } from "./api";
 import { billing, tokenFor } from "./billingService";

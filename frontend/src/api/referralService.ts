@@ -1,4 +1,4 @@
-import { referralRoutes } from "@gym/contract/referrals/referral";
+import { referralRoutes } from "@gym/contract/members/referral";
 import { defineService } from "./defineService";
 
 export const {

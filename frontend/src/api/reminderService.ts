@@ -1,7 +1,7 @@
 import {
   reminderRoutes,
   type ReminderSettings,
-} from "@gym/contract/reminders/reminders";
+} from "@gym/contract/habits/reminders";
 import type { UnknownAction } from "@reduxjs/toolkit";
 import { defineService } from "./defineService";
 

@@ -1,4 +1,7 @@
-import { authRoutes, type TokenPair } from "@gym/contract/accounts/auth";
+import {
+  authRoutes,
+  type TokenPair,
+} from "@gym/contract/members/accounts/auth";
 import {
   credentials,
   loadCredentials,

@@ -1,4 +1,4 @@
-import { rewardRoutes } from "@gym/contract/rewards/rewards";
+import { rewardRoutes } from "@gym/contract/habits/rewards/rewards";
 import { defineService } from "./defineService";
 
 export const {

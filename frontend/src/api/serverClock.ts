@@ -1,5 +1,5 @@
-import { SECOND } from "@gym/contract/core/durations";
-import { observable } from "../utils/observable";
+import { SECOND } from "@gym/contract/platform/durations";
+import { observable } from "@/utils/observable";
 
 /** How far the server's clock is ahead of the phone's, in milliseconds. */
 export const clockOffset = observable(0);

@@ -1,5 +1,5 @@
-import { workoutRoutes, type Workout } from "@gym/contract/training/workout";
-import { defineLogKind } from "../store/logQueue/logKind";
+import { workoutRoutes, type Workout } from "@gym/contract/habits/workout";
+import { defineLogKind } from "@/store/logQueue/logKind";
 import { defineService } from "./defineService";
 
 const workoutService = defineService((endpoint) => ({

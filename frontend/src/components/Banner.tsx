@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { isRetryable, toFailure } from "../api/failure";
-import { useI18n } from "../i18n";
-import { radius, size, space, stroke, useTheme } from "../theme";
+import { isRetryable, toFailure } from "@/api/failure";
+import { useI18n } from "@/i18n";
+import { radius, size, space, stroke, useTheme } from "@/theme";
 import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
 import { useAnnouncement } from "./InlineError";

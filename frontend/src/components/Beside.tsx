@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { size, space, useLargeText } from "../theme";
+import { size, space, useLargeText } from "@/theme";
 import { Row, Stack } from "./Stack";
 
 interface BesideProps extends PropsWithChildren {

@@ -1,7 +1,7 @@
 import Svg, { Path } from "react-native-svg";
 import { View } from "react-native";
-import { useTheme } from "../theme";
-import mark from "../theme/brandMark.json";
+import { useTheme } from "@/theme";
+import mark from "@/theme/brandMark.json";
 
 /** A shop's awning over a dumbbell. The app's icon is drawn from the same path. */
 export function BrandMark({ size }: { size: number }) {

@@ -13,7 +13,7 @@ import {
   stroke,
   useTheme,
   type ColorName,
-} from "../theme";
+} from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";

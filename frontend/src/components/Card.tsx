@@ -10,7 +10,7 @@ import {
   space,
   stroke,
   useTheme,
-} from "../theme";
+} from "@/theme";
 import { Beside } from "./Beside";
 import { Icon, type IconName } from "./Icon";
 import { Row, Stack } from "./Stack";

@@ -6,16 +6,8 @@ import {
   type StyleProp,
   type ViewStyle,
 } from "react-native";
-import { haptics } from "../device/haptics";
-import {
-  edgeOf,
-  fillOf,
-  radius,
-  size,
-  space,
-  stroke,
-  useTheme,
-} from "../theme";
+import { haptics } from "@/device/haptics";
+import { edgeOf, fillOf, radius, size, space, stroke, useTheme } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { pressedState, Tappable } from "./Tappable";
 import { Text } from "./Text";

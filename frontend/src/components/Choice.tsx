@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { haptics } from "../device/haptics";
-import { radius, size, space, stroke, useTheme } from "../theme";
+import { haptics } from "@/device/haptics";
+import { radius, size, space, stroke, useTheme } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { Stack } from "./Stack";
 import { Tappable } from "./Tappable";

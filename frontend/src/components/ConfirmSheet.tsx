@@ -1,4 +1,4 @@
-import { useI18n } from "../i18n";
+import { useI18n } from "@/i18n";
 import { RetryBanner } from "./Banner";
 import { BottomSheet } from "./BottomSheet";
 import { Button } from "./Button";

@@ -1,5 +1,5 @@
-import { DateTimeInput } from "../device/DateTimeInput";
-import type { DateTimeInputProps } from "../device/dateTimeValue";
+import { DateTimeInput } from "@/device/DateTimeInput";
+import type { DateTimeInputProps } from "@/device/dateTimeValue";
 import { Field, type FieldProps } from "./Field";
 
 export type DateFieldProps = FieldProps &

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { haptics } from "../device/haptics";
-import { useI18n } from "../i18n";
-import { size, space } from "../theme";
-import { addDays, daysBetween } from "../utils/dates";
+import { haptics } from "@/device/haptics";
+import { useI18n } from "@/i18n";
+import { size, space } from "@/theme";
+import { addDays, daysBetween } from "@/utils/dates";
 import { BottomSheet } from "./BottomSheet";
 import { Button } from "./Button";
 import { Icon } from "./Icon";

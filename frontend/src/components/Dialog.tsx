@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useI18n } from "../i18n";
-import { radius, shadow, size, space, useTheme } from "../theme";
+import { useI18n } from "@/i18n";
+import { radius, shadow, size, space, useTheme } from "@/theme";
 import { Button, type ButtonProps } from "./Button";
 import type { IconName } from "./Icon";
 import { IconDisc } from "./Notice";

@@ -1,6 +1,6 @@
 import { Component, type PropsWithChildren } from "react";
-import { reportError } from "../device/crashReports";
-import { useI18n } from "../i18n";
+import { reportError } from "@/device/crashReports";
+import { useI18n } from "@/i18n";
 import { Notice } from "./Notice";
 
 export function CrashNotice({ onRestart }: { onRestart: () => void }) {

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { radius, size, space, stroke, useTheme } from "../theme";
+import { radius, size, space, stroke, useTheme } from "@/theme";
 import { InlineError } from "./InlineError";
 import { Row, Stack } from "./Stack";
 import { Text } from "./Text";

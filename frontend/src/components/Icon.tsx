@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import { size as sizes, useTheme, type ColorName } from "../theme";
+import { size as sizes, useTheme, type ColorName } from "@/theme";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

@@ -1,6 +1,6 @@
 import { GlassView, isLiquidGlassAvailable } from "expo-glass-effect";
 import { StyleSheet, View } from "react-native";
-import { radius, size, space, stroke, useTheme } from "../theme";
+import { radius, size, space, stroke, useTheme } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { pressedState, Tappable } from "./Tappable";
 

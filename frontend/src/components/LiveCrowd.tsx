@@ -1,13 +1,13 @@
-import { MINUTE, SECOND } from "@gym/contract/core/durations";
+import { MINUTE, SECOND } from "@gym/contract/platform/durations";
 import {
   SMALLEST_PUBLIC_COUNT,
   type Occupancy,
-} from "@gym/contract/crowding/occupancy";
-import { useOnline } from "../api/connection";
-import { streaming } from "../api/liveCrowding";
-import { useServerNow } from "../hooks/useServerNow";
-import { useI18n } from "../i18n";
-import { useLargeText } from "../theme";
+} from "@gym/contract/door/crowding/occupancy";
+import { useOnline } from "@/api/connection";
+import { streaming } from "@/api/liveCrowding";
+import { useServerNow } from "@/hooks/useServerNow";
+import { useI18n } from "@/i18n";
+import { useLargeText } from "@/theme";
 import { CROWD_TONES, CrowdPill } from "./Pill";
 import { ProgressBar } from "./Progress";
 import { Row, Stack } from "./Stack";

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { space } from "../theme";
+import { space } from "@/theme";
 import { Card } from "./Card";
 import { Row, Stack } from "./Stack";
 import { Text } from "./Text";

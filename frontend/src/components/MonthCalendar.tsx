@@ -1,9 +1,9 @@
 import { createContext, useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import Calendar from "react-native-calendars/src/calendar";
-import { haptics } from "../device/haptics";
-import { useI18n } from "../i18n";
-import { radius, size, space, stroke, useTheme } from "../theme";
+import { haptics } from "@/device/haptics";
+import { useI18n } from "@/i18n";
+import { radius, size, space, stroke, useTheme } from "@/theme";
 import { IconButton } from "./IconButton";
 import { Row } from "./Stack";
 import { pressedState, Tappable } from "./Tappable";

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
-import { radius, size, space, stroke, useTheme } from "../theme";
+import { radius, size, space, stroke, useTheme } from "@/theme";
 import { Button, type ButtonProps } from "./Button";
 import { Icon, type IconName } from "./Icon";
 import { Stack } from "./Stack";

@@ -1,8 +1,8 @@
 import { useEffect, useRef, type PropsWithChildren } from "react";
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useReduceMotion } from "../hooks/useReduceMotion";
-import { duration, size, space, useTheme } from "../theme";
+import { useReduceMotion } from "@/hooks/useReduceMotion";
+import { duration, size, space, useTheme } from "@/theme";
 
 export interface OverlayProps extends PropsWithChildren {
   visible: boolean;

@@ -1,6 +1,6 @@
-import type { Page } from "@gym/contract/core/paging";
+import type { Page } from "@gym/contract/platform/paging";
 import type { ComponentProps } from "react";
-import { itemsOf } from "../api/defineService";
+import { itemsOf } from "@/api/defineService";
 import { EmptyBox } from "./Notice";
 import { QueryView, type QueryLike } from "./QueryView";
 import { ListScreen } from "./Screen";

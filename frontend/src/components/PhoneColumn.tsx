@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
-import { size, useTheme } from "../theme";
+import { size, useTheme } from "@/theme";
 
 /** On a wide window the app keeps a phone's width. */
 export function PhoneColumn({ children }: PropsWithChildren) {

@@ -1,14 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { useI18n } from "../i18n";
-import {
-  edgeOf,
-  fillOf,
-  radius,
-  size,
-  space,
-  stroke,
-  useTheme,
-} from "../theme";
+import { useI18n } from "@/i18n";
+import { edgeOf, fillOf, radius, size, space, stroke, useTheme } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState, type PropsWithChildren } from "react";
 import { ActivityIndicator, Animated, StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
-import { useReduceMotion } from "../hooks/useReduceMotion";
-import { useI18n } from "../i18n";
+import { useReduceMotion } from "@/hooks/useReduceMotion";
+import { useI18n } from "@/i18n";
 import {
   duration,
   radius,
@@ -10,7 +10,7 @@ import {
   stroke,
   useTheme,
   type ColorName,
-} from "../theme";
+} from "@/theme";
 
 interface ProgressProps {
   /** From 0 to 1. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { isRetryable, toFailure } from "../api/failure";
-import { useI18n } from "../i18n";
+import { isRetryable, toFailure } from "@/api/failure";
+import { useI18n } from "@/i18n";
 import { Banner, RetryBanner } from "./Banner";
 import { Notice } from "./Notice";
 import { SkeletonCards } from "./Skeleton";

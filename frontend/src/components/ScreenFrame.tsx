@@ -8,10 +8,10 @@ import {
   type ScrollViewProps,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { haptics } from "../device/haptics";
-import { useGoBack } from "../hooks/useGoBack";
-import { useI18n } from "../i18n";
-import { size, space, stroke, useTheme } from "../theme";
+import { haptics } from "@/device/haptics";
+import { useGoBack } from "@/hooks/useGoBack";
+import { useI18n } from "@/i18n";
+import { size, space, stroke, useTheme } from "@/theme";
 import { Beside } from "./Beside";
 import { IconButton } from "./IconButton";
 import { Row, Stack } from "./Stack";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { useI18n } from "../i18n";
-import { radius, space, stroke, useTheme } from "../theme";
+import { useI18n } from "@/i18n";
+import { radius, space, stroke, useTheme } from "@/theme";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Row } from "./Stack";

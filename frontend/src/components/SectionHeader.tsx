@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { space } from "../theme";
+import { space } from "@/theme";
 import { Row } from "./Stack";
 import { Text } from "./Text";
 

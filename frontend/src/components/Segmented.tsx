@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { haptics } from "../device/haptics";
-import { radius, shadow, size, space, useTheme } from "../theme";
+import { haptics } from "@/device/haptics";
+import { radius, shadow, size, space, useTheme } from "@/theme";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 

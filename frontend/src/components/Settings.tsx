@@ -5,8 +5,8 @@ import {
   type ReactNode,
 } from "react";
 import { StyleSheet, View } from "react-native";
-import { haptics } from "../device/haptics";
-import { radius, size, space, stroke, useLargeText, useTheme } from "../theme";
+import { haptics } from "@/device/haptics";
+import { radius, size, space, stroke, useLargeText, useTheme } from "@/theme";
 import { Beside } from "./Beside";
 import { Card, Chevron } from "./Card";
 import { Icon, type IconName } from "./Icon";

@@ -11,8 +11,8 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useI18n } from "../i18n";
-import { duration, radius, size, space, stroke, useTheme } from "../theme";
+import { useI18n } from "@/i18n";
+import { duration, radius, size, space, stroke, useTheme } from "@/theme";
 import type { BottomSheetProps } from "./BottomSheet";
 import { IconButton } from "./IconButton";
 import { keyboardScrollable } from "./Screen";

@@ -1,8 +1,8 @@
 import { useEffect, useState, type PropsWithChildren } from "react";
 import { Animated, Platform, View, type DimensionValue } from "react-native";
-import { useReduceMotion } from "../hooks/useReduceMotion";
-import { useI18n } from "../i18n";
-import { duration, opacity, radius, space, useTheme } from "../theme";
+import { useReduceMotion } from "@/hooks/useReduceMotion";
+import { useI18n } from "@/i18n";
+import { duration, opacity, radius, space, useTheme } from "@/theme";
 import { Card } from "./Card";
 import { Stack } from "./Stack";
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
-import { sharedStyle, space } from "../theme";
+import { sharedStyle, space } from "@/theme";
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof space | "none";

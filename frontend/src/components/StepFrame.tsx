@@ -7,8 +7,8 @@ import {
   type ReactNode,
 } from "react";
 import { BackHandler, StyleSheet, View, type ScrollView } from "react-native";
-import { useI18n } from "../i18n";
-import { space } from "../theme";
+import { useI18n } from "@/i18n";
+import { space } from "@/theme";
 import { Button, type ButtonProps } from "./Button";
 import { ProgressBar } from "./Progress";
 import { Screen } from "./Screen";

@@ -6,8 +6,8 @@ import {
   type StyleProp,
   type ViewStyle,
 } from "react-native";
-import { isSecondTap } from "../device/secondTap";
-import { opacity } from "../theme";
+import { isSecondTap } from "@/device/secondTap";
+import { opacity } from "@/theme";
 
 export interface TappableProps extends Omit<
   PressableProps,

@@ -10,7 +10,7 @@ import {
   useTheme,
   type ColorName,
   type TextVariant,
-} from "../theme";
+} from "@/theme";
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -1,6 +1,6 @@
 import { useId, useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
-import { useI18n } from "../i18n";
+import { useI18n } from "@/i18n";
 import {
   maxFontScale,
   size,
@@ -8,7 +8,7 @@ import {
   textFace,
   useTheme,
   type TextVariant,
-} from "../theme";
+} from "@/theme";
 import { Field, type FieldProps } from "./Field";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { radius, shadow, space, useTheme } from "../theme";
-import { observable } from "../utils/observable";
+import { radius, shadow, space, useTheme } from "@/theme";
+import { observable } from "@/utils/observable";
 import { useAnnouncement } from "./InlineError";
 import { Text } from "./Text";
 

@@ -1,12 +1,12 @@
-import { calendarDate, text } from "@gym/contract/core/fields";
+import { calendarDate, text } from "@gym/contract/platform/fields";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { z } from "zod";
-import { press } from "../../test/controls";
+import { press } from "@test/controls";
 import { Button, FormDateField, FormTextField } from ".";
-import { renderScreen } from "../../test/render";
-import { useSchemaForm } from "../hooks/useSchemaForm";
+import { renderScreen } from "@test/render";
+import { useSchemaForm } from "@/hooks/useSchemaForm";
 
 const schema = z.object({ name: text(80), birthDate: calendarDate });
 

@@ -3,9 +3,9 @@ import DateTimePicker, {
 } from "@react-native-community/datetimepicker";
 import { useState } from "react";
 import { Keyboard, Platform, StyleSheet } from "react-native";
-import { BottomSheet, Button, Icon, Tappable, Text } from "../components";
-import { useI18n } from "../i18n";
-import { space, useTheme } from "../theme";
+import { BottomSheet, Button, Icon, Tappable, Text } from "@/components";
+import { useI18n } from "@/i18n";
+import { space, useTheme } from "@/theme";
 import {
   fromPickerDate,
   toPickerDate,

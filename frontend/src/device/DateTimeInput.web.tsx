@@ -1,4 +1,4 @@
-import { radius, space, textFace, useTheme } from "../theme";
+import { radius, space, textFace, useTheme } from "@/theme";
 import type { DateTimeInputProps } from "./dateTimeValue";
 
 export function DateTimeInput({

@@ -3,7 +3,7 @@ import { useEvent } from "expo";
 import { useVideoPlayer, VideoView } from "expo-video";
 import { useEffect } from "react";
 import { StyleSheet } from "react-native";
-import { useOnForeground } from "../hooks/useOnForeground";
+import { useOnForeground } from "@/hooks/useOnForeground";
 import type { LoopingVideoProps } from "./loopingVideoProps";
 
 export function LoopingVideo({

@@ -1,6 +1,6 @@
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { Appearance } from "react-native";
-import type { Scheme, Theme } from "../theme";
+import type { Scheme, Theme } from "@/theme";
 
 /** Makes what the system draws (keyboard, pickers, the window) match the app. */
 export function applyAppearance(preference: Scheme | "system", theme: Theme) {

@@ -1,4 +1,4 @@
-import type { Scheme, Theme } from "../theme";
+import type { Scheme, Theme } from "@/theme";
 
 export function applyAppearance(_preference: Scheme | "system", theme: Theme) {
   const { style } = document.documentElement;

@@ -48,8 +48,8 @@ test("errors are reported, caught or not, with nothing personal in them", () => 
 
 test("a network failure is reported once, without ids, and a refusal never", async () => {
   launch(true);
-  const { fakeServer, refusal, TIMEOUT } = require("../../test/fakeServer");
-  const { httpClient } = require("../api/httpClient");
+  const { fakeServer, refusal, TIMEOUT } = require("@test/fakeServer");
+  const { httpClient } = require("@/api/httpClient");
   const gym = "/locations/0b6f4c1e-8d2a-4f3b-9c7d-5e1a2b3c4d5e";
   fakeServer({
     [`GET ${gym}`]: TIMEOUT,

@@ -1,5 +1,5 @@
 import moment from "moment";
-import { CLOCK_FORMAT, DAY_FORMAT } from "../utils/dates";
+import { CLOCK_FORMAT, DAY_FORMAT } from "@/utils/dates";
 
 type Mode = "date" | "time";
 

@@ -1,4 +1,4 @@
-import { permission, scheduled } from "../../test/fakeNotifications";
+import { permission, scheduled } from "@test/fakeNotifications";
 import { setNotifications } from "./notifications";
 
 const note = (when) => ({ title: "Title", body: "Body", when });

@@ -1,5 +1,5 @@
 import * as Notifications from "expo-notifications";
-import { translate } from "../i18n/translate";
+import { translate } from "@/i18n/translate";
 import { permissionState, type Permission } from "./permission";
 import type { PlannedNotification } from "./plannedNotification";
 

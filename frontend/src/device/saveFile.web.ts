@@ -1,4 +1,4 @@
-import { MINUTE } from "@gym/contract/core/durations";
+import { MINUTE } from "@gym/contract/platform/durations";
 
 export async function saveFile(
   name: string,

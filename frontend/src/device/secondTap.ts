@@ -1,5 +1,5 @@
 import type { GestureResponderEvent } from "react-native";
-import { duration, size } from "../theme/tokens";
+import { duration, size } from "@/theme/tokens";
 
 let last = { timestamp: -Infinity, pageX: 0, pageY: 0 };
 

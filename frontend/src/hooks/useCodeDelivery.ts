@@ -1,9 +1,9 @@
-import { authErrors } from "@gym/contract/accounts/auth";
-import type { CodeSent } from "@gym/contract/accounts/contact";
-import { SECOND } from "@gym/contract/core/durations";
+import { authErrors } from "@gym/contract/members/accounts/auth";
+import type { CodeSent } from "@gym/contract/members/accounts/contact";
+import { SECOND } from "@gym/contract/platform/durations";
 import { useCallback, useState } from "react";
-import { toFailure } from "../api/failure";
-import { serverNow } from "../api/serverClock";
+import { toFailure } from "@/api/failure";
+import { serverNow } from "@/api/serverClock";
 
 interface Delivery {
   /** Null when the server sent nothing new, because it had just sent a code. */

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
-import { toFailure, type Failure } from "../api/failure";
+import { toFailure, type Failure } from "@/api/failure";
 
 type SchemaForm<Input extends FieldValues, Output> = UseFormReturn<
   Input,

@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
-import { useStage } from "../store/session";
-import { FIRST_SCREEN } from "../navigation/firstScreen";
+import { useStage } from "@/store/session";
+import { FIRST_SCREEN } from "@/navigation/firstScreen";
 
 /** Goes back, or to the first screen when a link left nothing behind this one. */
 export function useGoBack() {

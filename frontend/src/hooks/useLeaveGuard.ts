@@ -1,6 +1,6 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
-import { askBeforeUnloading } from "../device/unloading";
+import { askBeforeUnloading } from "@/device/unloading";
 import { useGoBack } from "./useGoBack";
 
 /** Holds a screen with unsaved work open while it asks. `leave` goes back without asking. */

@@ -1,10 +1,10 @@
 import { act, cleanup, screen } from "@testing-library/react-native";
 import { fetch } from "expo/fetch";
 import { AppState } from "react-native";
-import { fakeServer } from "../../test/fakeServer";
-import { renderScreen } from "../../test/render";
-import { readings } from "../api/liveCrowding";
-import { LiveCrowd } from "../components";
+import { fakeServer } from "@test/fakeServer";
+import { renderScreen } from "@test/render";
+import { readings } from "@/api/liveCrowding";
+import { LiveCrowd } from "@/components";
 import { useLiveCrowding } from "./useLiveCrowding";
 
 jest.mock("expo/fetch", () => ({ fetch: jest.fn() }));

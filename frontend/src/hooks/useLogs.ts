@@ -1,4 +1,4 @@
-import { MINUTE } from "@gym/contract/core/durations";
+import { MINUTE } from "@gym/contract/platform/durations";
 import { useMemo } from "react";
 import {
   isWaiting,
@@ -7,9 +7,9 @@ import {
   type DayRange,
   type LogChange,
   type Synced,
-} from "../store/logQueue/changes";
-import type { LogKind } from "../store/logQueue/logKind";
-import { deliveredLogs, logQueue } from "../store/logQueue/queue";
+} from "@/store/logQueue/changes";
+import type { LogKind } from "@/store/logQueue/logKind";
+import { deliveredLogs, logQueue } from "@/store/logQueue/queue";
 
 interface TimedQuery {
   currentData?: unknown;

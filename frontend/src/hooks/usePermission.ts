@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useSyncExternalStore } from "react";
-import type { Permission, PermissionState } from "../device/permission";
-import { observable } from "../utils/observable";
+import type { Permission, PermissionState } from "@/device/permission";
+import { observable } from "@/utils/observable";
 import { useOnForeground } from "./useOnForeground";
 
 // Shared, so that a grant on one screen reaches every other user of that permission.

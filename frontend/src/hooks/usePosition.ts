@@ -1,7 +1,7 @@
 import { useCallback, useEffect } from "react";
-import { currentPosition, locationPermission } from "../device/location";
-import type { Position } from "../device/position";
-import { observable } from "../utils/observable";
+import { currentPosition, locationPermission } from "@/device/location";
+import type { Position } from "@/device/position";
+import { observable } from "@/utils/observable";
 import { useOnForeground } from "./useOnForeground";
 import { usePermission } from "./usePermission";
 

@@ -1,5 +1,5 @@
 import { AccessibilityInfo } from "react-native";
-import { observable } from "../utils/observable";
+import { observable } from "@/utils/observable";
 
 const reduceMotion = observable(false);
 void AccessibilityInfo.isReduceMotionEnabled().then(reduceMotion.set);

@@ -1,4 +1,4 @@
-import { fieldMessages } from "@gym/contract/core/fieldMessages";
+import { fieldMessages } from "@gym/contract/platform/fieldMessages";
 import { toNestErrors } from "@hookform/resolvers";
 import { useEffect } from "react";
 import {
@@ -9,8 +9,8 @@ import {
   type Path,
 } from "react-hook-form";
 import type { z } from "zod";
-import { toFailure } from "../api/failure";
-import { useI18n } from "../i18n";
+import { toFailure } from "@/api/failure";
+import { useI18n } from "@/i18n";
 
 /** A react-hook-form form that is checked by the server's own schema, with the server's messages. */
 export function useSchemaForm<Input extends FieldValues, Output>(

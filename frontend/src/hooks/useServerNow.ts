@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { clockOffset } from "../api/serverClock";
+import { clockOffset } from "@/api/serverClock";
 import { useOnForeground } from "./useOnForeground";
 
 /** The server's time in milliseconds, renewed every `tickMs`. */

@@ -1,5 +1,5 @@
-import { MINUTE } from "@gym/contract/core/durations";
-import { dayOf } from "../utils/dates";
+import { MINUTE } from "@gym/contract/platform/durations";
+import { dayOf } from "@/utils/dates";
 import { useServerNow } from "./useServerNow";
 
 /** Today as `YYYY-MM-DD`, at a UTC offset or else in the phone's zone. It turns over at midnight. */

@@ -1,7 +1,7 @@
 import type { Booking } from "@gym/contract/booking/bookings";
 import { isUpcoming } from "@gym/contract/booking/limits";
-import { MINUTE } from "@gym/contract/core/durations";
-import { useHoldingsQuery } from "../api/bookingService";
+import { MINUTE } from "@gym/contract/platform/durations";
+import { useHoldingsQuery } from "@/api/bookingService";
 import { useServerNow } from "./useServerNow";
 
 /** The member's bookings that have not started, earliest first. */

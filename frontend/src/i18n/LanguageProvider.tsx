@@ -1,9 +1,9 @@
-import { LANGUAGES } from "@gym/contract/core/language";
+import { LANGUAGES } from "@gym/contract/platform/language";
 import { useLocales } from "expo-localization";
 import { useLayoutEffect, type PropsWithChildren } from "react";
 import { LanguageContext } from ".";
-import { announceLanguage } from "../device/appearance";
-import { languagePreference } from "../store/preferences";
+import { announceLanguage } from "@/device/appearance";
+import { languagePreference } from "@/store/preferences";
 import { activeLanguage } from "./activeLanguage";
 
 export function LanguageProvider({ children }: PropsWithChildren) {

@@ -1,4 +1,4 @@
-import type { BodyMetric } from "@gym/contract/body/bodyMetric";
+import type { BodyMetric } from "@gym/contract/habits/body/bodyMetric";
 import type { LanguageTools } from ".";
 
 /** "68.4 kg · 22.3 %" */

@@ -1,5 +1,5 @@
-import type { Language } from "@gym/contract/core/language";
-import { moneyInWords } from "@gym/contract/membership/money";
+import type { Language } from "@gym/contract/platform/language";
+import { moneyInWords } from "@gym/contract/members/membership/money";
 import moment from "moment";
 import "moment/locale/ja";
 import {
@@ -8,7 +8,7 @@ import {
   momentAt,
   momentOn,
   type Instant,
-} from "../utils/dates";
+} from "@/utils/dates";
 
 // Loading a locale also makes it moment's default.
 moment.locale("en");

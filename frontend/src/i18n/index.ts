@@ -1,4 +1,4 @@
-import type { Language } from "@gym/contract/core/language";
+import type { Language } from "@gym/contract/platform/language";
 import { createContext, useContext } from "react";
 import { formatsFor } from "./formats";
 import { translators } from "./translate";

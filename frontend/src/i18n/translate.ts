@@ -1,4 +1,4 @@
-import type { Language, WordingValues } from "@gym/contract/core/language";
+import type { Language, WordingValues } from "@gym/contract/platform/language";
 import { I18n } from "i18n-js";
 import { activeLanguage } from "./activeLanguage";
 import type { StringKey } from "./defineStrings";

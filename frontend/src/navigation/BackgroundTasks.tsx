@@ -1,17 +1,17 @@
 import { useEffect, type ComponentType } from "react";
-import { useMeQuery } from "../api/memberService";
-import { useMembershipQuery } from "../api/membershipService";
-import { watchNotificationTaps } from "../device/notifications";
-import { useOpenLink } from "../hooks/useOpenLink";
-import { useMemberId, useStage } from "../store/session";
+import { useMeQuery } from "@/api/memberService";
+import { useMembershipQuery } from "@/api/membershipService";
+import { watchNotificationTaps } from "@/device/notifications";
+import { useOpenLink } from "@/hooks/useOpenLink";
+import { useMemberId, useStage } from "@/store/session";
 import { ReturnAfterJoining } from "./onboarding/ReturnAfterJoining";
-import { MessageLanguage } from "./screens/account/MessageLanguage";
+import { MessageLanguage } from "./screens/members/account/MessageLanguage";
 import { BookingReminders } from "./screens/booking/BookingReminders";
-import { VisitTask } from "./screens/entry/VisitTask";
+import { VisitTask } from "./screens/door/VisitTask";
 import { FirstGymList } from "./screens/gyms/FirstGymList";
-import { StepImport } from "./screens/body/stepImport";
-import { VisitReminders } from "./screens/reminders/VisitReminders";
-import { LogSending } from "./screens/sync/LogSending";
+import { StepImport } from "./screens/habits/body/stepImport";
+import { VisitReminders } from "./screens/habits/reminders/VisitReminders";
+import { LogSending } from "./screens/habits/logs/LogSending";
 
 /** Components that draw nothing and run for as long as a member is signed in. */
 const MEMBER_TASKS: Record<string, ComponentType> = {

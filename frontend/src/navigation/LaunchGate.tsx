@@ -3,10 +3,10 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import { loadAsync } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState, type PropsWithChildren } from "react";
-import { CrashNotice } from "../components/ErrorBoundary";
-import { reportError } from "../device/crashReports";
-import { keepStateCurrent, restoreState } from "../store/launch";
-import { SERIF_FAMILY } from "../theme";
+import { CrashNotice } from "@/components/ErrorBoundary";
+import { reportError } from "@/device/crashReports";
+import { keepStateCurrent, restoreState } from "@/store/launch";
+import { SERIF_FAMILY } from "@/theme";
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useConfigQuery } from "../api/configService";
-import { Text } from "../components";
-import { useI18n } from "../i18n";
-import { radius, space, useTheme } from "../theme";
+import { useConfigQuery } from "@/api/configService";
+import { Text } from "@/components";
+import { useI18n } from "@/i18n";
+import { radius, space, useTheme } from "@/theme";
 
 export function SandboxMark() {
   const { data: config } = useConfigQuery();

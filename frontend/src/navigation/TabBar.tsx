@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { StyleSheet, View } from "react-native";
-import { Icon, Tappable, Text } from "../components";
-import { useI18n } from "../i18n";
-import { size, space, stroke, useTheme } from "../theme";
+import { Icon, Tappable, Text } from "@/components";
+import { useI18n } from "@/i18n";
+import { size, space, stroke, useTheme } from "@/theme";
 
 const TABS = {
   Home: { label: "common.tabs.home", icon: "home" },

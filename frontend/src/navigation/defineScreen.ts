@@ -1,6 +1,6 @@
 import type { ParamListBase, PathConfig } from "@react-navigation/native";
 import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
-import { useStage, type Stage } from "../store/session";
+import { useStage, type Stage } from "@/store/session";
 
 const AUDIENCES = {
   guests: ["guest"],

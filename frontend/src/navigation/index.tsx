@@ -1,4 +1,4 @@
-import { SECOND } from "@gym/contract/core/durations";
+import { SECOND } from "@gym/contract/platform/durations";
 import {
   createNavigationContainerRef,
   createStaticNavigation,
@@ -7,11 +7,11 @@ import {
 } from "@react-navigation/native";
 import { createURL } from "expo-linking";
 import { useEffect, useMemo, useRef } from "react";
-import { refreshShownData } from "../api/connection";
-import { LINK_ROOT } from "../hooks/useOpenLink";
-import { useI18n } from "../i18n";
-import { useStage } from "../store/session";
-import { useTheme } from "../theme";
+import { refreshShownData } from "@/api/connection";
+import { LINK_ROOT } from "@/hooks/useOpenLink";
+import { useI18n } from "@/i18n";
+import { useStage } from "@/store/session";
+import { useTheme } from "@/theme";
 import { FIRST_SCREEN } from "./firstScreen";
 import { returnAfterSignIn } from "./returnAfterSignIn";
 import { RootStack } from "./rootStack";

@@ -1,5 +1,5 @@
 import { getInitialURL, parse } from "expo-linking";
-import { LINK_ROOT } from "../hooks/useOpenLink";
+import { LINK_ROOT } from "@/hooks/useOpenLink";
 import { joinIntent } from "./onboarding/draft";
 
 /** Screens that e-mails, reminders and bookmarks lead to, and that need a sign-in. */

@@ -1,23 +1,23 @@
 import type { StaticParamList } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useStage } from "../store/session";
+import { useStage } from "@/store/session";
 import { BackgroundTasks } from "./BackgroundTasks";
 import { defineScreen } from "./defineScreen";
 import { NotFoundScreen } from "./screens/NotFoundScreen";
-import { accountScreens } from "./screens/account/routes";
-import { billingScreens } from "./screens/billing/routes";
-import { bodyScreens } from "./screens/body/routes";
+import { accountScreens } from "./screens/members/account/routes";
+import { membershipScreens } from "./screens/members/membership/routes";
+import { bodyScreens } from "./screens/habits/body/routes";
 import { bookingScreens } from "./screens/booking/routes";
-import { entryScreens } from "./screens/entry/routes";
+import { entryScreens } from "./screens/door/routes";
 import { gymsScreens } from "./screens/gyms/routes";
-import { inboxScreens } from "./screens/inbox/routes";
-import { joiningScreens } from "./screens/joining/routes";
-import { mealsScreens } from "./screens/meals/routes";
-import { referralScreens } from "./screens/referral/routes";
-import { remindersScreens } from "./screens/reminders/routes";
-import { rewardsScreens } from "./screens/rewards/routes";
-import { syncScreens } from "./screens/sync/routes";
-import { trainingScreens } from "./screens/training/routes";
+import { inboxScreens } from "./screens/members/inbox/routes";
+import { joiningScreens } from "./screens/members/joining/routes";
+import { mealsScreens } from "./screens/habits/meals/routes";
+import { referralScreens } from "./screens/members/referrals/routes";
+import { remindersScreens } from "./screens/habits/reminders/routes";
+import { rewardsScreens } from "./screens/habits/rewards/routes";
+import { logScreens } from "./screens/habits/logs/routes";
+import { workoutScreens } from "./screens/habits/workouts/routes";
 import { Tabs } from "./tabs";
 
 const useIsMember = (): boolean => useStage() === "member";
@@ -28,14 +28,14 @@ const screens = {
   ...joiningScreens,
   ...accountScreens,
   ...referralScreens,
-  ...billingScreens,
+  ...membershipScreens,
   ...inboxScreens,
   ...bookingScreens,
   ...entryScreens,
   ...gymsScreens,
-  ...trainingScreens,
+  ...workoutScreens,
   ...remindersScreens,
-  ...syncScreens,
+  ...logScreens,
   ...bodyScreens,
   ...mealsScreens,
   ...rewardsScreens,

@@ -5,10 +5,10 @@ import {
 import { TabBar } from "./TabBar";
 import { GymSearchScreen } from "./screens/gyms/GymSearchScreen";
 import { HomeScreen } from "./screens/home/HomeScreen";
-import { LogScreen } from "./screens/log/LogScreen";
-import { RewardsScreen } from "./screens/rewards/RewardsScreen";
-import { SyncPill } from "./screens/sync/SyncPill";
-import { TrainScreen } from "./screens/training/TrainScreen";
+import { LogScreen } from "./screens/habits/logs/LogScreen";
+import { RewardsScreen } from "./screens/habits/rewards/RewardsScreen";
+import { SyncPill } from "./screens/habits/logs/SyncPill";
+import { TrainScreen } from "./screens/habits/workouts/TrainScreen";
 
 // Getters, so that a tab's code is evaluated only when it is first opened.
 const screens = {

@@ -1,10 +1,10 @@
-import { api } from "../api/api";
-import { refreshShownData, watchConnection } from "../api/connection";
-import { credentials, loadCredentials } from "../api/credentials";
-import { clockOffset } from "../api/serverClock";
-import { reportError } from "../device/crashReports";
-import { clearNotifications } from "../device/notifications";
-import { activeLanguage } from "../i18n/activeLanguage";
+import { api } from "@/api/api";
+import { refreshShownData, watchConnection } from "@/api/connection";
+import { credentials, loadCredentials } from "@/api/credentials";
+import { clockOffset } from "@/api/serverClock";
+import { reportError } from "@/device/crashReports";
+import { clearNotifications } from "@/device/notifications";
+import { activeLanguage } from "@/i18n/activeLanguage";
 import { keepCacheSaved, restoreCache, saveCache } from "./savedCache";
 import {
   followOtherTabs,

@@ -1,5 +1,5 @@
-import type { Language } from "@gym/contract/core/language";
-import type { Scheme } from "../theme";
+import type { Language } from "@gym/contract/platform/language";
+import type { Scheme } from "@/theme";
 import { savedValue } from "./savedValue";
 
 export const themePreference = savedValue<Scheme | "system">({

@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { QueryStatus } from "@reduxjs/toolkit/query";
 import Constants from "expo-constants";
-import { cacheRestored, unsavedEndpoints, type CacheState } from "../api/api";
-import { reportError } from "../device/crashReports";
+import { cacheRestored, unsavedEndpoints, type CacheState } from "@/api/api";
+import { reportError } from "@/device/crashReports";
 import { store } from "./store";
 
 const STORAGE_KEY = "cache";

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { reportError } from "../device/crashReports";
-import { watchOtherTabs } from "../device/otherTabs";
+import { reportError } from "@/device/crashReports";
+import { watchOtherTabs } from "@/device/otherTabs";
 import { valuesLoaded, valuesRemoved, valueSet } from "./savedSlice";
 import { store, useAppSelector, type RootState } from "./store";
 

@@ -1,4 +1,4 @@
-import { membershipService } from "../api/membershipService";
+import { membershipService } from "@/api/membershipService";
 import { useAppSelector, type RootState } from "./store";
 
 /** `joining` has an account but has never paid. A `member` may also be suspended or ended. */

@@ -1,7 +1,7 @@
 import { combineSlices, configureStore } from "@reduxjs/toolkit";
 import { useDispatch, useSelector } from "react-redux";
-import { api } from "../api/api";
-import { keepUnshownAnswers } from "../api/keepUnshownAnswers";
+import { api } from "@/api/api";
+import { keepUnshownAnswers } from "@/api/keepUnshownAnswers";
 import { savedSlice } from "./savedSlice";
 import { sessionSlice } from "./sessionSlice";
 

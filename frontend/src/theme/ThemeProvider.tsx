@@ -1,8 +1,8 @@
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type PropsWithChildren } from "react";
 import { useColorScheme } from "react-native";
-import { applyAppearance } from "../device/appearance";
-import { themePreference } from "../store/preferences";
+import { applyAppearance } from "@/device/appearance";
+import { themePreference } from "@/store/preferences";
 import { ThemeContext, themes } from "./useTheme";
 
 export function ThemeProvider({ children }: PropsWithChildren) {

@@ -1,4 +1,4 @@
-import { palettes } from "@gym/contract/core/palette";
+import { palettes } from "@gym/contract/platform/palette";
 
 function channels(color, under = [0, 0, 0]) {
   if (color.startsWith("#"))

@@ -1,5 +1,5 @@
 import { useWindowDimensions, type TextStyle } from "react-native";
-import { browserTextScale } from "../device/browserTextScale";
+import { browserTextScale } from "@/device/browserTextScale";
 import { maxFontScale, typeScale, type TextVariant } from "./typeScale";
 
 const LARGE_TEXT = 1.3;

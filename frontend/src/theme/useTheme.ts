@@ -1,4 +1,4 @@
-import { palettes, type Palette } from "@gym/contract/core/palette";
+import { palettes, type Palette } from "@gym/contract/platform/palette";
 import { createContext, useContext } from "react";
 
 export type Scheme = keyof typeof palettes;

@@ -1,5 +1,5 @@
-import { MINUTE } from "@gym/contract/core/durations";
-import type { Language } from "@gym/contract/core/language";
+import { MINUTE } from "@gym/contract/platform/durations";
+import type { Language } from "@gym/contract/platform/language";
 import { useEffect, useState } from "react";
 import { DoorScreen } from "./DoorScreen";
 import { loadSetup, saveSetup, type Setup } from "./setup";

@@ -1,4 +1,4 @@
-import { phrase, type Language } from "@gym/contract/core/language";
+import { phrase, type Language } from "@gym/contract/platform/language";
 import { useEffect, type ReactNode } from "react";
 import { Camera } from "./Camera";
 import type { Setup } from "./setup";

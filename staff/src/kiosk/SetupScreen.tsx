@@ -2,7 +2,7 @@ import {
   DIRECTIONS,
   gateRoutes,
   type Direction,
-} from "@gym/contract/entry/scan";
+} from "@gym/contract/door/entry/scan";
 import { useState, type FormEvent } from "react";
 import { call, KeyRefused } from "./gateClient";
 import type { Setup } from "./setup";

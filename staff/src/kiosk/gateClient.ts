@@ -1,7 +1,7 @@
-import { SECOND } from "@gym/contract/core/durations";
-import type { Language } from "@gym/contract/core/language";
-import type { Route, RouteResponse } from "@gym/contract/core/route";
-import { gateRoutes, type Scan } from "@gym/contract/entry/scan";
+import { SECOND } from "@gym/contract/platform/durations";
+import type { Language } from "@gym/contract/platform/language";
+import type { Route, RouteResponse } from "@gym/contract/platform/route";
+import { gateRoutes, type Scan } from "@gym/contract/door/entry/scan";
 import retry from "p-retry";
 
 const ANSWER_WITHIN = 3 * SECOND;

@@ -1,4 +1,4 @@
-import type { Direction } from "@gym/contract/entry/scan";
+import type { Direction } from "@gym/contract/door/entry/scan";
 
 export interface Setup {
   key: string;

@@ -1,4 +1,4 @@
-import { SECOND } from "@gym/contract/core/durations";
+import { SECOND } from "@gym/contract/platform/durations";
 
 /** The view must be clear for this long before what was in it counts as gone. */
 const GONE_AFTER = 1.5 * SECOND;

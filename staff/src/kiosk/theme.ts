@@ -1,4 +1,4 @@
-import { palettes, type Palette } from "@gym/contract/core/palette";
+import { palettes, type Palette } from "@gym/contract/platform/palette";
 
 const variables = (palette: Palette) =>
   `:root{${Object.entries(palette)

@@ -1,10 +1,10 @@
-import { SECOND } from "@gym/contract/core/durations";
-import { serviceRoutes } from "@gym/contract/core/service";
+import { SECOND } from "@gym/contract/platform/durations";
+import { serviceRoutes } from "@gym/contract/platform/service";
 import {
   gateRoutes,
   HEARTBEAT_EVERY,
   type GateIdentity,
-} from "@gym/contract/entry/scan";
+} from "@gym/contract/door/entry/scan";
 import { useEffect, useState } from "react";
 import { call, KeyRefused } from "./gateClient";
 

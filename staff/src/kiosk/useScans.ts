@@ -1,6 +1,6 @@
-import { SECOND } from "@gym/contract/core/durations";
-import type { Language } from "@gym/contract/core/language";
-import { LONGEST_SCANNED_TEXT } from "@gym/contract/entry/scan";
+import { SECOND } from "@gym/contract/platform/durations";
+import type { Language } from "@gym/contract/platform/language";
+import { LONGEST_SCANNED_TEXT } from "@gym/contract/door/entry/scan";
 import { useEffect, useRef, useState } from "react";
 import { newScanId, sendScan } from "./gateClient";
 import type { Setup } from "./setup";

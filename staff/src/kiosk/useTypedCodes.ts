@@ -1,4 +1,4 @@
-import { SECOND } from "@gym/contract/core/durations";
+import { SECOND } from "@gym/contract/platform/durations";
 import { useEffect, useEffectEvent } from "react";
 
 /** A scanner types a whole code in one burst; anything before a longer pause was a stray key. */

@@ -1,4 +1,4 @@
-import { palettes, type Palette } from "@gym/contract/core/palette";
+import { palettes, type Palette } from "@gym/contract/platform/palette";
 import type { Components, ThemeOptions } from "@mui/material";
 
 declare module "@mui/material/styles" {

@@ -1,6 +1,6 @@
-import { FACILITY_NAMES } from "@gym/contract/locations/facilityNames";
-import type { Weekday } from "@gym/contract/locations/openHours";
-import type { CancelReason } from "@gym/contract/membership/membership";
+import { FACILITY_NAMES } from "@gym/contract/gyms/facilityNames";
+import type { Weekday } from "@gym/contract/gyms/openHours";
+import type { CancelReason } from "@gym/contract/members/membership/membership";
 
 export const FACILITY_WORDS = FACILITY_NAMES.en;
 

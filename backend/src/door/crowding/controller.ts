@@ -1,12 +1,15 @@
-import { wholePage } from "@gym/contract/core/paging";
+import { wholePage } from "@gym/contract/platform/paging";
 import {
   crowdingRoutes,
   type CrowdingEvent,
-} from "@gym/contract/crowding/live";
-import { gateAdminRoutes } from "@gym/contract/staff/gates";
-import type { Services } from "../app/services";
-import type { Api } from "../http/api";
+} from "@gym/contract/door/crowding/live";
+import { gateAdminRoutes } from "@gym/contract/office/gates";
+import type { Gyms } from "#gyms";
+import type { Door } from "../wiring";
+import type { Api } from "#platform/http/api";
 import { EventStreams } from "./eventStreams";
+
+type Services = Door & Gyms;
 
 const NO_HEAD = { exposeHeadRoute: false };
 

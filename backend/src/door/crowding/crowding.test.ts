@@ -1,18 +1,18 @@
-import { HOUR, MINUTE, SECOND } from "@gym/contract/core/durations";
+import { HOUR, MINUTE, SECOND } from "@gym/contract/platform/durations";
 import {
   crowdingRoutes,
   type CrowdingEvent,
-} from "@gym/contract/crowding/live";
-import type { Occupancy } from "@gym/contract/crowding/occupancy";
-import { entryRoutes } from "@gym/contract/entry/visit";
-import { gateAdminRoutes } from "@gym/contract/staff/gates";
-import { locationAdminRoutes } from "@gym/contract/staff/locations";
+} from "@gym/contract/door/crowding/live";
+import type { Occupancy } from "@gym/contract/door/crowding/occupancy";
+import { entryRoutes } from "@gym/contract/door/entry/visit";
+import { gateAdminRoutes } from "@gym/contract/office/gates";
+import { locationAdminRoutes } from "@gym/contract/office/locations";
 import { randomUUID } from "node:crypto";
 import { Writable } from "node:stream";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
-import { makeDoor, makeGymWithDoor } from "../../test/door";
-import { openEventStream } from "../../test/eventStream";
-import { startTestServer, useTestServer } from "../../test/server";
+import { makeDoor, makeGymWithDoor } from "#test/door";
+import { openEventStream } from "#test/eventStream";
+import { startTestServer, useTestServer } from "#test/server";
 import { MOST_UNSENT_BYTES, sendEvent } from "./eventStreams";
 
 const { client, server, wait } = await useTestServer();

@@ -1,16 +1,16 @@
-import { MINUTE } from "@gym/contract/core/durations";
+import { MINUTE } from "@gym/contract/platform/durations";
 import {
   crowdLevel,
   isFresh,
   publicCrowd,
   type Occupancy,
-} from "@gym/contract/crowding/occupancy";
-import type { ExactOccupancy } from "@gym/contract/staff/gates";
+} from "@gym/contract/door/crowding/occupancy";
+import type { ExactOccupancy } from "@gym/contract/office/gates";
 import { LRUCache } from "lru-cache";
-import type { Platform } from "../app/platform";
+import type { Platform } from "#platform/platform";
 import type { GateService } from "../gates/service";
-import { found } from "../http/apiError";
-import type { LocationDirectory } from "../locations/directoryService";
+import { found } from "#platform/http/apiError";
+import type { LocationDirectory } from "#gyms";
 import type { HeadcountService } from "./headcountService";
 
 // A page of search results writes the same few minutes many times over.

@@ -1,7 +1,7 @@
-import { commonErrors } from "@gym/contract/core/errors";
+import { commonErrors } from "@gym/contract/platform/errors";
 import type { FastifyReply } from "fastify";
 import type { OutgoingHttpHeaders, ServerResponse } from "node:http";
-import { ApiError } from "../http/apiError";
+import { ApiError } from "#platform/http/apiError";
 
 const MOST_STREAMS = 50_000;
 /** Beyond what the operating system holds for it. A watcher this far behind is cut off, and catches up by reconnecting. */

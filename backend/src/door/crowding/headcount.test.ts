@@ -1,10 +1,10 @@
-import { HOUR, MINUTE } from "@gym/contract/core/durations";
-import { opensDoor, type Scan } from "@gym/contract/entry/scan";
+import { HOUR, MINUTE } from "@gym/contract/platform/durations";
+import { opensDoor, type Scan } from "@gym/contract/door/entry/scan";
 import fc from "fast-check";
 import { expect, test, vi } from "vitest";
-import { makeGymWithDoor } from "../../test/door";
-import { useTestServer } from "../../test/server";
-import { after } from "../time/clock";
+import { makeGymWithDoor } from "#test/door";
+import { useTestServer } from "#test/server";
+import { after } from "#platform/time/clock";
 
 const { client, server, db } = await useTestServer();
 const { clock } = server;

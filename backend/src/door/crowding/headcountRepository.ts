@@ -1,4 +1,4 @@
-import { prepared } from "../db/prepared";
+import { prepared } from "#platform/db/prepared";
 
 /** One row for each of these gyms that has anyone inside: the entry time of each open visit, by its id. */
 export const readOpenVisits = prepared<

@@ -1,7 +1,7 @@
-import { SECOND } from "@gym/contract/core/durations";
+import { SECOND } from "@gym/contract/platform/durations";
 import { EventEmitter } from "node:events";
-import type { Platform } from "../app/platform";
-import type { LocationDirectory } from "../locations/directoryService";
+import type { Platform } from "#platform/platform";
+import type { LocationDirectory } from "#gyms";
 import { readOpenVisits } from "./headcountRepository";
 import { Roster } from "./roster";
 

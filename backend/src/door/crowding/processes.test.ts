@@ -1,13 +1,13 @@
-import { SECOND } from "@gym/contract/core/durations";
-import type { Occupancy } from "@gym/contract/crowding/occupancy";
-import { gateRoutes } from "@gym/contract/entry/scan";
-import { gateAdminRoutes } from "@gym/contract/staff/gates";
+import { SECOND } from "@gym/contract/platform/durations";
+import type { Occupancy } from "@gym/contract/door/crowding/occupancy";
+import { gateRoutes } from "@gym/contract/door/entry/scan";
+import { gateAdminRoutes } from "@gym/contract/office/gates";
 import { expect, onTestFinished, test, vi } from "vitest";
-import { postgresUrl, runSql } from "../../test/database";
-import { codeOf, makeGymWithDoor } from "../../test/door";
-import { openEventStream } from "../../test/eventStream";
-import { spawnServer } from "../../test/serverProcess";
-import { scratchStorage } from "../../test/storage";
+import { postgresUrl, runSql } from "#test/database";
+import { codeOf, makeGymWithDoor } from "#test/door";
+import { openEventStream } from "#test/eventStream";
+import { spawnServer } from "#test/serverProcess";
+import { scratchStorage } from "#test/storage";
 
 const soon = <Result>(check: () => Result | Promise<Result>) =>
   vi.waitFor(check, { timeout: 20 * SECOND });

@@ -1,4 +1,4 @@
-import { LONGEST_VISIT } from "@gym/contract/entry/visit";
+import { LONGEST_VISIT } from "@gym/contract/door/entry/visit";
 
 /** One gym's open visits. Those past their time drop out when it is read, whether or not their rows are closed yet. */
 export class Roster {

@@ -1,7 +1,7 @@
-import { SECOND } from "@gym/contract/core/durations";
-import { STREAM_REPEATS_EVERY } from "@gym/contract/crowding/live";
-import type { Occupancy } from "@gym/contract/crowding/occupancy";
-import type { Platform } from "../app/platform";
+import { SECOND } from "@gym/contract/platform/durations";
+import { STREAM_REPEATS_EVERY } from "@gym/contract/door/crowding/live";
+import type { Occupancy } from "@gym/contract/door/crowding/occupancy";
+import type { Platform } from "#platform/platform";
 import type { CrowdingService } from "./crowdingService";
 
 /** Changes this close together go out as one event. */

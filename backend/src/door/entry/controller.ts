@@ -1,9 +1,9 @@
-import { entryRoutes } from "@gym/contract/entry/visit";
-import { gateAdminRoutes } from "@gym/contract/staff/gates";
-import type { Services } from "../app/services";
-import type { Api } from "../http/api";
+import { entryRoutes } from "@gym/contract/door/entry/visit";
+import { gateAdminRoutes } from "@gym/contract/office/gates";
+import type { Door } from "../wiring";
+import type { Api } from "#platform/http/api";
 
-export function entryController(api: Api, { entry, visits }: Services): void {
+export function entryController(api: Api, { entry, visits }: Door): void {
   api.handle(entryRoutes.issueCode, ({ memberId }) => entry.issue(memberId));
   api.handle(entryRoutes.presence, ({ memberId }) => visits.presence(memberId));
   api.handle(entryRoutes.visits, ({ memberId, query }) =>

@@ -1,28 +1,26 @@
-import { commonErrors } from "@gym/contract/core/errors";
+import { commonErrors } from "@gym/contract/platform/errors";
 import {
   opensDoor,
   type Direction,
   type Scan,
   type ScanReason,
-} from "@gym/contract/entry/scan";
-import { CODE_LIFE, type EntryCode } from "@gym/contract/entry/visit";
+} from "@gym/contract/door/entry/scan";
+import { CODE_LIFE, type EntryCode } from "@gym/contract/door/entry/visit";
 import {
   grantsAccess,
   standingErrors,
   stateAt,
-} from "@gym/contract/membership/state";
+} from "@gym/contract/members/membership/state";
 import { randomBytes } from "node:crypto";
-import type { MemberService } from "../accounts/memberService";
-import type { Platform } from "../app/platform";
+import type { Platform } from "#platform/platform";
 import type { HeadcountService } from "../crowding/headcountService";
-import { violates } from "../db/failures";
+import { violates } from "#platform/db/failures";
 import type { GateCaller, GateService } from "../gates/service";
-import { ApiError } from "../http/apiError";
-import { expirySweep } from "../jobs/expirySweep";
-import type { Sweep } from "../jobs/sweeper";
-import type { LocationDirectory } from "../locations/directoryService";
-import { openStateAt } from "../locations/openingHours";
-import { digest, keyFor } from "../security/secrets";
+import { ApiError } from "#platform/http/apiError";
+import { expirySweep } from "#platform/jobs/expirySweep";
+import type { Sweep } from "#platform/jobs/sweeper";
+import { openStateAt, type LocationDirectory } from "#gyms";
+import { digest, keyFor } from "#platform/security/secrets";
 import * as repository from "./scanRepository";
 import { readCode, signCode, type CodeClaims } from "./signedCode";
 
@@ -63,11 +61,12 @@ export class EntryService {
     private readonly directory: LocationDirectory,
     private readonly gates: GateService,
     private readonly headcount: HeadcountService,
-    members: MemberService,
   ) {
     this.key = keyFor(platform.secret, "entry code");
     this.sweeps = [expirySweep(platform.db, "gateScan")];
-    members.erasing.listen((tx, id) => repository.deleteCode(tx, id));
+    platform.events.memberErasing.listen("door/entry/entryService", (tx, id) =>
+      repository.deleteCode(tx, id),
+    );
   }
 
   async issue(memberId: string): Promise<EntryCode> {

@@ -1,7 +1,7 @@
 import { CompiledQuery, sql } from "kysely";
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
-import { useTestServer } from "../../test/server";
+import { useTestServer } from "#test/server";
 import { readOpenVisits } from "../crowding/headcountRepository";
 import {
   readPresence,

@@ -1,16 +1,16 @@
-import { DAY, HOUR, SECOND } from "@gym/contract/core/durations";
-import { gateRoutes } from "@gym/contract/entry/scan";
-import { entryRoutes } from "@gym/contract/entry/visit";
-import { everyDay } from "@gym/contract/locations/openHours";
+import { DAY, HOUR, SECOND } from "@gym/contract/platform/durations";
+import { gateRoutes } from "@gym/contract/door/entry/scan";
+import { entryRoutes } from "@gym/contract/door/entry/visit";
+import { everyDay } from "@gym/contract/gyms/openHours";
 import { demoDoorRoutes } from "@gym/contract/sandbox/demoDoor";
-import { gateAdminRoutes } from "@gym/contract/staff/gates";
-import { locationAdminRoutes } from "@gym/contract/staff/locations";
+import { gateAdminRoutes } from "@gym/contract/office/gates";
+import { locationAdminRoutes } from "@gym/contract/office/locations";
 import { sql } from "kysely";
 import { DateTime } from "luxon";
 import { describe, expect, test } from "vitest";
-import { codeOf, makeDoor, makeGymWithDoor } from "../../test/door";
-import { useTestServer } from "../../test/server";
-import { after } from "../time/clock";
+import { codeOf, makeDoor, makeGymWithDoor } from "#test/door";
+import { useTestServer } from "#test/server";
+import { after } from "#platform/time/clock";
 
 const { client, server, db, wait } = await useTestServer();
 

@@ -1,8 +1,8 @@
-import type { Direction, ScanReason } from "@gym/contract/entry/scan";
-import type { Standing } from "@gym/contract/membership/state";
-import { batched } from "../db/batched";
-import { prepared } from "../db/prepared";
-import type { Db } from "../db/tables";
+import type { Direction, ScanReason } from "@gym/contract/door/entry/scan";
+import type { Standing } from "@gym/contract/members/membership/state";
+import { batched } from "#platform/db/batched";
+import { prepared } from "#platform/db/prepared";
+import type { Db } from "#platform/db/tables";
 import { closing } from "./visitRepository";
 
 const ANSWERS_KEPT_FOR = "interval '24 hours'";

@@ -1,8 +1,8 @@
-import type { Direction, ScanReason } from "@gym/contract/entry/scan";
-import type { VisitEnding } from "@gym/contract/entry/visit";
+import type { Direction, ScanReason } from "@gym/contract/door/entry/scan";
+import type { VisitEnding } from "@gym/contract/door/entry/visit";
 import type { Generated } from "kysely";
 
-declare module "../db/tables" {
+declare module "#platform/db/tables" {
   interface Tables {
     entryToken: {
       memberId: string;

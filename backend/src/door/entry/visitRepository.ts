@@ -1,8 +1,11 @@
-import type { Direction } from "@gym/contract/entry/scan";
-import { LONGEST_VISIT, type VisitEnding } from "@gym/contract/entry/visit";
+import type { Direction } from "@gym/contract/door/entry/scan";
+import {
+  LONGEST_VISIT,
+  type VisitEnding,
+} from "@gym/contract/door/entry/visit";
 import type { Selectable } from "kysely";
-import { prepared } from "../db/prepared";
-import type { Db, Tables } from "../db/tables";
+import { prepared } from "#platform/db/prepared";
+import type { Db, Tables } from "#platform/db/tables";
 
 export type VisitRow = Selectable<Tables["visit"]>;
 type ClosedVisit = Pick<VisitRow, "id" | "locationId">;

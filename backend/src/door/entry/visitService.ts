@@ -1,22 +1,21 @@
-import { id, instant } from "@gym/contract/core/fields";
-import type { Page, PageRequest } from "@gym/contract/core/paging";
+import { id, instant } from "@gym/contract/platform/fields";
+import type { Page, PageRequest } from "@gym/contract/platform/paging";
 import {
   LONGEST_VISIT,
   type Presence,
   type Visit,
-} from "@gym/contract/entry/visit";
+} from "@gym/contract/door/entry/visit";
 import { z } from "zod";
-import type { MemberService } from "../accounts/memberService";
-import type { Platform } from "../app/platform";
+import type { Platform } from "#platform/platform";
 import type { HeadcountService } from "../crowding/headcountService";
-import { afterCommit } from "../db/transaction";
-import { found } from "../http/apiError";
-import { readCursor, toPage } from "../http/paging";
-import type { Sweep } from "../jobs/sweeper";
-import type { LocationDirectory } from "../locations/directoryService";
-import { after } from "../time/clock";
-import { isoOrNull } from "../time/iso";
-import { utcOffsetMinutes } from "../time/localDay";
+import { afterCommit } from "#platform/db/transaction";
+import { found } from "#platform/http/apiError";
+import { readCursor, toPage } from "#platform/http/paging";
+import type { Sweep } from "#platform/jobs/sweeper";
+import type { LocationDirectory } from "#gyms";
+import { after } from "#platform/time/clock";
+import { isoOrNull } from "#platform/time/iso";
+import { utcOffsetMinutes } from "#platform/time/localDay";
 import * as repository from "./visitRepository";
 import type { VisitRow } from "./visitRepository";
 
@@ -54,22 +53,27 @@ export class VisitService {
     private readonly platform: Platform,
     private readonly directory: LocationDirectory,
     private readonly headcount: HeadcountService,
-    members: MemberService,
   ) {
-    members.exporting.listen(async (memberId) => ({
-      visits: (await repository.listVisits(platform.db, memberId)).map((row) =>
-        this.present(row),
-      ),
-    }));
-    members.erasing.listen(async (tx, memberId, now) => {
-      const closed = await repository.closeOfMember(
-        tx,
-        memberId,
-        now,
-        "member",
-      );
-      afterCommit(tx, () => this.uncount(closed));
-    });
+    platform.events.memberExporting.listen(
+      "door/entry/visitService",
+      async (memberId) => ({
+        visits: (await repository.listVisits(platform.db, memberId)).map(
+          (row) => this.present(row),
+        ),
+      }),
+    );
+    platform.events.memberErasing.listen(
+      "door/entry/visitService",
+      async (tx, memberId, now) => {
+        const closed = await repository.closeOfMember(
+          tx,
+          memberId,
+          now,
+          "member",
+        );
+        afterCommit(tx, () => this.uncount(closed));
+      },
+    );
   }
 
   async presence(memberId: string): Promise<Presence> {

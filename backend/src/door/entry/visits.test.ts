@@ -1,11 +1,11 @@
-import { HOUR, MINUTE } from "@gym/contract/core/durations";
-import { entryRoutes } from "@gym/contract/entry/visit";
-import { gateAdminRoutes } from "@gym/contract/staff/gates";
+import { HOUR, MINUTE } from "@gym/contract/platform/durations";
+import { entryRoutes } from "@gym/contract/door/entry/visit";
+import { gateAdminRoutes } from "@gym/contract/office/gates";
 import { expect, test } from "vitest";
-import { makeGymWithDoor } from "../../test/door";
-import { useTestServer } from "../../test/server";
-import { transact } from "../db/transaction";
-import { after } from "../time/clock";
+import { makeGymWithDoor } from "#test/door";
+import { useTestServer } from "#test/server";
+import { transact } from "#platform/db/transaction";
+import { after } from "#platform/time/clock";
 
 const { client, server, db } = await useTestServer();
 
@@ -126,8 +126,10 @@ test("staff correct a count by saying that the gym is empty", async () => {
 
 test("visits are exported, and deleting the account closes the open one", async () => {
   const { door, as, visit } = await inside();
-  const { exporting, erasing } = server.services.members;
-  expect(await exporting.run(as.id)).toContainEqual({ visits: [visit] });
-  await transact(db, (tx) => erasing.run(tx, as.id, server.clock.now()));
+  const { memberExporting, memberErasing } = server.platform.events;
+  expect(await memberExporting.emit(as.id, "en")).toContainEqual({
+    visits: [visit],
+  });
+  await transact(db, (tx) => memberErasing.emit(tx, as.id, server.clock.now()));
   expect(await door.count()).toBe(0);
 });

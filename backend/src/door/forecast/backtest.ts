@@ -1,4 +1,4 @@
-import { timeZoneName } from "@gym/contract/locations/location";
+import { timeZoneName } from "@gym/contract/gyms/location";
 import { parse } from "csv-parse/sync";
 import { stringify } from "csv-stringify/sync";
 import { DateTime } from "luxon";

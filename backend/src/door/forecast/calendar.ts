@@ -1,7 +1,7 @@
-import { HOUR, MINUTE } from "@gym/contract/core/durations";
-import { WEEKDAYS } from "@gym/contract/locations/openHours";
+import { HOUR, MINUTE } from "@gym/contract/platform/durations";
+import { WEEKDAYS } from "@gym/contract/gyms/openHours";
 import { getCountryForTimezone } from "countries-and-timezones";
-import { localDayAt, utcOffsetMinutes } from "../time/localDay";
+import { localDayAt, utcOffsetMinutes } from "#platform/time/localDay";
 
 /** Where an instant falls in a gym's week. */
 export interface LocalHour {

@@ -1,7 +1,7 @@
-import { outlookRoutes } from "@gym/contract/crowding/outlook";
-import type { Services } from "../app/services";
-import type { Api } from "../http/api";
+import { outlookRoutes } from "@gym/contract/door/crowding/outlook";
+import type { Door } from "../wiring";
+import type { Api } from "#platform/http/api";
 
-export function forecastController(api: Api, { forecast }: Services): void {
+export function forecastController(api: Api, { forecast }: Door): void {
   api.handle(outlookRoutes.get, ({ params }) => forecast.outlook(params.id));
 }

@@ -1,8 +1,8 @@
-import type { CrowdLevel } from "@gym/contract/crowding/occupancy";
-import type { CrowdOutlook } from "@gym/contract/crowding/outlook";
-import type { GymLocation } from "@gym/contract/locations/location";
-import type { Platform } from "../app/platform";
-import type { LocationDirectory } from "../locations/directoryService";
+import type { CrowdLevel } from "@gym/contract/door/crowding/occupancy";
+import type { CrowdOutlook } from "@gym/contract/door/crowding/outlook";
+import type { GymLocation } from "@gym/contract/gyms/location";
+import type { Platform } from "#platform/platform";
+import type { LocationDirectory } from "#gyms";
 import { calendarOf, weekdayLike } from "./calendar";
 import { HISTORY_KEPT_FOR, type CrowdHistoryService } from "./historyService";
 import { startOfHour } from "./hours";

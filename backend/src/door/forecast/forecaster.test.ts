@@ -1,4 +1,4 @@
-import { DAY, HOUR } from "@gym/contract/core/durations";
+import { DAY, HOUR } from "@gym/contract/platform/durations";
 import fc from "fast-check";
 import { execFile } from "node:child_process";
 import { mkdtemp, readFile, rm, writeFile } from "node:fs/promises";

@@ -1,4 +1,4 @@
-import { HOUR } from "@gym/contract/core/durations";
+import { HOUR } from "@gym/contract/platform/durations";
 import { fadingMean, median } from "./averages";
 import { SATURDAY, weekdayLike, type Calendar } from "./calendar";
 import { Regression } from "./regression";

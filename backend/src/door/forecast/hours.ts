@@ -1,6 +1,6 @@
-import { HOUR } from "@gym/contract/core/durations";
-import { openSpansOn, type Schedule } from "../locations/openingHours";
-import { localDayAt } from "../time/localDay";
+import { HOUR } from "@gym/contract/platform/durations";
+import { openSpansOn, type Schedule } from "#gyms";
+import { localDayAt } from "#platform/time/localDay";
 
 export const startOfHour = (at: Date | number): number =>
   Math.floor(Number(at) / HOUR) * HOUR;

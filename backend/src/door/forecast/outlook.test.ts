@@ -1,10 +1,10 @@
-import { DAY, HOUR, MINUTE } from "@gym/contract/core/durations";
-import { outlookRoutes } from "@gym/contract/crowding/outlook";
-import { everyDay } from "@gym/contract/locations/openHours";
-import { locationAdminRoutes } from "@gym/contract/staff/locations";
+import { DAY, HOUR, MINUTE } from "@gym/contract/platform/durations";
+import { outlookRoutes } from "@gym/contract/door/crowding/outlook";
+import { everyDay } from "@gym/contract/gyms/openHours";
+import { locationAdminRoutes } from "@gym/contract/office/locations";
 import { describe, expect, test } from "vitest";
-import { makeGymWithDoor } from "../../test/door";
-import { useTestServer } from "../../test/server";
+import { makeGymWithDoor } from "#test/door";
+import { useTestServer } from "#test/server";
 import { hoursFrom } from "./hours";
 
 const { client, server, db } = await useTestServer();

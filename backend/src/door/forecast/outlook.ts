@@ -1,19 +1,19 @@
-import { HOUR } from "@gym/contract/core/durations";
+import { HOUR } from "@gym/contract/platform/durations";
 import {
   LEVEL_STARTS,
   publicCrowd,
   SMALLEST_PUBLIC_COUNT,
-} from "@gym/contract/crowding/occupancy";
+} from "@gym/contract/door/crowding/occupancy";
 import {
   FILL_STEPS,
   type CrowdHour,
   type CrowdOutlook,
   type CrowdPoint,
-} from "@gym/contract/crowding/outlook";
-import type { GymLocation } from "@gym/contract/locations/location";
-import { WEEKDAYS, type Weekday } from "@gym/contract/locations/openHours";
+} from "@gym/contract/door/crowding/outlook";
+import type { GymLocation } from "@gym/contract/gyms/location";
+import { WEEKDAYS, type Weekday } from "@gym/contract/gyms/openHours";
 import { setImmediate as letOthersRun } from "node:timers/promises";
-import { localDayAt, utcOffsetMinutes } from "../time/localDay";
+import { localDayAt, utcOffsetMinutes } from "#platform/time/localDay";
 import type { Calendar } from "./calendar";
 import { Forecaster } from "./forecaster";
 import { hoursFrom, openShare } from "./hours";

@@ -1,4 +1,4 @@
-import { HOUR } from "@gym/contract/core/durations";
+import { HOUR } from "@gym/contract/platform/durations";
 import { fadingMean } from "./averages";
 import type { Calendar } from "./calendar";
 import { Forecaster } from "./forecaster";

@@ -1,8 +1,8 @@
-import { HOUR } from "@gym/contract/core/durations";
-import { LONGEST_VISIT } from "@gym/contract/entry/visit";
+import { HOUR } from "@gym/contract/platform/durations";
+import { LONGEST_VISIT } from "@gym/contract/door/entry/visit";
 import { sql } from "kysely";
-import type { Db } from "../db/tables";
-import { utcDate } from "../time/iso";
+import type { Db } from "#platform/db/tables";
+import { utcDate } from "#platform/time/iso";
 import type { Coverage } from "./tables";
 
 export interface HourlyCount {

@@ -4,7 +4,7 @@ export interface Coverage {
   checkedAt: Date;
 }
 
-declare module "../db/tables" {
+declare module "#platform/db/tables" {
   interface Tables {
     crowdDay: { locationId: string; day: string; counts: (number | null)[] };
     crowdCoverage: Coverage;

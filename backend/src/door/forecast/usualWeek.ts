@@ -1,4 +1,4 @@
-import { DAY } from "@gym/contract/core/durations";
+import { DAY } from "@gym/contract/platform/durations";
 import { median } from "./averages";
 import type { Calendar } from "./calendar";
 import type { Reading } from "./repository";

@@ -1,11 +1,11 @@
-import { wholePage } from "@gym/contract/core/paging";
-import { gateRoutes, verdictFor } from "@gym/contract/entry/scan";
-import { gateAdminRoutes } from "@gym/contract/staff/gates";
-import type { Services } from "../app/services";
-import type { Api } from "../http/api";
-import { languageOf } from "../http/language";
+import { wholePage } from "@gym/contract/platform/paging";
+import { gateRoutes, verdictFor } from "@gym/contract/door/entry/scan";
+import { gateAdminRoutes } from "@gym/contract/office/gates";
+import type { Door } from "../wiring";
+import type { Api } from "#platform/http/api";
+import { languageOf } from "#platform/http/language";
 
-export function gateController(api: Api, { gates, entry }: Services): void {
+export function gateController(api: Api, { gates, entry }: Door): void {
   api.handle(gateRoutes.scan, async ({ gateId, locationId, body, request }) =>
     verdictFor(
       await entry.scan({ gateId, locationId }, body),

@@ -1,6 +1,6 @@
 import type { Insertable, Selectable } from "kysely";
-import { batched } from "../db/batched";
-import type { Db, Tables } from "../db/tables";
+import { batched } from "#platform/db/batched";
+import type { Db, Tables } from "#platform/db/tables";
 
 export type GateRow = Selectable<Tables["gate"]>;
 

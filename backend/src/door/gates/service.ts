@@ -1,13 +1,13 @@
-import { SECOND } from "@gym/contract/core/durations";
-import type { GateIdentity } from "@gym/contract/entry/scan";
-import type { Gate } from "@gym/contract/staff/gates";
+import { SECOND } from "@gym/contract/platform/durations";
+import type { GateIdentity } from "@gym/contract/door/entry/scan";
+import type { Gate } from "@gym/contract/office/gates";
 import { EventEmitter } from "node:events";
-import type { Platform } from "../app/platform";
-import { found } from "../http/apiError";
-import type { Callers } from "../http/api";
-import type { LocationDirectory } from "../locations/directoryService";
-import { digest, randomSecret } from "../security/secrets";
-import { isoOrNull } from "../time/iso";
+import type { Platform } from "#platform/platform";
+import { found } from "#platform/http/apiError";
+import type { Callers } from "#platform/http/api";
+import type { LocationDirectory } from "#gyms";
+import { digest, randomSecret } from "#platform/security/secrets";
+import { isoOrNull } from "#platform/time/iso";
 import * as repository from "./repository";
 import type { GateRow } from "./repository";
 

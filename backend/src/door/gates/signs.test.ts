@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { useTestServer } from "../../test/server";
+import { useTestServer } from "#test/server";
 import { loadGates, saveSigns } from "./repository";
 
 const { client, db } = await useTestServer();

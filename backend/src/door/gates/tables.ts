@@ -1,6 +1,6 @@
 import type { Generated } from "kysely";
 
-declare module "../db/tables" {
+declare module "#platform/db/tables" {
   interface Tables {
     gate: {
       id: Generated<string>;

@@ -1,10 +1,10 @@
-import { wholePage } from "@gym/contract/core/paging";
-import { outlineRoutes } from "@gym/contract/locations/outline";
-import { locationRoutes } from "@gym/contract/locations/search";
-import type { Services } from "../app/services";
-import type { Api } from "../http/api";
+import { wholePage } from "@gym/contract/platform/paging";
+import { outlineRoutes } from "@gym/contract/door/outline";
+import { locationRoutes } from "@gym/contract/door/search";
+import type { Door } from "../wiring";
+import type { Api } from "#platform/http/api";
 
-export function gymSearchController(api: Api, { gymSearch }: Services): void {
+export function gymSearchController(api: Api, { gymSearch }: Door): void {
   api.handle(locationRoutes.search, ({ query, reply }) =>
     reply.type("application/json; charset=utf-8").send(gymSearch.search(query)),
   );

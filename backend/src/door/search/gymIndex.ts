@@ -1,4 +1,4 @@
-import type { GymLocation } from "@gym/contract/locations/location";
+import type { GymLocation } from "@gym/contract/gyms/location";
 import { around, distance } from "geokdbush";
 import KDBush from "kdbush";
 

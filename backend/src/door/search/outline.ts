@@ -1,4 +1,4 @@
-import { WORLD_SIZE } from "@gym/contract/locations/outline";
+import { WORLD_SIZE } from "@gym/contract/door/outline";
 import { getCountryForTimezone } from "countries-and-timezones";
 import { geoMercator, geoPath } from "d3-geo";
 import { readFile } from "node:fs/promises";

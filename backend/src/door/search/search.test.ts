@@ -1,14 +1,14 @@
-import { MINUTE } from "@gym/contract/core/durations";
-import { everyDay } from "@gym/contract/locations/openHours";
-import { outlineRoutes } from "@gym/contract/locations/outline";
-import { locationRoutes } from "@gym/contract/locations/search";
-import { locationAdminRoutes } from "@gym/contract/staff/locations";
+import { MINUTE } from "@gym/contract/platform/durations";
+import { everyDay } from "@gym/contract/gyms/openHours";
+import { outlineRoutes } from "@gym/contract/door/outline";
+import { locationRoutes } from "@gym/contract/door/search";
+import { locationAdminRoutes } from "@gym/contract/office/locations";
 import fc from "fast-check";
 import { distance } from "geokdbush";
 import { randomUUID } from "node:crypto";
 import { beforeAll, describe, expect, test } from "vitest";
-import { makeDoor } from "../../test/door";
-import { useTestServer } from "../../test/server";
+import { makeDoor } from "#test/door";
+import { useTestServer } from "#test/server";
 import { GymIndex } from "./gymIndex";
 
 const { client } = await useTestServer();

@@ -1,5 +1,5 @@
-import { CROWD_LEVELS } from "@gym/contract/crowding/occupancy";
-import type { GymLocation } from "@gym/contract/locations/location";
+import { CROWD_LEVELS } from "@gym/contract/door/crowding/occupancy";
+import type { GymLocation } from "@gym/contract/gyms/location";
 import type {
   GymDetail,
   GymFilters,
@@ -7,15 +7,14 @@ import type {
   GymSearchQuery,
   GymStatus,
   GymSummary,
-} from "@gym/contract/locations/search";
+} from "@gym/contract/door/search";
 import { z } from "zod";
-import type { Platform } from "../app/platform";
+import type { Platform } from "#platform/platform";
 import type { CrowdingService } from "../crowding/crowdingService";
-import { remembered } from "../app/remembered";
-import { readCursor, toPage } from "../http/paging";
-import type { LocationDirectory } from "../locations/directoryService";
-import { openStateAt, type OpenState } from "../locations/openingHours";
-import { utcOffsetMinutes } from "../time/localDay";
+import { remembered } from "#platform/remembered";
+import { readCursor, toPage } from "#platform/http/paging";
+import { openStateAt, type LocationDirectory, type OpenState } from "#gyms";
+import { utcOffsetMinutes } from "#platform/time/localDay";
 import {
   GymIndex,
   type NearbyGym,

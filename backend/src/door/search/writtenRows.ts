@@ -1,5 +1,5 @@
-import { SECOND } from "@gym/contract/core/durations";
-import type { GymLocation } from "@gym/contract/locations/location";
+import { SECOND } from "@gym/contract/platform/durations";
+import type { GymLocation } from "@gym/contract/gyms/location";
 
 interface Written {
   location: GymLocation;

@@ -1,4 +1,4 @@
-import type { Wording, WordingValues } from "@gym/contract/core/language";
+import type { Wording, WordingValues } from "@gym/contract/platform/language";
 
 /** Why one cell cannot be read. The caller adds its row and column. */
 export class CellError extends Error {

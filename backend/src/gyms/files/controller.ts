@@ -1,15 +1,15 @@
-import { commonErrors } from "@gym/contract/core/errors";
+import { commonErrors } from "@gym/contract/platform/errors";
 import {
   gymFileRoutes,
   MOST_IMPORT_BYTES,
-} from "@gym/contract/staff/gymImport";
+} from "@gym/contract/office/gymImport";
 import { MIMEType } from "node:util";
-import type { Services } from "../app/services";
-import type { Api } from "../http/api";
-import { ApiError } from "../http/apiError";
-import { languageOf } from "../http/language";
+import type { Gyms } from "../wiring";
+import type { Api } from "#platform/http/api";
+import { ApiError } from "#platform/http/apiError";
+import { languageOf } from "#platform/http/language";
 
-export function gymFileController(api: Api, { gymFiles }: Services): void {
+export function gymFileController(api: Api, { gymFiles }: Gyms): void {
   api.http.addContentTypeParser(
     "text/csv",
     { parseAs: "buffer" },

@@ -1,19 +1,19 @@
-import { issueMessage } from "@gym/contract/core/fieldMessages";
-import { phrase, type Language } from "@gym/contract/core/language";
+import { issueMessage } from "@gym/contract/platform/fieldMessages";
+import { phrase, type Language } from "@gym/contract/platform/language";
 import {
   FACILITY_TYPES,
   locationFieldsSchema,
   type FacilityType,
   type GymLocation,
-} from "@gym/contract/locations/location";
-import { everyDay } from "@gym/contract/locations/openHours";
+} from "@gym/contract/gyms/location";
+import { everyDay } from "@gym/contract/gyms/openHours";
 import {
   gymFileErrors,
   type FileProblem,
   type ImportedGym,
-} from "@gym/contract/staff/gymImport";
+} from "@gym/contract/office/gymImport";
 import type { z } from "zod";
-import { ApiError } from "../http/apiError";
+import { ApiError } from "#platform/http/apiError";
 import { CellError } from "./cellError";
 import { parseDateList } from "./dateList";
 import { formatHours, parseHours } from "./hoursNotation";

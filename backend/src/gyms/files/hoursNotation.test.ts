@@ -1,4 +1,4 @@
-import { WEEKDAYS } from "@gym/contract/locations/openHours";
+import { WEEKDAYS } from "@gym/contract/gyms/openHours";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { openSpansOn } from "../locations/openingHours";

@@ -1,4 +1,4 @@
-import type { Wording } from "@gym/contract/core/language";
+import type { Wording } from "@gym/contract/platform/language";
 import {
   spansOf,
   WEEKDAYS,
@@ -6,7 +6,7 @@ import {
   type HoursSpan,
   type OpenHours,
   type Weekday,
-} from "@gym/contract/locations/openHours";
+} from "@gym/contract/gyms/openHours";
 import { CellError } from "./cellError";
 
 /** The weekly part of OpenStreetMap's opening_hours notation. */

@@ -1,15 +1,15 @@
 import { bookingRoutes } from "@gym/contract/booking/bookings";
-import { everyDay } from "@gym/contract/locations/openHours";
+import { everyDay } from "@gym/contract/gyms/openHours";
 import {
   gymFileRoutes,
   MOST_IMPORT_BYTES,
-} from "@gym/contract/staff/gymImport";
+} from "@gym/contract/office/gymImport";
 import iconv from "iconv-lite";
 import { existsSync, readFileSync } from "node:fs";
 import { expect, test } from "vitest";
-import { useTestServer } from "../../test/server";
-import { packagePath } from "../config/paths";
-import { addDays, localDayAt } from "../time/localDay";
+import { useTestServer } from "#test/server";
+import { packagePath } from "#platform/paths";
+import { addDays, localDayAt } from "#platform/time/localDay";
 
 const { client, server } = await useTestServer();
 

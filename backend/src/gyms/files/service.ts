@@ -1,15 +1,12 @@
-import type { Language } from "@gym/contract/core/language";
-import {
-  BOOKABLE_TYPES,
-  type GymLocation,
-} from "@gym/contract/locations/location";
-import type { ImportedGym, ImportResult } from "@gym/contract/staff/gymImport";
-import { locationAdminErrors } from "@gym/contract/staff/locations";
+import type { Language } from "@gym/contract/platform/language";
+import { BOOKABLE_TYPES, type GymLocation } from "@gym/contract/gyms/location";
+import type { ImportedGym, ImportResult } from "@gym/contract/office/gymImport";
+import { locationAdminErrors } from "@gym/contract/office/locations";
 import { isDeepStrictEqual } from "node:util";
-import type { Platform } from "../app/platform";
-import type { Db } from "../db/tables";
-import { transact } from "../db/transaction";
-import { ApiError } from "../http/apiError";
+import type { Platform } from "#platform/platform";
+import type { Db } from "#platform/db/tables";
+import { transact } from "#platform/db/transaction";
+import { ApiError } from "#platform/http/apiError";
 import type { LocationDirectory } from "../locations/directoryService";
 import type { LocationService } from "../locations/service";
 import { cellsOf, GymRowReader } from "./gymRows";

@@ -1,9 +1,12 @@
-import { gymFileErrors, MOST_IMPORT_ROWS } from "@gym/contract/staff/gymImport";
+import {
+  gymFileErrors,
+  MOST_IMPORT_ROWS,
+} from "@gym/contract/office/gymImport";
 import { stringify } from "csv-stringify/sync";
 import { CsvError, parse } from "csv-parse/sync";
 import iconv from "iconv-lite";
 import { isUtf8 } from "node:buffer";
-import { ApiError } from "../http/apiError";
+import { ApiError } from "#platform/http/apiError";
 
 export const COLUMNS = [
   "code",

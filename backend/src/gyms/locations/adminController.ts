@@ -1,11 +1,8 @@
-import { locationAdminRoutes } from "@gym/contract/staff/locations";
-import type { Services } from "../app/services";
-import type { Api } from "../http/api";
+import { locationAdminRoutes } from "@gym/contract/office/locations";
+import type { Gyms } from "../wiring";
+import type { Api } from "#platform/http/api";
 
-export function locationAdminController(
-  api: Api,
-  { locations }: Services,
-): void {
+export function locationAdminController(api: Api, { locations }: Gyms): void {
   api.handle(locationAdminRoutes.createLocation, ({ body }) =>
     locations.create(body),
   );

@@ -1,8 +1,8 @@
-import type { Facility, GymLocation } from "@gym/contract/locations/location";
+import type { Facility, GymLocation } from "@gym/contract/gyms/location";
 import { EventEmitter } from "node:events";
-import type { Platform } from "../app/platform";
-import type { Db } from "../db/tables";
-import { found } from "../http/apiError";
+import type { Platform } from "#platform/platform";
+import type { Db } from "#platform/db/tables";
+import { found } from "#platform/http/apiError";
 import * as repository from "./repository";
 
 const TOPIC = "location";

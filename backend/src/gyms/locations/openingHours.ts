@@ -1,11 +1,11 @@
-import type { LocationFields } from "@gym/contract/locations/location";
-import { spansOf, type HoursSpan } from "@gym/contract/locations/openHours";
+import type { LocationFields } from "@gym/contract/gyms/location";
+import { spansOf, type HoursSpan } from "@gym/contract/gyms/openHours";
 import {
   addDays,
   localDay,
   localDayAt,
   wallClockInstant,
-} from "../time/localDay";
+} from "#platform/time/localDay";
 
 export type Schedule = Pick<
   LocationFields,

@@ -2,9 +2,9 @@ import type {
   Facility,
   GymLocation,
   LocationFields,
-} from "@gym/contract/locations/location";
+} from "@gym/contract/gyms/location";
 import { sql } from "kysely";
-import type { Db } from "../db/tables";
+import type { Db } from "#platform/db/tables";
 
 const FACILITIES = sql<Facility[]>`(
   select coalesce(json_agg(json_build_object(

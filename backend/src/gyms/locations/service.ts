@@ -1,22 +1,21 @@
-import { commonErrors } from "@gym/contract/core/errors";
+import { commonErrors } from "@gym/contract/platform/errors";
 import type {
   Facility,
   GymLocation,
   LocationFields,
-} from "@gym/contract/locations/location";
+} from "@gym/contract/gyms/location";
 import {
   locationAdminErrors,
   type FacilityChanges,
   type NewFacility,
   type NewLocation,
-} from "@gym/contract/staff/locations";
-import { Hook } from "../app/hook";
-import type { Platform } from "../app/platform";
-import { violates } from "../db/failures";
-import type { Db } from "../db/tables";
-import { afterCommit, transact } from "../db/transaction";
-import { ApiError, found, invalidField } from "../http/apiError";
-import { readableCode } from "../security/secrets";
+} from "@gym/contract/office/locations";
+import type { Platform } from "#platform/platform";
+import { violates } from "#platform/db/failures";
+import type { Db } from "#platform/db/tables";
+import { afterCommit, transact } from "#platform/db/transaction";
+import { ApiError, found, invalidField } from "#platform/http/apiError";
+import { readableCode } from "#platform/security/secrets";
 import type { LocationDirectory } from "./directoryService";
 import * as repository from "./repository";
 
@@ -50,11 +49,6 @@ function refuseTakenCode(error: unknown): never {
 
 /** Staff's changes to gyms and facilities. */
 export class LocationService {
-  /** Runs inside an edit, with the gym locked and as it will be. A listener may refuse the edit by throwing. */
-  readonly editing = new Hook<
-    [tx: Db, location: GymLocation, options: EditOptions]
-  >();
-
   constructor(
     private readonly platform: Platform,
     private readonly directory: LocationDirectory,
@@ -141,7 +135,7 @@ export class LocationService {
       await write(tx, before);
       await repository.advanceVersion(tx, id);
       const location = await this.readBack(tx, id);
-      await this.editing.run(tx, location, options);
+      await this.platform.events.gymEditing.emit(tx, location, options);
       return location;
     });
   }

@@ -1,12 +1,9 @@
-import type {
-  Facility,
-  LocationFields,
-} from "@gym/contract/locations/location";
-import type { OpenHours } from "@gym/contract/locations/openHours";
+import type { Facility, LocationFields } from "@gym/contract/gyms/location";
+import type { OpenHours } from "@gym/contract/gyms/openHours";
 import type { Generated } from "kysely";
-import type { Json } from "../db/tables";
+import type { Json } from "#platform/db/tables";
 
-declare module "../db/tables" {
+declare module "#platform/db/tables" {
   interface Tables {
     location: Omit<LocationFields, "openHours" | "closedDates"> & {
       id: Generated<string>;

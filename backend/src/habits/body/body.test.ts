@@ -1,17 +1,17 @@
-import { bodyMetricRoutes as routes } from "@gym/contract/body/bodyMetric";
+import { bodyMetricRoutes as routes } from "@gym/contract/habits/body/bodyMetric";
 import {
   shownSteps,
   STEP_SOURCES,
   stepRoutes,
   type StepDay,
-} from "@gym/contract/body/steps";
-import { MINUTE } from "@gym/contract/core/durations";
+} from "@gym/contract/habits/body/steps";
+import { MINUTE } from "@gym/contract/platform/durations";
 import fc from "fast-check";
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
-import type { Bearer } from "../../test/client";
-import { useTestServer } from "../../test/server";
-import { addDays, localDay, localDayAt } from "../time/localDay";
+import type { Bearer } from "#test/client";
+import { useTestServer } from "#test/server";
+import { addDays, localDay, localDayAt } from "#platform/time/localDay";
 
 const { client, server, db } = await useTestServer();
 
@@ -182,12 +182,12 @@ test("readings and steps are exported with the account and erased with it", asyn
   const day = { date: "2030-03-01", source: "watch", steps: 10 } as const;
   const stored = await client.call(routes.create, { as, body: reading() });
   await client.call(stepRoutes.create, { as, body: day });
-  const { exporting, erasing } = server.services.members;
-  expect(await exporting.run(as.id)).toEqual(
+  const { memberExporting, memberErasing } = server.platform.events;
+  expect(await memberExporting.emit(as.id, "en")).toEqual(
     expect.arrayContaining([{ bodyMetrics: [stored] }, { steps: [day] }]),
   );
-  await erasing.run(db, as.id, await client.now());
-  expect(await exporting.run(as.id)).toEqual(
+  await memberErasing.emit(db, as.id, await client.now());
+  expect(await memberExporting.emit(as.id, "en")).toEqual(
     expect.arrayContaining([{ bodyMetrics: [] }, { steps: [] }]),
   );
 });

@@ -1,13 +1,10 @@
-import { bodyMetricRoutes } from "@gym/contract/body/bodyMetric";
-import { stepRoutes } from "@gym/contract/body/steps";
-import type { Services } from "../app/services";
-import type { Api } from "../http/api";
-import { answerCreated } from "../memberLogs/controller";
+import { bodyMetricRoutes } from "@gym/contract/habits/body/bodyMetric";
+import { stepRoutes } from "@gym/contract/habits/body/steps";
+import type { Habits } from "../wiring";
+import type { Api } from "#platform/http/api";
+import { answerCreated } from "../logs/controller";
 
-export function bodyController(
-  api: Api,
-  { bodyMetrics, steps }: Services,
-): void {
+export function bodyController(api: Api, { bodyMetrics, steps }: Habits): void {
   api.handle(bodyMetricRoutes.list, ({ memberId, query }) =>
     bodyMetrics.list(memberId, query),
   );

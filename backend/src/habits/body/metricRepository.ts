@@ -1,9 +1,9 @@
 import {
   DUPLICATE_WITHIN,
   type BodyMetric,
-} from "@gym/contract/body/bodyMetric";
+} from "@gym/contract/habits/body/bodyMetric";
 import { sql } from "kysely";
-import type { Db } from "../db/tables";
+import type { Db } from "#platform/db/tables";
 
 /** Makes a member's new readings wait for each other until the transaction ends. */
 export async function lockReadings(tx: Db, memberId: string): Promise<void> {

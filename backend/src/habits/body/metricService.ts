@@ -1,9 +1,11 @@
-import type { BodyMetric, SentBodyMetric } from "@gym/contract/body/bodyMetric";
-import type { MemberService } from "../accounts/memberService";
-import type { Platform } from "../app/platform";
-import { transact } from "../db/transaction";
-import { LogService, type LogDefinition } from "../memberLogs/service";
-import { localDayAt } from "../time/localDay";
+import type {
+  BodyMetric,
+  SentBodyMetric,
+} from "@gym/contract/habits/body/bodyMetric";
+import type { Platform } from "#platform/platform";
+import { transact } from "#platform/db/transaction";
+import { LogService, type LogDefinition } from "../logs/service";
+import { localDayAt } from "#platform/time/localDay";
 import { findTwin, lockReadings } from "./metricRepository";
 
 const definition: LogDefinition<"bodyMetric", BodyMetric> = {
@@ -27,8 +29,8 @@ const definition: LogDefinition<"bodyMetric", BodyMetric> = {
 };
 
 export class BodyMetricService extends LogService<"bodyMetric", BodyMetric> {
-  constructor(platform: Platform, members: MemberService) {
-    super(platform, members, definition);
+  constructor(platform: Platform) {
+    super(platform, definition);
   }
 
   /** A reading within a minute of another from its source is answered with that other. */

@@ -1,6 +1,6 @@
-import { STEP_SOURCES, type StepDay } from "@gym/contract/body/steps";
+import { STEP_SOURCES, type StepDay } from "@gym/contract/habits/body/steps";
 import { sql } from "kysely";
-import type { Db, Tables } from "../db/tables";
+import type { Db, Tables } from "#platform/db/tables";
 
 export async function replaceSteps(
   db: Db,

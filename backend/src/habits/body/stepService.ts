@@ -1,23 +1,23 @@
-import type { StepDay } from "@gym/contract/body/steps";
-import { calendarDate } from "@gym/contract/core/fields";
-import type { Page } from "@gym/contract/core/paging";
-import type { LogRange } from "@gym/contract/memberLogs/logRoutes";
-import type { MemberService } from "../accounts/memberService";
-import type { Platform } from "../app/platform";
-import { readCursor, toPage } from "../http/paging";
-import { addDays, localDayAt } from "../time/localDay";
+import type { StepDay } from "@gym/contract/habits/body/steps";
+import { calendarDate } from "@gym/contract/platform/fields";
+import type { Page } from "@gym/contract/platform/paging";
+import type { LogRange } from "@gym/contract/habits/logs/logRoutes";
+import type { Platform } from "#platform/platform";
+import { readCursor, toPage } from "#platform/http/paging";
+import { addDays, localDayAt } from "#platform/time/localDay";
 import * as repository from "./stepRepository";
 
 export class StepService {
-  constructor(
-    private readonly platform: Platform,
-    members: MemberService,
-  ) {
-    members.exporting.listen(async (memberId) => ({
-      steps: await repository.listEveryValue(platform.db, memberId),
-    }));
-    members.erasing.listen((tx, memberId) =>
-      repository.eraseSteps(tx, memberId),
+  constructor(private readonly platform: Platform) {
+    platform.events.memberExporting.listen(
+      "habits/body/stepService",
+      async (memberId) => ({
+        steps: await repository.listEveryValue(platform.db, memberId),
+      }),
+    );
+    platform.events.memberErasing.listen(
+      "habits/body/stepService",
+      (tx, memberId) => repository.eraseSteps(tx, memberId),
     );
   }
 

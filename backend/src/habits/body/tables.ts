@@ -1,8 +1,8 @@
-import type { BodyMetric } from "@gym/contract/body/bodyMetric";
-import type { StepDay } from "@gym/contract/body/steps";
-import type { LogColumns } from "../memberLogs/tables";
+import type { BodyMetric } from "@gym/contract/habits/body/bodyMetric";
+import type { StepDay } from "@gym/contract/habits/body/steps";
+import type { LogColumns } from "../logs/tables";
 
-declare module "../db/tables" {
+declare module "#platform/db/tables" {
   interface Tables {
     bodyMetric: LogColumns &
       Pick<BodyMetric, "weightKg" | "bodyFatPct" | "source"> & {

@@ -1,19 +1,19 @@
-import { wholePage } from "@gym/contract/core/paging";
+import { wholePage } from "@gym/contract/platform/paging";
 import {
   catalogueErrors,
   machineAdminRoutes,
   MOST_VIDEO_MB,
   programAdminRoutes,
   videoAdminRoutes,
-} from "@gym/contract/staff/catalogue";
-import type { Services } from "../app/services";
-import type { Api } from "../http/api";
-import { ApiError } from "../http/apiError";
-import { answerWithError } from "../http/errorHandler";
+} from "@gym/contract/office/catalogue";
+import type { Habits } from "../wiring";
+import type { Api } from "#platform/http/api";
+import { ApiError } from "#platform/http/apiError";
+import { answerWithError } from "#platform/http/errorHandler";
 
 export function catalogueAdminController(
   api: Api,
-  { catalogueEditing: editing, videos }: Services,
+  { catalogueEditing: editing, videos }: Habits,
 ): void {
   api.handle(machineAdminRoutes.list, async () =>
     wholePage(await editing.machines()),

@@ -3,13 +3,13 @@ import {
   MOST_VIDEO_MB,
   programAdminRoutes,
   videoAdminRoutes,
-} from "@gym/contract/staff/catalogue";
-import { catalogueRoutes, GOALS } from "@gym/contract/training/catalogue";
+} from "@gym/contract/office/catalogue";
+import { catalogueRoutes, GOALS } from "@gym/contract/habits/catalogue";
 import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { expect, test } from "vitest";
-import { useTestServer } from "../../test/server";
-import { packagePath } from "../config/paths";
+import { useTestServer } from "#test/server";
+import { packagePath } from "#platform/paths";
 
 const { client, server } = await useTestServer();
 

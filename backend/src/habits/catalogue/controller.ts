@@ -1,14 +1,14 @@
 import send from "@fastify/send";
-import { wholePage } from "@gym/contract/core/paging";
-import { catalogueRoutes } from "@gym/contract/training/catalogue";
-import type { Services } from "../app/services";
-import type { Api } from "../http/api";
-import { found } from "../http/apiError";
-import { languageOf } from "../http/language";
+import { wholePage } from "@gym/contract/platform/paging";
+import { catalogueRoutes } from "@gym/contract/habits/catalogue";
+import type { Habits } from "../wiring";
+import type { Api } from "#platform/http/api";
+import { found } from "#platform/http/apiError";
+import { languageOf } from "#platform/http/language";
 
 export function catalogueController(
   api: Api,
-  { catalogue, videos }: Services,
+  { catalogue, videos }: Habits,
 ): void {
   api.handle(catalogueRoutes.machines, async ({ query, request }) =>
     wholePage(await catalogue.machines(query.language ?? languageOf(request))),

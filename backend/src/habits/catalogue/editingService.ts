@@ -2,18 +2,13 @@ import {
   catalogueErrors,
   type MachineFields,
   type ProgramFields,
-} from "@gym/contract/staff/catalogue";
-import type { Platform } from "../app/platform";
-import {
-  assertRoom,
-  changeRow,
-  removeRow,
-  type Changes,
-} from "../db/editedRows";
-import { violates } from "../db/failures";
-import type { Db } from "../db/tables";
-import { transact } from "../db/transaction";
-import { ApiError, invalidField } from "../http/apiError";
+} from "@gym/contract/office/catalogue";
+import type { Platform } from "#platform/platform";
+import { assertRoom, changeRow, removeRow, type Changes } from "../editedRows";
+import { violates } from "#platform/db/failures";
+import type { Db } from "#platform/db/tables";
+import { transact } from "#platform/db/transaction";
+import { ApiError, invalidField } from "#platform/http/apiError";
 import * as repository from "./repository";
 import type { VideoService } from "./videoService";
 

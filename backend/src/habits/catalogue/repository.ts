@@ -2,9 +2,9 @@ import type {
   MachineFields,
   ProgramFields,
   ProgramItem,
-} from "@gym/contract/staff/catalogue";
+} from "@gym/contract/office/catalogue";
 import { sql } from "kysely";
-import type { Db } from "../db/tables";
+import type { Db } from "#platform/db/tables";
 
 const MACHINE = [
   "id",

@@ -1,10 +1,10 @@
-import type { Language } from "@gym/contract/core/language";
-import type { Machine, Program } from "@gym/contract/training/catalogue";
-import { MACHINE_SEEDS } from "../../db/seed/machines";
-import { PROGRAM_SEEDS } from "../../db/seed/programs";
-import type { Platform } from "../app/platform";
-import { seedOnce } from "../db/serverState";
-import type { Db } from "../db/tables";
+import type { Language } from "@gym/contract/platform/language";
+import type { Machine, Program } from "@gym/contract/habits/catalogue";
+import { MACHINE_SEEDS } from "#seed/machines";
+import { PROGRAM_SEEDS } from "#seed/programs";
+import type { Platform } from "#platform/platform";
+import { seedOnce } from "#platform/db/serverState";
+import type { Db } from "#platform/db/tables";
 import * as repository from "./repository";
 import { videoUrlOf } from "./videoService";
 

@@ -1,10 +1,10 @@
-import type { Wording } from "@gym/contract/core/language";
-import type { ProgramItem } from "@gym/contract/staff/catalogue";
-import type { Goal, Muscle, Place } from "@gym/contract/training/catalogue";
-import type { EditedColumns } from "../db/editedRows";
+import type { Wording } from "@gym/contract/platform/language";
+import type { ProgramItem } from "@gym/contract/office/catalogue";
+import type { Goal, Muscle, Place } from "@gym/contract/habits/catalogue";
+import type { EditedColumns } from "../editedRows";
 
 // node-postgres writes a plain object as JSON by itself, so the texts need no `Json` type.
-declare module "../db/tables" {
+declare module "#platform/db/tables" {
   interface Tables {
     machine: EditedColumns & {
       name: Wording;

@@ -1,12 +1,12 @@
-import { routeUrl } from "@gym/contract/core/route";
-import { catalogueErrors } from "@gym/contract/staff/catalogue";
-import { catalogueRoutes } from "@gym/contract/training/catalogue";
+import { routeUrl } from "@gym/contract/platform/route";
+import { catalogueErrors } from "@gym/contract/office/catalogue";
+import { catalogueRoutes } from "@gym/contract/habits/catalogue";
 import { randomUUID } from "node:crypto";
 import { mkdir, stat, writeFile } from "node:fs/promises";
 import { basename, join, resolve } from "node:path";
-import type { Platform } from "../app/platform";
-import { packagePath } from "../config/paths";
-import { ApiError } from "../http/apiError";
+import type { Platform } from "#platform/platform";
+import { packagePath } from "#platform/paths";
+import { ApiError } from "#platform/http/apiError";
 
 export const videoUrlOf = (file: string) =>
   routeUrl(catalogueRoutes.video, { file });

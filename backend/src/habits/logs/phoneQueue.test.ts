@@ -1,4 +1,4 @@
-import { workoutRoutes } from "@gym/contract/training/workout";
+import { workoutRoutes } from "@gym/contract/habits/workout";
 import fc from "fast-check";
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
@@ -6,9 +6,9 @@ import {
   isWaiting,
   withAdded,
   withRetried,
-} from "../../../frontend/src/store/logQueue/changes";
-import { LogSender } from "../../../frontend/src/store/logQueue/sender";
-import { useTestServer } from "../../test/server";
+} from "@gym/frontend/src/store/logQueue/changes";
+import { LogSender } from "@gym/frontend/src/store/logQueue/sender";
+import { useTestServer } from "#test/server";
 
 const { client } = await useTestServer();
 

@@ -1,5 +1,5 @@
 import { sql, type Insertable, type Kysely, type Selectable } from "kysely";
-import type { Db, Tables } from "../db/tables";
+import type { Db, Tables } from "#platform/db/tables";
 import type { LogColumns, LogKey } from "./tables";
 
 export type LogTable = {

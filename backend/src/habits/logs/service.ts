@@ -1,11 +1,10 @@
-import { calendarDate } from "@gym/contract/core/fields";
-import type { Page } from "@gym/contract/core/paging";
-import type { LogRange } from "@gym/contract/memberLogs/logRoutes";
+import { calendarDate } from "@gym/contract/platform/fields";
+import type { Page } from "@gym/contract/platform/paging";
+import type { LogRange } from "@gym/contract/habits/logs/logRoutes";
 import { z } from "zod";
-import type { MemberService } from "../accounts/memberService";
-import type { Platform } from "../app/platform";
-import { found } from "../http/apiError";
-import { readCursor, toPage } from "../http/paging";
+import type { Platform } from "#platform/platform";
+import { found } from "#platform/http/apiError";
+import { readCursor, toPage } from "#platform/http/paging";
 import {
   LogRepository,
   type LogRow,
@@ -35,17 +34,20 @@ export class LogService<
 
   constructor(
     protected readonly platform: Platform,
-    members: MemberService,
     private readonly definition: LogDefinition<Table, Log>,
   ) {
     this.repository = new LogRepository(definition.table);
-    members.exporting.listen(async (memberId) => ({
-      [definition.exportAs]: (
-        await this.repository.list(platform.db, memberId)
-      ).map(definition.present),
-    }));
-    members.erasing.listen((tx, memberId) =>
-      this.repository.erase(tx, memberId),
+    platform.events.memberExporting.listen(
+      "habits/logs/service",
+      async (memberId) => ({
+        [definition.exportAs]: (
+          await this.repository.list(platform.db, memberId)
+        ).map(definition.present),
+      }),
+    );
+    platform.events.memberErasing.listen(
+      "habits/logs/service",
+      (tx, memberId) => this.repository.erase(tx, memberId),
     );
   }
 

@@ -2,8 +2,8 @@ import {
   MOST_PHOTO_MEGAPIXELS,
   PHOTO_SIDE,
   photoErrors,
-} from "@gym/contract/meals/photos";
-import { ApiError } from "../http/apiError";
+} from "@gym/contract/habits/meals/photos";
+import { ApiError } from "#platform/http/apiError";
 
 // Checked first, so that sharp's other decoders, such as SVG's, never see an upload.
 const JPEG_PNG_OR_WEBP = /^(ffd8ff|89504e47|52494646.{8}57454250)/;

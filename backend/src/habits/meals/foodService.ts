@@ -1,6 +1,6 @@
-import type { Language } from "@gym/contract/core/language";
-import type { Food } from "@gym/contract/meals/foods";
-import type { MealItem } from "@gym/contract/meals/meal";
+import type { Language } from "@gym/contract/platform/language";
+import type { Food } from "@gym/contract/habits/meals/foods";
+import type { MealItem } from "@gym/contract/habits/meals/meal";
 import { readFoodTable, searchable, type TableFood } from "./foodTable";
 
 const itemOf = (food: TableFood, language: Language): MealItem => {

@@ -1,9 +1,9 @@
-import type { Wording } from "@gym/contract/core/language";
-import type { Food } from "@gym/contract/meals/foods";
+import type { Wording } from "@gym/contract/platform/language";
+import type { Food } from "@gym/contract/habits/meals/foods";
 import { parse, type Options } from "csv-parse";
 import { open } from "node:fs/promises";
 import { createRequire } from "node:module";
-import { packagePath } from "../config/paths";
+import { packagePath } from "#platform/paths";
 
 export interface TableFood extends Omit<Food, "name"> {
   names: Wording;

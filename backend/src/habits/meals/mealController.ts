@@ -1,12 +1,12 @@
-import { wholePage } from "@gym/contract/core/paging";
-import { foodRoutes } from "@gym/contract/meals/foods";
-import { mealRoutes } from "@gym/contract/meals/meal";
-import type { Services } from "../app/services";
-import type { Api } from "../http/api";
-import { languageOf } from "../http/language";
-import { answerCreated } from "../memberLogs/controller";
+import { wholePage } from "@gym/contract/platform/paging";
+import { foodRoutes } from "@gym/contract/habits/meals/foods";
+import { mealRoutes } from "@gym/contract/habits/meals/meal";
+import type { Habits } from "../wiring";
+import type { Api } from "#platform/http/api";
+import { languageOf } from "#platform/http/language";
+import { answerCreated } from "../logs/controller";
 
-export function mealController(api: Api, { meals, foods }: Services): void {
+export function mealController(api: Api, { meals, foods }: Habits): void {
   api.handle(mealRoutes.list, ({ memberId, query }) =>
     meals.list(memberId, query),
   );

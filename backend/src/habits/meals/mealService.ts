@@ -1,17 +1,16 @@
-import type { Meal, SentMeal } from "@gym/contract/meals/meal";
-import { totalKcalOf } from "@gym/contract/meals/nutrition";
-import type { MemberService } from "../accounts/memberService";
-import type { Platform } from "../app/platform";
-import type { Db } from "../db/tables";
-import { transact } from "../db/transaction";
-import type { LogKey } from "../memberLogs/tables";
-import { LogService } from "../memberLogs/service";
-import { localDayAt } from "../time/localDay";
+import type { Meal, SentMeal } from "@gym/contract/habits/meals/meal";
+import { totalKcalOf } from "@gym/contract/habits/meals/nutrition";
+import type { Platform } from "#platform/platform";
+import type { Db } from "#platform/db/tables";
+import { transact } from "#platform/db/transaction";
+import type { LogKey } from "../logs/tables";
+import { LogService } from "../logs/service";
+import { localDayAt } from "#platform/time/localDay";
 import { reviewPhotoOfMeal } from "./photoRepository";
 
 export class MealService extends LogService<"meal", Meal> {
-  constructor(platform: Platform, members: MemberService) {
-    super(platform, members, {
+  constructor(platform: Platform) {
+    super(platform, {
       table: "meal",
       exportAs: "meals",
       toColumns: ({ eatenAt, photoRef, items }) => ({

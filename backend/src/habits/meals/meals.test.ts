@@ -1,9 +1,12 @@
-import { foodRoutes } from "@gym/contract/meals/foods";
-import { mealItemSchema, mealRoutes as routes } from "@gym/contract/meals/meal";
+import { foodRoutes } from "@gym/contract/habits/meals/foods";
+import {
+  mealItemSchema,
+  mealRoutes as routes,
+} from "@gym/contract/habits/meals/meal";
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
-import { useTestServer } from "../../test/server";
-import { DETECTED_DISHES } from "../providers/detector";
+import { useTestServer } from "#test/server";
+import { DETECTED_DISHES } from "#platform/providers/detector";
 import { readFoodTable } from "./foodTable";
 
 const { client, server } = await useTestServer();
@@ -38,7 +41,9 @@ test("a meal is stored once, on the phone's day or else the chain's, with a tota
     { ...dated, totalKcal: 481, photoRef: null },
   ];
   expect((await client.call(routes.list, { as })).items).toEqual(stored);
-  expect(await server.services.members.exporting.run(as.id)).toContainEqual({
+  expect(
+    await server.platform.events.memberExporting.emit(as.id, "en"),
+  ).toContainEqual({
     meals: stored,
   });
 });

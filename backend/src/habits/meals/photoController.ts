@@ -3,12 +3,12 @@ import {
   MOST_PHOTO_MEGABYTES,
   photoErrors,
   photoRoutes,
-} from "@gym/contract/meals/photos";
+} from "@gym/contract/habits/meals/photos";
 import type { FastifyRequest } from "fastify";
-import type { Services } from "../app/services";
-import type { Api } from "../http/api";
-import { ApiError } from "../http/apiError";
-import { languageOf } from "../http/language";
+import type { Habits } from "../wiring";
+import type { Api } from "#platform/http/api";
+import { ApiError } from "#platform/http/apiError";
+import { languageOf } from "#platform/http/language";
 
 const LIMITS = {
   fileSize: MOST_PHOTO_MEGABYTES * 1024 * 1024,
@@ -31,7 +31,7 @@ async function receivePhoto(request: FastifyRequest): Promise<Buffer> {
 
 export function photoController(
   api: Api,
-  { photos, recognition }: Services,
+  { photos, recognition }: Habits,
 ): void {
   void api.http.register(multipart);
 

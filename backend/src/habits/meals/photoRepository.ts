@@ -1,6 +1,6 @@
 import { sql } from "kysely";
-import type { Db, Tables } from "../db/tables";
-import type { LogKey } from "../memberLogs/tables";
+import type { Db, Tables } from "#platform/db/tables";
+import type { LogKey } from "../logs/tables";
 
 export async function insertPhoto(db: Db, row: Tables["photo"]): Promise<void> {
   await db.insertInto("photo").values(row).execute();

@@ -1,16 +1,15 @@
-import { DAY } from "@gym/contract/core/durations";
+import { DAY } from "@gym/contract/platform/durations";
 import { makeZip } from "client-zip";
 import { randomUUID } from "node:crypto";
-import type { MemberService } from "../accounts/memberService";
-import type { Platform } from "../app/platform";
-import { transact } from "../db/transaction";
-import { found } from "../http/apiError";
-import type { Sweep } from "../jobs/sweeper";
-import type { MembershipService } from "../membership/service";
-import { PhotoStore } from "../providers/photoStore";
-import type { TryService } from "../security/tryService";
-import { after } from "../time/clock";
-import { utcDate } from "../time/iso";
+import type { Platform } from "#platform/platform";
+import { transact } from "#platform/db/transaction";
+import { found } from "#platform/http/apiError";
+import type { Sweep } from "#platform/jobs/sweeper";
+import type { MembershipService } from "#members";
+import { PhotoStore } from "#platform/providers/photoStore";
+import type { TryService } from "#platform/security/tryService";
+import { after } from "#platform/time/clock";
+import { utcDate } from "#platform/time/iso";
 import { cleanPhoto } from "./cleanPhoto";
 import * as repository from "./photoRepository";
 
@@ -38,14 +37,19 @@ export class PhotoService {
 
   constructor(
     private readonly platform: Platform,
-    members: MemberService,
     private readonly memberships: MembershipService,
     private readonly tries: TryService,
   ) {
     this.store = new PhotoStore(platform.settings.DATA_DIR);
-    members.exporting.listen((memberId) => this.exported(memberId));
+    platform.events.memberExporting.listen(
+      "habits/meals/photoService",
+      (memberId) => this.exported(memberId),
+    );
     // Files cannot be rolled back, so the sweep deletes them once the erasure has committed.
-    members.erasing.listen(repository.reviewAllPhotos);
+    platform.events.memberErasing.listen(
+      "habits/meals/photoService",
+      repository.reviewAllPhotos,
+    );
   }
 
   /** `receive` is called only for a member who may upload. */

@@ -1,22 +1,18 @@
-import { privacyRoutes } from "@gym/contract/accounts/privacy";
-import { DAY } from "@gym/contract/core/durations";
-import { mealRoutes } from "@gym/contract/meals/meal";
-import { photoRoutes as routes } from "@gym/contract/meals/photos";
+import { privacyRoutes } from "@gym/contract/members/accounts/privacy";
+import { DAY } from "@gym/contract/platform/durations";
+import { mealRoutes } from "@gym/contract/habits/meals/meal";
+import { photoRoutes as routes } from "@gym/contract/habits/meals/photos";
 import { randomUUID } from "node:crypto";
 import { existsSync, readdirSync } from "node:fs";
 import { join } from "node:path";
 import sharp from "sharp";
 import { expect, test } from "vitest";
-import type { Bearer } from "../../test/client";
-import {
-  emptyTablePicture,
-  orangesPicture,
-  photoForm,
-} from "../../test/photos";
-import { useTestServer } from "../../test/server";
-import { packagePath } from "../config/paths";
-import { Detector } from "../providers/detector";
-import { PhotoStore } from "../providers/photoStore";
+import type { Bearer } from "#test/client";
+import { emptyTablePicture, orangesPicture, photoForm } from "#test/photos";
+import { useTestServer } from "#test/server";
+import { packagePath } from "#platform/paths";
+import { Detector } from "#platform/providers/detector";
+import { PhotoStore } from "#platform/providers/photoStore";
 
 const { client, server, db, environment } = await useTestServer();
 
@@ -195,10 +191,13 @@ test("a photo goes with its meal, with the account, or after 30 days unused", as
   await client.moveClock(new Date(Number(await client.now()) + 31 * DAY));
   expect(refs.map(isOnDisk)).toEqual([true, true, false, false]);
 
-  const { exporting, erasing } = server.services.members;
-  const exported = Object.assign({}, ...(await exporting.run(as.id)));
+  const { memberExporting, memberErasing } = server.platform.events;
+  const exported = Object.assign(
+    {},
+    ...(await memberExporting.emit(as.id, "en")),
+  );
   expect(exported.photos).toHaveLength(2);
-  await erasing.run(db, as.id, await client.now());
+  await memberErasing.emit(db, as.id, await client.now());
   await sweep();
   expect(refs.filter(isOnDisk)).toEqual([]);
 });

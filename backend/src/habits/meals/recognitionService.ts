@@ -1,13 +1,16 @@
-import { DAY } from "@gym/contract/core/durations";
-import type { Language } from "@gym/contract/core/language";
-import type { MealItem } from "@gym/contract/meals/meal";
-import { photoErrors, RECOGNITION_TIMEOUT } from "@gym/contract/meals/photos";
-import type { Platform } from "../app/platform";
-import { ApiError } from "../http/apiError";
-import { Detector } from "../providers/detector";
-import type { Recogniser } from "../providers/recogniser";
-import { VisionModel } from "../providers/visionModel";
-import type { TryService } from "../security/tryService";
+import { DAY } from "@gym/contract/platform/durations";
+import type { Language } from "@gym/contract/platform/language";
+import type { MealItem } from "@gym/contract/habits/meals/meal";
+import {
+  photoErrors,
+  RECOGNITION_TIMEOUT,
+} from "@gym/contract/habits/meals/photos";
+import type { Platform } from "#platform/platform";
+import { ApiError } from "#platform/http/apiError";
+import { Detector } from "#platform/providers/detector";
+import type { Recogniser } from "#platform/providers/recogniser";
+import { VisionModel } from "#platform/providers/visionModel";
+import type { TryService } from "#platform/security/tryService";
 import type { FoodService } from "./foodService";
 import type { PhotoService } from "./photoService";
 

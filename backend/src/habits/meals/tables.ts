@@ -1,8 +1,8 @@
-import type { MealItem } from "@gym/contract/meals/meal";
-import type { Json } from "../db/tables";
-import type { LogColumns } from "../memberLogs/tables";
+import type { MealItem } from "@gym/contract/habits/meals/meal";
+import type { Json } from "#platform/db/tables";
+import type { LogColumns } from "../logs/tables";
 
-declare module "../db/tables" {
+declare module "#platform/db/tables" {
   interface Tables {
     meal: LogColumns & {
       eatenAt: Date;

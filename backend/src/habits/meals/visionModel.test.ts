@@ -1,11 +1,11 @@
-import { photoRoutes } from "@gym/contract/meals/photos";
+import { photoRoutes } from "@gym/contract/habits/meals/photos";
 import { once } from "node:events";
 import { createServer } from "node:http";
 import { json } from "node:stream/consumers";
 import { afterAll, expect, test } from "vitest";
-import { emptyTablePicture, photoForm } from "../../test/photos";
-import { useTestServer } from "../../test/server";
-import { VisionModel } from "../providers/visionModel";
+import { emptyTablePicture, photoForm } from "#test/photos";
+import { useTestServer } from "#test/server";
+import { VisionModel } from "#platform/providers/visionModel";
 
 // Stands in for a chat-completions server. With no `reply`, it never answers.
 let reply: { status: number; content: string } | undefined;

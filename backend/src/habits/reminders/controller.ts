@@ -1,8 +1,8 @@
-import { reminderRoutes } from "@gym/contract/reminders/reminders";
-import type { Services } from "../app/services";
-import type { Api } from "../http/api";
+import { reminderRoutes } from "@gym/contract/habits/reminders";
+import type { Habits } from "../wiring";
+import type { Api } from "#platform/http/api";
 
-export function reminderController(api: Api, { reminders }: Services): void {
+export function reminderController(api: Api, { reminders }: Habits): void {
   api.handle(reminderRoutes.settings, ({ memberId }) =>
     reminders.get(memberId),
   );

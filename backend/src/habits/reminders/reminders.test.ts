@@ -1,9 +1,9 @@
 import {
   reminderRoutes,
   USUAL_REMINDERS,
-} from "@gym/contract/reminders/reminders";
+} from "@gym/contract/habits/reminders";
 import { expect, test } from "vitest";
-import { useTestServer } from "../../test/server";
+import { useTestServer } from "#test/server";
 
 const { client } = await useTestServer();
 const settings = { weekdays: [0, 3], time: "07:00", bookingReminder: false };

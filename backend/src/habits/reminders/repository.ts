@@ -1,5 +1,5 @@
-import type { ReminderSettings } from "@gym/contract/reminders/reminders";
-import type { Db } from "../db/tables";
+import type { ReminderSettings } from "@gym/contract/habits/reminders";
+import type { Db } from "#platform/db/tables";
 
 export const findSettings = (db: Db, memberId: string) =>
   db

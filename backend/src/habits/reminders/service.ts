@@ -1,20 +1,22 @@
 import {
   USUAL_REMINDERS,
   type ReminderSettings,
-} from "@gym/contract/reminders/reminders";
-import type { MemberService } from "../accounts/memberService";
-import type { Platform } from "../app/platform";
+} from "@gym/contract/habits/reminders";
+import type { Platform } from "#platform/platform";
 import { eraseSettings, findSettings, saveSettings } from "./repository";
 
 export class ReminderService {
-  constructor(
-    private readonly platform: Platform,
-    members: MemberService,
-  ) {
-    members.exporting.listen(async (memberId) => ({
-      reminders: await this.get(memberId),
-    }));
-    members.erasing.listen(eraseSettings);
+  constructor(private readonly platform: Platform) {
+    platform.events.memberExporting.listen(
+      "habits/reminders/service",
+      async (memberId) => ({
+        reminders: await this.get(memberId),
+      }),
+    );
+    platform.events.memberErasing.listen(
+      "habits/reminders/service",
+      eraseSettings,
+    );
   }
 
   async get(memberId: string): Promise<ReminderSettings> {

@@ -1,6 +1,6 @@
-import type { ReminderSettings } from "@gym/contract/reminders/reminders";
+import type { ReminderSettings } from "@gym/contract/habits/reminders";
 
-declare module "../db/tables" {
+declare module "#platform/db/tables" {
   interface Tables {
     reminderSetting: ReminderSettings & { memberId: string };
   }

@@ -1,10 +1,10 @@
-import type { Language } from "@gym/contract/core/language";
-import { wholePage } from "@gym/contract/core/paging";
-import type { ChallengeDay } from "@gym/contract/rewards/rewards";
-import type { Platform } from "../app/platform";
-import type { Db } from "../db/tables";
-import { transact } from "../db/transaction";
-import { addDays, localDayAt } from "../time/localDay";
+import type { Language } from "@gym/contract/platform/language";
+import { wholePage } from "@gym/contract/platform/paging";
+import type { ChallengeDay } from "@gym/contract/habits/rewards/rewards";
+import type { Platform } from "#platform/platform";
+import type { Db } from "#platform/db/tables";
+import { transact } from "#platform/db/transaction";
+import { addDays, localDayAt } from "#platform/time/localDay";
 import { listChallenges } from "./contentRepository";
 import { challengesOn, progressOn, ticketsOwed, type Records } from "./judging";
 import {

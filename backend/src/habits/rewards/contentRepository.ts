@@ -1,6 +1,9 @@
-import type { ChallengeFields, PrizeFields } from "@gym/contract/staff/rewards";
+import type {
+  ChallengeFields,
+  PrizeFields,
+} from "@gym/contract/office/rewards";
 import { sql } from "kysely";
-import type { Db } from "../db/tables";
+import type { Db } from "#platform/db/tables";
 
 const CHALLENGE = [
   "id",

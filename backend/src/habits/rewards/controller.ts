@@ -1,17 +1,17 @@
-import { wholePage } from "@gym/contract/core/paging";
-import { rewardRoutes } from "@gym/contract/rewards/rewards";
+import { wholePage } from "@gym/contract/platform/paging";
+import { rewardRoutes } from "@gym/contract/habits/rewards/rewards";
 import {
   challengeAdminRoutes,
   prizeAdminRoutes,
   winAdminRoutes,
-} from "@gym/contract/staff/rewards";
-import type { Services } from "../app/services";
-import type { Api } from "../http/api";
-import { languageOf } from "../http/language";
+} from "@gym/contract/office/rewards";
+import type { Habits } from "../wiring";
+import type { Api } from "#platform/http/api";
+import { languageOf } from "#platform/http/language";
 
 export function rewardController(
   api: Api,
-  { challenges, draws }: Services,
+  { challenges, draws }: Habits,
 ): void {
   api.handle(rewardRoutes.challenges, ({ memberId, request }) =>
     challenges.day(memberId, languageOf(request)),
@@ -35,7 +35,7 @@ export function rewardController(
 
 export function rewardAdminController(
   api: Api,
-  { rewardEditing: editing }: Services,
+  { rewardEditing: editing }: Habits,
 ): void {
   api.handle(challengeAdminRoutes.list, async () =>
     wholePage(await editing.challenges()),

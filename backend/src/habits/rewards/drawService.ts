@@ -1,24 +1,23 @@
-import type { Language } from "@gym/contract/core/language";
-import type { Page, PageRequest } from "@gym/contract/core/paging";
-import { pickOutcome, withChances } from "@gym/contract/rewards/odds";
+import type { Language } from "@gym/contract/platform/language";
+import type { Page, PageRequest } from "@gym/contract/platform/paging";
+import { pickOutcome, withChances } from "@gym/contract/habits/rewards/odds";
 import {
   BOARD_SQUARES,
   rewardErrors,
   type Board,
   type Odds,
   type Ticket,
-} from "@gym/contract/rewards/rewards";
+} from "@gym/contract/habits/rewards/rewards";
 import { randomInt } from "node:crypto";
 import { z } from "zod";
-import type { MemberService } from "../accounts/memberService";
-import type { Platform } from "../app/platform";
-import type { Db } from "../db/tables";
-import { transact } from "../db/transaction";
-import { ApiError, found } from "../http/apiError";
-import { readCursor, toPage } from "../http/paging";
-import type { MembershipService } from "../membership/service";
-import { readableCode } from "../security/secrets";
-import { isoOrNull } from "../time/iso";
+import type { Platform } from "#platform/platform";
+import type { Db } from "#platform/db/tables";
+import { transact } from "#platform/db/transaction";
+import { ApiError, found } from "#platform/http/apiError";
+import { readCursor, toPage } from "#platform/http/paging";
+import type { MembershipService } from "#members";
+import { readableCode } from "#platform/security/secrets";
+import { isoOrNull } from "#platform/time/iso";
 import type { ChallengeService } from "./challengeService";
 import { listPrizes, takeFromStock } from "./contentRepository";
 import {
@@ -53,18 +52,20 @@ export class DrawService {
     private readonly platform: Platform,
     private readonly challenges: ChallengeService,
     private readonly memberships: MembershipService,
-    members: MemberService,
   ) {
-    members.erasing.listen(erasePlayer);
-    members.exporting.listen(async (memberId) => {
-      const { language } = await members.get(memberId);
-      return {
+    platform.events.memberErasing.listen(
+      "habits/rewards/drawService",
+      erasePlayer,
+    );
+    platform.events.memberExporting.listen(
+      "habits/rewards/drawService",
+      async (memberId, language) => ({
         tickets: (await tickets.listTickets(platform.db, memberId)).map((row) =>
           presentTicket(row, language),
         ),
         board: await this.board(memberId, language),
-      };
-    });
+      }),
+    );
   }
 
   async odds(language: Language): Promise<Odds[]> {

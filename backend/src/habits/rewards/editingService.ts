@@ -1,22 +1,17 @@
-import type { Page, PageRequest } from "@gym/contract/core/paging";
+import type { Page, PageRequest } from "@gym/contract/platform/paging";
 import type {
   ChallengeFields,
   PrizeFields,
   Win,
-} from "@gym/contract/staff/rewards";
+} from "@gym/contract/office/rewards";
 import { z } from "zod";
-import { CHALLENGE_SEEDS, PRIZE_SEEDS } from "../../db/seed/rewards";
-import type { Platform } from "../app/platform";
-import {
-  assertRoom,
-  changeRow,
-  removeRow,
-  type Changes,
-} from "../db/editedRows";
-import { seedOnce } from "../db/serverState";
-import { found } from "../http/apiError";
-import { readCursor, toPage } from "../http/paging";
-import { isoOrNull } from "../time/iso";
+import { CHALLENGE_SEEDS, PRIZE_SEEDS } from "#seed/rewards";
+import type { Platform } from "#platform/platform";
+import { assertRoom, changeRow, removeRow, type Changes } from "../editedRows";
+import { seedOnce } from "#platform/db/serverState";
+import { found } from "#platform/http/apiError";
+import { readCursor, toPage } from "#platform/http/paging";
+import { isoOrNull } from "#platform/time/iso";
 import * as content from "./contentRepository";
 import { listWins, markHandedOver } from "./ticketRepository";
 

@@ -1,5 +1,5 @@
-import { DAY } from "@gym/contract/core/durations";
-import { CHALLENGES_A_DAY } from "@gym/contract/rewards/rewards";
+import { DAY } from "@gym/contract/platform/durations";
+import { CHALLENGES_A_DAY } from "@gym/contract/habits/rewards/rewards";
 import type { ChallengeRow } from "./contentRepository";
 import type { Deed } from "./playerRepository";
 import type { NewTicket, TicketRow } from "./ticketRepository";

@@ -1,7 +1,7 @@
-import type { ChallengeKind } from "@gym/contract/rewards/rewards";
+import type { ChallengeKind } from "@gym/contract/habits/rewards/rewards";
 import type { Selectable, Updateable } from "kysely";
-import { prepared } from "../db/prepared";
-import type { Db, Tables } from "../db/tables";
+import { prepared } from "#platform/db/prepared";
+import type { Db, Tables } from "#platform/db/tables";
 
 export type PlayerRow = Selectable<Tables["player"]>;
 

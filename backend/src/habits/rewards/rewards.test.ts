@@ -1,20 +1,23 @@
-import { stepRoutes } from "@gym/contract/body/steps";
-import { mealRoutes } from "@gym/contract/meals/meal";
-import { BOARD_SQUARES, rewardRoutes } from "@gym/contract/rewards/rewards";
+import { stepRoutes } from "@gym/contract/habits/body/steps";
+import { mealRoutes } from "@gym/contract/habits/meals/meal";
+import {
+  BOARD_SQUARES,
+  rewardRoutes,
+} from "@gym/contract/habits/rewards/rewards";
 import {
   challengeAdminRoutes,
   prizeAdminRoutes,
   winAdminRoutes,
-} from "@gym/contract/staff/rewards";
-import { workoutRoutes } from "@gym/contract/training/workout";
+} from "@gym/contract/office/rewards";
+import { workoutRoutes } from "@gym/contract/habits/workout";
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
-import { signUpByEmail } from "../../test/accounts";
-import { billingOf, testCardToken } from "../../test/billing";
-import { postgresUrl } from "../../test/database";
-import { makeGymWithDoor } from "../../test/door";
-import { useTestServer } from "../../test/server";
-import { addDays } from "../time/localDay";
+import { signUpByEmail } from "#test/accounts";
+import { billingOf, testCardToken } from "#test/membership";
+import { postgresUrl } from "#test/database";
+import { makeGymWithDoor } from "#test/door";
+import { useTestServer } from "#test/server";
+import { addDays } from "#platform/time/localDay";
 
 const { client, server, db } = await useTestServer();
 await client.moveClock("2030-03-01T12:00:00+09:00");

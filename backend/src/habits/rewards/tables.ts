@@ -1,9 +1,12 @@
-import type { Wording } from "@gym/contract/core/language";
-import type { ChallengeKind, Ticket } from "@gym/contract/rewards/rewards";
+import type { Wording } from "@gym/contract/platform/language";
+import type {
+  ChallengeKind,
+  Ticket,
+} from "@gym/contract/habits/rewards/rewards";
 import type { Generated } from "kysely";
-import type { EditedColumns } from "../db/editedRows";
+import type { EditedColumns } from "../editedRows";
 
-declare module "../db/tables" {
+declare module "#platform/db/tables" {
   interface Tables {
     challenge: EditedColumns & {
       kind: ChallengeKind;

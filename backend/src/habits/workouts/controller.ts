@@ -1,9 +1,9 @@
-import { workoutRoutes } from "@gym/contract/training/workout";
-import type { Services } from "../app/services";
-import type { Api } from "../http/api";
-import { answerCreated } from "../memberLogs/controller";
+import { workoutRoutes } from "@gym/contract/habits/workout";
+import type { Habits } from "../wiring";
+import type { Api } from "#platform/http/api";
+import { answerCreated } from "../logs/controller";
 
-export function workoutController(api: Api, { workouts }: Services): void {
+export function workoutController(api: Api, { workouts }: Habits): void {
   api.handle(workoutRoutes.list, ({ memberId, query }) =>
     workouts.list(memberId, query),
   );

@@ -1,6 +1,6 @@
-import type { Streaks } from "@gym/contract/training/workout";
+import type { Streaks } from "@gym/contract/habits/workout";
 import { sql } from "kysely";
-import type { Db } from "../db/tables";
+import type { Db } from "#platform/db/tables";
 
 export async function readStreaks(
   db: Db,

@@ -1,12 +1,11 @@
-import type { Streaks, Workout } from "@gym/contract/training/workout";
-import type { MemberService } from "../accounts/memberService";
-import type { Platform } from "../app/platform";
-import { LogService } from "../memberLogs/service";
+import type { Streaks, Workout } from "@gym/contract/habits/workout";
+import type { Platform } from "#platform/platform";
+import { LogService } from "../logs/service";
 import { readStreaks } from "./repository";
 
 export class WorkoutService extends LogService<"workout", Workout> {
-  constructor(platform: Platform, members: MemberService) {
-    super(platform, members, {
+  constructor(platform: Platform) {
+    super(platform, {
       table: "workout",
       exportAs: "workouts",
       toColumns: ({ programId, entries }) => ({

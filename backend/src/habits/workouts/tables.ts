@@ -1,8 +1,8 @@
-import type { WorkoutEntry } from "@gym/contract/training/workout";
-import type { Json } from "../db/tables";
-import type { LogColumns } from "../memberLogs/tables";
+import type { WorkoutEntry } from "@gym/contract/habits/workout";
+import type { Json } from "#platform/db/tables";
+import type { LogColumns } from "../logs/tables";
 
-declare module "../db/tables" {
+declare module "#platform/db/tables" {
   interface Tables {
     workout: LogColumns & {
       programId: string | null;

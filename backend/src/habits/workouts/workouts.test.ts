@@ -1,8 +1,8 @@
-import { workoutRoutes as routes } from "@gym/contract/training/workout";
+import { workoutRoutes as routes } from "@gym/contract/habits/workout";
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
-import { useTestServer } from "../../test/server";
-import type { Bearer } from "../../test/client";
+import { useTestServer } from "#test/server";
+import type { Bearer } from "#test/client";
 
 const { client, server, db } = await useTestServer();
 
@@ -141,9 +141,11 @@ test("workouts are exported with the account and erased with it", async () => {
   const as = await client.makeMember();
   const body = workout();
   await client.call(routes.create, { as, body });
-  const { exporting, erasing } = server.services.members;
-  expect(await exporting.run(as.id)).toContainEqual({ workouts: [body] });
-  await erasing.run(db, as.id, await client.now());
+  const { memberExporting, memberErasing } = server.platform.events;
+  expect(await memberExporting.emit(as.id, "en")).toContainEqual({
+    workouts: [body],
+  });
+  await memberErasing.emit(db, as.id, await client.now());
   expect(
     await db
       .selectFrom("workout")

@@ -1,26 +1,26 @@
-import { isAdultOn } from "@gym/contract/accounts/age";
+import { isAdultOn } from "@gym/contract/members/accounts/age";
 import {
   authErrors,
   type authRoutes,
   type SignedIn,
-} from "@gym/contract/accounts/auth";
-import type { CodeSent } from "@gym/contract/accounts/contact";
-import type { Member } from "@gym/contract/accounts/member";
-import type { RouteInput } from "@gym/contract/core/route";
-import type { Platform } from "../app/platform";
-import { violates } from "../db/failures";
-import type { Db } from "../db/tables";
-import { transact } from "../db/transaction";
-import { ApiError, found } from "../http/apiError";
-import type { Client } from "../http/client";
-import { hashPassword, passwordMatches } from "../security/passwords";
-import type { SignInService } from "../security/signInService";
+} from "@gym/contract/members/accounts/auth";
+import type { CodeSent } from "@gym/contract/members/accounts/contact";
+import type { Member } from "@gym/contract/members/accounts/member";
+import type { RouteInput } from "@gym/contract/platform/route";
+import type { Platform } from "#platform/platform";
+import { violates } from "#platform/db/failures";
+import type { Db } from "#platform/db/tables";
+import { transact } from "#platform/db/transaction";
+import { ApiError, found } from "#platform/http/apiError";
+import type { Client } from "#platform/http/client";
+import { hashPassword, passwordMatches } from "#platform/security/passwords";
+import type { SignInService } from "#platform/security/signInService";
 import {
   accountLimit,
   addressLimit,
   type TryService,
-} from "../security/tryService";
-import { localDayAt } from "../time/localDay";
+} from "#platform/security/tryService";
+import { localDayAt } from "#platform/time/localDay";
 import type { CodeService, Spend } from "./codeService";
 import {
   presentMember,

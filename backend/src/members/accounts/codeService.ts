@@ -1,25 +1,28 @@
-import { authErrors } from "@gym/contract/accounts/auth";
-import { CODE_DIGITS, type CodeSent } from "@gym/contract/accounts/contact";
-import { toE164 } from "@gym/contract/accounts/phone";
-import { DAY, HOUR, MINUTE, SECOND } from "@gym/contract/core/durations";
-import type { ErrorKind } from "@gym/contract/core/errors";
+import { authErrors } from "@gym/contract/members/accounts/auth";
+import {
+  CODE_DIGITS,
+  type CodeSent,
+} from "@gym/contract/members/accounts/contact";
+import { toE164 } from "@gym/contract/members/accounts/phone";
+import { DAY, HOUR, MINUTE, SECOND } from "@gym/contract/platform/durations";
+import type { ErrorKind } from "@gym/contract/platform/errors";
 import {
   phrase,
   type Language,
   type WordingValues,
-} from "@gym/contract/core/language";
+} from "@gym/contract/platform/language";
 import { randomInt, randomUUID } from "node:crypto";
-import type { Platform } from "../app/platform";
-import type { Db } from "../db/tables";
-import { transact } from "../db/transaction";
-import { ApiError } from "../http/apiError";
-import type { Client } from "../http/client";
-import { expirySweep } from "../jobs/expirySweep";
-import type { Sweep } from "../jobs/sweeper";
-import { failureCode } from "../providers/messages";
-import { keyedHash } from "../security/secrets";
-import type { Limit, TryService } from "../security/tryService";
-import { after } from "../time/clock";
+import type { Platform } from "#platform/platform";
+import type { Db } from "#platform/db/tables";
+import { transact } from "#platform/db/transaction";
+import { ApiError } from "#platform/http/apiError";
+import type { Client } from "#platform/http/client";
+import { expirySweep } from "#platform/jobs/expirySweep";
+import type { Sweep } from "#platform/jobs/sweeper";
+import { failureCode } from "#platform/providers/messages";
+import { keyedHash } from "#platform/security/secrets";
+import type { Limit, TryService } from "#platform/security/tryService";
+import { after } from "#platform/time/clock";
 import * as repository from "./codeRepository";
 import { CODE_MESSAGES, type AccountMessage } from "./messages";
 import type { Recipient } from "./recipient";

@@ -1,6 +1,6 @@
-import { authRoutes } from "@gym/contract/accounts/auth";
-import { memberRoutes } from "@gym/contract/accounts/member";
-import { DAY, HOUR, MINUTE } from "@gym/contract/core/durations";
+import { authRoutes } from "@gym/contract/members/accounts/auth";
+import { memberRoutes } from "@gym/contract/members/accounts/member";
+import { DAY, HOUR, MINUTE } from "@gym/contract/platform/durations";
 import { expect, onTestFinished, test, vi } from "vitest";
 import {
   codeSentTo,
@@ -10,9 +10,9 @@ import {
   PERSON,
   signUpByEmail,
   signUpByPhone,
-} from "../../test/accounts";
-import { useTestServer } from "../../test/server";
-import { after } from "../time/clock";
+} from "#test/accounts";
+import { useTestServer } from "#test/server";
+import { after } from "#platform/time/clock";
 
 const { client, server, db, wait } = await useTestServer({
   CODES_PER_DAY: "260",

@@ -1,11 +1,14 @@
-import { authRoutes } from "@gym/contract/accounts/auth";
-import { credentialRoutes } from "@gym/contract/accounts/credentials";
-import { memberRoutes } from "@gym/contract/accounts/member";
-import { privacyRoutes } from "@gym/contract/accounts/privacy";
-import { wholePage } from "@gym/contract/core/paging";
-import type { Services } from "../app/services";
-import type { Api } from "../http/api";
-import { clientOf } from "../http/client";
+import { authRoutes } from "@gym/contract/members/accounts/auth";
+import { credentialRoutes } from "@gym/contract/members/accounts/credentials";
+import { memberRoutes } from "@gym/contract/members/accounts/member";
+import { privacyRoutes } from "@gym/contract/members/accounts/privacy";
+import { wholePage } from "@gym/contract/platform/paging";
+import type { Security } from "#platform/security/wiring";
+import type { Members } from "../wiring";
+import type { Api } from "#platform/http/api";
+import { clientOf } from "#platform/http/client";
+
+type Services = Members & Security;
 
 function addAuthRoutes(api: Api, { auth, signIns }: Services): void {
   api.handle(authRoutes.signUp, ({ body, request }) =>

@@ -1,22 +1,22 @@
-import type { CodeSent } from "@gym/contract/accounts/contact";
+import type { CodeSent } from "@gym/contract/members/accounts/contact";
 import {
   credentialErrors,
   type credentialRoutes,
   type Device,
   type Proof,
-} from "@gym/contract/accounts/credentials";
-import type { Member } from "@gym/contract/accounts/member";
-import { commonErrors } from "@gym/contract/core/errors";
-import type { RouteInput } from "@gym/contract/core/route";
-import type { Platform } from "../app/platform";
-import { violates } from "../db/failures";
-import { transact } from "../db/transaction";
-import type { Callers } from "../http/api";
-import { ApiError, found } from "../http/apiError";
-import type { Client } from "../http/client";
-import { hashPassword, passwordMatches } from "../security/passwords";
-import type { SignInService } from "../security/signInService";
-import { accountLimit, type TryService } from "../security/tryService";
+} from "@gym/contract/members/accounts/credentials";
+import type { Member } from "@gym/contract/members/accounts/member";
+import { commonErrors } from "@gym/contract/platform/errors";
+import type { RouteInput } from "@gym/contract/platform/route";
+import type { Platform } from "#platform/platform";
+import { violates } from "#platform/db/failures";
+import { transact } from "#platform/db/transaction";
+import type { Callers } from "#platform/http/api";
+import { ApiError, found } from "#platform/http/apiError";
+import type { Client } from "#platform/http/client";
+import { hashPassword, passwordMatches } from "#platform/security/passwords";
+import type { SignInService } from "#platform/security/signInService";
+import { accountLimit, type TryService } from "#platform/security/tryService";
 import type { CodeService, CodeUse, Spend } from "./codeService";
 import { describeDevice } from "./describeDevice";
 import { presentMember } from "./memberService";

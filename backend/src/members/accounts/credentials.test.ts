@@ -1,7 +1,7 @@
-import { authRoutes } from "@gym/contract/accounts/auth";
-import { credentialRoutes as routes } from "@gym/contract/accounts/credentials";
-import { memberRoutes } from "@gym/contract/accounts/member";
-import { MINUTE } from "@gym/contract/core/durations";
+import { authRoutes } from "@gym/contract/members/accounts/auth";
+import { credentialRoutes as routes } from "@gym/contract/members/accounts/credentials";
+import { memberRoutes } from "@gym/contract/members/accounts/member";
+import { MINUTE } from "@gym/contract/platform/durations";
 import { expect, test } from "vitest";
 import {
   codeSentTo,
@@ -10,9 +10,9 @@ import {
   messagesTo,
   signUpByEmail,
   signUpByPhone,
-} from "../../test/accounts";
-import { useTestServer } from "../../test/server";
-import { after } from "../time/clock";
+} from "#test/accounts";
+import { useTestServer } from "#test/server";
+import { after } from "#platform/time/clock";
 
 const { client, server } = await useTestServer();
 const passMinute = () => server.clock.moveTo(after(server.clock.now(), MINUTE));

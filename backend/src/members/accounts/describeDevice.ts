@@ -1,4 +1,4 @@
-import type { Device } from "@gym/contract/accounts/credentials";
+import type { Device } from "@gym/contract/members/accounts/credentials";
 import Bowser from "bowser";
 
 /** React Native sends its platform's HTTP library as the user agent. */

@@ -1,12 +1,14 @@
-import type { Member, MemberChanges } from "@gym/contract/accounts/member";
-import { REFERRAL_CODE_LENGTH } from "@gym/contract/referrals/referral";
-import { Hook } from "../app/hook";
-import type { Platform } from "../app/platform";
-import type { Db } from "../db/tables";
-import { transact } from "../db/transaction";
-import { found } from "../http/apiError";
-import type { LocationDirectory } from "../locations/directoryService";
-import { readableCode } from "../security/secrets";
+import type {
+  Member,
+  MemberChanges,
+} from "@gym/contract/members/accounts/member";
+import { REFERRAL_CODE_LENGTH } from "@gym/contract/members/referral";
+import type { Platform } from "#platform/platform";
+import type { Db } from "#platform/db/tables";
+import { transact } from "#platform/db/transaction";
+import { found } from "#platform/http/apiError";
+import type { LocationDirectory } from "#gyms";
+import { readableCode } from "#platform/security/secrets";
 import * as repository from "./repository";
 
 export type NewMember = Omit<
@@ -31,18 +33,6 @@ export const presentMember = (row: repository.MemberRow): Member => ({
 });
 
 export class MemberService {
-  /** Runs inside the transaction that makes the members. */
-  readonly creating = new Hook<[tx: Db, memberIds: string[]]>();
-  /** Each feature adds its records of the member to "Export my data", under keys of its own. */
-  readonly exporting = new Hook<[memberId: string], Record<string, unknown>>();
-  /** Runs inside the transaction that deletes an account. Each feature removes what it holds on the member. */
-  readonly erasing = new Hook<[tx: Db, memberId: string, now: Date]>();
-  /** Runs inside the transaction in which a member gives a friend's code, or takes it back with "". Answers whose it is. */
-  readonly redeeming = new Hook<
-    [tx: Db, memberId: string, code: string],
-    string | null
-  >();
-
   constructor(
     private readonly platform: Platform,
     private readonly directory: LocationDirectory,
@@ -59,7 +49,7 @@ export class MemberService {
           createdAt,
         })),
       );
-      await this.creating.run(
+      await this.platform.events.membersCreated.emit(
         tx,
         rows.map((row) => row.id),
       );
@@ -83,7 +73,11 @@ export class MemberService {
       const [referredBy] =
         referredByCode === undefined
           ? []
-          : await this.redeeming.run(tx, memberId, referredByCode ?? "");
+          : await this.platform.events.referralCodeGiven.emit(
+              tx,
+              memberId,
+              referredByCode ?? "",
+            );
       return presentMember(
         found(
           await repository.updateMember(tx, memberId, {

@@ -1,4 +1,4 @@
-import type { Wording } from "@gym/contract/core/language";
+import type { Wording } from "@gym/contract/platform/language";
 
 export interface AccountMessage {
   subject: Wording;

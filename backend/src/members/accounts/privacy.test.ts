@@ -1,15 +1,15 @@
-import { authRoutes } from "@gym/contract/accounts/auth";
-import { credentialRoutes } from "@gym/contract/accounts/credentials";
-import { memberRoutes } from "@gym/contract/accounts/member";
-import { privacyRoutes } from "@gym/contract/accounts/privacy";
-import { DAY, HOUR, MINUTE } from "@gym/contract/core/durations";
+import { authRoutes } from "@gym/contract/members/accounts/auth";
+import { credentialRoutes } from "@gym/contract/members/accounts/credentials";
+import { memberRoutes } from "@gym/contract/members/accounts/member";
+import { privacyRoutes } from "@gym/contract/members/accounts/privacy";
+import { DAY, HOUR, MINUTE } from "@gym/contract/platform/durations";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
-import { codeSentTo, signUpByEmail, signUpByPhone } from "../../test/accounts";
-import { billingOf } from "../../test/billing";
-import { memberWithEverything } from "../../test/memberWithEverything";
-import { useTestServer } from "../../test/server";
-import { after } from "../time/clock";
+import { codeSentTo, signUpByEmail, signUpByPhone } from "#test/accounts";
+import { billingOf } from "#test/membership";
+import { memberWithEverything } from "#test/memberWithEverything";
+import { useTestServer } from "#test/server";
+import { after } from "#platform/time/clock";
 
 const { client, db } = await useTestServer();
 const remove = (as, body) =>

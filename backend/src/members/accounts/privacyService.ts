@@ -1,12 +1,12 @@
-import type { Proof } from "@gym/contract/accounts/credentials";
-import { DAY } from "@gym/contract/core/durations";
-import { grantsAccess } from "@gym/contract/membership/state";
-import type { Platform } from "../app/platform";
-import { transact } from "../db/transaction";
-import type { Callers } from "../http/api";
-import { found } from "../http/apiError";
+import type { Proof } from "@gym/contract/members/accounts/credentials";
+import { DAY } from "@gym/contract/platform/durations";
+import { grantsAccess } from "@gym/contract/members/membership/state";
+import type { Platform } from "#platform/platform";
+import { transact } from "#platform/db/transaction";
+import type { Callers } from "#platform/http/api";
+import { found } from "#platform/http/apiError";
 import type { MembershipService } from "../membership/service";
-import type { SignInService } from "../security/signInService";
+import type { SignInService } from "#platform/security/signInService";
 import type { CredentialService } from "./credentialService";
 import type { MemberService } from "./memberService";
 import * as repository from "./repository";
@@ -27,7 +27,10 @@ export class PrivacyService {
       member: await this.members.get(caller.memberId),
       devices: await this.credentials.devices(caller),
     };
-    const parts = await this.members.exporting.run(caller.memberId);
+    const parts = await this.platform.events.memberExporting.emit(
+      caller.memberId,
+      account.member.language,
+    );
     return { ...account, ...Object.fromEntries(parts.flatMap(Object.entries)) };
   }
 
@@ -46,7 +49,7 @@ export class PrivacyService {
       await spend(tx);
       found(await repository.lockMember(tx, "id", memberId));
       const now = this.platform.clock.now();
-      await this.members.erasing.run(tx, memberId, now);
+      await this.platform.events.memberErasing.emit(tx, memberId, now);
       await this.signIns.revoke(tx, memberId);
       await repository.blankMember(tx, memberId, now);
     });

@@ -1,10 +1,10 @@
 import {
   NOT_A_PHONE_NUMBER,
   type Channel,
-} from "@gym/contract/accounts/contact";
-import { toE164 } from "@gym/contract/accounts/phone";
-import type { Settings } from "../config/settings";
-import { invalidField } from "../http/apiError";
+} from "@gym/contract/members/accounts/contact";
+import { toE164 } from "@gym/contract/members/accounts/phone";
+import type { Settings } from "#platform/config/settings";
+import { invalidField } from "#platform/http/apiError";
 import type { MemberRow } from "./repository";
 
 /** An e-mail address in lower case, or a phone number in E.164. */

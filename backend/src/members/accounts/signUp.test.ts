@@ -1,6 +1,6 @@
-import { isAdultOn } from "@gym/contract/accounts/age";
-import { authRoutes } from "@gym/contract/accounts/auth";
-import { membershipRoutes } from "@gym/contract/membership/membership";
+import { isAdultOn } from "@gym/contract/members/accounts/age";
+import { authRoutes } from "@gym/contract/members/accounts/auth";
+import { membershipRoutes } from "@gym/contract/members/membership/membership";
 import { expect, test } from "vitest";
 import {
   codeSentTo,
@@ -8,8 +8,8 @@ import {
   freshPhone,
   PERSON,
   signUpByEmail,
-} from "../../test/accounts";
-import { useTestServer } from "../../test/server";
+} from "#test/accounts";
+import { useTestServer } from "#test/server";
 
 const { client, db } = await useTestServer();
 const password = "a long password";

@@ -1,7 +1,7 @@
-import type { Language } from "@gym/contract/core/language";
+import type { Language } from "@gym/contract/platform/language";
 import type { Generated } from "kysely";
 
-declare module "../db/tables" {
+declare module "#platform/db/tables" {
   interface Tables {
     member: {
       id: Generated<string>;

@@ -1,9 +1,9 @@
-import { inboxRoutes } from "@gym/contract/notices/inbox";
-import type { Services } from "../app/services";
-import type { Api } from "../http/api";
-import { languageOf } from "../http/language";
+import { inboxRoutes } from "@gym/contract/members/inbox";
+import type { Members } from "../wiring";
+import type { Api } from "#platform/http/api";
+import { languageOf } from "#platform/http/language";
 
-export function inboxController(api: Api, { notices }: Services): void {
+export function inboxController(api: Api, { notices }: Members): void {
   api.handle(inboxRoutes.notices, ({ memberId, query, request }) =>
     notices.list(memberId, query, languageOf(request)),
   );

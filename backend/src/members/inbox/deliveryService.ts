@@ -1,6 +1,6 @@
-import type { Platform } from "../app/platform";
-import type { Sweep } from "../jobs/sweeper";
-import { failureCode } from "../providers/messages";
+import type { Platform } from "#platform/platform";
+import type { Sweep } from "#platform/jobs/sweeper";
+import { failureCode } from "#platform/providers/messages";
 import * as repository from "./repository";
 
 const BATCH = 20;

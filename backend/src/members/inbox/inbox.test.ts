@@ -1,9 +1,9 @@
-import { MINUTE } from "@gym/contract/core/durations";
-import { inboxRoutes } from "@gym/contract/notices/inbox";
+import { MINUTE } from "@gym/contract/platform/durations";
+import { inboxRoutes } from "@gym/contract/members/inbox";
 import { sandboxRoutes } from "@gym/contract/sandbox/controls";
 import { expect, test, vi } from "vitest";
-import { useTestServer } from "../../test/server";
-import { after } from "../time/clock";
+import { useTestServer } from "#test/server";
+import { after } from "#platform/time/clock";
 
 const { client, server, db } = await useTestServer({ LOG_LEVEL: "silent" });
 

@@ -1,5 +1,5 @@
 import { sql, type Insertable } from "kysely";
-import type { Db, Tables } from "../db/tables";
+import type { Db, Tables } from "#platform/db/tables";
 
 // PostgreSQL takes 65,535 parameters in one statement.
 const ROWS_PER_INSERT = 2000;

@@ -1,12 +1,11 @@
-import type { Language } from "@gym/contract/core/language";
-import type { Page, PageRequest } from "@gym/contract/core/paging";
-import type { Notice } from "@gym/contract/notices/inbox";
+import type { Language } from "@gym/contract/platform/language";
+import type { Page, PageRequest } from "@gym/contract/platform/paging";
+import type { Notice } from "@gym/contract/members/inbox";
 import type { Selectable } from "kysely";
 import { z } from "zod";
-import type { MemberService } from "../accounts/memberService";
-import type { Platform } from "../app/platform";
-import type { Db, Tables } from "../db/tables";
-import { readCursor, toPage } from "../http/paging";
+import type { Platform } from "#platform/platform";
+import type { Db, Tables } from "#platform/db/tables";
+import { readCursor, toPage } from "#platform/http/paging";
 import * as repository from "./repository";
 import type { NoticeText } from "./tables";
 
@@ -33,19 +32,19 @@ const presentIn =
   });
 
 export class NoticeService {
-  constructor(
-    private readonly platform: Platform,
-    members: MemberService,
-  ) {
-    members.erasing.listen(repository.deleteNoticesOf);
-    members.exporting.listen(async (memberId) => {
-      const { language } = await members.get(memberId);
-      return {
+  constructor(private readonly platform: Platform) {
+    platform.events.memberErasing.listen(
+      "members/inbox/service",
+      repository.deleteNoticesOf,
+    );
+    platform.events.memberExporting.listen(
+      "members/inbox/service",
+      async (memberId, language) => ({
         notices: (await repository.noticesOf(platform.db, memberId)).map(
           presentIn(language),
         ),
-      };
-    });
+      }),
+    );
   }
 
   async list(

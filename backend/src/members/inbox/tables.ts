@@ -1,13 +1,13 @@
-import type { Language } from "@gym/contract/core/language";
+import type { Language } from "@gym/contract/platform/language";
 import type { Generated } from "kysely";
-import type { Json } from "../db/tables";
+import type { Json } from "#platform/db/tables";
 
 export interface NoticeText {
   title: string;
   body: string;
 }
 
-declare module "../db/tables" {
+declare module "#platform/db/tables" {
   interface Tables {
     notice: {
       id: Generated<number>;

@@ -1,13 +1,16 @@
-import { DAY, HOUR, SECOND } from "@gym/contract/core/durations";
-import { billAfterCredit } from "@gym/contract/membership/money";
-import type { DeclineReason } from "@gym/contract/membership/payments";
+import { DAY, HOUR, SECOND } from "@gym/contract/platform/durations";
+import { billAfterCredit } from "@gym/contract/members/membership/money";
+import type { DeclineReason } from "@gym/contract/members/membership/payments";
 import {
   TRANSITIONS,
   type Trigger,
-} from "@gym/contract/membership/transitions";
+} from "@gym/contract/members/membership/transitions";
 import { v4 as randomUuid, v5 as derivedUuid } from "uuid";
-import type { ChargeOutcome, SavedCard } from "../providers/paymentGateway";
-import { after } from "../time/clock";
+import type {
+  ChargeOutcome,
+  SavedCard,
+} from "#platform/providers/paymentGateway";
+import { after } from "#platform/time/clock";
 import {
   cardWarningTime,
   nextRetry,

@@ -1,14 +1,14 @@
-import { MINUTE } from "@gym/contract/core/durations";
-import { membershipRoutes } from "@gym/contract/membership/membership";
+import { MINUTE } from "@gym/contract/platform/durations";
+import { membershipRoutes } from "@gym/contract/members/membership/membership";
 import pMap from "p-map";
-import type { Platform } from "../app/platform";
-import { transact } from "../db/transaction";
-import type { Sweep } from "../jobs/sweeper";
+import type { Platform } from "#platform/platform";
+import { transact } from "#platform/db/transaction";
+import type { Sweep } from "#platform/jobs/sweeper";
 import type {
   ChargeOutcome,
   PaymentGateway,
-} from "../providers/paymentGateway";
-import { after } from "../time/clock";
+} from "#platform/providers/paymentGateway";
+import { after } from "#platform/time/clock";
 import { isByMember } from "./billingAccount";
 import type { LedgerService } from "./ledgerService";
 import * as payments from "./paymentRepository";

@@ -1,16 +1,16 @@
-import { HOUR } from "@gym/contract/core/durations";
-import { commonErrors } from "@gym/contract/core/errors";
+import { HOUR } from "@gym/contract/platform/durations";
+import { commonErrors } from "@gym/contract/platform/errors";
 import {
   billingErrors,
   type Membership,
   type PaymentRequest,
-} from "@gym/contract/membership/membership";
-import { DECLINE_WORDING } from "@gym/contract/membership/payments";
-import { grantsAccess } from "@gym/contract/membership/state";
-import type { Platform } from "../app/platform";
-import { ApiError, found } from "../http/apiError";
-import type { SavedCard } from "../providers/paymentGateway";
-import { after } from "../time/clock";
+} from "@gym/contract/members/membership/membership";
+import { DECLINE_WORDING } from "@gym/contract/members/membership/payments";
+import { grantsAccess } from "@gym/contract/members/membership/state";
+import type { Platform } from "#platform/platform";
+import { ApiError, found } from "#platform/http/apiError";
+import type { SavedCard } from "#platform/providers/paymentGateway";
+import { after } from "#platform/time/clock";
 import { isByMember, priceFor, type BillingAccount } from "./billingAccount";
 import type { ChargeService } from "./chargeService";
 import type { LedgerService } from "./ledgerService";

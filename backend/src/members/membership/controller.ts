@@ -1,9 +1,9 @@
-import { membershipRoutes } from "@gym/contract/membership/membership";
-import { paymentRoutes } from "@gym/contract/membership/payments";
-import type { Services } from "../app/services";
-import type { Api } from "../http/api";
-import { languageOf } from "../http/language";
-import { sendPlainPage } from "../http/plainPage";
+import { membershipRoutes } from "@gym/contract/members/membership/membership";
+import { paymentRoutes } from "@gym/contract/members/membership/payments";
+import type { Members } from "../wiring";
+import type { Api } from "#platform/http/api";
+import { languageOf } from "#platform/http/language";
+import { sendPlainPage } from "#platform/http/plainPage";
 
 const BACK_TO_APP = {
   en: {
@@ -18,7 +18,7 @@ const BACK_TO_APP = {
 
 export function membershipController(
   api: Api,
-  { memberships, checkout, payments }: Services,
+  { memberships, checkout, payments }: Members,
 ): void {
   api.handle(membershipRoutes.membership, ({ memberId }) =>
     memberships.get(memberId),

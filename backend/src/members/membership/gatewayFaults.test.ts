@@ -1,12 +1,12 @@
-import { DAY, HOUR } from "@gym/contract/core/durations";
+import { DAY, HOUR } from "@gym/contract/platform/durations";
 import { afterAll, afterEach, describe, expect, test } from "vitest";
-import { signUpByEmail } from "../../test/accounts";
-import { billingOf } from "../../test/billing";
-import { startGatewayServer } from "../../test/gatewayServer";
-import { useTestServer } from "../../test/server";
-import { HttpGateway } from "../providers/httpGateway";
-import { SignedEndpoint } from "../providers/signedEndpoint";
-import { after } from "../time/clock";
+import { signUpByEmail } from "#test/accounts";
+import { billingOf } from "#test/membership";
+import { startGatewayServer } from "#test/gatewayServer";
+import { useTestServer } from "#test/server";
+import { HttpGateway } from "#platform/providers/httpGateway";
+import { SignedEndpoint } from "#platform/providers/signedEndpoint";
+import { after } from "#platform/time/clock";
 
 const gateway = await startGatewayServer();
 afterAll(gateway.stop);

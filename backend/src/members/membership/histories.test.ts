@@ -1,12 +1,12 @@
-import { DAY, MINUTE, SECOND } from "@gym/contract/core/durations";
-import { TEST_CARDS } from "@gym/contract/membership/card";
+import { DAY, MINUTE, SECOND } from "@gym/contract/platform/durations";
+import { TEST_CARDS } from "@gym/contract/members/membership/card";
 import fc from "fast-check";
 import pMap from "p-map";
 import { expect, test } from "vitest";
-import { postgresUrl } from "../../test/database";
-import { useTestServer } from "../../test/server";
-import { ApiError } from "../http/apiError";
-import { Sweeper } from "../jobs/sweeper";
+import { postgresUrl } from "#test/database";
+import { useTestServer } from "#test/server";
+import { ApiError } from "#platform/http/apiError";
+import { Sweeper } from "#platform/jobs/sweeper";
 
 // Every history is one member of the same real server, and time passes for all of them between rounds.
 const HISTORIES = postgresUrl ? 2000 : 150;

@@ -1,11 +1,9 @@
-import type { Standing } from "@gym/contract/membership/state";
 import { isDeepStrictEqual } from "node:util";
-import { Hook } from "../app/hook";
-import type { Platform } from "../app/platform";
-import type { Db } from "../db/tables";
-import { transact } from "../db/transaction";
-import { found } from "../http/apiError";
-import type { NoticeService } from "../notices/service";
+import type { Platform } from "#platform/platform";
+import type { Db } from "#platform/db/tables";
+import { transact } from "#platform/db/transaction";
+import { found } from "#platform/http/apiError";
+import type { NoticeService } from "../inbox/service";
 import { BillingAccount, type News, type Plan } from "./billingAccount";
 import { findPayments } from "./paymentRepository";
 import * as repository from "./repository";
@@ -13,15 +11,8 @@ import { dueTime } from "./schedule";
 import type { MembershipRow } from "./tables";
 import { noticeOf } from "./wording";
 
-export interface StandingChange extends Standing {
-  memberId: string;
-  at: Date;
-}
-
 /** Locks memberships, lets their `BillingAccount`s decide, and writes all that follows in the same transaction. */
 export class LedgerService {
-  readonly changing = new Hook<[tx: Db, change: StandingChange]>();
-  readonly firstPaid = new Hook<[tx: Db, memberId: string, at: Date]>();
   readonly plan: Plan;
 
   constructor(
@@ -134,9 +125,18 @@ export class LedgerService {
       const latest = events.at(-1);
       if (!latest) continue;
       const { memberId, state, endsAt } = row;
-      await this.changing.run(tx, { memberId, state, endsAt, at: latest.at });
+      await this.platform.events.membershipChanged.emit(tx, {
+        memberId,
+        state,
+        endsAt,
+        at: latest.at,
+      });
       if (latest.event === "joined")
-        await this.firstPaid.run(tx, memberId, latest.at);
+        await this.platform.events.firstPaymentMade.emit(
+          tx,
+          memberId,
+          latest.at,
+        );
     }
   }
 }

@@ -1,12 +1,12 @@
-import { DAY, HOUR, MINUTE } from "@gym/contract/core/durations";
-import { membershipRoutes } from "@gym/contract/membership/membership";
-import { paymentRoutes } from "@gym/contract/membership/payments";
-import { sandboxBillingRoutes } from "@gym/contract/sandbox/billing";
+import { DAY, HOUR, MINUTE } from "@gym/contract/platform/durations";
+import { membershipRoutes } from "@gym/contract/members/membership/membership";
+import { paymentRoutes } from "@gym/contract/members/membership/payments";
+import { sandboxBillingRoutes } from "@gym/contract/sandbox/gateway";
 import { sandboxRoutes } from "@gym/contract/sandbox/controls";
 import { describe, expect, test } from "vitest";
-import { signUpByEmail } from "../../test/accounts";
-import { billingOf, testCardToken } from "../../test/billing";
-import { useTestServer } from "../../test/server";
+import { signUpByEmail } from "#test/accounts";
+import { billingOf, testCardToken } from "#test/membership";
+import { useTestServer } from "#test/server";
 import { periodEnd } from "./schedule";
 
 const { client, server, db } = await useTestServer();
@@ -15,11 +15,15 @@ const later = (from, by) => new Date(new Date(from).getTime() + by);
 const card = (kind, expiry) => testCardToken(client, kind, expiry);
 
 const firstPayments = [];
-memberships.firstPaid.listen(
+server.platform.events.firstPaymentMade.listen(
+  "members/referrals/service",
   (_, memberId) => void firstPayments.push(memberId),
 );
 const changes = [];
-memberships.changing.listen((_, change) => void changes.push(change));
+server.platform.events.membershipChanged.listen(
+  "booking/releaseService",
+  (_, change) => void changes.push(change),
+);
 
 const withBilling = (member) => ({ member, ...billingOf(client, member) });
 const prospect = async () => withBilling(await signUpByEmail(client));

@@ -1,11 +1,10 @@
-import type { Page, PageRequest } from "@gym/contract/core/paging";
-import { billingErrors } from "@gym/contract/membership/membership";
-import type { Payment } from "@gym/contract/membership/payments";
+import type { Page, PageRequest } from "@gym/contract/platform/paging";
+import { billingErrors } from "@gym/contract/members/membership/membership";
+import type { Payment } from "@gym/contract/members/membership/payments";
 import { z } from "zod";
-import type { MemberService } from "../accounts/memberService";
-import type { Platform } from "../app/platform";
-import { ApiError, found } from "../http/apiError";
-import { readCursor, toPage } from "../http/paging";
+import type { Platform } from "#platform/platform";
+import { ApiError, found } from "#platform/http/apiError";
+import { readCursor, toPage } from "#platform/http/paging";
 import type { ChargeService } from "./chargeService";
 import * as repository from "./paymentRepository";
 import { presentPayment } from "./present";
@@ -16,13 +15,15 @@ export class PaymentService {
   constructor(
     private readonly platform: Platform,
     private readonly charges: ChargeService,
-    members: MemberService,
   ) {
-    members.exporting.listen(async (memberId) => ({
-      payments: (await repository.listPayments(platform.db, memberId)).map(
-        this.present,
-      ),
-    }));
+    platform.events.memberExporting.listen(
+      "members/membership/paymentService",
+      async (memberId) => ({
+        payments: (await repository.listPayments(platform.db, memberId)).map(
+          this.present,
+        ),
+      }),
+    );
   }
 
   async list(

@@ -1,11 +1,14 @@
-import type { Language } from "@gym/contract/core/language";
-import type { CardSummary } from "@gym/contract/membership/card";
-import type { Membership, Offer } from "@gym/contract/membership/membership";
-import { billAfterCredit } from "@gym/contract/membership/money";
-import type { Payment } from "@gym/contract/membership/payments";
-import { stateAt } from "@gym/contract/membership/state";
-import { isoOrNull } from "../time/iso";
-import { utcOffsetMinutes } from "../time/localDay";
+import type { Language } from "@gym/contract/platform/language";
+import type { CardSummary } from "@gym/contract/members/membership/card";
+import type {
+  Membership,
+  Offer,
+} from "@gym/contract/members/membership/membership";
+import { billAfterCredit } from "@gym/contract/members/membership/money";
+import type { Payment } from "@gym/contract/members/membership/payments";
+import { stateAt } from "@gym/contract/members/membership/state";
+import { isoOrNull } from "#platform/time/iso";
+import { utcOffsetMinutes } from "#platform/time/localDay";
 import { priceFor, type Plan } from "./billingAccount";
 import { cardWarningTime, periodEnd } from "./schedule";
 import type { MembershipRow, PaymentRow } from "./tables";

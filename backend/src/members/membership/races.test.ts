@@ -1,16 +1,16 @@
-import { TEST_CARDS } from "@gym/contract/membership/card";
-import { sandboxBillingRoutes } from "@gym/contract/sandbox/billing";
+import { TEST_CARDS } from "@gym/contract/members/membership/card";
+import { sandboxBillingRoutes } from "@gym/contract/sandbox/gateway";
 import { describe, expect, onTestFinished, test } from "vitest";
-import { signUpByEmail } from "../../test/accounts";
-import { billingOf, testCardToken } from "../../test/billing";
-import { TestClient } from "../../test/client";
-import { postgresUrl, runSql } from "../../test/database";
-import { startGatewayServer } from "../../test/gatewayServer";
-import { startTestServer } from "../../test/server";
-import { spawnServer } from "../../test/serverProcess";
-import { scratchStorage } from "../../test/storage";
-import { readSettings } from "../config/settings";
-import { assembleSandbox } from "../sandbox/sandbox";
+import { signUpByEmail } from "#test/accounts";
+import { billingOf, testCardToken } from "#test/membership";
+import { TestClient } from "#test/client";
+import { postgresUrl, runSql } from "#test/database";
+import { startGatewayServer } from "#test/gatewayServer";
+import { startTestServer } from "#test/server";
+import { spawnServer } from "#test/serverProcess";
+import { scratchStorage } from "#test/storage";
+import { readSettings } from "#platform/config/settings";
+import { assembleSandbox } from "#main/sandbox";
 
 async function twoServers() {
   const first = await startTestServer();

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import type { Db } from "../db/tables";
+import type { Db } from "#platform/db/tables";
 import type { MembershipEvent, MembershipRow, PaymentRow } from "./tables";
 
 const IDENTITY = ["id", "member_id", "attempt"];

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
-import { billingOf } from "../../test/billing";
-import { useTestServer } from "../../test/server";
+import { billingOf } from "#test/membership";
+import { useTestServer } from "#test/server";
 
 const { client, db } = await useTestServer();
 

@@ -1,9 +1,9 @@
-import { DAY } from "@gym/contract/core/durations";
-import type { CardSummary } from "@gym/contract/membership/card";
+import { DAY } from "@gym/contract/platform/durations";
+import type { CardSummary } from "@gym/contract/members/membership/card";
 import { DateTime } from "luxon";
-import { after } from "../time/clock";
-import { utcDate } from "../time/iso";
-import { localDay } from "../time/localDay";
+import { after } from "#platform/time/clock";
+import { utcDate } from "#platform/time/iso";
+import { localDay } from "#platform/time/localDay";
 import type { MembershipRow } from "./tables";
 
 const RETRY_DAYS = [1, 3, 5, 7, 10, 14];

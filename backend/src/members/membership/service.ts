@@ -1,22 +1,21 @@
-import type { Language } from "@gym/contract/core/language";
+import type { Language } from "@gym/contract/platform/language";
 import {
   billingErrors,
   CANCEL_REASONS,
   type Cancellation,
   type Membership,
   type Offer,
-} from "@gym/contract/membership/membership";
+} from "@gym/contract/members/membership/membership";
 import {
   grantsAccess,
   standingErrors,
   stateAt,
   type MembershipState,
-} from "@gym/contract/membership/state";
-import type { MemberService } from "../accounts/memberService";
-import type { Platform } from "../app/platform";
-import type { Db } from "../db/tables";
-import { ApiError, found } from "../http/apiError";
-import type { SavedCard } from "../providers/paymentGateway";
+} from "@gym/contract/members/membership/state";
+import type { Platform } from "#platform/platform";
+import type { Db } from "#platform/db/tables";
+import { ApiError, found } from "#platform/http/apiError";
+import type { SavedCard } from "#platform/providers/paymentGateway";
 import type { BillingAccount, Leaving } from "./billingAccount";
 import type { ChargeService } from "./chargeService";
 import type { LedgerService } from "./ledgerService";
@@ -24,8 +23,6 @@ import { eraseCards } from "./paymentRepository";
 import { presentMembership, presentOffer } from "./present";
 import * as repository from "./repository";
 import type { MembershipRow, PaymentRow } from "./tables";
-
-export type { StandingChange } from "./ledgerService";
 
 export function assertRunning(state: MembershipState): void {
   if (state === "pending_payment") throw new ApiError(billingErrors.not_joined);
@@ -43,25 +40,26 @@ function leavingOf({ reason, note }: Cancellation, staffId?: string): Leaving {
 }
 
 export class MembershipService {
-  /** Runs inside the transaction that changes a membership's state, after its row is written and its version has moved. */
-  readonly changing: LedgerService["changing"];
-  /** Runs inside the transaction that records a member's first payment: once ever, and never on rejoining. */
-  readonly firstPaid: LedgerService["firstPaid"];
-
   constructor(
     private readonly platform: Platform,
     private readonly ledger: LedgerService,
     private readonly charges: ChargeService,
-    members: MemberService,
   ) {
-    this.changing = ledger.changing;
-    this.firstPaid = ledger.firstPaid;
-    members.creating.listen(repository.insertPending);
-    members.exporting.listen(async (memberId) => ({
-      membership: await this.get(memberId),
-      membershipHistory: await this.history(memberId),
-    }));
-    members.erasing.listen((tx, memberId) => this.erase(tx, memberId));
+    platform.events.membersCreated.listen(
+      "members/membership/service",
+      repository.insertPending,
+    );
+    platform.events.memberExporting.listen(
+      "members/membership/service",
+      async (memberId) => ({
+        membership: await this.get(memberId),
+        membershipHistory: await this.history(memberId),
+      }),
+    );
+    platform.events.memberErasing.listen(
+      "members/membership/service",
+      (tx, memberId) => this.erase(tx, memberId),
+    );
   }
 
   async get(memberId: string, db = this.platform.db): Promise<Membership> {

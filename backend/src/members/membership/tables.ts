@@ -1,9 +1,12 @@
-import type { CancelReason } from "@gym/contract/membership/membership";
-import type { DeclineReason, Payment } from "@gym/contract/membership/payments";
-import type { MembershipState } from "@gym/contract/membership/state";
+import type { CancelReason } from "@gym/contract/members/membership/membership";
+import type {
+  DeclineReason,
+  Payment,
+} from "@gym/contract/members/membership/payments";
+import type { MembershipState } from "@gym/contract/members/membership/state";
 import type { Generated, Selectable } from "kysely";
-import type { Tables } from "../db/tables";
-import type { SavedCard } from "../providers/paymentGateway";
+import type { Tables } from "#platform/db/tables";
+import type { SavedCard } from "#platform/providers/paymentGateway";
 
 export interface MembershipEvent {
   memberId: string;
@@ -49,7 +52,7 @@ export interface PaymentRow {
   checkAt: Date | null;
 }
 
-declare module "../db/tables" {
+declare module "#platform/db/tables" {
   interface Tables {
     membership: {
       id: Generated<string>;

@@ -1,4 +1,4 @@
-import type { Language, Wording } from "@gym/contract/core/language";
+import type { Language, Wording } from "@gym/contract/platform/language";
 import { SUSPENSION_DAYS } from "./schedule";
 
 /** Stored with each membership. Change it whenever a clause changes. */

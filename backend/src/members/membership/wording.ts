@@ -3,12 +3,12 @@ import {
   type Language,
   type Wording,
   type WordingValues,
-} from "@gym/contract/core/language";
-import { cardExpiry, cardName } from "@gym/contract/membership/card";
-import { moneyInWords } from "@gym/contract/membership/money";
-import { DECLINE_WORDING } from "@gym/contract/membership/payments";
-import type { NewNotice } from "../notices/service";
-import { dateInWords, dateTimeInWords } from "../time/wording";
+} from "@gym/contract/platform/language";
+import { cardExpiry, cardName } from "@gym/contract/members/membership/card";
+import { moneyInWords } from "@gym/contract/members/membership/money";
+import { DECLINE_WORDING } from "@gym/contract/members/membership/payments";
+import type { NewNotice } from "../inbox/service";
+import { dateInWords, dateTimeInWords } from "#platform/time/wording";
 import type { News } from "./billingAccount";
 import type { PaymentRow } from "./tables";
 

@@ -1,8 +1,8 @@
-import { referralRoutes } from "@gym/contract/referrals/referral";
-import type { Services } from "../app/services";
-import type { Api } from "../http/api";
+import { referralRoutes } from "@gym/contract/members/referral";
+import type { Members } from "../wiring";
+import type { Api } from "#platform/http/api";
 
-export function referralController(api: Api, { referrals }: Services): void {
+export function referralController(api: Api, { referrals }: Members): void {
   api.handle(referralRoutes.referrals, ({ memberId, query }) =>
     referrals.list(memberId, query),
   );

@@ -1,7 +1,7 @@
-import { phrase } from "@gym/contract/core/language";
-import { moneyInWords } from "@gym/contract/membership/money";
-import type { ReferralOffer } from "@gym/contract/referrals/referral";
-import type { NewNotice } from "../notices/service";
+import { phrase } from "@gym/contract/platform/language";
+import { moneyInWords } from "@gym/contract/members/membership/money";
+import type { ReferralOffer } from "@gym/contract/members/referral";
+import type { NewNotice } from "../inbox/service";
 
 const TITLE = {
   en: "You've earned a {amount} referral credit",

@@ -1,13 +1,13 @@
-import { memberRoutes } from "@gym/contract/accounts/member";
-import { privacyRoutes } from "@gym/contract/accounts/privacy";
-import { DAY, HOUR } from "@gym/contract/core/durations";
-import { referralRoutes } from "@gym/contract/referrals/referral";
+import { memberRoutes } from "@gym/contract/members/accounts/member";
+import { privacyRoutes } from "@gym/contract/members/accounts/privacy";
+import { DAY, HOUR } from "@gym/contract/platform/durations";
+import { referralRoutes } from "@gym/contract/members/referral";
 import { describe, expect, test } from "vitest";
-import { signUpByEmail } from "../../test/accounts";
-import { billingOf, testCardToken } from "../../test/billing";
-import { postgresUrl } from "../../test/database";
-import { useTestServer } from "../../test/server";
-import { after } from "../time/clock";
+import { signUpByEmail } from "#test/accounts";
+import { billingOf, testCardToken } from "#test/membership";
+import { postgresUrl } from "#test/database";
+import { useTestServer } from "#test/server";
+import { after } from "#platform/time/clock";
 
 const { client, db } = await useTestServer();
 const give = (as, referredByCode) =>

@@ -1,5 +1,5 @@
 import { sql, type Selectable } from "kysely";
-import type { Db, Tables } from "../db/tables";
+import type { Db, Tables } from "#platform/db/tables";
 
 export type ReferralRow = Selectable<Tables["referral"]>;
 

@@ -1,25 +1,25 @@
-import type { Member } from "@gym/contract/accounts/member";
-import { id, instant } from "@gym/contract/core/fields";
-import type { Page, PageRequest } from "@gym/contract/core/paging";
+import type { Member } from "@gym/contract/members/accounts/member";
+import { id, instant } from "@gym/contract/platform/fields";
+import type { Page, PageRequest } from "@gym/contract/platform/paging";
 import {
   referralErrors,
   type Invitation,
   type Referral,
   type ReferralOffer,
-} from "@gym/contract/referrals/referral";
+} from "@gym/contract/members/referral";
 import { DateTime } from "luxon";
 import { z } from "zod";
 import type { MemberService } from "../accounts/memberService";
-import type { Platform } from "../app/platform";
-import type { Db } from "../db/tables";
-import { ApiError } from "../http/apiError";
-import { readCursor, toPage } from "../http/paging";
-import { expirySweep } from "../jobs/expirySweep";
-import type { Sweep } from "../jobs/sweeper";
+import type { Platform } from "#platform/platform";
+import type { Db } from "#platform/db/tables";
+import { ApiError } from "#platform/http/apiError";
+import { readCursor, toPage } from "#platform/http/paging";
+import { expirySweep } from "#platform/jobs/expirySweep";
+import type { Sweep } from "#platform/jobs/sweeper";
 import type { MembershipService } from "../membership/service";
-import type { NoticeService } from "../notices/service";
-import { keyedHash } from "../security/secrets";
-import { isoOrNull } from "../time/iso";
+import type { NoticeService } from "../inbox/service";
+import { keyedHash } from "#platform/security/secrets";
+import { isoOrNull } from "#platform/time/iso";
 import { rewardNotice } from "./notices";
 import * as repository from "./repository";
 
@@ -49,14 +49,26 @@ export class ReferralService {
     private readonly notices: NoticeService,
   ) {
     this.sweeps = [expirySweep(platform.db, "formerMember")];
-    members.redeeming.listen((...args) => this.redeem(...args));
-    members.erasing.listen((...args) => this.erase(...args));
-    members.exporting.listen(async (memberId) => ({
-      referrals: (await repository.referralsBy(platform.db, memberId)).map(
-        presentReferral,
-      ),
-    }));
-    memberships.firstPaid.listen((...args) => this.reward(...args));
+    platform.events.referralCodeGiven.listen(
+      "members/referrals/service",
+      (...args) => this.redeem(...args),
+    );
+    platform.events.memberErasing.listen(
+      "members/referrals/service",
+      (...args) => this.erase(...args),
+    );
+    platform.events.memberExporting.listen(
+      "members/referrals/service",
+      async (memberId) => ({
+        referrals: (await repository.referralsBy(platform.db, memberId)).map(
+          presentReferral,
+        ),
+      }),
+    );
+    platform.events.firstPaymentMade.listen(
+      "members/referrals/service",
+      (...args) => this.reward(...args),
+    );
   }
 
   async list(

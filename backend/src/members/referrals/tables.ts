@@ -1,7 +1,7 @@
-import type { Referral } from "@gym/contract/referrals/referral";
+import type { Referral } from "@gym/contract/members/referral";
 import type { Generated } from "kysely";
 
-declare module "../db/tables" {
+declare module "#platform/db/tables" {
   interface Tables {
     referral: {
       id: Generated<string>;

@@ -1,12 +1,12 @@
-import { privacyRoutes } from "@gym/contract/accounts/privacy";
-import { staffAccountRoutes } from "@gym/contract/staff/accounts";
-import { auditRoutes, type AuditQuery } from "@gym/contract/staff/audit";
-import { gateAdminRoutes } from "@gym/contract/staff/gates";
-import { locationAdminRoutes } from "@gym/contract/staff/locations";
-import { memberAdminRoutes } from "@gym/contract/staff/members";
+import { privacyRoutes } from "@gym/contract/members/accounts/privacy";
+import { staffAccountRoutes } from "@gym/contract/office/accounts";
+import { auditRoutes, type AuditQuery } from "@gym/contract/office/audit";
+import { gateAdminRoutes } from "@gym/contract/office/gates";
+import { locationAdminRoutes } from "@gym/contract/office/locations";
+import { memberAdminRoutes } from "@gym/contract/office/members";
 import { expect, test } from "vitest";
-import { useTestServer } from "../../test/server";
-import { makeStaff } from "../../test/staff";
+import { useTestServer } from "#test/server";
+import { makeStaff } from "#test/staff";
 
 const { client, db } = await useTestServer();
 

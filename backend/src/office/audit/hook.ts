@@ -1,14 +1,14 @@
-import type { Route } from "@gym/contract/core/route";
+import type { Route } from "@gym/contract/platform/route";
 import type { FastifyReply, FastifyRequest } from "fastify";
-import type { Services } from "../app/services";
-import type { Api, Callers } from "../http/api";
-import type { Fields } from "./auditService";
+import type { Office } from "../wiring";
+import type { Api, Callers } from "#platform/http/api";
+import type { Fields } from "./service";
 
 const isStaffWrite = ({ method, access }: Route) =>
   method !== "GET" && (access === "staff" || access === "admin");
 
 /** Logs every successful staff write before it is answered. It covers the routes added after this call. */
-export function auditStaffWrites({ http }: Api, { audit }: Services): void {
+export function auditStaffWrites({ http }: Api, { audit }: Office): void {
   const recorder =
     (route: Route) =>
     async (request: FastifyRequest, reply: FastifyReply, payload: unknown) => {

@@ -1,6 +1,6 @@
-import type { AuditQuery } from "@gym/contract/staff/audit";
+import type { AuditQuery } from "@gym/contract/office/audit";
 import { sql, type Insertable } from "kysely";
-import type { Db, Tables } from "../db/tables";
+import type { Db, Tables } from "#platform/db/tables";
 
 /** An entry belongs to a gym when its record is that gym, or one of its facilities. */
 export async function insertEntry(

@@ -1,11 +1,10 @@
-import type { Page } from "@gym/contract/core/paging";
-import type { Route } from "@gym/contract/core/route";
-import type { AuditEntry, AuditQuery } from "@gym/contract/staff/audit";
+import type { Page } from "@gym/contract/platform/paging";
+import type { Route } from "@gym/contract/platform/route";
+import type { AuditEntry, AuditQuery } from "@gym/contract/office/audit";
 import { z } from "zod";
-import type { MemberService } from "../accounts/memberService";
-import type { Platform } from "../app/platform";
-import * as repository from "./auditRepository";
-import { numberedPage } from "./numberedPage";
+import type { Platform } from "#platform/platform";
+import * as repository from "./repository";
+import { numberedPage } from "../numberedPage";
 
 export type Fields = Record<string, unknown>;
 
@@ -44,11 +43,11 @@ function changeOf({ route, sent, answer }: StaffWrite): Fields {
 }
 
 export class AuditService {
-  constructor(
-    private readonly platform: Platform,
-    members: MemberService,
-  ) {
-    members.erasing.listen(repository.eraseChanges);
+  constructor(private readonly platform: Platform) {
+    platform.events.memberErasing.listen(
+      "office/audit/service",
+      repository.eraseChanges,
+    );
   }
 
   /** Never fails: the change has been made, and whoever made it must be told so. */

@@ -1,7 +1,7 @@
 import type { Generated } from "kysely";
-import type { Json } from "../db/tables";
+import type { Json } from "#platform/db/tables";
 
-declare module "../db/tables" {
+declare module "#platform/db/tables" {
   interface Tables {
     auditEntry: {
       id: Generated<number>;

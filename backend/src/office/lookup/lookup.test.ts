@@ -1,15 +1,15 @@
-import { DAY } from "@gym/contract/core/durations";
+import { DAY } from "@gym/contract/platform/durations";
 import {
   memberAdminRoutes as routes,
   type MemberQuery,
-} from "@gym/contract/staff/members";
+} from "@gym/contract/office/members";
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
-import { billingOf } from "../../test/billing";
-import { bookingGym } from "../../test/booking";
-import { makeDoor, makeGymWithDoor } from "../../test/door";
-import { useTestServer } from "../../test/server";
-import { makeStaff } from "../../test/staff";
+import { billingOf } from "#test/membership";
+import { bookingGym } from "#test/booking";
+import { makeDoor, makeGymWithDoor } from "#test/door";
+import { useTestServer } from "#test/server";
+import { makeStaff } from "#test/staff";
 
 const { client, server, db } = await useTestServer();
 

@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from "kysely";
-import type { Db } from "../db/tables";
+import type { Db } from "#platform/db/tables";
 
 /** The members whom the search indexes hold. */
 const findable = (db: Db) =>

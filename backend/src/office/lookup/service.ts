@@ -1,21 +1,21 @@
-import { toE164 } from "@gym/contract/accounts/phone";
-import { DAY } from "@gym/contract/core/durations";
-import type { Page } from "@gym/contract/core/paging";
-import { stateAt } from "@gym/contract/membership/state";
+import { toE164 } from "@gym/contract/members/accounts/phone";
+import { DAY } from "@gym/contract/platform/durations";
+import type { Page } from "@gym/contract/platform/paging";
+import { stateAt } from "@gym/contract/members/membership/state";
 import {
   SHARED_CODE,
   type MemberFile,
   type MemberLine,
   type MemberQuery,
-} from "@gym/contract/staff/members";
-import { MOST_ROWS_SKIPPED } from "@gym/contract/staff/paging";
-import type { Platform } from "../app/platform";
-import { found } from "../http/apiError";
-import type { MembershipService } from "../membership/service";
-import { after } from "../time/clock";
-import { isoOrNull } from "../time/iso";
-import * as repository from "./memberRepository";
-import { numberedPage } from "./numberedPage";
+} from "@gym/contract/office/members";
+import { MOST_ROWS_SKIPPED } from "@gym/contract/office/paging";
+import type { Platform } from "#platform/platform";
+import { found } from "#platform/http/apiError";
+import type { MembershipService } from "#members";
+import { after } from "#platform/time/clock";
+import { isoOrNull } from "#platform/time/iso";
+import * as repository from "./repository";
+import { numberedPage } from "../numberedPage";
 
 /** Members as staff see them: who they are and where they stand, and nothing of their health. */
 export class MemberLookupService {

@@ -1,7 +1,7 @@
-import { DAY, HOUR } from "@gym/contract/core/durations";
-import type { Page } from "@gym/contract/core/paging";
-import { isFresh } from "@gym/contract/crowding/occupancy";
-import type { GymLocation } from "@gym/contract/locations/location";
+import { DAY, HOUR } from "@gym/contract/platform/durations";
+import type { Page } from "@gym/contract/platform/paging";
+import { isFresh } from "@gym/contract/door/crowding/occupancy";
+import type { GymLocation } from "@gym/contract/gyms/location";
 import {
   isInTrouble,
   type GateHealth,
@@ -9,18 +9,21 @@ import {
   type GymFile,
   type GymLine,
   type GymQuery,
-} from "@gym/contract/staff/overview";
-import type { Platform } from "../app/platform";
-import { remembered } from "../app/remembered";
-import type { CrowdingService } from "../crowding/crowdingService";
-import type { ForecastService } from "../forecast/forecastService";
-import { openShare, startOfHour } from "../forecast/hours";
-import type { GateService } from "../gates/service";
-import { searchText, searchWords } from "../gymSearch/searchText";
-import type { LocationDirectory } from "../locations/directoryService";
-import { openStateAt } from "../locations/openingHours";
-import { isoOrNull } from "../time/iso";
-import { numberedPage } from "./numberedPage";
+} from "@gym/contract/office/overview";
+import type { Platform } from "#platform/platform";
+import { remembered } from "#platform/remembered";
+import {
+  openShare,
+  searchText,
+  searchWords,
+  startOfHour,
+  type CrowdingService,
+  type ForecastService,
+  type GateService,
+} from "#door";
+import { openStateAt, type LocationDirectory } from "#gyms";
+import { isoOrNull } from "#platform/time/iso";
+import { numberedPage } from "../numberedPage";
 
 type LiveGate = ReturnType<GateService["liveAt"]>[number];
 

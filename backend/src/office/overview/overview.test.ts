@@ -1,17 +1,17 @@
-import { DAY, HOUR } from "@gym/contract/core/durations";
-import { everyDay } from "@gym/contract/locations/openHours";
-import { locationAdminRoutes } from "@gym/contract/staff/locations";
+import { DAY, HOUR } from "@gym/contract/platform/durations";
+import { everyDay } from "@gym/contract/gyms/openHours";
+import { locationAdminRoutes } from "@gym/contract/office/locations";
 import {
   overviewRoutes as routes,
   type GymQuery,
-} from "@gym/contract/staff/overview";
+} from "@gym/contract/office/overview";
 import { expect, test } from "vitest";
-import { signUpByEmail } from "../../test/accounts";
-import { billingOf, testCardToken } from "../../test/billing";
-import { bookingGym } from "../../test/booking";
-import { makeDoor, makeGymWithDoor } from "../../test/door";
-import { useTestServer } from "../../test/server";
-import { hoursFrom } from "../forecast/hours";
+import { signUpByEmail } from "#test/accounts";
+import { billingOf, testCardToken } from "#test/membership";
+import { bookingGym } from "#test/booking";
+import { makeDoor, makeGymWithDoor } from "#test/door";
+import { useTestServer } from "#test/server";
+import { hoursFrom } from "#door/forecast/hours";
 
 const { client, server, db } = await useTestServer();
 const inTokyo = (time: string) => new Date(`2041-06-${time}+09:00`);

@@ -1,8 +1,8 @@
 import type { Booking } from "@gym/contract/booking/bookings";
-import type { BookableType } from "@gym/contract/locations/location";
-import type { CancelReason } from "@gym/contract/membership/membership";
-import { stateAsOf } from "../booking/fragments";
-import { prepared } from "../db/prepared";
+import type { BookableType } from "@gym/contract/gyms/location";
+import type { CancelReason } from "@gym/contract/members/membership/membership";
+import { stateAsOf } from "#booking";
+import { prepared } from "#platform/db/prepared";
 
 /** Each gym's bookings within the span given for its zone. */
 export const countBookings = prepared<

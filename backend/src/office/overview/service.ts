@@ -1,18 +1,17 @@
 import type { Booking } from "@gym/contract/booking/bookings";
-import { BOOKABLE_TYPES } from "@gym/contract/locations/location";
-import { CANCEL_REASONS } from "@gym/contract/membership/membership";
+import { BOOKABLE_TYPES } from "@gym/contract/gyms/location";
+import { CANCEL_REASONS } from "@gym/contract/members/membership/membership";
 import {
   TREND_DAYS,
   type Overview,
   type Trends,
-} from "@gym/contract/staff/overview";
-import type { Platform } from "../app/platform";
-import type { CrowdingService } from "../crowding/crowdingService";
-import type { LocationDirectory } from "../locations/directoryService";
-import { openStateAt } from "../locations/openingHours";
-import { addDays, localDay, localDayAt } from "../time/localDay";
-import type { MemberLookupService } from "./memberLookupService";
-import * as repository from "./overviewRepository";
+} from "@gym/contract/office/overview";
+import type { Platform } from "#platform/platform";
+import type { CrowdingService } from "#door";
+import { openStateAt, type LocationDirectory } from "#gyms";
+import { addDays, localDay, localDayAt } from "#platform/time/localDay";
+import type { MemberLookupService } from "../lookup/service";
+import * as repository from "./repository";
 
 export class OverviewService {
   constructor(

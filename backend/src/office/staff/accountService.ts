@@ -1,18 +1,18 @@
-import { credentialErrors } from "@gym/contract/accounts/credentials";
-import { commonErrors } from "@gym/contract/core/errors";
+import { credentialErrors } from "@gym/contract/members/accounts/credentials";
+import { commonErrors } from "@gym/contract/platform/errors";
 import {
   staffAccountErrors,
   type NewStaff,
   type StaffAccount,
   type StaffChanges,
-} from "@gym/contract/staff/accounts";
-import type { Platform } from "../app/platform";
-import { violates } from "../db/failures";
-import { transact } from "../db/transaction";
-import { ApiError, found } from "../http/apiError";
-import { hashPassword, passwordMatches } from "../security/passwords";
-import type { SignInService } from "../security/signInService";
-import type { TryService } from "../security/tryService";
+} from "@gym/contract/office/accounts";
+import type { Platform } from "#platform/platform";
+import { violates } from "#platform/db/failures";
+import { transact } from "#platform/db/transaction";
+import { ApiError, found } from "#platform/http/apiError";
+import { hashPassword, passwordMatches } from "#platform/security/passwords";
+import type { SignInService } from "#platform/security/signInService";
+import type { TryService } from "#platform/security/tryService";
 import * as repository from "./repository";
 import type { StaffRow } from "./repository";
 import { staffLimit } from "./service";

@@ -1,12 +1,12 @@
 import {
   staffAccountRoutes as routes,
   type StaffChanges,
-} from "@gym/contract/staff/accounts";
-import { staffSignInRoutes } from "@gym/contract/staff/signIn";
+} from "@gym/contract/office/accounts";
+import { staffSignInRoutes } from "@gym/contract/office/signIn";
 import { expect, test } from "vitest";
-import type { Bearer } from "../../test/client";
-import { useTestServer } from "../../test/server";
-import { makeStaff } from "../../test/staff";
+import type { Bearer } from "#test/client";
+import { useTestServer } from "#test/server";
+import { makeStaff } from "#test/staff";
 
 const { client, db } = await useTestServer();
 

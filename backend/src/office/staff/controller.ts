@@ -1,9 +1,12 @@
-import { wholePage } from "@gym/contract/core/paging";
-import { staffAccountRoutes } from "@gym/contract/staff/accounts";
-import { staffSignInRoutes } from "@gym/contract/staff/signIn";
-import type { Services } from "../app/services";
-import type { Api } from "../http/api";
-import { clientOf } from "../http/client";
+import { wholePage } from "@gym/contract/platform/paging";
+import { staffAccountRoutes } from "@gym/contract/office/accounts";
+import { staffSignInRoutes } from "@gym/contract/office/signIn";
+import type { Security } from "#platform/security/wiring";
+import type { Office } from "../wiring";
+import type { Api } from "#platform/http/api";
+import { clientOf } from "#platform/http/client";
+
+type Services = Office & Security;
 
 export function staffController(
   api: Api,

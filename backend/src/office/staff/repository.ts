@@ -1,5 +1,5 @@
 import type { Insertable, Selectable, Updateable } from "kysely";
-import type { Db, Tables } from "../db/tables";
+import type { Db, Tables } from "#platform/db/tables";
 
 export type StaffRow = Selectable<Tables["staffUser"]>;
 

@@ -1,17 +1,20 @@
-import { authErrors, type TokenPair } from "@gym/contract/accounts/auth";
-import { commonErrors } from "@gym/contract/core/errors";
-import type { StaffRole } from "@gym/contract/staff/signIn";
-import type { Platform } from "../app/platform";
-import type { Callers } from "../http/api";
-import { ApiError } from "../http/apiError";
-import type { Client } from "../http/client";
-import { hashPassword, passwordMatches } from "../security/passwords";
-import type { SignInService } from "../security/signInService";
+import {
+  authErrors,
+  type TokenPair,
+} from "@gym/contract/members/accounts/auth";
+import { commonErrors } from "@gym/contract/platform/errors";
+import type { StaffRole } from "@gym/contract/office/signIn";
+import type { Platform } from "#platform/platform";
+import type { Callers } from "#platform/http/api";
+import { ApiError } from "#platform/http/apiError";
+import type { Client } from "#platform/http/client";
+import { hashPassword, passwordMatches } from "#platform/security/passwords";
+import type { SignInService } from "#platform/security/signInService";
 import {
   accountLimit,
   addressLimit,
   type TryService,
-} from "../security/tryService";
+} from "#platform/security/tryService";
 import * as repository from "./repository";
 
 const DEFAULT_ADMIN_EMAIL = "admin@gym.example";

@@ -1,7 +1,7 @@
-import type { StaffRole } from "@gym/contract/staff/signIn";
+import type { StaffRole } from "@gym/contract/office/signIn";
 import type { Generated } from "kysely";
 
-declare module "../db/tables" {
+declare module "#platform/db/tables" {
   interface Tables {
     staffUser: {
       id: Generated<string>;

@@ -13,16 +13,16 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { gunzipSync, gzipSync } from "node:zlib";
 import { afterAll, describe, expect, onTestFinished, test } from "vitest";
-import { postgresUrl, runSql } from "../../test/database";
-import { startTestServer } from "../../test/server";
-import { scratchStorage } from "../../test/storage";
+import { postgresUrl, runSql } from "#test/database";
+import { startTestServer } from "#test/server";
+import { scratchStorage } from "#test/storage";
 import {
   populate,
   smallestVideo,
   uploadVideo,
-} from "../../test/storedData/populate";
-import { readBack } from "../../test/storedData/readBack";
-import { createLog } from "../app/platform";
+} from "#test/storedData/populate";
+import { readBack } from "#test/storedData/readBack";
+import { createLog } from "../platform";
 import { readSettings } from "../config/settings";
 import { openDatabase } from "../db/database";
 import { appliedMigrations, knownMigrations, migrate } from "../db/migrate";

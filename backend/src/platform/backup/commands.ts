@@ -1,5 +1,5 @@
 import { existsSync, statSync } from "node:fs";
-import { createLog } from "../app/platform";
+import { createLog } from "../platform";
 import type { Settings } from "../config/settings";
 import { StartupError } from "../config/startupError";
 import { openDatabase } from "../db/database";

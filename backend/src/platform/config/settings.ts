@@ -1,7 +1,7 @@
-import { countryCode } from "@gym/contract/accounts/phone";
-import { fieldMessages } from "@gym/contract/core/fieldMessages";
-import { email, newPassword } from "@gym/contract/core/fields";
-import { timeZoneName } from "@gym/contract/locations/location";
+import { countryCode } from "@gym/contract/members/accounts/phone";
+import { fieldMessages } from "@gym/contract/platform/fieldMessages";
+import { email, newPassword } from "@gym/contract/platform/fields";
+import { timeZoneName } from "@gym/contract/gyms/location";
 import { z } from "zod";
 import { StartupError } from "./startupError";
 

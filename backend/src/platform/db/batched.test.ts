@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import { describe, expect, test } from "vitest";
-import { postgresUrl } from "../../test/database";
-import { useTestServer } from "../../test/server";
+import { postgresUrl } from "#test/database";
+import { useTestServer } from "#test/server";
 import { batched } from "./batched";
 import { transact } from "./transaction";
 

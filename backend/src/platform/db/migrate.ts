@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import { readdir, readFile } from "node:fs/promises";
 import { join } from "node:path";
-import { packagePath } from "../config/paths";
+import { packagePath } from "../paths";
 import { StartupError } from "../config/startupError";
 import type { Db } from "./tables";
 import { transact } from "./transaction";

@@ -1,4 +1,4 @@
-import { SECOND } from "@gym/contract/core/durations";
+import { SECOND } from "@gym/contract/platform/durations";
 import { Socket } from "node:net";
 import pg from "pg";
 import type { Logger } from "pino";

@@ -1,11 +1,13 @@
-import { commonErrors, errorBodySchema } from "@gym/contract/core/errors";
+// Adds `summary` and its like to the type of a route's schema.
+import type {} from "@fastify/swagger";
+import { commonErrors, errorBodySchema } from "@gym/contract/platform/errors";
 import type {
   Access,
   Route,
   RouteInput,
   RouteResponse,
-} from "@gym/contract/core/route";
-import type { StaffRole } from "@gym/contract/staff/signIn";
+} from "@gym/contract/platform/route";
+import type { StaffRole } from "@gym/contract/office/signIn";
 import type {
   FastifyInstance,
   FastifyReply,

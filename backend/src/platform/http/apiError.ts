@@ -1,9 +1,9 @@
-import { commonErrors, type ErrorKind } from "@gym/contract/core/errors";
+import { commonErrors, type ErrorKind } from "@gym/contract/platform/errors";
 import type {
   Language,
   Wording,
   WordingValues,
-} from "@gym/contract/core/language";
+} from "@gym/contract/platform/language";
 
 export interface ErrorDetails {
   /** Fills the message's `{marks}`. */

@@ -1,26 +1,26 @@
-import { authRoutes } from "@gym/contract/accounts/auth";
-import { privacyRoutes } from "@gym/contract/accounts/privacy";
-import { errorBodySchema } from "@gym/contract/core/errors";
-import { everyDay } from "@gym/contract/locations/openHours";
+import { authRoutes } from "@gym/contract/members/accounts/auth";
+import { privacyRoutes } from "@gym/contract/members/accounts/privacy";
+import { errorBodySchema } from "@gym/contract/platform/errors";
+import { everyDay } from "@gym/contract/gyms/openHours";
 import { sandboxRoutes } from "@gym/contract/sandbox/controls";
-import { gymFileRoutes } from "@gym/contract/staff/gymImport";
+import { gymFileRoutes } from "@gym/contract/office/gymImport";
 import fc from "fast-check";
 import { randomUUID } from "node:crypto";
 import pMap from "p-map";
 import { expect, test } from "vitest";
-import { freshEmail, freshPhone } from "../../test/accounts";
-import { placesIn, replaced, samplesOf } from "../../test/badInput/samples";
+import { freshEmail, freshPhone } from "#test/accounts";
+import { placesIn, replaced, samplesOf } from "#test/badInput/samples";
 import {
   BAD_VALUES,
   FORGED_CURSORS,
   NOBODYS_ID,
   toJson,
-} from "../../test/badInput/values";
-import { testCardToken } from "../../test/billing";
-import { ADMIN } from "../../test/client";
-import { codeOf } from "../../test/door";
-import { memberWithEverything } from "../../test/memberWithEverything";
-import { useTestServer } from "../../test/server";
+} from "#test/badInput/values";
+import { testCardToken } from "#test/membership";
+import { ADMIN } from "#test/client";
+import { codeOf } from "#test/door";
+import { memberWithEverything } from "#test/memberWithEverything";
+import { useTestServer } from "#test/server";
 
 const SEED = 9;
 // Values that a schema lets through reach the services, so all of them are sent; of the rest, this many for each field.

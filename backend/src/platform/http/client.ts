@@ -1,4 +1,4 @@
-import type { Language } from "@gym/contract/core/language";
+import type { Language } from "@gym/contract/platform/language";
 import type { FastifyRequest } from "fastify";
 import { languageOf } from "./language";
 

@@ -1,8 +1,8 @@
-import { authRoutes } from "@gym/contract/accounts/auth";
-import { locationRoutes } from "@gym/contract/locations/search";
+import { authRoutes } from "@gym/contract/members/accounts/auth";
+import { locationRoutes } from "@gym/contract/door/search";
 import { expect, test } from "vitest";
-import { messagesTo } from "../../test/accounts";
-import { useTestServer } from "../../test/server";
+import { messagesTo } from "#test/accounts";
+import { useTestServer } from "#test/server";
 
 const { client } = await useTestServer();
 

@@ -1,6 +1,6 @@
-import { commonErrors, type ErrorBody } from "@gym/contract/core/errors";
-import { fieldMessages } from "@gym/contract/core/fieldMessages";
-import { phrase, type Language } from "@gym/contract/core/language";
+import { commonErrors, type ErrorBody } from "@gym/contract/platform/errors";
+import { fieldMessages } from "@gym/contract/platform/fieldMessages";
+import { phrase, type Language } from "@gym/contract/platform/language";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
 import { DatabaseSilent, isPassingFailure } from "../db/failures";

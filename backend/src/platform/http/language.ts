@@ -1,4 +1,4 @@
-import { LANGUAGES, type Language } from "@gym/contract/core/language";
+import { LANGUAGES, type Language } from "@gym/contract/platform/language";
 import type { FastifyRequest } from "fastify";
 import Negotiator from "negotiator";
 

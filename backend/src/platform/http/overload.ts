@@ -1,7 +1,7 @@
-import { SECOND } from "@gym/contract/core/durations";
-import type { Route } from "@gym/contract/core/route";
-import { serviceRoutes } from "@gym/contract/core/service";
-import { entryRoutes } from "@gym/contract/entry/visit";
+import { SECOND } from "@gym/contract/platform/durations";
+import type { Route } from "@gym/contract/platform/route";
+import { serviceRoutes } from "@gym/contract/platform/service";
+import { entryRoutes } from "@gym/contract/door/entry/visit";
 import type { Logger } from "pino";
 
 /** More than a whole gym sends at once. */

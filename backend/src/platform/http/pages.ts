@@ -1,7 +1,7 @@
 import helmet from "@fastify/helmet";
 import fastifyStatic from "@fastify/static";
 import type { FastifyInstance } from "fastify";
-import { packagePath } from "../config/paths";
+import { packagePath } from "../paths";
 import type { Settings } from "../config/settings";
 
 const PAGES = {

@@ -1,4 +1,4 @@
-import type { Page } from "@gym/contract/core/paging";
+import type { Page } from "@gym/contract/platform/paging";
 import type { z } from "zod";
 import { invalidField } from "./apiError";
 

@@ -1,5 +1,5 @@
-import type { Language } from "@gym/contract/core/language";
-import { palettes, type Palette } from "@gym/contract/core/palette";
+import type { Language } from "@gym/contract/platform/language";
+import { palettes, type Palette } from "@gym/contract/platform/palette";
 import type { FastifyReply } from "fastify";
 
 interface PlainPage {

@@ -1,6 +1,6 @@
-import { authRoutes } from "@gym/contract/accounts/auth";
+import { authRoutes } from "@gym/contract/members/accounts/auth";
 import { expect, test } from "vitest";
-import { useTestServer } from "../../test/server";
+import { useTestServer } from "#test/server";
 
 const { client, server } = await useTestServer();
 const post = (body, type = "application/json") =>

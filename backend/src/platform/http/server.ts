@@ -1,12 +1,12 @@
-import { SECOND, SERVER_TIME_HEADER } from "@gym/contract/core/durations";
-import { commonErrors } from "@gym/contract/core/errors";
+import { SECOND, SERVER_TIME_HEADER } from "@gym/contract/platform/durations";
+import { commonErrors } from "@gym/contract/platform/errors";
 import Fastify, {
   LogController,
   type FastifyBaseLogger,
   type FastifyInstance,
 } from "fastify";
 import type { z } from "zod";
-import type { Platform } from "../app/platform";
+import type { Platform } from "../platform";
 import { ApiError } from "./apiError";
 import { answerWithError } from "./errorHandler";
 

@@ -1,4 +1,4 @@
-import { HOUR } from "@gym/contract/core/durations";
+import { HOUR } from "@gym/contract/platform/durations";
 import { sql } from "kysely";
 import type { Db, Tables } from "../db/tables";
 import type { Sweep } from "./sweeper";

@@ -1,8 +1,8 @@
-import { authRoutes } from "@gym/contract/accounts/auth";
-import { DAY, MINUTE } from "@gym/contract/core/durations";
+import { authRoutes } from "@gym/contract/members/accounts/auth";
+import { DAY, MINUTE } from "@gym/contract/platform/durations";
 import { expect, onTestFinished, test, vi } from "vitest";
-import { freshPhone } from "../../test/accounts";
-import { startTestServer } from "../../test/server";
+import { freshPhone } from "#test/accounts";
+import { startTestServer } from "#test/server";
 import { systemClock } from "../time/clock";
 import { Sweeper } from "./sweeper";
 

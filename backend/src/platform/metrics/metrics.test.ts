@@ -1,5 +1,5 @@
 import { expect, test, vi } from "vitest";
-import { useTestServer } from "../../test/server";
+import { useTestServer } from "#test/server";
 
 const said = vi.spyOn(console, "error").mockImplementation(() => undefined);
 const { client, server } = await useTestServer({ METRICS_PORT: "0" });

@@ -1,4 +1,4 @@
-import { SECOND } from "@gym/contract/core/durations";
+import { SECOND } from "@gym/contract/platform/durations";
 import Fastify, { type FastifyInstance } from "fastify";
 import {
   collectDefaultMetrics,
@@ -7,7 +7,7 @@ import {
   Histogram,
   Registry,
 } from "prom-client";
-import type { Platform } from "../app/platform";
+import type { Platform } from "../platform";
 import type { Overload } from "../http/overload";
 import type { Sweeper } from "../jobs/sweeper";
 

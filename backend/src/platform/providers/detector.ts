@@ -1,8 +1,8 @@
-import { MINUTE } from "@gym/contract/core/durations";
-import type { Language } from "@gym/contract/core/language";
-import type { MealItem } from "@gym/contract/meals/meal";
+import { MINUTE } from "@gym/contract/platform/durations";
+import type { Language } from "@gym/contract/platform/language";
+import type { MealItem } from "@gym/contract/habits/meals/meal";
 import { Piscina } from "piscina";
-import { packagePath } from "../config/paths";
+import { packagePath } from "../paths";
 import type { Recogniser } from "./recogniser";
 
 export interface DetectorTask {

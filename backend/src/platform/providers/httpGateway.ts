@@ -1,6 +1,6 @@
-import { text } from "@gym/contract/core/fields";
-import { cardSummarySchema } from "@gym/contract/membership/card";
-import { DECLINE_REASONS } from "@gym/contract/membership/payments";
+import { text } from "@gym/contract/platform/fields";
+import { cardSummarySchema } from "@gym/contract/members/membership/card";
+import { DECLINE_REASONS } from "@gym/contract/members/membership/payments";
 import { z } from "zod";
 import type {
   ChargeOutcome,
@@ -28,7 +28,7 @@ const chargeAnswer = z.discriminatedUnion("status", [
 const notFound = z.object({ status: z.literal("not_found") });
 const refundAnswer = z.object({ status: z.literal("refunded") });
 
-/** The operator's gateway, over the signed protocol of docs/payments.md. */
+/** The operator's gateway, over the signed protocol of docs/members/payments.md. */
 export class HttpGateway implements PaymentGateway {
   constructor(private readonly endpoint: SignedEndpoint) {}
 

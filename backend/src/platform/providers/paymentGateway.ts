@@ -1,5 +1,5 @@
-import type { CardSummary } from "@gym/contract/membership/card";
-import type { DeclineReason } from "@gym/contract/membership/payments";
+import type { CardSummary } from "@gym/contract/members/membership/card";
+import type { DeclineReason } from "@gym/contract/members/membership/payments";
 
 export interface SavedCard extends CardSummary {
   /** What the gateway charges. */
@@ -24,7 +24,7 @@ export type ChargeOutcome =
   | { status: "declined"; reason: DeclineReason }
   | { status: "verifying"; verificationUrl: string };
 
-/** docs/payments.md has the protocol. A call that throws may or may not have taken effect. */
+/** docs/members/payments.md has the protocol. A call that throws may or may not have taken effect. */
 export interface PaymentGateway {
   /** Null when the token or its card is refused. The same token gives the same `ref` again. */
   saveCard(customer: string, cardToken: string): Promise<SavedCard | null>;

@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import { text } from "node:stream/consumers";
 import { expect, onTestFinished, test } from "vitest";
-import { startMailServer } from "../../test/mailServer";
+import { startMailServer } from "#test/mailServer";
 import { signedTextSender, smtpMailer } from "./senders";
 import { EndpointFailure, SignedEndpoint } from "./signedEndpoint";
 

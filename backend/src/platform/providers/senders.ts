@@ -1,4 +1,4 @@
-import { SECOND } from "@gym/contract/core/durations";
+import { SECOND } from "@gym/contract/platform/durations";
 import { createTransport } from "nodemailer";
 import type { Settings } from "../config/settings";
 import type { Mailer, TextSender } from "./messages";

@@ -1,4 +1,4 @@
-import { SECOND } from "@gym/contract/core/durations";
+import { SECOND } from "@gym/contract/platform/durations";
 import { createHmac } from "node:crypto";
 import { request } from "undici";
 import { systemClock } from "../time/clock";
@@ -16,7 +16,7 @@ export const signatureOf = (
     .update(`${timestamp}.${action}.${body}`)
     .digest("hex");
 
-/** An HTTP endpoint that the operator runs. docs/messages.md gives the signing scheme. */
+/** An HTTP endpoint that the operator runs. docs/members/messages.md gives the signing scheme. */
 export class SignedEndpoint {
   constructor(
     private readonly url: string,

@@ -1,5 +1,8 @@
-import type { Language } from "@gym/contract/core/language";
-import { mealItemSchema, MOST_MEAL_ITEMS } from "@gym/contract/meals/meal";
+import type { Language } from "@gym/contract/platform/language";
+import {
+  mealItemSchema,
+  MOST_MEAL_ITEMS,
+} from "@gym/contract/habits/meals/meal";
 import { z } from "zod";
 import type { Recogniser } from "./recogniser";
 

@@ -1,8 +1,8 @@
-import { DAY } from "@gym/contract/core/durations";
-import { membershipRoutes } from "@gym/contract/membership/membership";
+import { DAY } from "@gym/contract/platform/durations";
+import { membershipRoutes } from "@gym/contract/members/membership/membership";
 import { expect, test } from "vitest";
-import { tally } from "../../test/booking";
-import { useTestServer } from "../../test/server";
+import { tally } from "#test/booking";
+import { useTestServer } from "#test/server";
 import { after } from "../time/clock";
 
 const { client } = await useTestServer();

@@ -1,13 +1,13 @@
-import { authRoutes } from "@gym/contract/accounts/auth";
-import { memberRoutes } from "@gym/contract/accounts/member";
-import { privacyRoutes } from "@gym/contract/accounts/privacy";
-import { gateRoutes } from "@gym/contract/entry/scan";
-import { referralRoutes } from "@gym/contract/referrals/referral";
+import { authRoutes } from "@gym/contract/members/accounts/auth";
+import { memberRoutes } from "@gym/contract/members/accounts/member";
+import { privacyRoutes } from "@gym/contract/members/accounts/privacy";
+import { gateRoutes } from "@gym/contract/door/entry/scan";
+import { referralRoutes } from "@gym/contract/members/referral";
 import { expect, onTestFinished, test } from "vitest";
-import { signUpByEmail } from "../../test/accounts";
-import { codeOf, makeGymWithDoor } from "../../test/door";
-import { startTestServer } from "../../test/server";
-import { scratchStorage } from "../../test/storage";
+import { signUpByEmail } from "#test/accounts";
+import { codeOf, makeGymWithDoor } from "#test/door";
+import { startTestServer } from "#test/server";
+import { scratchStorage } from "#test/storage";
 
 const [OLD, NEW] = ["old", "new"].map((word) => word.repeat(11));
 

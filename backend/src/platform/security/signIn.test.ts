@@ -1,10 +1,10 @@
-import { authRoutes } from "@gym/contract/accounts/auth";
-import { memberRoutes } from "@gym/contract/accounts/member";
-import { MINUTE, SECOND } from "@gym/contract/core/durations";
-import { gateAdminRoutes } from "@gym/contract/staff/gates";
-import { staffSignInRoutes } from "@gym/contract/staff/signIn";
+import { authRoutes } from "@gym/contract/members/accounts/auth";
+import { memberRoutes } from "@gym/contract/members/accounts/member";
+import { MINUTE, SECOND } from "@gym/contract/platform/durations";
+import { gateAdminRoutes } from "@gym/contract/office/gates";
+import { staffSignInRoutes } from "@gym/contract/office/signIn";
 import { expect, test } from "vitest";
-import { useTestServer } from "../../test/server";
+import { useTestServer } from "#test/server";
 
 const { client, db, wait } = await useTestServer();
 const refresh = (refreshToken) =>

@@ -1,9 +1,9 @@
-import type { TokenPair } from "@gym/contract/accounts/auth";
-import { DAY, MINUTE, SECOND } from "@gym/contract/core/durations";
-import { commonErrors } from "@gym/contract/core/errors";
+import type { TokenPair } from "@gym/contract/members/accounts/auth";
+import { DAY, MINUTE, SECOND } from "@gym/contract/platform/durations";
+import { commonErrors } from "@gym/contract/platform/errors";
 import { createSigner, createVerifier } from "fast-jwt";
 import { LRUCache } from "lru-cache";
-import type { Platform } from "../app/platform";
+import type { Platform } from "../platform";
 import type { Db } from "../db/tables";
 import { afterCommit, transact } from "../db/transaction";
 import { ApiError } from "../http/apiError";

@@ -2,7 +2,7 @@ import type { Generated } from "kysely";
 
 export type SignInKind = "member" | "staff";
 
-declare module "../db/tables" {
+declare module "#platform/db/tables" {
   interface Tables {
     signIn: {
       id: Generated<string>;

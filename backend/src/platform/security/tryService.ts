@@ -1,6 +1,6 @@
-import { MINUTE } from "@gym/contract/core/durations";
-import { commonErrors, type ErrorKind } from "@gym/contract/core/errors";
-import type { Platform } from "../app/platform";
+import { MINUTE } from "@gym/contract/platform/durations";
+import { commonErrors, type ErrorKind } from "@gym/contract/platform/errors";
+import type { Platform } from "../platform";
 import type { Db } from "../db/tables";
 import { ApiError } from "../http/apiError";
 import { expirySweep } from "../jobs/expirySweep";

@@ -1,5 +1,5 @@
-import { DAY, MINUTE } from "@gym/contract/core/durations";
-import { WEEKDAYS, type Weekday } from "@gym/contract/locations/openHours";
+import { DAY, MINUTE } from "@gym/contract/platform/durations";
+import { WEEKDAYS, type Weekday } from "@gym/contract/gyms/openHours";
 import { LRUCache } from "lru-cache";
 import { DateTime } from "luxon";
 import { utcDate } from "./iso";

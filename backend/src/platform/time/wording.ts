@@ -1,4 +1,4 @@
-import type { Language } from "@gym/contract/core/language";
+import type { Language } from "@gym/contract/platform/language";
 import { LRUCache } from "lru-cache";
 import { DateTime } from "luxon";
 import { localDayAt } from "./localDay";

@@ -1,16 +1,16 @@
-import { authRoutes } from "@gym/contract/accounts/auth";
+import { authRoutes } from "@gym/contract/members/accounts/auth";
 import { slotRoutes } from "@gym/contract/booking/slots";
-import { DAY } from "@gym/contract/core/durations";
-import { BOOKABLE_TYPES } from "@gym/contract/locations/location";
-import { locationRoutes } from "@gym/contract/locations/search";
-import { gateRoutes } from "@gym/contract/entry/scan";
-import { overviewRoutes } from "@gym/contract/staff/overview";
+import { DAY } from "@gym/contract/platform/durations";
+import { BOOKABLE_TYPES } from "@gym/contract/gyms/location";
+import { locationRoutes } from "@gym/contract/door/search";
+import { gateRoutes } from "@gym/contract/door/entry/scan";
+import { overviewRoutes } from "@gym/contract/office/overview";
 import { expect, onTestFinished, test } from "vitest";
-import { codeOf } from "../../../test/door";
-import { spawnServer } from "../../../test/serverProcess";
-import { scratchStorage } from "../../../test/storage";
-import { after } from "../../time/clock";
-import { addDays, localDayAt } from "../../time/localDay";
+import { codeOf } from "#test/door";
+import { spawnServer } from "#test/serverProcess";
+import { scratchStorage } from "#test/storage";
+import { after } from "#platform/time/clock";
+import { addDays, localDayAt } from "#platform/time/localDay";
 
 async function expectSomeBookings(client, gym) {
   const today = localDayAt("Asia/Tokyo", await client.now()).date;

@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { SECOND } from "../core/durations";
-import { id } from "../core/fields";
-import { pageOf } from "../core/paging";
-import { defineRoute } from "../core/route";
+import { SECOND } from "../../platform/durations";
+import { id } from "../../platform/fields";
+import { pageOf } from "../../platform/paging";
+import { defineRoute } from "../../platform/route";
 import { occupancySchema } from "./occupancy";
 
 export const MOST_WATCHED_GYMS = 100;

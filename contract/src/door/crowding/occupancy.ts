@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { MINUTE } from "../core/durations";
-import { instant } from "../core/fields";
+import { MINUTE } from "../../platform/durations";
+import { instant } from "../../platform/fields";
 
 export const CROWD_LEVELS = ["low", "medium", "high"] as const;
 export type CrowdLevel = (typeof CROWD_LEVELS)[number];

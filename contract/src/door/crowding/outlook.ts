@@ -1,7 +1,7 @@
 import { z } from "zod";
-import { calendarDate, idParams, instant } from "../core/fields";
-import { defineRoute } from "../core/route";
-import { WEEKDAYS } from "../locations/openHours";
+import { calendarDate, idParams, instant } from "../../platform/fields";
+import { defineRoute } from "../../platform/route";
+import { WEEKDAYS } from "../../gyms/openHours";
 import { CROWD_LEVELS } from "./occupancy";
 
 /** A gym at its capacity fills this many steps. */

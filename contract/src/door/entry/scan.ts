@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { MINUTE } from "../core/durations";
-import { id } from "../core/fields";
-import { phrase, type Language, type Wording } from "../core/language";
-import { defineRoute } from "../core/route";
+import { MINUTE } from "../../platform/durations";
+import { id } from "../../platform/fields";
+import { phrase, type Language, type Wording } from "../../platform/language";
+import { defineRoute } from "../../platform/route";
 
 export const HEARTBEAT_EVERY = MINUTE;
 export const LONGEST_SCANNED_TEXT = 4096;

@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { HOUR, SECOND } from "../core/durations";
-import { id, idParams, instant } from "../core/fields";
-import { pageOf, pageQuery } from "../core/paging";
-import { defineRoute } from "../core/route";
+import { HOUR, SECOND } from "../../platform/durations";
+import { id, idParams, instant } from "../../platform/fields";
+import { pageOf, pageQuery } from "../../platform/paging";
+import { defineRoute } from "../../platform/route";
 import { DIRECTIONS } from "./scan";
 
 export const CODE_LIFE = 60 * SECOND;

@@ -1,7 +1,7 @@
 import { z } from "zod";
-import { MINUTE } from "../core/durations";
-import { calendarDate, id, instant } from "../core/fields";
-import { defineLogRoutes } from "../memberLogs/logRoutes";
+import { MINUTE } from "../../platform/durations";
+import { calendarDate, id, instant } from "../../platform/fields";
+import { defineLogRoutes } from "../logs/logRoutes";
 
 export const weightKg = z.number().min(20).max(300);
 export const bodyFatPct = z.number().min(2).max(70);

@@ -1,9 +1,9 @@
 import { z } from "zod";
-import { calendarDate } from "../core/fields";
-import { pageOf } from "../core/paging";
-import { defineRoute } from "../core/route";
-import { logRangeQuery } from "../memberLogs/logRoutes";
-import { wholeNumber } from "../memberLogs/typedNumber";
+import { calendarDate } from "../../platform/fields";
+import { pageOf } from "../../platform/paging";
+import { defineRoute } from "../../platform/route";
+import { logRangeQuery } from "../logs/logRoutes";
+import { wholeNumber } from "../logs/typedNumber";
 
 /** A day shows the first of these that has a value. */
 export const STEP_SOURCES = ["health_store", "watch", "manual"] as const;

@@ -1,7 +1,7 @@
 import { z } from "zod";
-import { calendarDate, id, idParams } from "../core/fields";
-import { pageOf, pageQuery } from "../core/paging";
-import { defineRoute } from "../core/route";
+import { calendarDate, id, idParams } from "../../platform/fields";
+import { pageOf, pageQuery } from "../../platform/paging";
+import { defineRoute } from "../../platform/route";
 
 /** Both ends are days on the phone's calendar, and both are included. */
 export const logRangeQuery = z.object({

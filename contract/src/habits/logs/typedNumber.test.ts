@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { z } from "zod";
-import { fieldMessages } from "../core/fieldMessages";
+import { fieldMessages } from "../../platform/fieldMessages";
 import {
   optionalTypedNumber,
   parseTypedNumber,

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { says } from "../core/fieldMessages";
+import { says } from "../../platform/fieldMessages";
 
 const THOUSANDS = /^[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
 const DECIMAL = /^-?(\d+[.,]?\d*|[.,]\d+)$/;

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { pageOf } from "../core/paging";
-import { defineRoute } from "../core/route";
+import { pageOf } from "../../platform/paging";
+import { defineRoute } from "../../platform/route";
 import { foodName, mealItemSchema } from "./meal";
 
 /** The figures are those of one usual portion, which weighs `grams`. */

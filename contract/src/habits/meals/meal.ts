@@ -1,6 +1,12 @@
 import { z } from "zod";
-import { calendarDate, id, instant, optionalText, text } from "../core/fields";
-import { defineLogRoutes } from "../memberLogs/logRoutes";
+import {
+  calendarDate,
+  id,
+  instant,
+  optionalText,
+  text,
+} from "../../platform/fields";
+import { defineLogRoutes } from "../logs/logRoutes";
 
 export const MOST_MEAL_ITEMS = 50;
 

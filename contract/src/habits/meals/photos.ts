@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { SECOND } from "../core/durations";
-import { defineErrors } from "../core/errors";
-import { id } from "../core/fields";
-import { defineRoute } from "../core/route";
+import { SECOND } from "../../platform/durations";
+import { defineErrors } from "../../platform/errors";
+import { id } from "../../platform/fields";
+import { defineRoute } from "../../platform/route";
 import { mealItemSchema } from "./meal";
 
 export const MOST_PHOTO_MEGABYTES = 10;

@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { defineErrors } from "../core/errors";
-import { calendarDate, id, instant, queryFlag } from "../core/fields";
-import { pageOf, pageQuery } from "../core/paging";
-import { defineRoute } from "../core/route";
+import { defineErrors } from "../../platform/errors";
+import { calendarDate, id, instant, queryFlag } from "../../platform/fields";
+import { pageOf, pageQuery } from "../../platform/paging";
+import { defineRoute } from "../../platform/route";
 
 /** What a challenge counts: gate entries, minutes of training, meals, or measured steps. */
 export const CHALLENGE_KINDS = ["visit", "workout", "meal", "steps"] as const;

@@ -1,14 +1,14 @@
 import { z } from "zod";
-import { defineErrors } from "../core/errors";
-import { says } from "../core/fieldMessages";
+import { defineErrors } from "../../platform/errors";
+import { says } from "../../platform/fieldMessages";
 import {
   calendarDate,
   email,
   givenPassword,
   newPassword,
   text,
-} from "../core/fields";
-import { defineRoute } from "../core/route";
+} from "../../platform/fields";
+import { defineRoute } from "../../platform/route";
 import { codeSentSchema, oneTimeCode, phoneNumber } from "./contact";
 import { memberName, memberSchema } from "./member";
 

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { says } from "../core/fieldMessages";
+import { says } from "../../platform/fieldMessages";
 
 /** Japanese keyboards type full-width digits, and several marks that look like a hyphen. */
 const compact = (typed: string) =>

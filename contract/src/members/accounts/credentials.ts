@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { defineErrors } from "../core/errors";
+import { defineErrors } from "../../platform/errors";
 import {
   email,
   givenPassword,
@@ -7,9 +7,9 @@ import {
   idParams,
   instant,
   newPassword,
-} from "../core/fields";
-import { pageOf } from "../core/paging";
-import { defineRoute } from "../core/route";
+} from "../../platform/fields";
+import { pageOf } from "../../platform/paging";
+import { defineRoute } from "../../platform/route";
 import { codeSentSchema, oneTimeCode, phoneNumber } from "./contact";
 import { memberSchema } from "./member";
 

@@ -1,9 +1,9 @@
 import { z } from "zod";
-import { calendarDate, id, instant, text } from "../core/fields";
-import { LANGUAGES } from "../core/language";
-import { defineRoute } from "../core/route";
-import { wholeNumber } from "../memberLogs/typedNumber";
-import { referralCode } from "../referrals/referral";
+import { calendarDate, id, instant, text } from "../../platform/fields";
+import { LANGUAGES } from "../../platform/language";
+import { defineRoute } from "../../platform/route";
+import { wholeNumber } from "../../habits/logs/typedNumber";
+import { referralCode } from "../referral";
 
 export const memberName = text(80);
 

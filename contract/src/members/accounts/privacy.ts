@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { instant } from "../core/fields";
-import { defineRoute } from "../core/route";
+import { instant } from "../../platform/fields";
+import { defineRoute } from "../../platform/route";
 import { proofSchema } from "./credentials";
 import { memberSchema } from "./member";
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { says } from "../core/fieldMessages";
-import { text } from "../core/fields";
+import { says } from "../../platform/fieldMessages";
+import { text } from "../../platform/fields";
 
 /** What the app posts to `cardTokenUrl`. In production that is the gateway, never this server. */
 export interface CardDetails {

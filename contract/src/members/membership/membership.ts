@@ -1,7 +1,7 @@
 import { z } from "zod";
-import { defineErrors } from "../core/errors";
-import { id, instant, optionalText, text } from "../core/fields";
-import { defineRoute } from "../core/route";
+import { defineErrors } from "../../platform/errors";
+import { id, instant, optionalText, text } from "../../platform/fields";
+import { defineRoute } from "../../platform/route";
 import { cardSummarySchema, cardToken } from "./card";
 import { DECLINE_REASONS } from "./payments";
 import { MEMBERSHIP_STATES } from "./state";

@@ -1,4 +1,4 @@
-import type { Language } from "../core/language";
+import type { Language } from "../../platform/language";
 
 const writers = new Map<string, (amount: number) => string>();
 

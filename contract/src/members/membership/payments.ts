@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { id, idParams, instant } from "../core/fields";
-import type { Wording } from "../core/language";
-import { pageOf, pageQuery } from "../core/paging";
-import { defineRoute } from "../core/route";
+import { id, idParams, instant } from "../../platform/fields";
+import type { Wording } from "../../platform/language";
+import { pageOf, pageQuery } from "../../platform/paging";
+import { defineRoute } from "../../platform/route";
 import { cardSummarySchema } from "./card";
 
 export const DECLINE_REASONS = [

@@ -1,4 +1,4 @@
-import { defineErrors } from "../core/errors";
+import { defineErrors } from "../../platform/errors";
 
 export const MEMBERSHIP_STATES = [
   "pending_payment",

@@ -2,9 +2,9 @@ import {
   bodyFatPct,
   DUPLICATE_WITHIN,
   weightKg,
-} from "@gym/contract/body/bodyMetric";
-import { stepCount } from "@gym/contract/body/steps";
-import { DAY, MINUTE, SECOND } from "@gym/contract/core/durations";
+} from "@gym/contract/habits/body/bodyMetric";
+import { stepCount } from "@gym/contract/habits/body/steps";
+import { DAY, MINUTE, SECOND } from "@gym/contract/platform/durations";
 import {
   readCompositionPacket,
   readStepPacket,

@@ -1,4 +1,4 @@
-import { WORLD_SIZE } from "@gym/contract/locations/outline";
+import { WORLD_SIZE } from "@gym/contract/door/outline";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import {
@@ -7,9 +7,9 @@ import {
   GestureHandlerRootView,
 } from "react-native-gesture-handler";
 import Svg, { Path } from "react-native-svg";
-import { useMapOutlineQuery } from "../../api/locationService";
-import { Tappable } from "../../components";
-import { size as sizes, stroke, useTheme } from "../../theme";
+import { useMapOutlineQuery } from "@/api/locationService";
+import { Tappable } from "@/components";
+import { size as sizes, stroke, useTheme } from "@/theme";
 import { cornersOf, dragged, toPoint, worldWidth, zoomed } from "./camera";
 import type { MapSurfaceProps } from "./surface";
 

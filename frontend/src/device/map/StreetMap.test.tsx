@@ -12,7 +12,7 @@ jest.mock("react-native-maps", () => {
   }
   return { __esModule: true, default: MapView, Marker: View };
 });
-jest.mock("../../hooks/useReduceMotion", () => ({
+jest.mock("@/hooks/useReduceMotion", () => ({
   useReduceMotion: () => false,
 }));
 

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
 import MapView, { Marker, type Region } from "react-native-maps";
-import { useReduceMotion } from "../../hooks/useReduceMotion";
-import { duration, useTheme } from "../../theme";
+import { useReduceMotion } from "@/hooks/useReduceMotion";
+import { duration, useTheme } from "@/theme";
 import {
   cornersOf,
   TILE,

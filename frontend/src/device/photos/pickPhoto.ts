@@ -1,4 +1,4 @@
-import { PHOTO_SIDE } from "@gym/contract/meals/photos";
+import { PHOTO_SIDE } from "@gym/contract/habits/meals/photos";
 import { randomUUID } from "expo-crypto";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import {

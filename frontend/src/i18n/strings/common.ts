@@ -1,4 +1,4 @@
-import { FACILITY_NAMES } from "@gym/contract/locations/facilityNames";
+import { FACILITY_NAMES } from "@gym/contract/gyms/facilityNames";
 import { defineStrings } from "../defineStrings";
 
 export const common = defineStrings({

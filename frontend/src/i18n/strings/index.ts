@@ -1,5 +1,5 @@
 import { account } from "./account";
-import { billing } from "./billing";
+import { membership } from "./membership";
 import { body } from "./body";
 import { booking } from "./booking";
 import { common } from "./common";
@@ -14,11 +14,11 @@ import { referral } from "./referral";
 import { reminders } from "./reminders";
 import { rewards } from "./rewards";
 import { sync } from "./sync";
-import { training } from "./training";
+import { workouts } from "./workouts";
 
 export const strings = {
   account,
-  billing,
+  membership,
   body,
   booking,
   common,
@@ -33,5 +33,5 @@ export const strings = {
   reminders,
   rewards,
   sync,
-  training,
+  workouts,
 };

@@ -1,6 +1,6 @@
 import { defineStrings } from "../defineStrings";
 
-export const billing = defineStrings({
+export const membership = defineStrings({
   en: {
     afterCredit: "After %{credit} of credit.",
     anotherCard: "Use another card",

@@ -1,6 +1,6 @@
 import { defineStrings } from "../defineStrings";
 
-export const training = defineStrings({
+export const workouts = defineStrings({
   en: {
     minutes: { one: "%{count} min", other: "%{count} min" },
     sets: { one: "%{count} set", other: "%{count} sets" },

@@ -7,8 +7,8 @@ import {
   InlineError,
   RetryBanner,
   StepFrame,
-} from "../../components";
-import { useI18n } from "../../i18n";
+} from "@/components";
+import { useI18n } from "@/i18n";
 import {
   ChannelSwitch,
   CodeField,

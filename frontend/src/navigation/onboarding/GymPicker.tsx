@@ -1,17 +1,17 @@
-import type { GymSummary } from "@gym/contract/locations/search";
+import type { GymSummary } from "@gym/contract/door/search";
 import { useState } from "react";
-import { itemsOf } from "../../api/defineService";
-import { useGymQuery, useGymsInfiniteQuery } from "../../api/locationService";
+import { itemsOf } from "@/api/defineService";
+import { useGymQuery, useGymsInfiniteQuery } from "@/api/locationService";
 import {
   Button,
   ChoiceGroup,
   EmptyBox,
   QueryView,
   SearchField,
-} from "../../components";
-import { useDebounced } from "../../hooks/useDebounced";
-import { usePosition } from "../../hooks/usePosition";
-import { useI18n } from "../../i18n";
+} from "@/components";
+import { useDebounced } from "@/hooks/useDebounced";
+import { usePosition } from "@/hooks/usePosition";
+import { useI18n } from "@/i18n";
 
 // Few enough that what follows the list stays within reach.
 const PAGE_SIZE = 4;

@@ -1,18 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
-import { toFailure } from "../../api/failure";
-import { useChangeMeMutation, useMeQuery } from "../../api/memberService";
+import { toFailure } from "@/api/failure";
+import { useChangeMeMutation, useMeQuery } from "@/api/memberService";
 import {
   Icon,
   InlineError,
   RetryBanner,
   StepFrame,
   TextField,
-} from "../../components";
-import { useI18n } from "../../i18n";
-import { space } from "../../theme";
-import { AccountButton } from "../screens/account/AccountButton";
+} from "@/components";
+import { useI18n } from "@/i18n";
+import { space } from "@/theme";
+import { AccountButton } from "../screens/members/account/AccountButton";
 import { joinIntent } from "./draft";
 import { GymPicker } from "./GymPicker";
 import type { SignUpStepProps } from "./steps";

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { useOpenLink } from "../../hooks/useOpenLink";
+import { useOpenLink } from "@/hooks/useOpenLink";
 import { detailsDraft, joinIntent } from "./draft";
 
 /** Takes a new member back to what they were doing, such as booking a slot. */

@@ -1,5 +1,5 @@
-import type { Channel } from "@gym/contract/accounts/contact";
-import { savedValue } from "../../store/savedValue";
+import type { Channel } from "@gym/contract/members/accounts/contact";
+import { savedValue } from "@/store/savedValue";
 
 /** Step 1 as typed so far, without the password or the code. It is dropped once there is an account. */
 export const detailsDraft = savedValue({

@@ -1,9 +1,9 @@
-import type { Channel } from "@gym/contract/accounts/contact";
-import { SECOND } from "@gym/contract/core/durations";
+import type { Channel } from "@gym/contract/members/accounts/contact";
+import { SECOND } from "@gym/contract/platform/durations";
 import { useState, type ComponentProps } from "react";
 import type { FieldValues } from "react-hook-form";
-import { useConfigQuery } from "../../api/configService";
-import { toFailure } from "../../api/failure";
+import { useConfigQuery } from "@/api/configService";
+import { toFailure } from "@/api/failure";
 import {
   Button,
   FormTextField,
@@ -11,10 +11,10 @@ import {
   Segmented,
   Stack,
   Text,
-} from "../../components";
-import type { CodeDelivery } from "../../hooks/useCodeDelivery";
-import { useServerNow } from "../../hooks/useServerNow";
-import { useI18n } from "../../i18n";
+} from "@/components";
+import type { CodeDelivery } from "@/hooks/useCodeDelivery";
+import { useServerNow } from "@/hooks/useServerNow";
+import { useI18n } from "@/i18n";
 
 type FieldProps<Values extends FieldValues, Output> = Omit<
   ComponentProps<typeof FormTextField<Values, Output>>,

@@ -1,5 +1,5 @@
 import type { ComponentType } from "react";
-import { PaymentStep } from "../screens/billing/PaymentStep";
+import { PaymentStep } from "../screens/members/membership/PaymentStep";
 import { DetailsStep } from "./DetailsStep";
 import { HomeGymStep } from "./HomeGymStep";
 

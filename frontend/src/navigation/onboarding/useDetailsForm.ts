@@ -1,24 +1,24 @@
-import { isAdultOn } from "@gym/contract/accounts/age";
+import { isAdultOn } from "@gym/contract/members/accounts/age";
 import {
   authErrors,
   emailSignUpSchema,
   phoneSignUpSchema,
-} from "@gym/contract/accounts/auth";
-import type { Channel } from "@gym/contract/accounts/contact";
+} from "@gym/contract/members/accounts/auth";
+import type { Channel } from "@gym/contract/members/accounts/contact";
 import { useEffect } from "react";
 import type { z } from "zod";
 import {
   useSendPhoneCodeMutation,
   useSignInMutation,
   useSignUpMutation,
-} from "../../api/authService";
-import { useConfigQuery } from "../../api/configService";
-import { isRetryable, toFailure } from "../../api/failure";
-import { useCodeDelivery } from "../../hooks/useCodeDelivery";
-import { useFormSubmit } from "../../hooks/useFormSubmit";
-import { useStagedForm } from "../../hooks/useStagedForm";
-import { useToday } from "../../hooks/useToday";
-import { useI18n } from "../../i18n";
+} from "@/api/authService";
+import { useConfigQuery } from "@/api/configService";
+import { isRetryable, toFailure } from "@/api/failure";
+import { useCodeDelivery } from "@/hooks/useCodeDelivery";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useStagedForm } from "@/hooks/useStagedForm";
+import { useToday } from "@/hooks/useToday";
+import { useI18n } from "@/i18n";
 import { detailsDraft } from "./draft";
 
 const SCHEMAS = {

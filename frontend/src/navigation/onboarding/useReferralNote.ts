@@ -1,11 +1,11 @@
 import {
   REFERRAL_CODE_LENGTH,
   referralCode,
-} from "@gym/contract/referrals/referral";
-import { isRetryable, toFailure } from "../../api/failure";
-import { useReferralOfferQuery } from "../../api/referralService";
-import { useDebounced } from "../../hooks/useDebounced";
-import { useI18n } from "../../i18n";
+} from "@gym/contract/members/referral";
+import { isRetryable, toFailure } from "@/api/failure";
+import { useReferralOfferQuery } from "@/api/referralService";
+import { useDebounced } from "@/hooks/useDebounced";
+import { useI18n } from "@/i18n";
 
 /** What to say beside a referral code as it is typed. Nothing is judged until it is long enough to be one. */
 export function useReferralNote(typed: string): {

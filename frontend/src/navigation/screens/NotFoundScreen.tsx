@@ -1,6 +1,6 @@
-import { Notice, Screen } from "../../components";
-import { useGoBack } from "../../hooks/useGoBack";
-import { useI18n } from "../../i18n";
+import { Notice, Screen } from "@/components";
+import { useGoBack } from "@/hooks/useGoBack";
+import { useI18n } from "@/i18n";
 
 export function NotFoundScreen() {
   const { t } = useI18n();

@@ -1,6 +1,6 @@
-import type { Route } from "@gym/contract/core/route";
-import { callRoute } from "../../api/callRoute";
-import type { LanguageTools, TextKey } from "../../i18n";
+import type { Route } from "@gym/contract/platform/route";
+import { callRoute } from "@/api/callRoute";
+import type { LanguageTools, TextKey } from "@/i18n";
 import type { DatedLog, LogChange } from "./changes";
 import { enqueue } from "./queue";
 

@@ -1,6 +1,6 @@
-import { readingLog, stepLog } from "../../api/bodyService";
-import { mealLog } from "../../api/mealService";
-import { workoutLog } from "../../api/workoutService";
+import { readingLog, stepLog } from "@/api/bodyService";
+import { mealLog } from "@/api/mealService";
+import { workoutLog } from "@/api/workoutService";
 import type { LogChange } from "./changes";
 import type { LogKind } from "./logKind";
 

@@ -1,17 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as SecureStore from "expo-secure-store";
-import { fakeServer, refusal } from "../../../test/fakeServer";
-import storedQueue from "../../../test/fixtures/logQueueV1.json";
-import {
-  closeApp,
-  MEMBER_ID,
-  renderScreen,
-  signInAs,
-} from "../../../test/render";
-import { credentials } from "../../api/credentials";
-import { workoutLog } from "../../api/workoutService";
-import { UnsentLogsScreen } from "../../navigation/screens/sync/UnsentLogsScreen";
+import { fakeServer, refusal } from "@test/fakeServer";
+import storedQueue from "@test/fixtures/logQueueV1.json";
+import { closeApp, MEMBER_ID, renderScreen, signInAs } from "@test/render";
+import { credentials } from "@/api/credentials";
+import { workoutLog } from "@/api/workoutService";
+import { UnsentLogsScreen } from "@/navigation/screens/habits/logs/UnsentLogsScreen";
 import { restoreState } from "../launch";
 import { store } from "../store";
 import { mergeChanges } from "./changes";
@@ -19,7 +14,7 @@ import { logQueue, queueIsOnDisk } from "./queue";
 import { keepSending } from "./sending";
 
 jest.mock("expo-crypto", () => require("node:crypto"));
-jest.mock("../../device/crashReports");
+jest.mock("@/device/crashReports");
 
 const OTHER_MEMBER = "00000000-0000-4000-8000-00000000000b";
 const workout = (id, date = "2027-01-05") => ({

@@ -1,5 +1,5 @@
 import { randomUUID } from "expo-crypto";
-import { observable } from "../../utils/observable";
+import { observable } from "@/utils/observable";
 import { savedValue } from "../savedValue";
 import { withAdded, type LogChange } from "./changes";
 

@@ -1,5 +1,5 @@
-import { MINUTE, SECOND } from "@gym/contract/core/durations";
-import type { Failure } from "../../api/failure";
+import { MINUTE, SECOND } from "@gym/contract/platform/durations";
+import type { Failure } from "@/api/failure";
 import {
   isSameLog,
   isWaiting,

@@ -1,7 +1,7 @@
 import { AppState } from "react-native";
-import { api } from "../../api/api";
-import { toFailure } from "../../api/failure";
-import { online } from "../../api/httpClient";
+import { api } from "@/api/api";
+import { toFailure } from "@/api/failure";
+import { online } from "@/api/httpClient";
 import { store } from "../store";
 import { isSameLog, without, withRetried, type LogChange } from "./changes";
 import { sendChange } from "./logKind";

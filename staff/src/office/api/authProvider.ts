@@ -1,4 +1,4 @@
-import { staffSignInRoutes } from "@gym/contract/staff/signIn";
+import { staffSignInRoutes } from "@gym/contract/office/signIn";
 import type { AuthProvider } from "react-admin";
 import { call } from "./client";
 import { session } from "./session";

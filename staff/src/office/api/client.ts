@@ -2,16 +2,16 @@ import {
   MINUTE,
   SECOND,
   SERVER_TIME_HEADER,
-} from "@gym/contract/core/durations";
-import { commonErrors, type ErrorBody } from "@gym/contract/core/errors";
+} from "@gym/contract/platform/durations";
+import { commonErrors, type ErrorBody } from "@gym/contract/platform/errors";
 import {
   routeUrl,
   type RequestParts,
   type Route,
   type RouteRequest,
   type RouteResponse,
-} from "@gym/contract/core/route";
-import { staffSignInRoutes } from "@gym/contract/staff/signIn";
+} from "@gym/contract/platform/route";
+import { staffSignInRoutes } from "@gym/contract/office/signIn";
 import { session } from "./session";
 
 const PATIENCE = { read: 15 * SECOND, write: 2 * MINUTE };

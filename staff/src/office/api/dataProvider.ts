@@ -1,14 +1,14 @@
-import type { Page } from "@gym/contract/core/paging";
-import type { Route } from "@gym/contract/core/route";
-import { staffAccountRoutes } from "@gym/contract/staff/accounts";
-import { auditRoutes } from "@gym/contract/staff/audit";
+import type { Page } from "@gym/contract/platform/paging";
+import type { Route } from "@gym/contract/platform/route";
+import { staffAccountRoutes } from "@gym/contract/office/accounts";
+import { auditRoutes } from "@gym/contract/office/audit";
 import {
   machineAdminRoutes,
   programAdminRoutes,
-} from "@gym/contract/staff/catalogue";
-import { memberAdminRoutes } from "@gym/contract/staff/members";
-import { overviewRoutes } from "@gym/contract/staff/overview";
-import { challengeAdminRoutes } from "@gym/contract/staff/rewards";
+} from "@gym/contract/office/catalogue";
+import { memberAdminRoutes } from "@gym/contract/office/members";
+import { overviewRoutes } from "@gym/contract/office/overview";
+import { challengeAdminRoutes } from "@gym/contract/office/rewards";
 import type { DataProvider, GetListParams, RaRecord } from "react-admin";
 import { call } from "./client";
 

@@ -1,7 +1,7 @@
-import { SECOND } from "@gym/contract/core/durations";
-import type { Route } from "@gym/contract/core/route";
-import { serviceRoutes } from "@gym/contract/core/service";
-import { staffAccountRoutes } from "@gym/contract/staff/accounts";
+import { SECOND } from "@gym/contract/platform/durations";
+import type { Route } from "@gym/contract/platform/route";
+import { serviceRoutes } from "@gym/contract/platform/service";
+import { staffAccountRoutes } from "@gym/contract/office/accounts";
 import { useQuery } from "@tanstack/react-query";
 import { call, type Request } from "./client";
 

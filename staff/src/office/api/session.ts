@@ -1,4 +1,4 @@
-import type { TokenPair } from "@gym/contract/accounts/auth";
+import type { TokenPair } from "@gym/contract/members/accounts/auth";
 
 const KEY = "staff.session";
 const CHANGE = "storage";

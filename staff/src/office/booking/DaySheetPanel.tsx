@@ -1,6 +1,6 @@
-import { calendarDate } from "@gym/contract/core/fields";
-import type { GymLocation } from "@gym/contract/locations/location";
-import { bookingAdminRoutes } from "@gym/contract/staff/bookings";
+import { calendarDate } from "@gym/contract/platform/fields";
+import type { GymLocation } from "@gym/contract/gyms/location";
+import { bookingAdminRoutes } from "@gym/contract/office/bookings";
 import ChevronLeftIcon from "@mui/icons-material/ChevronLeft";
 import ChevronRightIcon from "@mui/icons-material/ChevronRight";
 import { FilledInput, IconButton } from "@mui/material";

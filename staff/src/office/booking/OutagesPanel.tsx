@@ -1,6 +1,6 @@
-import { id } from "@gym/contract/core/fields";
-import type { GymLocation } from "@gym/contract/locations/location";
-import { bookingAdminRoutes as routes } from "@gym/contract/staff/bookings";
+import { id } from "@gym/contract/platform/fields";
+import type { GymLocation } from "@gym/contract/gyms/location";
+import { bookingAdminRoutes as routes } from "@gym/contract/office/bookings";
 import { SelectInput, TextInput } from "react-admin";
 import type { FieldValues } from "react-hook-form";
 import { z } from "zod";

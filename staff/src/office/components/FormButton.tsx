@@ -1,4 +1,4 @@
-import { commonErrors } from "@gym/contract/core/errors";
+import { commonErrors } from "@gym/contract/platform/errors";
 import {
   Alert,
   Button,

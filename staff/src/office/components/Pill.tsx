@@ -1,8 +1,8 @@
 import type { Booking } from "@gym/contract/booking/bookings";
-import type { CrowdLevel } from "@gym/contract/crowding/occupancy";
-import type { Payment } from "@gym/contract/membership/payments";
-import type { MembershipState } from "@gym/contract/membership/state";
-import type { GateHealth } from "@gym/contract/staff/overview";
+import type { CrowdLevel } from "@gym/contract/door/crowding/occupancy";
+import type { Payment } from "@gym/contract/members/membership/payments";
+import type { MembershipState } from "@gym/contract/members/membership/state";
+import type { GateHealth } from "@gym/contract/office/overview";
 import { Box } from "@mui/material";
 import { radius } from "../theme";
 

@@ -1,4 +1,4 @@
-import type { Page } from "@gym/contract/core/paging";
+import type { Page } from "@gym/contract/platform/paging";
 import { Box, Button, Link as MuiLink } from "@mui/material";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";

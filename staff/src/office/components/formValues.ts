@@ -1,4 +1,4 @@
-import { fieldMessages } from "@gym/contract/core/fieldMessages";
+import { fieldMessages } from "@gym/contract/platform/fieldMessages";
 import { set, type FieldValues, type Resolver } from "react-hook-form";
 import type { z } from "zod";
 

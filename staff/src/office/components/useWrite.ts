@@ -1,4 +1,4 @@
-import { locationAdminErrors } from "@gym/contract/staff/locations";
+import { locationAdminErrors } from "@gym/contract/office/locations";
 import { useQueryClient } from "@tanstack/react-query";
 import { isRefusal } from "../api/client";
 import { counted } from "../words";

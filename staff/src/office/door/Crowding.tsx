@@ -1,4 +1,4 @@
-import { isInTrouble, type GymLine } from "@gym/contract/staff/overview";
+import { isInTrouble, type GymLine } from "@gym/contract/office/overview";
 import { LinearProgress } from "@mui/material";
 import { Note, Row } from "../components/Page";
 import { Pill, StatusPill } from "../components/Pill";

@@ -1,10 +1,10 @@
-import { DIRECTIONS } from "@gym/contract/entry/scan";
-import { gateAdminRoutes as routes } from "@gym/contract/staff/gates";
+import { DIRECTIONS } from "@gym/contract/door/entry/scan";
+import { gateAdminRoutes as routes } from "@gym/contract/office/gates";
 import type {
   GateHealth,
   GateStatus,
   GymFile,
-} from "@gym/contract/staff/overview";
+} from "@gym/contract/office/overview";
 import {
   Button,
   Dialog,

@@ -1,5 +1,5 @@
-import { MINUTE } from "@gym/contract/core/durations";
-import { gymFileRoutes } from "@gym/contract/staff/gymImport";
+import { MINUTE } from "@gym/contract/platform/durations";
+import { gymFileRoutes } from "@gym/contract/office/gymImport";
 import { respondTo } from "../api/client";
 import { ActionButton } from "../components/ActionButton";
 

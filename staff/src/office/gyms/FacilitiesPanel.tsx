@@ -4,8 +4,8 @@ import {
   SLOT_MINUTES,
   type Facility,
   type GymLocation,
-} from "@gym/contract/locations/location";
-import { locationAdminRoutes as routes } from "@gym/contract/staff/locations";
+} from "@gym/contract/gyms/location";
+import { locationAdminRoutes as routes } from "@gym/contract/office/locations";
 import { BooleanInput, SelectInput, TextInput } from "react-admin";
 import { call } from "../api/client";
 import { FormButton } from "../components/FormButton";

@@ -1,13 +1,13 @@
-import { everyDay } from "@gym/contract/locations/openHours";
-import { locationAdminRoutes } from "@gym/contract/staff/locations";
-import type { GymLine } from "@gym/contract/staff/overview";
+import { everyDay } from "@gym/contract/gyms/openHours";
+import { locationAdminRoutes } from "@gym/contract/office/locations";
+import type { GymLine } from "@gym/contract/office/overview";
 import { useNavigate } from "react-router-dom";
 import { call } from "../api/client";
 import { LIVE, useConfig } from "../api/queries";
 import { FormButton } from "../components/FormButton";
 import { ListPage, SearchFilter, ToggleFilter } from "../components/ListPage";
 import { gymPath } from "../components/Table";
-import { GatesPill, GYM_COLUMNS } from "./Crowding";
+import { GatesPill, GYM_COLUMNS } from "../door/Crowding";
 import { ExportButton } from "./ExportButton";
 import { GymInputs } from "./GymInputs";
 import { HoursInput } from "./HoursInput";

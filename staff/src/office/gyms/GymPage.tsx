@@ -1,6 +1,6 @@
-import { locationFieldsSchema } from "@gym/contract/locations/location";
-import { gateAdminRoutes } from "@gym/contract/staff/gates";
-import { overviewRoutes, type GymFile } from "@gym/contract/staff/overview";
+import { locationFieldsSchema } from "@gym/contract/gyms/location";
+import { gateAdminRoutes } from "@gym/contract/office/gates";
+import { overviewRoutes, type GymFile } from "@gym/contract/office/overview";
 import { Button, Stack, Typography } from "@mui/material";
 import { Link, useParams } from "react-router-dom";
 import { call } from "../api/client";
@@ -12,13 +12,13 @@ import { Columns, Note, Padded, Page, Panel, Row } from "../components/Page";
 import { QueryView } from "../components/QueryView";
 import { counted } from "../words";
 import { changeGym } from "./changeGym";
-import { CrowdBar, CrowdPill } from "./Crowding";
-import { DaySheetPanel } from "./DaySheetPanel";
+import { CrowdBar, CrowdPill } from "../door/Crowding";
+import { DaySheetPanel } from "../booking/DaySheetPanel";
 import { FacilitiesPanel } from "./FacilitiesPanel";
-import { GatesPanel } from "./GatesPanel";
+import { GatesPanel } from "../door/GatesPanel";
 import { GymInputs } from "./GymInputs";
 import { ClosedDatesPanel, HoursPanel } from "./HoursPanels";
-import { OutagesPanel } from "./OutagesPanel";
+import { OutagesPanel } from "../booking/OutagesPanel";
 
 const detailsSchema = locationFieldsSchema.omit({
   openHours: true,

@@ -6,7 +6,7 @@ import {
   type HoursSpan,
   type OpenHours,
   type Weekday,
-} from "@gym/contract/locations/openHours";
+} from "@gym/contract/gyms/openHours";
 import AddIcon from "@mui/icons-material/Add";
 import CloseIcon from "@mui/icons-material/Close";
 import {

@@ -1,11 +1,11 @@
-import { DAY } from "@gym/contract/core/durations";
-import { says } from "@gym/contract/core/fieldMessages";
-import { calendarDate } from "@gym/contract/core/fields";
+import { DAY } from "@gym/contract/platform/durations";
+import { says } from "@gym/contract/platform/fieldMessages";
+import { calendarDate } from "@gym/contract/platform/fields";
 import {
   locationFieldsSchema,
   type GymLocation,
-} from "@gym/contract/locations/location";
-import { WEEKDAYS } from "@gym/contract/locations/openHours";
+} from "@gym/contract/gyms/location";
+import { WEEKDAYS } from "@gym/contract/gyms/openHours";
 import { Typography } from "@mui/material";
 import { DateInput } from "react-admin";
 import { z } from "zod";

@@ -3,7 +3,7 @@ import {
   IMPORT_ENCODINGS,
   MOST_IMPORT_BYTES,
   MOST_IMPORT_ROWS,
-} from "@gym/contract/staff/gymImport";
+} from "@gym/contract/office/gymImport";
 import {
   Button,
   Dialog,

@@ -2,7 +2,7 @@ import type {
   FileProblem,
   ImportedGym,
   ImportResult,
-} from "@gym/contract/staff/gymImport";
+} from "@gym/contract/office/gymImport";
 import { Alert, Box, Card, ToggleButton, Typography } from "@mui/material";
 import { useMemo, useState } from "react";
 import { ListContextProvider, useList } from "react-admin";

@@ -1,8 +1,5 @@
-import type {
-  GymLocation,
-  LocationFields,
-} from "@gym/contract/locations/location";
-import { locationAdminRoutes } from "@gym/contract/staff/locations";
+import type { GymLocation, LocationFields } from "@gym/contract/gyms/location";
+import { locationAdminRoutes } from "@gym/contract/office/locations";
 import { call } from "../api/client";
 import { changesTo } from "../components/formValues";
 

@@ -5,7 +5,7 @@ import {
   type HoursSpan,
   type OpenHours,
   type Weekday,
-} from "@gym/contract/locations/openHours";
+} from "@gym/contract/gyms/openHours";
 import { WEEKDAY_WORDS } from "../words";
 
 export const runsIntoNextDay = ({ open, close }: HoursSpan) =>

@@ -1,10 +1,10 @@
-import type { RouteResponse } from "@gym/contract/core/route";
+import type { RouteResponse } from "@gym/contract/platform/route";
 import {
   CHALLENGE_KINDS,
   CHALLENGES_A_DAY,
   type ChallengeKind,
-} from "@gym/contract/rewards/rewards";
-import { challengeAdminRoutes } from "@gym/contract/staff/rewards";
+} from "@gym/contract/habits/rewards/rewards";
+import { challengeAdminRoutes } from "@gym/contract/office/rewards";
 import { BooleanInput, NumberInput, SelectInput } from "react-admin";
 import { ListPage } from "../components/ListPage";
 import { Fields, Note } from "../components/Page";

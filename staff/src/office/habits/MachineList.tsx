@@ -1,11 +1,11 @@
-import type { RouteResponse } from "@gym/contract/core/route";
+import type { RouteResponse } from "@gym/contract/platform/route";
 import {
   catalogueErrors,
   machineAdminRoutes,
   MOST_VIDEO_MB,
   videoAdminRoutes,
-} from "@gym/contract/staff/catalogue";
-import { MUSCLES, PLACES } from "@gym/contract/training/catalogue";
+} from "@gym/contract/office/catalogue";
+import { MUSCLES, PLACES } from "@gym/contract/habits/catalogue";
 import { Box, FormHelperText, Typography } from "@mui/material";
 import { useMutation } from "@tanstack/react-query";
 import { CheckboxGroupInput, RadioButtonGroupInput } from "react-admin";

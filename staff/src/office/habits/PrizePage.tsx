@@ -1,6 +1,6 @@
-import type { RouteResponse } from "@gym/contract/core/route";
-import { withChances } from "@gym/contract/rewards/odds";
-import { prizeAdminRoutes } from "@gym/contract/staff/rewards";
+import type { RouteResponse } from "@gym/contract/platform/route";
+import { withChances } from "@gym/contract/habits/rewards/odds";
+import { prizeAdminRoutes } from "@gym/contract/office/rewards";
 import { Card } from "@mui/material";
 import { BooleanInput, NumberInput } from "react-admin";
 import { useWatch } from "react-hook-form";

@@ -1,9 +1,9 @@
-import type { RouteResponse } from "@gym/contract/core/route";
+import type { RouteResponse } from "@gym/contract/platform/route";
 import {
   machineAdminRoutes,
   programAdminRoutes,
-} from "@gym/contract/staff/catalogue";
-import { GOALS, type Goal } from "@gym/contract/training/catalogue";
+} from "@gym/contract/office/catalogue";
+import { GOALS, type Goal } from "@gym/contract/habits/catalogue";
 import {
   ArrayInput,
   NumberInput,

@@ -1,7 +1,7 @@
 import {
   winAdminRoutes as routes,
   type Win,
-} from "@gym/contract/staff/rewards";
+} from "@gym/contract/office/rewards";
 import { FilledInput, ToggleButton } from "@mui/material";
 import { useState } from "react";
 import { call } from "../api/client";

@@ -1,4 +1,4 @@
-import type { Route } from "@gym/contract/core/route";
+import type { Route } from "@gym/contract/platform/route";
 import { Box } from "@mui/material";
 import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";

@@ -1,4 +1,4 @@
-import { staffSignInRoutes } from "@gym/contract/staff/signIn";
+import { staffSignInRoutes } from "@gym/contract/office/signIn";
 import { Alert, Box, Button } from "@mui/material";
 import { useMutation } from "@tanstack/react-query";
 import { Form, PasswordInput, TextInput, useLogin } from "react-admin";

@@ -1,4 +1,4 @@
-import type { MemberLine } from "@gym/contract/staff/members";
+import type { MemberLine } from "@gym/contract/office/members";
 import { useChainZone } from "../api/queries";
 import { ListPage, SearchFilter, ToggleFilter } from "../components/ListPage";
 import { Row } from "../components/Page";

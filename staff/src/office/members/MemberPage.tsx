@@ -1,10 +1,10 @@
-import { CANCEL_REASONS } from "@gym/contract/membership/membership";
-import { moneyInWords } from "@gym/contract/membership/money";
+import { CANCEL_REASONS } from "@gym/contract/members/membership/membership";
+import { moneyInWords } from "@gym/contract/members/membership/money";
 import {
   memberAdminRoutes as routes,
   SHARED_CODE,
   type MemberFile,
-} from "@gym/contract/staff/members";
+} from "@gym/contract/office/members";
 import { Alert, Stack } from "@mui/material";
 import { SelectInput, TextInput } from "react-admin";
 import { useParams } from "react-router-dom";

@@ -1,7 +1,7 @@
-import type { VisitEnding } from "@gym/contract/entry/visit";
-import { moneyInWords } from "@gym/contract/membership/money";
-import type { Payment } from "@gym/contract/membership/payments";
-import { memberAdminRoutes as routes } from "@gym/contract/staff/members";
+import type { VisitEnding } from "@gym/contract/door/entry/visit";
+import { moneyInWords } from "@gym/contract/members/membership/money";
+import type { Payment } from "@gym/contract/members/membership/payments";
+import { memberAdminRoutes as routes } from "@gym/contract/office/members";
 import { call } from "../api/client";
 import { useIsAdmin } from "../api/queries";
 import { ActionButton } from "../components/ActionButton";

@@ -3,7 +3,7 @@ import {
   overviewRoutes as routes,
   type GymLine,
   type Overview,
-} from "@gym/contract/staff/overview";
+} from "@gym/contract/office/overview";
 import { Alert, Box, Button, Card, Typography } from "@mui/material";
 import { lazy, Suspense, type ReactNode } from "react";
 import { ListBase } from "react-admin";
@@ -14,8 +14,8 @@ import { Columns, Page, Panel } from "../components/Page";
 import { StatusPill } from "../components/Pill";
 import { Loading, QueryView } from "../components/QueryView";
 import { gymPath, Named, Table } from "../components/Table";
-import { GYM_COLUMNS } from "../gyms/Crowding";
-import { GATE_ADVICE } from "../gyms/GatesPanel";
+import { GYM_COLUMNS } from "../door/Crowding";
+import { GATE_ADVICE } from "../door/GatesPanel";
 import { ago } from "../time";
 import { counted, FACILITY_WORDS, figure } from "../words";
 

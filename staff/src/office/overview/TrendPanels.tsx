@@ -2,7 +2,7 @@ import {
   overviewRoutes,
   TREND_DAYS,
   type Trends,
-} from "@gym/contract/staff/overview";
+} from "@gym/contract/office/overview";
 import { Typography, useTheme } from "@mui/material";
 import {
   Bar,

@@ -1,4 +1,4 @@
-import type { AuditEntry } from "@gym/contract/staff/audit";
+import type { AuditEntry } from "@gym/contract/office/audit";
 import { Box, Button } from "@mui/material";
 import { useListContext } from "react-admin";
 import { useChainZone } from "../api/queries";

@@ -1,4 +1,4 @@
-import { staffAccountRoutes } from "@gym/contract/staff/accounts";
+import { staffAccountRoutes } from "@gym/contract/office/accounts";
 import { PasswordInput } from "react-admin";
 import { call } from "../api/client";
 import { FormButton } from "../components/FormButton";

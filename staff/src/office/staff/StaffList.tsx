@@ -1,8 +1,8 @@
 import {
   staffAccountRoutes as routes,
   type StaffAccount,
-} from "@gym/contract/staff/accounts";
-import { STAFF_ROLES } from "@gym/contract/staff/signIn";
+} from "@gym/contract/office/accounts";
+import { STAFF_ROLES } from "@gym/contract/office/signIn";
 import {
   BooleanInput,
   PasswordInput,

@@ -1,15 +1,15 @@
-import { MINUTE } from "@gym/contract/core/durations";
+import { MINUTE } from "@gym/contract/platform/durations";
 import { useEffect } from "react";
-import { useHoldingsQuery } from "../../../api/bookingService";
-import { useRemindersQuery } from "../../../api/reminderService";
-import { clockOffset } from "../../../api/serverClock";
-import { reportError } from "../../../device/crashReports";
+import { useHoldingsQuery } from "@/api/bookingService";
+import { useRemindersQuery } from "@/api/reminderService";
+import { clockOffset } from "@/api/serverClock";
+import { reportError } from "@/device/crashReports";
 import {
   notificationPermission,
   setNotifications,
-} from "../../../device/notifications";
-import { usePermission } from "../../../hooks/usePermission";
-import { useI18n } from "../../../i18n";
+} from "@/device/notifications";
+import { usePermission } from "@/hooks/usePermission";
+import { useI18n } from "@/i18n";
 
 const LEAD = 30 * MINUTE;
 

@@ -10,9 +10,9 @@ import {
   QueryView,
   Screen,
   Text,
-} from "../../../components";
-import { useI18n } from "../../../i18n";
-import { MembershipNotice } from "../billing/MembershipNotice";
+} from "@/components";
+import { useI18n } from "@/i18n";
+import { MembershipNotice } from "../members/membership/MembershipNotice";
 import { ChooseGym } from "./components/ChooseGym";
 import { KindChips } from "./components/KindChips";
 import { SlotFooter } from "./components/SlotFooter";

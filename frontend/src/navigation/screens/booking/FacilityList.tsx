@@ -1,19 +1,9 @@
-import type {
-  BookableType,
-  GymLocation,
-} from "@gym/contract/locations/location";
+import type { BookableType, GymLocation } from "@gym/contract/gyms/location";
 import { useNavigation } from "@react-navigation/native";
 import { Fragment } from "react";
-import { useFacilityOffersQuery } from "../../../api/bookingService";
-import {
-  Beside,
-  Button,
-  Card,
-  Row,
-  Separator,
-  Text,
-} from "../../../components";
-import { useI18n } from "../../../i18n";
+import { useFacilityOffersQuery } from "@/api/bookingService";
+import { Beside, Button, Card, Row, Separator, Text } from "@/components";
+import { useI18n } from "@/i18n";
 import { useLive } from "./useBookingFlow";
 import { kindsAt } from "./useSlotChoice";
 import { useSlotWords } from "./useSlotWords";

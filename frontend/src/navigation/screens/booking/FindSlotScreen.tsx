@@ -1,11 +1,11 @@
-import { BOOKABLE_TYPES } from "@gym/contract/locations/location";
+import { BOOKABLE_TYPES } from "@gym/contract/gyms/location";
 import {
   useNavigation,
   type StaticScreenProps,
 } from "@react-navigation/native";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
-import { useFoundSlotsQuery } from "../../../api/bookingService";
+import { useFoundSlotsQuery } from "@/api/bookingService";
 import {
   Button,
   Chip,
@@ -18,12 +18,12 @@ import {
   Stack,
   Text,
   useDayName,
-} from "../../../components";
-import { usePosition } from "../../../hooks/usePosition";
-import { useToday } from "../../../hooks/useToday";
-import { useI18n } from "../../../i18n";
-import { addDays } from "../../../utils/dates";
-import { MembershipNotice } from "../billing/MembershipNotice";
+} from "@/components";
+import { usePosition } from "@/hooks/usePosition";
+import { useToday } from "@/hooks/useToday";
+import { useI18n } from "@/i18n";
+import { addDays } from "@/utils/dates";
+import { MembershipNotice } from "../members/membership/MembershipNotice";
 import { ChooseGym } from "./components/ChooseGym";
 import { FoundSlotRow } from "./components/FoundSlotRow";
 import { KindChips } from "./components/KindChips";

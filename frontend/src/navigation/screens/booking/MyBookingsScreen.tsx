@@ -4,15 +4,15 @@ import {
   isUpcoming,
   MOST_UPCOMING,
 } from "@gym/contract/booking/limits";
-import { SECOND } from "@gym/contract/core/durations";
+import { SECOND } from "@gym/contract/platform/durations";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import {
   useBookingListInfiniteQuery,
   useHoldingsQuery,
-} from "../../../api/bookingService";
-import { refreshShownData } from "../../../api/connection";
-import { useRemindersQuery } from "../../../api/reminderService";
+} from "@/api/bookingService";
+import { refreshShownData } from "@/api/connection";
+import { useRemindersQuery } from "@/api/reminderService";
 import {
   Banner,
   Button,
@@ -21,11 +21,11 @@ import {
   PagedListScreen,
   QueryView,
   SectionHeader,
-} from "../../../components";
-import { notificationPermission } from "../../../device/notifications";
-import { usePermission } from "../../../hooks/usePermission";
-import { useServerNow } from "../../../hooks/useServerNow";
-import { useI18n } from "../../../i18n";
+} from "@/components";
+import { notificationPermission } from "@/device/notifications";
+import { usePermission } from "@/hooks/usePermission";
+import { useServerNow } from "@/hooks/useServerNow";
+import { useI18n } from "@/i18n";
 import { HistoryRow, WaitRow } from "./components/BookingRows";
 import { CancelSheet } from "./components/CancelSheet";
 import { UpcomingCard } from "./components/UpcomingCard";

@@ -1,19 +1,11 @@
-import { MINUTE } from "@gym/contract/core/durations";
+import { MINUTE } from "@gym/contract/platform/durations";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { useHoldingsQuery } from "../../../api/bookingService";
-import {
-  Button,
-  Card,
-  Chip,
-  ChipRow,
-  Row,
-  RowCard,
-  Text,
-} from "../../../components";
-import { useServerNow } from "../../../hooks/useServerNow";
-import { useI18n } from "../../../i18n";
-import { space } from "../../../theme";
+import { useHoldingsQuery } from "@/api/bookingService";
+import { Button, Card, Chip, ChipRow, Row, RowCard, Text } from "@/components";
+import { useServerNow } from "@/hooks/useServerNow";
+import { useI18n } from "@/i18n";
+import { space } from "@/theme";
 
 import { stillOn } from "./offers";
 import { useGymOrHome } from "./useGymOrHome";

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { scheduled } from "../../../../test/fakeNotifications";
-import { fakeServer } from "../../../../test/fakeServer";
-import { renderScreen, signInAs } from "../../../../test/render";
-import { refreshShownData } from "../../../api/connection";
+import { scheduled } from "@test/fakeNotifications";
+import { fakeServer } from "@test/fakeServer";
+import { renderScreen, signInAs } from "@test/render";
+import { refreshShownData } from "@/api/connection";
 import { BookingReminders } from "./BookingReminders";
 import { MyBookingsScreen } from "./MyBookingsScreen";
 import { NOTHING_HELD, offerFor } from "./offers";

@@ -7,7 +7,7 @@ import {
   type Limit,
 } from "@gym/contract/booking/limits";
 import type { Slot, SlotTime } from "@gym/contract/booking/slots";
-import type { BookableType } from "@gym/contract/locations/location";
+import type { BookableType } from "@gym/contract/gyms/location";
 
 export interface GymSlot extends SlotTime {
   locationId: string;

@@ -1,4 +1,4 @@
-import { defineScreen } from "../../defineScreen";
+import { defineScreen } from "@/navigation/defineScreen";
 import { BookingScreen } from "./BookingScreen";
 import { FindSlotScreen } from "./FindSlotScreen";
 import { MyBookingsScreen } from "./MyBookingsScreen";

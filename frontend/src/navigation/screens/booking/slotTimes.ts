@@ -1,6 +1,6 @@
 import type { SlotTime } from "@gym/contract/booking/slots";
 import { startsBetween } from "@gym/contract/booking/slotTimes";
-import { momentAt } from "../../../utils/dates";
+import { momentAt } from "@/utils/dates";
 
 export const DAY_PARTS = {
   night: { from: "00:00", to: "06:00" },

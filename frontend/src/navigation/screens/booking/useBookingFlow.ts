@@ -1,16 +1,16 @@
 import type { Booking } from "@gym/contract/booking/bookings";
 import { isUpcoming } from "@gym/contract/booking/limits";
-import { SECOND } from "@gym/contract/core/durations";
-import { grantsAccess } from "@gym/contract/membership/state";
+import { SECOND } from "@gym/contract/platform/durations";
+import { grantsAccess } from "@gym/contract/members/membership/state";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useHoldingsQuery } from "../../../api/bookingService";
-import { useMembershipQuery } from "../../../api/membershipService";
-import type { ButtonProps } from "../../../components";
-import { useOnScreen } from "../../../hooks/useOnScreen";
-import { useServerNow } from "../../../hooks/useServerNow";
-import { useI18n } from "../../../i18n";
-import { useStage } from "../../../store/session";
+import { useHoldingsQuery } from "@/api/bookingService";
+import { useMembershipQuery } from "@/api/membershipService";
+import type { ButtonProps } from "@/components";
+import { useOnScreen } from "@/hooks/useOnScreen";
+import { useServerNow } from "@/hooks/useServerNow";
+import { useI18n } from "@/i18n";
+import { useStage } from "@/store/session";
 import {
   NOTHING_HELD,
   offerFor,

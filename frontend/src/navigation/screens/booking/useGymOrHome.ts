@@ -1,7 +1,7 @@
 import { skipToken } from "@reduxjs/toolkit/query";
-import { useGymQuery } from "../../../api/locationService";
-import { useMeQuery } from "../../../api/memberService";
-import { useMemberId } from "../../../store/session";
+import { useGymQuery } from "@/api/locationService";
+import { useMeQuery } from "@/api/memberService";
+import { useMemberId } from "@/store/session";
 
 /** The gym named, or else the member's home gym. `isUnknown` once it is certain that there is neither. */
 export function useGymOrHome(locationId?: string) {

@@ -1,16 +1,10 @@
 import { hasStarted } from "@gym/contract/booking/limits";
-import {
-  BOOKABLE_TYPES,
-  type GymLocation,
-} from "@gym/contract/locations/location";
-import type { GymDetail } from "@gym/contract/locations/search";
+import { BOOKABLE_TYPES, type GymLocation } from "@gym/contract/gyms/location";
+import type { GymDetail } from "@gym/contract/door/search";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
-import {
-  useGymSlotsQuery,
-  useSlotDaysQuery,
-} from "../../../api/bookingService";
-import { dayOf } from "../../../utils/dates";
+import { useGymSlotsQuery, useSlotDaysQuery } from "@/api/bookingService";
+import { dayOf } from "@/utils/dates";
 import type { ListedSlot } from "./offers";
 import { useLive, type BookingFlow } from "./useBookingFlow";
 

@@ -1,11 +1,11 @@
 import { MOST_UPCOMING, MOST_WAITS } from "@gym/contract/booking/limits";
 import type { SlotTime } from "@gym/contract/booking/slots";
-import { MINUTE } from "@gym/contract/core/durations";
-import type { BookableType } from "@gym/contract/locations/location";
-import { useDayName } from "../../../components";
-import { useServerNow } from "../../../hooks/useServerNow";
-import { useI18n } from "../../../i18n";
-import { dayOf, daysBetween } from "../../../utils/dates";
+import { MINUTE } from "@gym/contract/platform/durations";
+import type { BookableType } from "@gym/contract/gyms/location";
+import { useDayName } from "@/components";
+import { useServerNow } from "@/hooks/useServerNow";
+import { useI18n } from "@/i18n";
+import { dayOf, daysBetween } from "@/utils/dates";
 import type { Offer } from "./offers";
 import { differsFromPhone, zoneOf } from "./slotTimes";
 

@@ -1,11 +1,11 @@
-import { MINUTE } from "@gym/contract/core/durations";
-import { usePresenceQuery } from "../../../api/entryService";
-import { Button, Card, Row, showToast, Stack, Text } from "../../../components";
-import { haptics } from "../../../device/haptics";
-import { notificationPermission } from "../../../device/notifications";
-import { useOnScreen } from "../../../hooks/useOnScreen";
-import { usePermission } from "../../../hooks/usePermission";
-import { useI18n } from "../../../i18n";
+import { MINUTE } from "@gym/contract/platform/durations";
+import { usePresenceQuery } from "@/api/entryService";
+import { Button, Card, Row, showToast, Stack, Text } from "@/components";
+import { haptics } from "@/device/haptics";
+import { notificationPermission } from "@/device/notifications";
+import { useOnScreen } from "@/hooks/useOnScreen";
+import { usePermission } from "@/hooks/usePermission";
+import { useI18n } from "@/i18n";
 import { useLengthOfStay } from "./useLengthOfStay";
 import { leave, NUDGE_AFTER, useOpenVisit } from "./useOpenVisit";
 

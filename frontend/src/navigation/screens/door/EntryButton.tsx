@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { Button } from "../../../components";
-import { useI18n } from "../../../i18n";
-import { radius, size } from "../../../theme";
+import { Button } from "@/components";
+import { useI18n } from "@/i18n";
+import { radius, size } from "@/theme";
 
 /** Home's main action. */
 export function EntryButton() {

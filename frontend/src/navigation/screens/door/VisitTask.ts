@@ -1,19 +1,19 @@
-import { SECOND } from "@gym/contract/core/durations";
+import { SECOND } from "@gym/contract/platform/durations";
 import { useEffect } from "react";
-import { useOnline } from "../../../api/connection";
+import { useOnline } from "@/api/connection";
 import {
   unsentLeave,
   useLeaveVisitMutation,
   usePresenceQuery,
-} from "../../../api/entryService";
-import { clockOffset } from "../../../api/serverClock";
-import { reportError } from "../../../device/crashReports";
+} from "@/api/entryService";
+import { clockOffset } from "@/api/serverClock";
+import { reportError } from "@/device/crashReports";
 import {
   notificationPermission,
   setNotifications,
-} from "../../../device/notifications";
-import { usePermission } from "../../../hooks/usePermission";
-import { useI18n } from "../../../i18n";
+} from "@/device/notifications";
+import { usePermission } from "@/hooks/usePermission";
+import { useI18n } from "@/i18n";
 import { NUDGE_AFTER, useOpenVisit } from "./useOpenVisit";
 
 const RESEND_EVERY = 15 * SECOND;

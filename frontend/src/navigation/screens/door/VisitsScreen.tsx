@@ -1,7 +1,7 @@
-import type { Visit } from "@gym/contract/entry/visit";
-import { useVisitsInfiniteQuery } from "../../../api/entryService";
-import { PagedListScreen, Pill, RowCard, Text } from "../../../components";
-import { useI18n } from "../../../i18n";
+import type { Visit } from "@gym/contract/door/entry/visit";
+import { useVisitsInfiniteQuery } from "@/api/entryService";
+import { PagedListScreen, Pill, RowCard, Text } from "@/components";
+import { useI18n } from "@/i18n";
 import { useLengthOfStay } from "./useLengthOfStay";
 
 function VisitRow({ visit }: { visit: Visit }) {

@@ -3,10 +3,10 @@ import * as Brightness from "expo-brightness";
 import * as KeepAwake from "expo-keep-awake";
 import { AppState, Platform } from "react-native";
 import QRCode from "react-native-qrcode-svg";
-import { scheduled } from "../../../../test/fakeNotifications";
-import { fakeServer, refusal } from "../../../../test/fakeServer";
-import { renderScreen, signInAs } from "../../../../test/render";
-import { savedEntryCode, unsentLeave } from "../../../api/entryService";
+import { scheduled } from "@test/fakeNotifications";
+import { fakeServer, refusal } from "@test/fakeServer";
+import { renderScreen, signInAs } from "@test/render";
+import { savedEntryCode, unsentLeave } from "@/api/entryService";
 import { CurrentVisitCard } from "./CurrentVisitCard";
 import { EntryQrScreen } from "./EntryQrScreen";
 import { VisitTask } from "./VisitTask";
@@ -31,7 +31,7 @@ jest.mock("expo-keep-awake", () => {
   };
 });
 
-jest.mock("../../../hooks/useReduceMotion", () => ({
+jest.mock("@/hooks/useReduceMotion", () => ({
   useReduceMotion: () => true,
 }));
 

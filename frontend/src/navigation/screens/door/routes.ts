@@ -1,4 +1,4 @@
-import { defineScreen } from "../../defineScreen";
+import { defineScreen } from "@/navigation/defineScreen";
 import { EntryQrScreen } from "./EntryQrScreen";
 import { VisitsScreen } from "./VisitsScreen";
 

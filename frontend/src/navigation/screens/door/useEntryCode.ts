@@ -1,19 +1,19 @@
-import { SECOND } from "@gym/contract/core/durations";
+import { SECOND } from "@gym/contract/platform/durations";
 import {
   CODE_REFRESH_EVERY,
   entryRoutes,
   type EntryCode,
   type Presence,
-} from "@gym/contract/entry/visit";
-import { standingErrors } from "@gym/contract/membership/state";
+} from "@gym/contract/door/entry/visit";
+import { standingErrors } from "@gym/contract/members/membership/state";
 import { useEffect, useEffectEvent, useState } from "react";
-import { callRoute } from "../../../api/callRoute";
-import { savedEntryCode } from "../../../api/entryService";
-import { toFailure, type Failure } from "../../../api/failure";
-import { membershipService } from "../../../api/membershipService";
-import { clockOffset, serverNow } from "../../../api/serverClock";
-import { useServerNow } from "../../../hooks/useServerNow";
-import { store } from "../../../store/store";
+import { callRoute } from "@/api/callRoute";
+import { savedEntryCode } from "@/api/entryService";
+import { toFailure, type Failure } from "@/api/failure";
+import { membershipService } from "@/api/membershipService";
+import { clockOffset, serverNow } from "@/api/serverClock";
+import { useServerNow } from "@/hooks/useServerNow";
+import { store } from "@/store/store";
 
 const RETRY_AFTER = 2 * SECOND;
 /** Asking for a code kills the saved one, so that is shown only when the answer is slow or fails. */

@@ -1,5 +1,5 @@
-import { HOUR, MINUTE } from "@gym/contract/core/durations";
-import { useI18n } from "../../../i18n";
+import { HOUR, MINUTE } from "@gym/contract/platform/durations";
+import { useI18n } from "@/i18n";
 
 /** Words a length in milliseconds: "25 min" or "1 h 5 min". */
 export function useLengthOfStay() {

@@ -1,8 +1,8 @@
-import { MINUTE, SECOND } from "@gym/contract/core/durations";
-import { LONGEST_VISIT, type Visit } from "@gym/contract/entry/visit";
-import { unsentLeave, usePresenceQuery } from "../../../api/entryService";
-import { serverNow } from "../../../api/serverClock";
-import { useServerNow } from "../../../hooks/useServerNow";
+import { MINUTE, SECOND } from "@gym/contract/platform/durations";
+import { LONGEST_VISIT, type Visit } from "@gym/contract/door/entry/visit";
+import { unsentLeave, usePresenceQuery } from "@/api/entryService";
+import { serverNow } from "@/api/serverClock";
+import { useServerNow } from "@/hooks/useServerNow";
 
 /** People who leave without scanning inflate the count, so after this long they are asked. */
 export const NUDGE_AFTER = 90 * MINUTE;

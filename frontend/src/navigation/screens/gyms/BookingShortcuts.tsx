@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { Card, Icon, Row, Text } from "../../../components";
-import { useI18n } from "../../../i18n";
-import { size, space } from "../../../theme";
+import { Card, Icon, Row, Text } from "@/components";
+import { useI18n } from "@/i18n";
+import { size, space } from "@/theme";
 
 export function BookingShortcuts() {
   const { t } = useI18n();

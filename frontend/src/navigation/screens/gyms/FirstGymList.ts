@@ -1,6 +1,6 @@
 import { useEffect } from "react";
-import { locationService } from "../../../api/locationService";
-import { useAppDispatch } from "../../../store/store";
+import { locationService } from "@/api/locationService";
+import { useAppDispatch } from "@/store/store";
 
 /** Fetches the list unless one is saved, so that the Gyms tab first opens with it, offline too. */
 export function FirstGymList() {

@@ -1,7 +1,7 @@
-import type { GymDetail } from "@gym/contract/locations/search";
+import type { GymDetail } from "@gym/contract/door/search";
 import type { StaticScreenProps } from "@react-navigation/native";
-import { refreshShownData } from "../../../api/connection";
-import { useGymQuery } from "../../../api/locationService";
+import { refreshShownData } from "@/api/connection";
+import { useGymQuery } from "@/api/locationService";
 import {
   Card,
   LiveCrowd,
@@ -11,11 +11,11 @@ import {
   Screen,
   SectionHeader,
   Text,
-} from "../../../components";
-import { useLiveCrowding } from "../../../hooks/useLiveCrowding";
-import { usePosition } from "../../../hooks/usePosition";
-import { useI18n } from "../../../i18n";
-import { useStage } from "../../../store/session";
+} from "@/components";
+import { useLiveCrowding } from "@/hooks/useLiveCrowding";
+import { usePosition } from "@/hooks/usePosition";
+import { useI18n } from "@/i18n";
+import { useStage } from "@/store/session";
 import { FacilityList } from "../booking/FacilityList";
 import { HomeChoice } from "./detail/HomeChoice";
 import { OpeningHours } from "./detail/OpeningHours";

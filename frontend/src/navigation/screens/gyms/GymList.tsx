@@ -1,16 +1,11 @@
-import type { GymFilters } from "@gym/contract/locations/search";
+import type { GymFilters } from "@gym/contract/door/search";
 import { useCallback, useState, type ReactNode } from "react";
 import type { ViewToken } from "react-native";
-import { refreshShownData } from "../../../api/connection";
-import {
-  ListScreen,
-  QueryView,
-  SectionHeader,
-  Spinner,
-} from "../../../components";
-import { useLiveCrowding } from "../../../hooks/useLiveCrowding";
-import { useI18n } from "../../../i18n";
-import { useStage } from "../../../store/session";
+import { refreshShownData } from "@/api/connection";
+import { ListScreen, QueryView, SectionHeader, Spinner } from "@/components";
+import { useLiveCrowding } from "@/hooks/useLiveCrowding";
+import { useI18n } from "@/i18n";
+import { useStage } from "@/store/session";
 import { BookingShortcuts } from "./BookingShortcuts";
 import { GymRow } from "./GymRow";
 import { PositionPrompt } from "./PositionPrompt";

@@ -1,9 +1,9 @@
-import type { Occupancy } from "@gym/contract/crowding/occupancy";
-import type { GymSummary } from "@gym/contract/locations/search";
+import type { Occupancy } from "@gym/contract/door/crowding/occupancy";
+import type { GymSummary } from "@gym/contract/door/search";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { Beside, Card, LiveCrowd, Row, Text } from "../../../components";
-import { useI18n } from "../../../i18n";
+import { Beside, Card, LiveCrowd, Row, Text } from "@/components";
+import { useI18n } from "@/i18n";
 import { distanceText, openStateText } from "./gymWording";
 
 /** Pushes, so that Back from one gym returns to the gym that suggested it. */

@@ -1,19 +1,10 @@
-import {
-  BOOKABLE_TYPES,
-  type BookableType,
-} from "@gym/contract/locations/location";
+import { BOOKABLE_TYPES, type BookableType } from "@gym/contract/gyms/location";
 import { StyleSheet, View } from "react-native";
 import { useState } from "react";
-import {
-  Chip,
-  ChipRow,
-  EmptyBox,
-  SearchField,
-  Segmented,
-} from "../../../components";
-import { useDebounced } from "../../../hooks/useDebounced";
-import { useI18n } from "../../../i18n";
-import { size } from "../../../theme";
+import { Chip, ChipRow, EmptyBox, SearchField, Segmented } from "@/components";
+import { useDebounced } from "@/hooks/useDebounced";
+import { useI18n } from "@/i18n";
+import { size } from "@/theme";
 import { GymList } from "./GymList";
 import { GymMapView } from "./map/GymMapView";
 import { isFiltered } from "./useGymResults";

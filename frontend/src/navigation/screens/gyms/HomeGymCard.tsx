@@ -1,4 +1,4 @@
-import type { GymDetail } from "@gym/contract/locations/search";
+import type { GymDetail } from "@gym/contract/door/search";
 import {
   Card,
   Chevron,
@@ -7,9 +7,9 @@ import {
   Row,
   Stack,
   Text,
-} from "../../../components";
-import { useLiveCrowding } from "../../../hooks/useLiveCrowding";
-import { useI18n } from "../../../i18n";
+} from "@/components";
+import { useLiveCrowding } from "@/hooks/useLiveCrowding";
+import { useI18n } from "@/i18n";
 import { useOpenGym } from "./GymRow";
 import { openStateText } from "./gymWording";
 import { useHomeGym } from "./useHomeGym";

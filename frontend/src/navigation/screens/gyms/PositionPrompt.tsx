@@ -1,8 +1,8 @@
-import { Banner, IconButton } from "../../../components";
-import { openSystemSettings } from "../../../device/systemSettings";
-import { usePosition } from "../../../hooks/usePosition";
-import { useI18n } from "../../../i18n";
-import { savedValue } from "../../../store/savedValue";
+import { Banner, IconButton } from "@/components";
+import { openSystemSettings } from "@/device/systemSettings";
+import { usePosition } from "@/hooks/usePosition";
+import { useI18n } from "@/i18n";
+import { savedValue } from "@/store/savedValue";
 
 const dismissed = savedValue({
   key: "position-hint-dismissed",

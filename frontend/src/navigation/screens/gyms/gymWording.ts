@@ -1,8 +1,8 @@
-import { DAY } from "@gym/contract/core/durations";
-import { spansOf, type DayHours } from "@gym/contract/locations/openHours";
-import type { GymStatus } from "@gym/contract/locations/search";
-import type { useI18n } from "../../../i18n";
-import { dayOf, daysBetween, weekdayOf } from "../../../utils/dates";
+import { DAY } from "@gym/contract/platform/durations";
+import { spansOf, type DayHours } from "@gym/contract/gyms/openHours";
+import type { GymStatus } from "@gym/contract/door/search";
+import type { useI18n } from "@/i18n";
+import { dayOf, daysBetween, weekdayOf } from "@/utils/dates";
 
 type Words = Pick<ReturnType<typeof useI18n>, "t" | "format">;
 

@@ -1,15 +1,10 @@
-import { HOUR, MINUTE } from "@gym/contract/core/durations";
+import { HOUR, MINUTE } from "@gym/contract/platform/durations";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { permission, scheduled } from "../../../../test/fakeNotifications";
-import { renderScreen } from "../../../../test/render";
-import {
-  cornersOf,
-  framing,
-  toPoint,
-  toPosition,
-} from "../../../device/map/camera";
-import { formatsFor } from "../../../i18n/formats";
-import { translate } from "../../../i18n/translate";
+import { permission, scheduled } from "@test/fakeNotifications";
+import { renderScreen } from "@test/render";
+import { cornersOf, framing, toPoint, toPosition } from "@/device/map/camera";
+import { formatsFor } from "@/i18n/formats";
+import { translate } from "@/i18n/translate";
 import { chartColumns, levelRuns } from "./detail/chartColumns";
 import { QuietestHours } from "./detail/QuietestHours";
 import { dayHoursText, distanceText, openStateText } from "./gymWording";

@@ -1,10 +1,7 @@
-import type { GymFilters, GymSummary } from "@gym/contract/locations/search";
-import { itemsOf } from "../../../api/defineService";
-import {
-  locationService,
-  useGymsInfiniteQuery,
-} from "../../../api/locationService";
-import { usePosition } from "../../../hooks/usePosition";
+import type { GymFilters, GymSummary } from "@gym/contract/door/search";
+import { itemsOf } from "@/api/defineService";
+import { locationService, useGymsInfiniteQuery } from "@/api/locationService";
+import { usePosition } from "@/hooks/usePosition";
 import { useHomeGym } from "./useHomeGym";
 
 export const isFiltered = ({ q, facility, openNow }: GymFilters) =>

@@ -1,7 +1,7 @@
 import { skipToken } from "@reduxjs/toolkit/query";
-import { useGymQuery } from "../../../api/locationService";
-import { useMeQuery } from "../../../api/memberService";
-import { useStage } from "../../../store/session";
+import { useGymQuery } from "@/api/locationService";
+import { useMeQuery } from "@/api/memberService";
+import { useStage } from "@/store/session";
 
 export function useHomeGymId(): string | undefined {
   const { currentData: me } = useMeQuery(undefined, {

@@ -1,7 +1,7 @@
-import { SECOND } from "@gym/contract/core/durations";
-import type { GymStatus } from "@gym/contract/locations/search";
+import { SECOND } from "@gym/contract/platform/durations";
+import type { GymStatus } from "@gym/contract/door/search";
 import { useEffect } from "react";
-import { useServerNow } from "../../../hooks/useServerNow";
+import { useServerNow } from "@/hooks/useServerNow";
 
 /** The time to show open states at. Calls `refetch` once any of the gyms has opened or closed. */
 export function useOpenStateClock(

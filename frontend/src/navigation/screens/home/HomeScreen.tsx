@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import { refreshShownData } from "../../../api/connection";
-import { BrandMark, Row, Screen, Text } from "../../../components";
-import { useToday } from "../../../hooks/useToday";
-import { useI18n } from "../../../i18n";
-import { home } from "../../../i18n/strings/home";
-import { size, space } from "../../../theme";
-import { daysBetween } from "../../../utils/dates";
+import { refreshShownData } from "@/api/connection";
+import { BrandMark, Row, Screen, Text } from "@/components";
+import { useToday } from "@/hooks/useToday";
+import { useI18n } from "@/i18n";
+import { home } from "@/i18n/strings/home";
+import { size, space } from "@/theme";
+import { daysBetween } from "@/utils/dates";
 import { HOME_BUTTONS, HOME_CARDS } from "./homeParts";
 
 const LINES = Object.keys(home.en.lines) as (keyof typeof home.en.lines)[];

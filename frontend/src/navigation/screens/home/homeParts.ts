@@ -1,15 +1,15 @@
 import type { ComponentType } from "react";
-import { AccountButton } from "../account/AccountButton";
-import { VerifyEmailCard } from "../account/VerifyEmailCard";
+import { AccountButton } from "../members/account/AccountButton";
+import { VerifyEmailCard } from "../members/account/VerifyEmailCard";
 import { NextBookingCard } from "../booking/NextBookingCard";
-import { CurrentVisitCard } from "../entry/CurrentVisitCard";
-import { EntryButton } from "../entry/EntryButton";
-import { MembershipAlert } from "../billing/MembershipNotice";
+import { CurrentVisitCard } from "../door/CurrentVisitCard";
+import { EntryButton } from "../door/EntryButton";
+import { MembershipAlert } from "../members/membership/MembershipNotice";
 import { HomeGymCard } from "../gyms/HomeGymCard";
-import { StepsAndWeight } from "../body/BodyTiles";
-import { InboxButton } from "../inbox/InboxButton";
-import { DailyChallengeCard } from "../rewards/DailyChallengeCard";
-import { UnfinishedWorkouts } from "../training/components/UnfinishedWorkouts";
+import { StepsAndWeight } from "../habits/body/BodyTiles";
+import { InboxButton } from "../members/inbox/InboxButton";
+import { DailyChallengeCard } from "../habits/rewards/DailyChallengeCard";
+import { UnfinishedWorkouts } from "../habits/workouts/components/UnfinishedWorkouts";
 
 /** Home's round buttons, left to right. */
 export const HOME_BUTTONS: Record<string, ComponentType> = {

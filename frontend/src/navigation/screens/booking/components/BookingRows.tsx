@@ -1,16 +1,9 @@
 import type { Booking, Wait } from "@gym/contract/booking/bookings";
-import { MINUTE } from "@gym/contract/core/durations";
+import { MINUTE } from "@gym/contract/platform/durations";
 import { useNavigation } from "@react-navigation/native";
-import { useStopWaitingMutation } from "../../../../api/bookingService";
-import {
-  Button,
-  Pill,
-  RetryBanner,
-  Row,
-  RowCard,
-  Text,
-} from "../../../../components";
-import { useI18n } from "../../../../i18n";
+import { useStopWaitingMutation } from "@/api/bookingService";
+import { Button, Pill, RetryBanner, Row, RowCard, Text } from "@/components";
+import { useI18n } from "@/i18n";
 import { useSlotWords } from "../useSlotWords";
 
 export function WaitRow({ wait }: { wait: Wait }) {

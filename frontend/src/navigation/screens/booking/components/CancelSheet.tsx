@@ -1,7 +1,7 @@
 import type { Booking } from "@gym/contract/booking/bookings";
-import { useCancelBookingMutation } from "../../../../api/bookingService";
-import { ConfirmSheet, showToast } from "../../../../components";
-import { useI18n } from "../../../../i18n";
+import { useCancelBookingMutation } from "@/api/bookingService";
+import { ConfirmSheet, showToast } from "@/components";
+import { useI18n } from "@/i18n";
 import { SlotSummary } from "./SlotSummary";
 
 interface CancelSheetProps {

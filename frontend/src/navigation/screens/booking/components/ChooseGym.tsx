@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { EmptyBox } from "../../../../components";
-import { useI18n } from "../../../../i18n";
-import { useStage } from "../../../../store/session";
+import { EmptyBox } from "@/components";
+import { useI18n } from "@/i18n";
+import { useStage } from "@/store/session";
 
 export function ChooseGym({ message }: { message: string }) {
   const { t } = useI18n();

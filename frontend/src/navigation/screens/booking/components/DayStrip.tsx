@@ -1,11 +1,11 @@
 import type { SlotDay } from "@gym/contract/booking/slots";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet, type ScrollView } from "react-native";
-import { ChipRow } from "../../../../components";
-import { useReduceMotion } from "../../../../hooks/useReduceMotion";
-import { useI18n } from "../../../../i18n";
-import { size, space } from "../../../../theme";
-import { weekdayOf } from "../../../../utils/dates";
+import { ChipRow } from "@/components";
+import { useReduceMotion } from "@/hooks/useReduceMotion";
+import { useI18n } from "@/i18n";
+import { size, space } from "@/theme";
+import { weekdayOf } from "@/utils/dates";
 import type { SlotChoice } from "../useSlotChoice";
 import { Tile } from "./Tile";
 

@@ -1,7 +1,7 @@
 import type { FoundSlot } from "@gym/contract/booking/slots";
-import { Button, RowCard, Text } from "../../../../components";
-import { useI18n } from "../../../../i18n";
-import { useLargeText } from "../../../../theme";
+import { Button, RowCard, Text } from "@/components";
+import { useI18n } from "@/i18n";
+import { useLargeText } from "@/theme";
 import type { BookingFlow } from "../useBookingFlow";
 import { useSlotWords } from "../useSlotWords";
 

@@ -1,6 +1,6 @@
-import type { BookableType } from "@gym/contract/locations/location";
-import { Chip, Row } from "../../../../components";
-import { useI18n } from "../../../../i18n";
+import type { BookableType } from "@gym/contract/gyms/location";
+import { Chip, Row } from "@/components";
+import { useI18n } from "@/i18n";
 
 interface KindChipsProps {
   kinds: readonly BookableType[];

@@ -1,7 +1,7 @@
 import { nearestSlots } from "@gym/contract/booking/slotTimes";
-import { useGymSlotsQuery } from "../../../../api/bookingService";
-import { Button, QueryView, RowCard, Text } from "../../../../components";
-import { useI18n } from "../../../../i18n";
+import { useGymSlotsQuery } from "@/api/bookingService";
+import { Button, QueryView, RowCard, Text } from "@/components";
+import { useI18n } from "@/i18n";
 import type { ListedSlot } from "../offers";
 import type { BookingFlow, Intent } from "../useBookingFlow";
 import { useSlotWords } from "../useSlotWords";

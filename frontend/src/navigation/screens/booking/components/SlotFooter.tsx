@@ -1,4 +1,4 @@
-import { Button, Row, Stack, Text } from "../../../../components";
+import { Button, Row, Stack, Text } from "@/components";
 import type { ListedSlot } from "../offers";
 import type { BookingFlow } from "../useBookingFlow";
 import { useSlotWords } from "../useSlotWords";

@@ -1,8 +1,8 @@
 import { Fragment, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button, Text } from "../../../../components";
-import { useI18n } from "../../../../i18n";
-import { sharedStyle, space, useLargeText } from "../../../../theme";
+import { Button, Text } from "@/components";
+import { useI18n } from "@/i18n";
+import { sharedStyle, space, useLargeText } from "@/theme";
 import type { ListedSlot, Offer } from "../offers";
 import { groupByDayPart } from "../slotTimes";
 import type { SlotChoice } from "../useSlotChoice";

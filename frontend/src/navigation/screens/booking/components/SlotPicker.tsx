@@ -1,6 +1,6 @@
 import { useDeferredValue } from "react";
-import { DateRow, EmptyBox, QueryView, Text } from "../../../../components";
-import { useI18n } from "../../../../i18n";
+import { DateRow, EmptyBox, QueryView, Text } from "@/components";
+import { useI18n } from "@/i18n";
 import type { BookingFlow } from "../useBookingFlow";
 import type { SlotChoice, useSlotChoice } from "../useSlotChoice";
 import { useSlotWords } from "../useSlotWords";

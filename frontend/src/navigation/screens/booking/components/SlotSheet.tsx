@@ -3,14 +3,14 @@ import {
   leavesNotice,
   USUAL_NOTICE_MINUTES,
 } from "@gym/contract/booking/limits";
-import { MINUTE } from "@gym/contract/core/durations";
+import { MINUTE } from "@gym/contract/platform/durations";
 import { useState } from "react";
 import {
   useBookSlotMutation,
   useMoveBookingMutation,
   useWaitForSlotMutation,
-} from "../../../../api/bookingService";
-import { toFailure, type Failure } from "../../../../api/failure";
+} from "@/api/bookingService";
+import { toFailure, type Failure } from "@/api/failure";
 import {
   BottomSheet,
   Button,
@@ -18,9 +18,9 @@ import {
   Segmented,
   showToast,
   Text,
-} from "../../../../components";
-import { haptics } from "../../../../device/haptics";
-import { useI18n } from "../../../../i18n";
+} from "@/components";
+import { haptics } from "@/device/haptics";
+import { useI18n } from "@/i18n";
 import type { BookingFlow, Intent } from "../useBookingFlow";
 import { useSlotWords } from "../useSlotWords";
 import { LostRace } from "./LostRace";

@@ -1,4 +1,4 @@
-import { Stack, Text } from "../../../../components";
+import { Stack, Text } from "@/components";
 import type { GymSlot } from "../offers";
 import { useSlotWords } from "../useSlotWords";
 

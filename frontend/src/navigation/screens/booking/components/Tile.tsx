@@ -1,16 +1,8 @@
 import { memo } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { pressedState, Tappable, Text } from "../../../../components";
-import { haptics } from "../../../../device/haptics";
-import {
-  edgeOf,
-  fillOf,
-  radius,
-  size,
-  space,
-  stroke,
-  useTheme,
-} from "../../../../theme";
+import { pressedState, Tappable, Text } from "@/components";
+import { haptics } from "@/device/haptics";
+import { edgeOf, fillOf, radius, size, space, stroke, useTheme } from "@/theme";
 import type { SlotChoice } from "../useSlotChoice";
 
 const LOOKS = {

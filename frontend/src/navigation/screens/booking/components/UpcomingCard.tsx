@@ -1,7 +1,7 @@
 import type { Booking } from "@gym/contract/booking/bookings";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { fetchCalendarFile } from "../../../../api/bookingService";
+import { fetchCalendarFile } from "@/api/bookingService";
 import {
   Button,
   FeatureCard,
@@ -11,9 +11,9 @@ import {
   RetryBanner,
   Row,
   Text,
-} from "../../../../components";
-import { saveFile } from "../../../../device/saveFile";
-import { useI18n } from "../../../../i18n";
+} from "@/components";
+import { saveFile } from "@/device/saveFile";
+import { useI18n } from "@/i18n";
 import { useSlotWords } from "../useSlotWords";
 
 interface UpcomingCardProps {

@@ -1,5 +1,8 @@
-import { SECOND } from "@gym/contract/core/durations";
-import { CODE_REFRESH_EVERY, type EntryCode } from "@gym/contract/entry/visit";
+import { SECOND } from "@gym/contract/platform/durations";
+import {
+  CODE_REFRESH_EVERY,
+  type EntryCode,
+} from "@gym/contract/door/entry/visit";
 import { memo } from "react";
 import {
   ActivityIndicator,
@@ -8,15 +11,9 @@ import {
   View,
 } from "react-native";
 import QRCode from "react-native-qrcode-svg";
-import {
-  IconButton,
-  ProgressBar,
-  Row,
-  Stack,
-  Text,
-} from "../../../../components";
-import { useI18n } from "../../../../i18n";
-import { radius, shadow, size, space, stroke, themes } from "../../../../theme";
+import { IconButton, ProgressBar, Row, Stack, Text } from "@/components";
+import { useI18n } from "@/i18n";
+import { radius, shadow, size, space, stroke, themes } from "@/theme";
 import { refreshTime } from "../useEntryCode";
 
 // Readers want black on white, whatever the theme.

@@ -1,10 +1,10 @@
-import type { Presence, Visit } from "@gym/contract/entry/visit";
+import type { Presence, Visit } from "@gym/contract/door/entry/visit";
 import { useEffect } from "react";
-import { Icon, Row, Stack, Text } from "../../../../components";
-import { useAnnouncement } from "../../../../components/InlineError";
-import { haptics } from "../../../../device/haptics";
-import { useI18n } from "../../../../i18n";
-import { size } from "../../../../theme";
+import { Icon, Row, Stack, Text } from "@/components";
+import { useAnnouncement } from "@/components/InlineError";
+import { haptics } from "@/device/haptics";
+import { useI18n } from "@/i18n";
+import { size } from "@/theme";
 
 interface EntryHeadingProps {
   /** A scan made while this screen was open. */

@@ -1,8 +1,8 @@
 import { Linking } from "react-native";
-import { useConfigQuery } from "../../../../api/configService";
-import { Button } from "../../../../components";
-import { reportError } from "../../../../device/crashReports";
-import { useI18n } from "../../../../i18n";
+import { useConfigQuery } from "@/api/configService";
+import { Button } from "@/components";
+import { reportError } from "@/device/crashReports";
+import { useI18n } from "@/i18n";
 
 /** From the saved settings, so it is there with no connection. */
 export function HelpLine() {

@@ -1,16 +1,15 @@
-import { CROWD_LEVELS, LEVEL_STARTS } from "@gym/contract/crowding/occupancy";
-import { FILL_STEPS, type CrowdPoint } from "@gym/contract/crowding/outlook";
-import { StyleSheet, View, type ViewStyle } from "react-native";
-import { CROWD_TONES, Row, Stack, Text } from "../../../../components";
-import { useI18n } from "../../../../i18n";
 import {
-  radius,
-  size,
-  space,
-  stroke,
-  useTheme,
-  type Theme,
-} from "../../../../theme";
+  CROWD_LEVELS,
+  LEVEL_STARTS,
+} from "@gym/contract/door/crowding/occupancy";
+import {
+  FILL_STEPS,
+  type CrowdPoint,
+} from "@gym/contract/door/crowding/outlook";
+import { StyleSheet, View, type ViewStyle } from "react-native";
+import { CROWD_TONES, Row, Stack, Text } from "@/components";
+import { useI18n } from "@/i18n";
+import { radius, size, space, stroke, useTheme, type Theme } from "@/theme";
 import { levelRuns, type ChartColumn, type LevelRun } from "./chartColumns";
 
 const PLOT_HEIGHT = size.chart - size.target;

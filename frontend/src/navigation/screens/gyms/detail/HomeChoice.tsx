@@ -1,8 +1,8 @@
-import type { GymDetail } from "@gym/contract/locations/search";
-import { useChangeMeMutation } from "../../../../api/memberService";
-import { Button, RetryBanner, showToast } from "../../../../components";
-import { haptics } from "../../../../device/haptics";
-import { useI18n } from "../../../../i18n";
+import type { GymDetail } from "@gym/contract/door/search";
+import { useChangeMeMutation } from "@/api/memberService";
+import { Button, RetryBanner, showToast } from "@/components";
+import { haptics } from "@/device/haptics";
+import { useI18n } from "@/i18n";
 
 export function HomeChoice({ gym }: { gym: GymDetail }) {
   const { t } = useI18n();

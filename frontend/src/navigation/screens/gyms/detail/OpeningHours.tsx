@@ -1,16 +1,9 @@
-import { WEEKDAYS } from "@gym/contract/locations/openHours";
-import type { GymDetail } from "@gym/contract/locations/search";
+import { WEEKDAYS } from "@gym/contract/gyms/openHours";
+import type { GymDetail } from "@gym/contract/door/search";
 import { useState } from "react";
-import {
-  Button,
-  Card,
-  Pill,
-  Row,
-  SectionHeader,
-  Text,
-} from "../../../../components";
-import { useI18n } from "../../../../i18n";
-import { dayOf, momentAt } from "../../../../utils/dates";
+import { Button, Card, Pill, Row, SectionHeader, Text } from "@/components";
+import { useI18n } from "@/i18n";
+import { dayOf, momentAt } from "@/utils/dates";
 import { dayHoursText } from "../gymWording";
 import { weekdayKeyOf } from "./chartColumns";
 

@@ -1,9 +1,9 @@
-import { MINUTE } from "@gym/contract/core/durations";
-import type { GymDetail } from "@gym/contract/locations/search";
-import { useQuieterGymQuery } from "../../../../api/locationService";
-import { useLiveCrowding } from "../../../../hooks/useLiveCrowding";
-import { useOnScreen } from "../../../../hooks/useOnScreen";
-import { useI18n } from "../../../../i18n";
+import { MINUTE } from "@gym/contract/platform/durations";
+import type { GymDetail } from "@gym/contract/door/search";
+import { useQuieterGymQuery } from "@/api/locationService";
+import { useLiveCrowding } from "@/hooks/useLiveCrowding";
+import { useOnScreen } from "@/hooks/useOnScreen";
+import { useI18n } from "@/i18n";
 import { GymRow } from "../GymRow";
 
 /** Its distance is from the gym on show, not from the phone. */

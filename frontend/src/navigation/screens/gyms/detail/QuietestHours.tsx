@@ -1,6 +1,6 @@
-import { HOUR } from "@gym/contract/core/durations";
-import type { CrowdHour } from "@gym/contract/crowding/outlook";
-import type { GymDetail } from "@gym/contract/locations/search";
+import { HOUR } from "@gym/contract/platform/durations";
+import type { CrowdHour } from "@gym/contract/door/crowding/outlook";
+import type { GymDetail } from "@gym/contract/door/search";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import {
@@ -12,14 +12,14 @@ import {
   showToast,
   useDayName,
   ValueRow,
-} from "../../../../components";
-import { reportError } from "../../../../device/crashReports";
-import { haptics } from "../../../../device/haptics";
-import { notificationPermission } from "../../../../device/notifications";
-import { usePermission } from "../../../../hooks/usePermission";
-import { useI18n } from "../../../../i18n";
-import { dayOf } from "../../../../utils/dates";
-import { PermissionHint } from "../../reminders/PermissionHint";
+} from "@/components";
+import { reportError } from "@/device/crashReports";
+import { haptics } from "@/device/haptics";
+import { notificationPermission } from "@/device/notifications";
+import { usePermission } from "@/hooks/usePermission";
+import { useI18n } from "@/i18n";
+import { dayOf } from "@/utils/dates";
+import { PermissionHint } from "@/navigation/screens/habits/reminders/PermissionHint";
 import { useQuietReminder } from "./useQuietReminder";
 
 interface QuietestHoursProps {

@@ -1,8 +1,8 @@
-import { HOUR } from "@gym/contract/core/durations";
-import type { CrowdOutlook } from "@gym/contract/crowding/outlook";
-import type { GymDetail } from "@gym/contract/locations/search";
+import { HOUR } from "@gym/contract/platform/durations";
+import type { CrowdOutlook } from "@gym/contract/door/crowding/outlook";
+import type { GymDetail } from "@gym/contract/door/search";
 import { useEffect, useState } from "react";
-import { useCrowdOutlookQuery } from "../../../../api/locationService";
+import { useCrowdOutlookQuery } from "@/api/locationService";
 import {
   Card,
   Chip,
@@ -10,9 +10,9 @@ import {
   EmptyBox,
   QueryView,
   SectionHeader,
-} from "../../../../components";
-import { useI18n } from "../../../../i18n";
-import { addDays, dayOf, momentAt, weekdayOf } from "../../../../utils/dates";
+} from "@/components";
+import { useI18n } from "@/i18n";
+import { addDays, dayOf, momentAt, weekdayOf } from "@/utils/dates";
 import { chartColumns } from "./chartColumns";
 import { CrowdChart } from "./CrowdChart";
 import { QuietestHours } from "./QuietestHours";

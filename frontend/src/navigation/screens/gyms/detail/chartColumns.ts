@@ -1,8 +1,11 @@
-import { HOUR } from "@gym/contract/core/durations";
-import type { CrowdLevel } from "@gym/contract/crowding/occupancy";
-import type { CrowdOutlook, CrowdPoint } from "@gym/contract/crowding/outlook";
-import { WEEKDAYS, type Weekday } from "@gym/contract/locations/openHours";
-import { weekdayOf } from "../../../../utils/dates";
+import { HOUR } from "@gym/contract/platform/durations";
+import type { CrowdLevel } from "@gym/contract/door/crowding/occupancy";
+import type {
+  CrowdOutlook,
+  CrowdPoint,
+} from "@gym/contract/door/crowding/outlook";
+import { WEEKDAYS, type Weekday } from "@gym/contract/gyms/openHours";
+import { weekdayOf } from "@/utils/dates";
 
 export interface ChartColumn {
   hour: number;

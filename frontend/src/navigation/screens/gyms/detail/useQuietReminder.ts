@@ -1,10 +1,10 @@
-import { MINUTE } from "@gym/contract/core/durations";
-import type { CrowdHour } from "@gym/contract/crowding/outlook";
-import type { GymDetail } from "@gym/contract/locations/search";
-import { serverNow } from "../../../../api/serverClock";
-import { setNotifications } from "../../../../device/notifications";
-import { useI18n } from "../../../../i18n";
-import { savedValue } from "../../../../store/savedValue";
+import { MINUTE } from "@gym/contract/platform/durations";
+import type { CrowdHour } from "@gym/contract/door/crowding/outlook";
+import type { GymDetail } from "@gym/contract/door/search";
+import { serverNow } from "@/api/serverClock";
+import { setNotifications } from "@/device/notifications";
+import { useI18n } from "@/i18n";
+import { savedValue } from "@/store/savedValue";
 
 const GROUP = "quiet-hour";
 /** Time to get there. */

@@ -1,7 +1,7 @@
-import { useGymQuery } from "../../../../api/locationService";
-import { QueryView } from "../../../../components";
-import { useLiveCrowding } from "../../../../hooks/useLiveCrowding";
-import { usePosition } from "../../../../hooks/usePosition";
+import { useGymQuery } from "@/api/locationService";
+import { QueryView } from "@/components";
+import { useLiveCrowding } from "@/hooks/useLiveCrowding";
+import { usePosition } from "@/hooks/usePosition";
 import { distanceTo } from "../distanceTo";
 import { GymRow } from "../GymRow";
 import { useOpenStateClock } from "../useOpenStateClock";

@@ -1,4 +1,4 @@
-import type { GymPin } from "@gym/contract/locations/search";
+import type { GymPin } from "@gym/contract/door/search";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import {
@@ -7,29 +7,23 @@ import {
   IconButton,
   RowCard,
   Stack,
-} from "../../../../components";
-import { haptics } from "../../../../device/haptics";
+} from "@/components";
+import { haptics } from "@/device/haptics";
 import {
   framing,
   toPoint,
   zoomed,
   type Camera,
   type Size,
-} from "../../../../device/map/camera";
-import { MapSurface } from "../../../../device/map/MapSurface";
-import type { MapMarker } from "../../../../device/map/surface";
-import type { Position } from "../../../../device/position";
-import { useDebounced } from "../../../../hooks/useDebounced";
-import { useLiveCrowding } from "../../../../hooks/useLiveCrowding";
-import { usePosition } from "../../../../hooks/usePosition";
-import { useI18n } from "../../../../i18n";
-import {
-  radius,
-  size as sizes,
-  space,
-  stroke,
-  useTheme,
-} from "../../../../theme";
+} from "@/device/map/camera";
+import { MapSurface } from "@/device/map/MapSurface";
+import type { MapMarker } from "@/device/map/surface";
+import type { Position } from "@/device/position";
+import { useDebounced } from "@/hooks/useDebounced";
+import { useLiveCrowding } from "@/hooks/useLiveCrowding";
+import { usePosition } from "@/hooks/usePosition";
+import { useI18n } from "@/i18n";
+import { radius, size as sizes, space, stroke, useTheme } from "@/theme";
 import { distanceTo } from "../distanceTo";
 import { ChosenGym } from "./ChosenGym";
 import { GymClusters, type Cluster } from "./clusters";

@@ -1,7 +1,7 @@
-import { MINUTE } from "@gym/contract/core/durations";
-import { useGymPinsQuery } from "../../../../api/locationService";
-import { QueryView, Screen } from "../../../../components";
-import { useOnScreen } from "../../../../hooks/useOnScreen";
+import { MINUTE } from "@gym/contract/platform/durations";
+import { useGymPinsQuery } from "@/api/locationService";
+import { QueryView, Screen } from "@/components";
+import { useOnScreen } from "@/hooks/useOnScreen";
 import type { GymViewProps } from "../GymList";
 import { GymMap } from "./GymMap";
 

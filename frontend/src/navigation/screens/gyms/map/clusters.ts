@@ -1,4 +1,4 @@
-import type { GymPin } from "@gym/contract/locations/search";
+import type { GymPin } from "@gym/contract/door/search";
 import Supercluster from "supercluster";
 import {
   CLOSEST_ZOOM,
@@ -7,8 +7,8 @@ import {
   toPosition,
   type Camera,
   type Size,
-} from "../../../../device/map/camera";
-import type { Position } from "../../../../device/position";
+} from "@/device/map/camera";
+import type { Position } from "@/device/position";
 
 /** In points at a whole zoom, and up to twice that between two: about a pin's width. */
 const CLUSTER_RADIUS = 60;

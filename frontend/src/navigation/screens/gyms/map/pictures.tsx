@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { Text } from "../../../../components";
+import { Text } from "@/components";
 import {
   radius,
   shadow,
@@ -8,7 +8,7 @@ import {
   stroke,
   useTheme,
   type ColorName,
-} from "../../../../theme";
+} from "@/theme";
 
 /** Pins would bury the map at the largest text sizes; the list says the same. */
 const MOST_TEXT_GROWTH = 1.3;

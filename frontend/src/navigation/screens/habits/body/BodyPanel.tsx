@@ -1,14 +1,9 @@
-import type { BodyMetric } from "@gym/contract/body/bodyMetric";
+import type { BodyMetric } from "@gym/contract/habits/body/bodyMetric";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import {
-  Button,
-  OnceWanted,
-  SettingsGroup,
-  ValueRow,
-} from "../../../components";
-import { useToday } from "../../../hooks/useToday";
-import { useI18n } from "../../../i18n";
+import { Button, OnceWanted, SettingsGroup, ValueRow } from "@/components";
+import { useToday } from "@/hooks/useToday";
+import { useI18n } from "@/i18n";
 import { BodyTiles } from "./BodyTiles";
 import { pairedDevices } from "./pairedDevices";
 import { ReadingSheet } from "./ReadingSheet";

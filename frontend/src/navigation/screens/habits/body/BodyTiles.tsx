@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { Row, StatTile } from "../../../components";
-import { useToday } from "../../../hooks/useToday";
-import { useI18n } from "../../../i18n";
-import { size, useFontScale } from "../../../theme";
+import { Row, StatTile } from "@/components";
+import { useToday } from "@/hooks/useToday";
+import { useI18n } from "@/i18n";
+import { size, useFontScale } from "@/theme";
 import { DECIMALS, MEASURES, rangeOf, type Measure } from "./trend";
 import { useLatestReadings, useStepDays } from "./useBodyLogs";
 

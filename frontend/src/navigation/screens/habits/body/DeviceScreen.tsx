@@ -7,11 +7,11 @@ import {
   SettingsGroup,
   Spinner,
   ValueRow,
-} from "../../../components";
-import type { DeviceKind } from "../../../device/bluetooth/readings";
-import type { NearbyDevice } from "../../../device/bluetooth/transport";
-import { openSystemSettings } from "../../../device/systemSettings";
-import { useI18n } from "../../../i18n";
+} from "@/components";
+import type { DeviceKind } from "@/device/bluetooth/readings";
+import type { NearbyDevice } from "@/device/bluetooth/transport";
+import { openSystemSettings } from "@/device/systemSettings";
+import { useI18n } from "@/i18n";
 import { pairedDevices } from "./pairedDevices";
 import { useDevice } from "./useDevice";
 

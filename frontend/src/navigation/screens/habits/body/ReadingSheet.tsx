@@ -3,17 +3,17 @@ import {
   DUPLICATE_WITHIN,
   weightKg,
   type BodyMetric,
-} from "@gym/contract/body/bodyMetric";
+} from "@gym/contract/habits/body/bodyMetric";
 import {
   optionalTypedNumber,
   typedNumber,
-} from "@gym/contract/memberLogs/typedNumber";
+} from "@gym/contract/habits/logs/typedNumber";
 import { randomUUID } from "expo-crypto";
 import moment from "moment";
 import { useState } from "react";
 import { z } from "zod";
-import { readingLog } from "../../../api/bodyService";
-import { serverNow } from "../../../api/serverClock";
+import { readingLog } from "@/api/bodyService";
+import { serverNow } from "@/api/serverClock";
 import {
   BottomSheet,
   Button,
@@ -21,13 +21,13 @@ import {
   FormTextField,
   showToast,
   Text,
-} from "../../../components";
-import { haptics } from "../../../device/haptics";
-import { useSchemaForm } from "../../../hooks/useSchemaForm";
-import { useI18n } from "../../../i18n";
-import { describeReading } from "../../../i18n/describeBody";
-import { dayOf, daysBetween } from "../../../utils/dates";
-import { pastDay } from "../log/pastDay";
+} from "@/components";
+import { haptics } from "@/device/haptics";
+import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useI18n } from "@/i18n";
+import { describeReading } from "@/i18n/describeBody";
+import { dayOf, daysBetween } from "@/utils/dates";
+import { pastDay } from "../logs/pastDay";
 import { useLatestReadings } from "./useBodyLogs";
 
 const formSchema = z.object({

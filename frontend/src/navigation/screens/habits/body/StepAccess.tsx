@@ -1,7 +1,7 @@
-import { Button, Row, RowCard } from "../../../components";
-import { healthStore } from "../../../device/health";
-import { usePermission } from "../../../hooks/usePermission";
-import { useI18n } from "../../../i18n";
+import { Button, Row, RowCard } from "@/components";
+import { healthStore } from "@/device/health";
+import { usePermission } from "@/hooks/usePermission";
+import { useI18n } from "@/i18n";
 import { stepPermission } from "./stepImport";
 
 /** Typing steps in, and whatever stands between the member and automatic ones. */

@@ -1,18 +1,18 @@
-import { stepCount } from "@gym/contract/body/steps";
-import { typedNumber } from "@gym/contract/memberLogs/typedNumber";
+import { stepCount } from "@gym/contract/habits/body/steps";
+import { typedNumber } from "@gym/contract/habits/logs/typedNumber";
 import { z } from "zod";
-import { logSteps } from "../../../api/bodyService";
+import { logSteps } from "@/api/bodyService";
 import {
   BottomSheet,
   Button,
   FormDateField,
   FormTextField,
   showToast,
-} from "../../../components";
-import { haptics } from "../../../device/haptics";
-import { useSchemaForm } from "../../../hooks/useSchemaForm";
-import { useI18n } from "../../../i18n";
-import { pastDay } from "../log/pastDay";
+} from "@/components";
+import { haptics } from "@/device/haptics";
+import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useI18n } from "@/i18n";
+import { pastDay } from "../logs/pastDay";
 
 const formSchema = z.object({ steps: typedNumber(stepCount), date: pastDay });
 

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { BarChart, LineChart } from "react-native-chart-kit/v2";
-import { Stack, Text } from "../../../components";
-import { useI18n } from "../../../i18n";
-import { radius, size, useTheme } from "../../../theme";
-import { weekdayOf } from "../../../utils/dates";
+import { Stack, Text } from "@/components";
+import { useI18n } from "@/i18n";
+import { radius, size, useTheme } from "@/theme";
+import { weekdayOf } from "@/utils/dates";
 import { DECIMALS, type Measure, type Span, type TrendPoint } from "./trend";
 
 // An SVG's text is in a serif face in a browser unless it is told otherwise.

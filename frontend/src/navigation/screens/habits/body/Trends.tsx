@@ -1,4 +1,4 @@
-import type { BodyMetric } from "@gym/contract/body/bodyMetric";
+import type { BodyMetric } from "@gym/contract/habits/body/bodyMetric";
 import { useState, type ReactNode } from "react";
 import {
   Button,
@@ -11,12 +11,12 @@ import {
   Skeleton,
   Text,
   ValueRow,
-} from "../../../components";
-import type { QueryLike } from "../../../components/QueryView";
-import { useI18n } from "../../../i18n";
-import { describeReading, describeSteps } from "../../../i18n/describeBody";
-import { size } from "../../../theme";
-import { SyncMark } from "../sync/SyncMark";
+} from "@/components";
+import type { QueryLike } from "@/components/QueryView";
+import { useI18n } from "@/i18n";
+import { describeReading, describeSteps } from "@/i18n/describeBody";
+import { size } from "@/theme";
+import { SyncMark } from "../logs/SyncMark";
 import {
   MEASURES,
   rangeOf,

@@ -1,6 +1,6 @@
-import type { DeviceKind } from "../../../device/bluetooth/readings";
-import type { NearbyDevice } from "../../../device/bluetooth/transport";
-import { savedValue } from "../../../store/savedValue";
+import type { DeviceKind } from "@/device/bluetooth/readings";
+import type { NearbyDevice } from "@/device/bluetooth/transport";
+import { savedValue } from "@/store/savedValue";
 
 export const pairedDevices = savedValue<
   Partial<Record<DeviceKind, NearbyDevice>>

@@ -1,15 +1,15 @@
-import { stepCount } from "@gym/contract/body/steps";
+import { stepCount } from "@gym/contract/habits/body/steps";
 import { useEffect } from "react";
-import { logSteps } from "../../../api/bodyService";
-import { serverNow } from "../../../api/serverClock";
-import { reportError } from "../../../device/crashReports";
-import { healthStore } from "../../../device/health";
-import type { Permission } from "../../../device/permission";
-import { useOnForeground } from "../../../hooks/useOnForeground";
-import { usePermission } from "../../../hooks/usePermission";
-import { savedValue } from "../../../store/savedValue";
-import { store } from "../../../store/store";
-import { addDays, dayOf } from "../../../utils/dates";
+import { logSteps } from "@/api/bodyService";
+import { serverNow } from "@/api/serverClock";
+import { reportError } from "@/device/crashReports";
+import { healthStore } from "@/device/health";
+import type { Permission } from "@/device/permission";
+import { useOnForeground } from "@/hooks/useOnForeground";
+import { usePermission } from "@/hooks/usePermission";
+import { savedValue } from "@/store/savedValue";
+import { store } from "@/store/store";
+import { addDays, dayOf } from "@/utils/dates";
 
 const DAYS_BACK = 30;
 

@@ -1,5 +1,5 @@
 import moment from "moment";
-import { addDays, DAY_FORMAT, daysBetween } from "../../../utils/dates";
+import { addDays, DAY_FORMAT, daysBetween } from "@/utils/dates";
 
 export const MEASURES = ["weight", "fat", "steps"] as const;
 export type Measure = (typeof MEASURES)[number];

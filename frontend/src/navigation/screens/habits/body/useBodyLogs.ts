@@ -1,4 +1,4 @@
-import { shownSteps } from "@gym/contract/body/steps";
+import { shownSteps } from "@gym/contract/habits/body/steps";
 import { useMemo } from "react";
 import {
   readingLog,
@@ -6,9 +6,9 @@ import {
   useLatestReadingsQuery,
   useReadingsQuery,
   useStepDaysQuery,
-} from "../../../api/bodyService";
-import { useLogs, useUnlistedChanges } from "../../../hooks/useLogs";
-import type { DayRange } from "../../../store/logQueue/changes";
+} from "@/api/bodyService";
+import { useLogs, useUnlistedChanges } from "@/hooks/useLogs";
+import type { DayRange } from "@/store/logQueue/changes";
 
 const latestFirst = <Reading extends { takenAt: string }>(
   readings: Reading[],

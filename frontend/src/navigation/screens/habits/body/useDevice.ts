@@ -1,25 +1,22 @@
-import { SECOND } from "@gym/contract/core/durations";
+import { SECOND } from "@gym/contract/platform/durations";
 import { randomUUID } from "expo-crypto";
 import { useEffect, useRef, useState } from "react";
-import { logSteps, readingLog } from "../../../api/bodyService";
-import { serverNow } from "../../../api/serverClock";
-import { bluetooth } from "../../../device/bluetooth";
+import { logSteps, readingLog } from "@/api/bodyService";
+import { serverNow } from "@/api/serverClock";
+import { bluetooth } from "@/device/bluetooth";
 import {
   CHANNELS,
   readScale,
   readWatch,
   type Connection,
   type DeviceKind,
-} from "../../../device/bluetooth/readings";
-import type {
-  NearbyDevice,
-  RadioState,
-} from "../../../device/bluetooth/transport";
-import { haptics } from "../../../device/haptics";
-import { useI18n } from "../../../i18n";
-import { describeReading, describeSteps } from "../../../i18n/describeBody";
-import { store } from "../../../store/store";
-import { dayOf } from "../../../utils/dates";
+} from "@/device/bluetooth/readings";
+import type { NearbyDevice, RadioState } from "@/device/bluetooth/transport";
+import { haptics } from "@/device/haptics";
+import { useI18n } from "@/i18n";
+import { describeReading, describeSteps } from "@/i18n/describeBody";
+import { store } from "@/store/store";
+import { dayOf } from "@/utils/dates";
 
 const SEARCH_FOR = 20 * SECOND;
 

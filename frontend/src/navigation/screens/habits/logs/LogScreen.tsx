@@ -3,9 +3,9 @@ import {
   type NavigationProp,
   type StaticScreenProps,
 } from "@react-navigation/native";
-import { refreshShownData } from "../../../api/connection";
-import { Screen, Segmented } from "../../../components";
-import { useI18n } from "../../../i18n";
+import { refreshShownData } from "@/api/connection";
+import { Screen, Segmented } from "@/components";
+import { useI18n } from "@/i18n";
 import { BodyPanel } from "../body/BodyPanel";
 import { MealsPanel } from "../meals/MealsPanel";
 

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
-import { keepSending } from "../../../store/logQueue/sending";
-import { useMemberId } from "../../../store/session";
+import { keepSending } from "@/store/logQueue/sending";
+import { useMemberId } from "@/store/session";
 
 export function LogSending() {
   const memberId = useMemberId();

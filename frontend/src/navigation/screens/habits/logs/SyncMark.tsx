@@ -1,6 +1,6 @@
-import { Pill } from "../../../components";
-import { useI18n } from "../../../i18n";
-import type { SyncState } from "../../../store/logQueue/changes";
+import { Pill } from "@/components";
+import { useI18n } from "@/i18n";
+import type { SyncState } from "@/store/logQueue/changes";
 
 /** Marks a log that the server does not have yet. */
 export function SyncMark({ state }: { state: SyncState }) {

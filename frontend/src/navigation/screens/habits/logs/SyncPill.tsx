@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { Chevron, Icon, Tappable, Text } from "../../../components";
-import { useI18n } from "../../../i18n";
-import { isWaiting } from "../../../store/logQueue/changes";
+import { Chevron, Icon, Tappable, Text } from "@/components";
+import { useI18n } from "@/i18n";
+import { isWaiting } from "@/store/logQueue/changes";
 import {
   logQueue,
   queueIsOnDisk,
   queueIsStalled,
-} from "../../../store/logQueue/queue";
-import { radius, size, space, stroke, useTheme } from "../../../theme";
+} from "@/store/logQueue/queue";
+import { radius, size, space, stroke, useTheme } from "@/theme";
 
 /** Sits above the tabs while logs are held up. One that is sent at the first try never shows it. */
 export function SyncPill() {

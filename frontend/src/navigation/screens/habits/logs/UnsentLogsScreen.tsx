@@ -7,12 +7,12 @@ import {
   Row,
   RowCard,
   Text,
-} from "../../../components";
-import { useI18n } from "../../../i18n";
-import { isWaiting, type LogChange } from "../../../store/logQueue/changes";
-import { kindOf } from "../../../store/logQueue/logKinds";
-import { logQueue } from "../../../store/logQueue/queue";
-import { discardChange, retryChange } from "../../../store/logQueue/sending";
+} from "@/components";
+import { useI18n } from "@/i18n";
+import { isWaiting, type LogChange } from "@/store/logQueue/changes";
+import { kindOf } from "@/store/logQueue/logKinds";
+import { logQueue } from "@/store/logQueue/queue";
+import { discardChange, retryChange } from "@/store/logQueue/sending";
 import { SyncMark } from "./SyncMark";
 
 export function UnsentLogsScreen() {

@@ -1,7 +1,7 @@
-import { says } from "@gym/contract/core/fieldMessages";
-import { calendarDate } from "@gym/contract/core/fields";
-import { serverNow } from "../../../api/serverClock";
-import { dayOf } from "../../../utils/dates";
+import { says } from "@gym/contract/platform/fieldMessages";
+import { calendarDate } from "@gym/contract/platform/fields";
+import { serverNow } from "@/api/serverClock";
+import { dayOf } from "@/utils/dates";
 
 /** The day of a log in a form. A browser's date field lets a later one be typed. */
 export const pastDay = calendarDate.refine(

@@ -1,6 +1,6 @@
-import { defineScreen } from "../../defineScreen";
+import { defineScreen } from "@/navigation/defineScreen";
 import { UnsentLogsScreen } from "./UnsentLogsScreen";
 
-export const syncScreens = {
+export const logScreens = {
   UnsentLogs: defineScreen("members", "unsent", () => UnsentLogsScreen),
 };

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { Banner, Button, Row } from "../../../components";
-import { pickPhoto, type PhotoSource } from "../../../device/photos/pickPhoto";
-import { openSystemSettings } from "../../../device/systemSettings";
-import { useI18n } from "../../../i18n";
+import { Banner, Button, Row } from "@/components";
+import { pickPhoto, type PhotoSource } from "@/device/photos/pickPhoto";
+import { openSystemSettings } from "@/device/systemSettings";
+import { useI18n } from "@/i18n";
 
 /** The three ways to start a meal. */
 export function AddMeal({ date }: { date: string }) {

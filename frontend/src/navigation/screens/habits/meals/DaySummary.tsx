@@ -1,7 +1,7 @@
-import type { Meal } from "@gym/contract/meals/meal";
-import { MACROS, macroShares } from "@gym/contract/meals/nutrition";
+import type { Meal } from "@gym/contract/habits/meals/meal";
+import { MACROS, macroShares } from "@gym/contract/habits/meals/nutrition";
 import { useState } from "react";
-import { useMeQuery } from "../../../api/memberService";
+import { useMeQuery } from "@/api/memberService";
 import {
   Button,
   Card,
@@ -11,8 +11,8 @@ import {
   Row,
   Stack,
   Text,
-} from "../../../components";
-import { useI18n } from "../../../i18n";
+} from "@/components";
+import { useI18n } from "@/i18n";
 import { TargetSheet } from "./TargetSheet";
 
 const MACRO_COLORS = {

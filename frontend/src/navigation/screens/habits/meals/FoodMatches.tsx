@@ -1,8 +1,8 @@
-import type { MealItem } from "@gym/contract/meals/meal";
-import { useFoodsQuery } from "../../../api/mealService";
-import { SettingsGroup, ValueRow } from "../../../components";
-import { useDebounced } from "../../../hooks/useDebounced";
-import { useI18n } from "../../../i18n";
+import type { MealItem } from "@gym/contract/habits/meals/meal";
+import { useFoodsQuery } from "@/api/mealService";
+import { SettingsGroup, ValueRow } from "@/components";
+import { useDebounced } from "@/hooks/useDebounced";
+import { useI18n } from "@/i18n";
 
 const MOST_SHOWN = 4;
 

@@ -1,16 +1,10 @@
-import { parseTypedNumber } from "@gym/contract/memberLogs/typedNumber";
-import type { MealItem } from "@gym/contract/meals/meal";
-import { MACROS, portionOf } from "@gym/contract/meals/nutrition";
+import { parseTypedNumber } from "@gym/contract/habits/logs/typedNumber";
+import type { MealItem } from "@gym/contract/habits/meals/meal";
+import { MACROS, portionOf } from "@gym/contract/habits/meals/nutrition";
 import { useState } from "react";
-import {
-  Card,
-  FormTextField,
-  IconButton,
-  Row,
-  Text,
-} from "../../../components";
-import { useI18n } from "../../../i18n";
-import { size, useFontScale } from "../../../theme";
+import { Card, FormTextField, IconButton, Row, Text } from "@/components";
+import { useI18n } from "@/i18n";
+import { size, useFontScale } from "@/theme";
 import { FoodMatches } from "./FoodMatches";
 import {
   parsedItem,

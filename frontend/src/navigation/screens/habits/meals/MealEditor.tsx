@@ -1,11 +1,11 @@
-import { parseTypedNumber } from "@gym/contract/memberLogs/typedNumber";
-import { MOST_MEAL_ITEMS } from "@gym/contract/meals/meal";
-import { totalKcalOf } from "@gym/contract/meals/nutrition";
+import { parseTypedNumber } from "@gym/contract/habits/logs/typedNumber";
+import { MOST_MEAL_ITEMS } from "@gym/contract/habits/meals/meal";
+import { totalKcalOf } from "@gym/contract/habits/meals/nutrition";
 import moment from "moment";
 import { useState, type ReactNode } from "react";
 import { useFieldArray, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
-import { mealLog, type LocalMeal } from "../../../api/mealService";
+import { mealLog, type LocalMeal } from "@/api/mealService";
 import {
   Button,
   ConfirmSheet,
@@ -14,14 +14,14 @@ import {
   Screen,
   showToast,
   Text,
-} from "../../../components";
-import { haptics } from "../../../device/haptics";
-import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
-import { useSchemaForm } from "../../../hooks/useSchemaForm";
-import { useToday } from "../../../hooks/useToday";
-import { useI18n } from "../../../i18n";
-import { size } from "../../../theme";
-import { CLOCK_FORMAT } from "../../../utils/dates";
+} from "@/components";
+import { haptics } from "@/device/haptics";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useToday } from "@/hooks/useToday";
+import { useI18n } from "@/i18n";
+import { size } from "@/theme";
+import { CLOCK_FORMAT } from "@/utils/dates";
 import { ItemFields } from "./ItemFields";
 import { mealFormSchema, typedItem, type MealFormState } from "./mealForm";
 import { MealPhoto } from "./MealPhoto";

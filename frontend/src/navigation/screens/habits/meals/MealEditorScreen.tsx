@@ -1,9 +1,9 @@
-import { photoErrors } from "@gym/contract/meals/photos";
+import { photoErrors } from "@gym/contract/habits/meals/photos";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
-import type { LocalMeal } from "../../../api/mealService";
-import { serverNow } from "../../../api/serverClock";
+import type { LocalMeal } from "@/api/mealService";
+import { serverNow } from "@/api/serverClock";
 import {
   Banner,
   Button,
@@ -13,11 +13,11 @@ import {
   Spinner,
   Stack,
   Text,
-} from "../../../components";
-import { useI18n } from "../../../i18n";
-import { size } from "../../../theme";
-import { dayOf } from "../../../utils/dates";
-import { pastDay } from "../log/pastDay";
+} from "@/components";
+import { useI18n } from "@/i18n";
+import { size } from "@/theme";
+import { dayOf } from "@/utils/dates";
+import { pastDay } from "../logs/pastDay";
 import { MealEditor } from "./MealEditor";
 import { MealPhoto } from "./MealPhoto";
 import { useMeals } from "./useMeals";

@@ -1,11 +1,11 @@
 import { Image } from "expo-image";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { downloadPhoto, type LocalMeal } from "../../../api/mealService";
-import { Icon } from "../../../components";
-import { photoFiles } from "../../../device/photos/files";
-import { useI18n } from "../../../i18n";
-import { radius, useTheme } from "../../../theme";
+import { downloadPhoto, type LocalMeal } from "@/api/mealService";
+import { Icon } from "@/components";
+import { photoFiles } from "@/device/photos/files";
+import { useI18n } from "@/i18n";
+import { radius, useTheme } from "@/theme";
 
 type Source = Partial<Pick<LocalMeal, "localPhoto" | "photoRef">>;
 

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { mealLog, type LocalMeal } from "../../../api/mealService";
+import { mealLog, type LocalMeal } from "@/api/mealService";
 import {
   Card,
   Chevron,
@@ -11,12 +11,12 @@ import {
   SectionHeader,
   Stack,
   Text,
-} from "../../../components";
-import { useToday } from "../../../hooks/useToday";
-import { useI18n } from "../../../i18n";
-import type { Synced } from "../../../store/logQueue/changes";
-import { size } from "../../../theme";
-import { SyncMark } from "../sync/SyncMark";
+} from "@/components";
+import { useToday } from "@/hooks/useToday";
+import { useI18n } from "@/i18n";
+import type { Synced } from "@/store/logQueue/changes";
+import { size } from "@/theme";
+import { SyncMark } from "../logs/SyncMark";
 import { AddMeal } from "./AddMeal";
 import { DaySummary } from "./DaySummary";
 import { MealPhoto } from "./MealPhoto";

@@ -1,15 +1,10 @@
-import { dailyKcalTarget } from "@gym/contract/accounts/member";
-import { typedNumber } from "@gym/contract/memberLogs/typedNumber";
+import { dailyKcalTarget } from "@gym/contract/members/accounts/member";
+import { typedNumber } from "@gym/contract/habits/logs/typedNumber";
 import { z } from "zod";
-import { useChangeMeMutation } from "../../../api/memberService";
-import {
-  BottomSheet,
-  Button,
-  FormTextField,
-  RetryBanner,
-} from "../../../components";
-import { useSchemaForm } from "../../../hooks/useSchemaForm";
-import { useI18n } from "../../../i18n";
+import { useChangeMeMutation } from "@/api/memberService";
+import { BottomSheet, Button, FormTextField, RetryBanner } from "@/components";
+import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useI18n } from "@/i18n";
 
 const targetSchema = z.object({
   dailyKcalTarget: typedNumber(dailyKcalTarget),

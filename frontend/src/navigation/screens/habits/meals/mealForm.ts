@@ -1,11 +1,16 @@
 import {
   optionalTypedNumber,
   typedNumber,
-} from "@gym/contract/memberLogs/typedNumber";
-import { foodName, grams, kcal, type MealItem } from "@gym/contract/meals/meal";
+} from "@gym/contract/habits/logs/typedNumber";
+import {
+  foodName,
+  grams,
+  kcal,
+  type MealItem,
+} from "@gym/contract/habits/meals/meal";
 import type { UseFormReturn } from "react-hook-form";
 import { z } from "zod";
-import { pastDay } from "../log/pastDay";
+import { pastDay } from "../logs/pastDay";
 
 const gramsOrNone = optionalTypedNumber(grams).transform((value) => value ?? 0);
 

@@ -1,15 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import * as picker from "expo-image-picker";
-import {
-  fakeServer,
-  OFFLINE,
-  refusal,
-  TIMEOUT,
-} from "../../../../test/fakeServer";
-import { MEMBER_ID, renderScreen, signInAs } from "../../../../test/render";
-import { mealLog } from "../../../api/mealService";
-import { photoFiles } from "../../../device/photos/files";
-import { pickPhoto } from "../../../device/photos/pickPhoto";
+import { fakeServer, OFFLINE, refusal, TIMEOUT } from "@test/fakeServer";
+import { MEMBER_ID, renderScreen, signInAs } from "@test/render";
+import { mealLog } from "@/api/mealService";
+import { photoFiles } from "@/device/photos/files";
+import { pickPhoto } from "@/device/photos/pickPhoto";
 import { AddMeal } from "./AddMeal";
 import { MealEditorScreen } from "./MealEditorScreen";
 
@@ -30,7 +25,7 @@ jest.mock("expo-image-picker", () => ({
     assets: null,
   })),
 }));
-jest.mock("../../../device/photos/files", () => ({
+jest.mock("@/device/photos/files", () => ({
   photoFiles: {
     keep: jest.fn(),
     remove: jest.fn(),

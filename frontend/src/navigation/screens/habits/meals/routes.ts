@@ -1,4 +1,4 @@
-import { defineScreen } from "../../defineScreen";
+import { defineScreen } from "@/navigation/defineScreen";
 import { MealEditorScreen } from "./MealEditorScreen";
 
 export const mealsScreens = {

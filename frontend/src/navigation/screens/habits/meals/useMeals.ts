@@ -1,5 +1,5 @@
-import { mealLog, useMealsQuery } from "../../../api/mealService";
-import { useLogs } from "../../../hooks/useLogs";
+import { mealLog, useMealsQuery } from "@/api/mealService";
+import { useLogs } from "@/hooks/useLogs";
 
 /** One day's meals, in the order eaten. */
 export function useMeals(date: string) {

@@ -1,9 +1,9 @@
-import type { MealItem } from "@gym/contract/meals/meal";
+import type { MealItem } from "@gym/contract/habits/meals/meal";
 import { useEffect, useState } from "react";
-import { toFailure, type Failure } from "../../../api/failure";
-import { recognisePhoto, uploadPhoto } from "../../../api/mealService";
-import { photoFiles } from "../../../device/photos/files";
-import { logQueue } from "../../../store/logQueue/queue";
+import { toFailure, type Failure } from "@/api/failure";
+import { recognisePhoto, uploadPhoto } from "@/api/mealService";
+import { photoFiles } from "@/device/photos/files";
+import { logQueue } from "@/store/logQueue/queue";
 
 export interface PhotoReading {
   photoRef: string | null;

@@ -1,8 +1,8 @@
-import { Banner } from "../../../components";
-import { notificationPermission } from "../../../device/notifications";
-import { openSystemSettings } from "../../../device/systemSettings";
-import { usePermission } from "../../../hooks/usePermission";
-import { useI18n } from "../../../i18n";
+import { Banner } from "@/components";
+import { notificationPermission } from "@/device/notifications";
+import { openSystemSettings } from "@/device/systemSettings";
+import { usePermission } from "@/hooks/usePermission";
+import { useI18n } from "@/i18n";
 
 export function PermissionHint() {
   const { t } = useI18n();

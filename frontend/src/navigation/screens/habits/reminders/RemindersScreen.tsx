@@ -1,9 +1,9 @@
-import type { ReminderSettings } from "@gym/contract/reminders/reminders";
+import type { ReminderSettings } from "@gym/contract/habits/reminders";
 import { useRef, useState } from "react";
 import {
   useRemindersQuery,
   useSaveRemindersMutation,
-} from "../../../api/reminderService";
+} from "@/api/reminderService";
 import {
   QueryView,
   RetryBanner,
@@ -13,10 +13,10 @@ import {
   showToast,
   SwitchRow,
   TimeField,
-} from "../../../components";
-import { notificationPermission } from "../../../device/notifications";
-import { usePermission } from "../../../hooks/usePermission";
-import { useI18n } from "../../../i18n";
+} from "@/components";
+import { notificationPermission } from "@/device/notifications";
+import { usePermission } from "@/hooks/usePermission";
+import { useI18n } from "@/i18n";
 import { PermissionHint } from "./PermissionHint";
 import { WeekdayDiscs } from "./WeekdayDiscs";
 

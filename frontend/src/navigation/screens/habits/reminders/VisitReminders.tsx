@@ -1,13 +1,13 @@
 import { useEffect } from "react";
-import { useRemindersQuery } from "../../../api/reminderService";
-import { useMembershipQuery } from "../../../api/membershipService";
-import { reportError } from "../../../device/crashReports";
+import { useRemindersQuery } from "@/api/reminderService";
+import { useMembershipQuery } from "@/api/membershipService";
+import { reportError } from "@/device/crashReports";
 import {
   notificationPermission,
   setNotifications,
-} from "../../../device/notifications";
-import { usePermission } from "../../../hooks/usePermission";
-import { useI18n } from "../../../i18n";
+} from "@/device/notifications";
+import { usePermission } from "@/hooks/usePermission";
+import { useI18n } from "@/i18n";
 
 /** Keeps the phone's weekly notifications equal to the saved settings. Someone who has left gets none. */
 export function VisitReminders() {

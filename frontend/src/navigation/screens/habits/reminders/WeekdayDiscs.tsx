@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import { pressedState, Row, Tappable, Text } from "../../../components";
-import { haptics } from "../../../device/haptics";
-import { useI18n } from "../../../i18n";
-import { radius, size, space, stroke, useTheme } from "../../../theme";
+import { pressedState, Row, Tappable, Text } from "@/components";
+import { haptics } from "@/device/haptics";
+import { useI18n } from "@/i18n";
+import { radius, size, space, stroke, useTheme } from "@/theme";
 
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
 

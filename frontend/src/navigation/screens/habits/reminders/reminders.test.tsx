@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
-import { permission, scheduled } from "../../../../test/fakeNotifications";
-import { press } from "../../../../test/controls";
-import { fakeServer, OFFLINE } from "../../../../test/fakeServer";
-import { closeApp, renderScreen, signInAs } from "../../../../test/render";
+import { permission, scheduled } from "@test/fakeNotifications";
+import { press } from "@test/controls";
+import { fakeServer, OFFLINE } from "@test/fakeServer";
+import { closeApp, renderScreen, signInAs } from "@test/render";
 import { RemindersScreen } from "./RemindersScreen";
 import { VisitReminders } from "./VisitReminders";
 

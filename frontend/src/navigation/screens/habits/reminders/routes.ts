@@ -1,4 +1,4 @@
-import { defineScreen } from "../../defineScreen";
+import { defineScreen } from "@/navigation/defineScreen";
 import { RemindersScreen } from "./RemindersScreen";
 
 export const remindersScreens = {

@@ -1,7 +1,7 @@
-import { useChallengesQuery } from "../../../api/rewardService";
-import { ProgressBar, RowCard } from "../../../components";
-import { useOpenLink } from "../../../hooks/useOpenLink";
-import { useI18n } from "../../../i18n";
+import { useChallengesQuery } from "@/api/rewardService";
+import { ProgressBar, RowCard } from "@/components";
+import { useOpenLink } from "@/hooks/useOpenLink";
+import { useI18n } from "@/i18n";
 
 export function DailyChallengeCard() {
   const { t } = useI18n();

@@ -1,7 +1,7 @@
-import type { Ticket } from "@gym/contract/rewards/rewards";
-import { useTicketsInfiniteQuery } from "../../../api/rewardService";
-import { PagedListScreen, Pill, RowCard, Text } from "../../../components";
-import { useI18n } from "../../../i18n";
+import type { Ticket } from "@gym/contract/habits/rewards/rewards";
+import { useTicketsInfiniteQuery } from "@/api/rewardService";
+import { PagedListScreen, Pill, RowCard, Text } from "@/components";
+import { useI18n } from "@/i18n";
 import { ClaimCode } from "./components/DrawResult";
 
 function DrawCard({

@@ -1,17 +1,17 @@
-import { grantsAccess } from "@gym/contract/membership/state";
+import { grantsAccess } from "@gym/contract/members/membership/state";
 import { useNavigation } from "@react-navigation/native";
-import { refreshShownData } from "../../../api/connection";
-import { useMembershipQuery } from "../../../api/membershipService";
-import { useBoardQuery, useChallengesQuery } from "../../../api/rewardService";
+import { refreshShownData } from "@/api/connection";
+import { useMembershipQuery } from "@/api/membershipService";
+import { useBoardQuery, useChallengesQuery } from "@/api/rewardService";
 import {
   QueryView,
   Screen,
   SectionHeader,
   SettingsGroup,
   ValueRow,
-} from "../../../components";
-import { useI18n } from "../../../i18n";
-import { MembershipNotice } from "../billing/MembershipNotice";
+} from "@/components";
+import { useI18n } from "@/i18n";
+import { MembershipNotice } from "@/navigation/screens/members/membership/MembershipNotice";
 import { ChallengeList } from "./components/ChallengeList";
 import { DiceBoard } from "./components/DiceBoard";
 import { OddsGroup } from "./components/OddsGroup";

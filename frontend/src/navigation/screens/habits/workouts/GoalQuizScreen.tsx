@@ -3,18 +3,18 @@ import {
   PLACES,
   type Goal,
   type Place,
-} from "@gym/contract/training/catalogue";
+} from "@gym/contract/habits/catalogue";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useMachines, usePrograms } from "../../../api/catalogueService";
+import { useMachines, usePrograms } from "@/api/catalogueService";
 import {
   ChoiceGroup,
   EmptyBox,
   FeatureCard,
   QueryView,
   StepFrame,
-} from "../../../components";
-import { useI18n } from "../../../i18n";
+} from "@/components";
+import { useI18n } from "@/i18n";
 import { ProgramOutline } from "./components/ProgramOutline";
 import { suggestProgram } from "./suggestProgram";
 import { followedProgramId } from "./workoutDrafts";
@@ -37,15 +37,15 @@ export function GoalQuizScreen() {
     return (
       <StepFrame
         {...frame}
-        title={t("training.quiz.goal")}
-        subtitle={t("training.quiz.goalHint")}
+        title={t("workouts.quiz.goal")}
+        subtitle={t("workouts.quiz.goalHint")}
         action={{ onPress: next, disabled: !goal }}
       >
         <ChoiceGroup
-          label={t("training.quiz.goal")}
+          label={t("workouts.quiz.goal")}
           options={AIMS.map((value) => ({
             value,
-            label: t(`training.quiz.aims.${value}`),
+            label: t(`workouts.quiz.aims.${value}`),
           }))}
           value={goal}
           onChange={setGoal}
@@ -56,15 +56,15 @@ export function GoalQuizScreen() {
     return (
       <StepFrame
         {...frame}
-        title={t("training.quiz.place")}
+        title={t("workouts.quiz.place")}
         action={{ onPress: next, disabled: !place }}
       >
         <ChoiceGroup
-          label={t("training.quiz.place")}
+          label={t("workouts.quiz.place")}
           options={PLACES.map((value) => ({
             value,
-            label: t(`training.places.${value}`),
-            hint: t(`training.quiz.placeHints.${value}`),
+            label: t(`workouts.places.${value}`),
+            hint: t(`workouts.quiz.placeHints.${value}`),
           }))}
           value={place}
           onChange={setPlace}
@@ -102,9 +102,9 @@ function Suggestion({ goal, place, ...frame }: SuggestionProps) {
   return (
     <StepFrame
       {...frame}
-      title={t("training.quiz.result")}
+      title={t("workouts.quiz.result")}
       action={{
-        label: t("training.quiz.choose"),
+        label: t("workouts.quiz.choose"),
         disabled: !program,
         onPress: () => program && follow(program.id),
       }}
@@ -114,14 +114,14 @@ function Suggestion({ goal, place, ...frame }: SuggestionProps) {
           program ? (
             <>
               <FeatureCard
-                overline={t(`training.goals.${program.goal}`)}
+                overline={t(`workouts.goals.${program.goal}`)}
                 title={program.title}
                 detail={program.summary}
               />
               <ProgramOutline program={program} />
             </>
           ) : (
-            <EmptyBox message={t("training.quiz.noMatch")} />
+            <EmptyBox message={t("workouts.quiz.noMatch")} />
           )
         }
       </QueryView>

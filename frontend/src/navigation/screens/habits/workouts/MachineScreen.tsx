@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native";
-import { useMachines } from "../../../api/catalogueService";
-import { EmptyBox, QueryView, Screen } from "../../../components";
-import { useI18n } from "../../../i18n";
+import { useMachines } from "@/api/catalogueService";
+import { EmptyBox, QueryView, Screen } from "@/components";
+import { useI18n } from "@/i18n";
 import { HowTo } from "./components/HowTo";
 
 export function MachineScreen({ route }: StaticScreenProps<{ id: string }>) {
@@ -12,15 +12,15 @@ export function MachineScreen({ route }: StaticScreenProps<{ id: string }>) {
   );
   return (
     <Screen
-      title={machine?.name ?? t("training.machines.title")}
-      overline={machine && t(`training.places.${machine.place}`)}
+      title={machine?.name ?? t("workouts.machines.title")}
+      overline={machine && t(`workouts.places.${machine.place}`)}
     >
       <QueryView query={query}>
         {() =>
           machine ? (
             <HowTo machine={machine} />
           ) : (
-            <EmptyBox message={t("training.withdrawn")} />
+            <EmptyBox message={t("workouts.withdrawn")} />
           )
         }
       </QueryView>

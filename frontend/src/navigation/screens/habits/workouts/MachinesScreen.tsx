@@ -3,10 +3,10 @@ import {
   PLACES,
   type Machine,
   type Muscle,
-} from "@gym/contract/training/catalogue";
+} from "@gym/contract/habits/catalogue";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useMachines } from "../../../api/catalogueService";
+import { useMachines } from "@/api/catalogueService";
 import {
   Chip,
   ChipRow,
@@ -15,10 +15,10 @@ import {
   Screen,
   SectionHeader,
   Stack,
-} from "../../../components";
-import { useI18n } from "../../../i18n";
+} from "@/components";
+import { useI18n } from "@/i18n";
 import { ExerciseRow } from "./components/ExerciseRow";
-import { useTrainingWords } from "./useTrainingWords";
+import { useWorkoutWords } from "./useWorkoutWords";
 
 export function MachinesScreen() {
   const { t } = useI18n();
@@ -27,11 +27,11 @@ export function MachinesScreen() {
 
   return (
     <Screen
-      title={t("training.machines.title")}
-      subtitle={t("training.machines.subtitle")}
+      title={t("workouts.machines.title")}
+      subtitle={t("workouts.machines.subtitle")}
       onRefresh={query.refetch}
     >
-      <ChipRow label={t("training.machines.muscles")}>
+      <ChipRow label={t("workouts.machines.muscles")}>
         <Chip
           label={t("common.all")}
           selected={!chosen}
@@ -40,7 +40,7 @@ export function MachinesScreen() {
         {MUSCLES.map((muscle) => (
           <Chip
             key={muscle}
-            label={t(`training.muscles.${muscle}`)}
+            label={t(`workouts.muscles.${muscle}`)}
             selected={muscle === chosen}
             onPress={() => setChosen(muscle === chosen ? null : muscle)}
           />
@@ -61,10 +61,10 @@ export function MachinesScreen() {
 
 function MachineSections({ machines }: { machines: Machine[] }) {
   const { t } = useI18n();
-  const words = useTrainingWords();
+  const words = useWorkoutWords();
   const navigation = useNavigation();
   if (machines.length === 0)
-    return <EmptyBox message={t("training.machines.none")} />;
+    return <EmptyBox message={t("workouts.machines.none")} />;
 
   return PLACES.map((place) => {
     const here = machines.filter((machine) => machine.place === place);
@@ -72,7 +72,7 @@ function MachineSections({ machines }: { machines: Machine[] }) {
     return (
       <Stack key={place} gap="sm">
         <SectionHeader
-          title={t(`training.places.${place}`)}
+          title={t(`workouts.places.${place}`)}
           count={here.length}
         />
         {here.map((machine) => (

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native";
-import { usePrograms } from "../../../api/catalogueService";
-import { EmptyBox, QueryView, Screen, Text } from "../../../components";
-import { useI18n } from "../../../i18n";
+import { usePrograms } from "@/api/catalogueService";
+import { EmptyBox, QueryView, Screen, Text } from "@/components";
+import { useI18n } from "@/i18n";
 import { ProgramOutline } from "./components/ProgramOutline";
 import { StartSession } from "./components/StartSession";
 
@@ -13,8 +13,8 @@ export function ProgramScreen({ route }: StaticScreenProps<{ id: string }>) {
   );
   return (
     <Screen
-      overline={program && t(`training.goals.${program.goal}`)}
-      title={program?.title ?? t("training.programs.title")}
+      overline={program && t(`workouts.goals.${program.goal}`)}
+      title={program?.title ?? t("workouts.programs.title")}
       subtitle={program?.summary}
       footer={program && <StartSession program={program} />}
     >
@@ -23,10 +23,10 @@ export function ProgramScreen({ route }: StaticScreenProps<{ id: string }>) {
           program ? (
             <>
               <ProgramOutline program={program} />
-              <Text variant="caption">{t("training.programs.caution")}</Text>
+              <Text variant="caption">{t("workouts.programs.caution")}</Text>
             </>
           ) : (
-            <EmptyBox message={t("training.withdrawn")} />
+            <EmptyBox message={t("workouts.withdrawn")} />
           )
         }
       </QueryView>

@@ -1,6 +1,6 @@
-import type { Program } from "@gym/contract/training/catalogue";
+import type { Program } from "@gym/contract/habits/catalogue";
 import { useNavigation } from "@react-navigation/native";
-import { usePrograms } from "../../../api/catalogueService";
+import { usePrograms } from "@/api/catalogueService";
 import {
   Chevron,
   EmptyBox,
@@ -10,9 +10,9 @@ import {
   RowCard,
   Screen,
   SectionHeader,
-} from "../../../components";
-import { useI18n } from "../../../i18n";
-import { useTrainingWords } from "./useTrainingWords";
+} from "@/components";
+import { useI18n } from "@/i18n";
+import { useWorkoutWords } from "./useWorkoutWords";
 import { followedProgramId } from "./workoutDrafts";
 
 export function ProgramsScreen() {
@@ -21,25 +21,25 @@ export function ProgramsScreen() {
   const query = usePrograms();
   return (
     <Screen
-      title={t("training.programs.title")}
-      subtitle={t("training.programs.subtitle")}
+      title={t("workouts.programs.title")}
+      subtitle={t("workouts.programs.subtitle")}
       onRefresh={query.refetch}
     >
       <RowCard
         icon="compass-outline"
-        title={t("training.quiz.start")}
-        detail={t("training.quiz.length")}
+        title={t("workouts.quiz.start")}
+        detail={t("workouts.quiz.length")}
         onPress={() => navigation.navigate("GoalQuiz")}
       />
       <QueryView query={query}>
         {({ items }) => (
           <>
             <ProgramSection
-              title={t("training.programs.courses")}
+              title={t("workouts.programs.courses")}
               programs={items.filter(({ goal }) => goal !== "home")}
             />
             <ProgramSection
-              title={t("training.programs.homeMenus")}
+              title={t("workouts.programs.homeMenus")}
               programs={items.filter(({ goal }) => goal === "home")}
             />
           </>
@@ -57,26 +57,26 @@ function ProgramSection({
   programs: Program[];
 }) {
   const { t } = useI18n();
-  const words = useTrainingWords();
+  const words = useWorkoutWords();
   const navigation = useNavigation();
   const followedId = followedProgramId.useValue();
   return (
     <>
       <SectionHeader title={title} count={programs.length} />
       {programs.length === 0 && (
-        <EmptyBox message={t("training.programs.none")} />
+        <EmptyBox message={t("workouts.programs.none")} />
       )}
       {programs.map(({ id, goal, title, items }) => (
         <FeatureCard
           key={id}
-          overline={t(`training.goals.${goal}`)}
+          overline={t(`workouts.goals.${goal}`)}
           title={title}
           detail={words.length(items)}
           trailing={<Chevron />}
           onPress={() => navigation.navigate("Program", { id })}
         >
           {id === followedId && (
-            <Pill tone="ink" label={t("training.programs.followed")} />
+            <Pill tone="ink" label={t("workouts.programs.followed")} />
           )}
         </FeatureCard>
       ))}

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMachines, usePrograms } from "../../../api/catalogueService";
-import { refreshShownData } from "../../../api/connection";
+import { useMachines, usePrograms } from "@/api/catalogueService";
+import { refreshShownData } from "@/api/connection";
 import {
   Button,
   FeatureCard,
@@ -9,13 +9,13 @@ import {
   SettingsGroup,
   SkeletonCards,
   ValueRow,
-} from "../../../components";
-import { useI18n } from "../../../i18n";
+} from "@/components";
+import { useI18n } from "@/i18n";
 import { StartSession } from "./components/StartSession";
 import { StreakTiles } from "./components/StreakTiles";
 import { UnfinishedWorkouts } from "./components/UnfinishedWorkouts";
 import { useOpenEditor } from "./useOpenEditor";
-import { useTrainingWords } from "./useTrainingWords";
+import { useWorkoutWords } from "./useWorkoutWords";
 import { followedProgramId } from "./workoutDrafts";
 
 export function TrainScreen() {
@@ -43,22 +43,22 @@ export function TrainScreen() {
       <SettingsGroup>
         <ValueRow
           icon="add"
-          label={t("training.editor.new")}
+          label={t("workouts.editor.new")}
           onPress={() => openEditor.blank()}
         />
         <ValueRow
           icon="calendar-outline"
-          label={t("training.history.title")}
+          label={t("workouts.history.title")}
           onPress={() => navigation.navigate("WorkoutHistory")}
         />
         <ValueRow
           icon="list-outline"
-          label={t("training.programs.title")}
+          label={t("workouts.programs.title")}
           onPress={() => navigation.navigate("Programs")}
         />
         <ValueRow
           icon="play-circle-outline"
-          label={t("training.machines.title")}
+          label={t("workouts.machines.title")}
           onPress={() => navigation.navigate("Machines")}
         />
       </SettingsGroup>
@@ -68,7 +68,7 @@ export function TrainScreen() {
 
 function TodaysSession() {
   const { t } = useI18n();
-  const words = useTrainingWords();
+  const words = useWorkoutWords();
   const navigation = useNavigation();
   const programId = followedProgramId.useValue();
   const { data, isLoading } = usePrograms();
@@ -78,12 +78,12 @@ function TodaysSession() {
   if (!program)
     return (
       <FeatureCard
-        overline={t("training.today.overline")}
-        title={t("training.today.title")}
-        detail={t("training.today.detail")}
+        overline={t("workouts.today.overline")}
+        title={t("workouts.today.title")}
+        detail={t("workouts.today.detail")}
       >
         <Button
-          label={t("training.quiz.start")}
+          label={t("workouts.quiz.start")}
           onPress={() => navigation.navigate("GoalQuiz")}
         />
       </FeatureCard>
@@ -91,7 +91,7 @@ function TodaysSession() {
 
   return (
     <FeatureCard
-      overline={t(`training.goals.${program.goal}`)}
+      overline={t(`workouts.goals.${program.goal}`)}
       title={program.title}
       detail={words.exercises(program.items)}
     >

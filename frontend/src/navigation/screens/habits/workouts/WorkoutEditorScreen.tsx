@@ -1,9 +1,9 @@
-import type { Machine } from "@gym/contract/training/catalogue";
-import { MOST_ENTRIES } from "@gym/contract/training/workout";
+import type { Machine } from "@gym/contract/habits/catalogue";
+import { MOST_ENTRIES } from "@gym/contract/habits/workout";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
 import { Controller } from "react-hook-form";
-import { useMachines } from "../../../api/catalogueService";
+import { useMachines } from "@/api/catalogueService";
 import {
   BottomSheet,
   Button,
@@ -12,11 +12,11 @@ import {
   EmptyBox,
   Screen,
   showToast,
-} from "../../../components";
-import { haptics } from "../../../device/haptics";
-import { useGoBack } from "../../../hooks/useGoBack";
-import { useToday } from "../../../hooks/useToday";
-import { useI18n } from "../../../i18n";
+} from "@/components";
+import { haptics } from "@/device/haptics";
+import { useGoBack } from "@/hooks/useGoBack";
+import { useToday } from "@/hooks/useToday";
+import { useI18n } from "@/i18n";
 import { EntryCard } from "./components/EntryCard";
 import { ExerciseChooser } from "./components/ExerciseChooser";
 import { HowTo } from "./components/HowTo";
@@ -34,13 +34,13 @@ export function WorkoutEditorScreen({
   const form = useWorkoutForm(route.params?.id, (outcome) => {
     if (outcome === "saved") {
       haptics.success();
-      showToast(t("training.editor.saved"));
+      showToast(t("workouts.editor.saved"));
     }
     goBack();
   });
   const { control, entries } = form;
   const add = {
-    label: t("training.editor.add"),
+    label: t("workouts.editor.add"),
     onPress: () => setIsAdding(true),
   };
 
@@ -48,11 +48,11 @@ export function WorkoutEditorScreen({
     <Screen
       leave="close"
       title={t(
-        form.isCorrection ? "training.editor.correct" : "training.editor.new",
+        form.isCorrection ? "workouts.editor.correct" : "workouts.editor.new",
       )}
       footer={
         <Button
-          label={t("training.editor.save")}
+          label={t("workouts.editor.save")}
           disabled={entries.length === 0}
           busy={form.isFinished}
           onPress={() => void form.save()}
@@ -83,7 +83,7 @@ export function WorkoutEditorScreen({
         );
       })}
       {entries.length === 0 ? (
-        <EmptyBox message={t("training.editor.empty")} action={add} />
+        <EmptyBox message={t("workouts.editor.empty")} action={add} />
       ) : (
         <Button
           variant="outlined"
@@ -95,7 +95,7 @@ export function WorkoutEditorScreen({
       {form.isCorrection && (
         <Button
           variant="text"
-          label={t("training.editor.keepAsItWas")}
+          label={t("workouts.editor.keepAsItWas")}
           onPress={() => void form.drop()}
         />
       )}
@@ -138,7 +138,7 @@ function Removal({
 }) {
   const { t } = useI18n();
   const [isAsking, setIsAsking] = useState(false);
-  const label = t(`training.editor.${kind}.action`);
+  const label = t(`workouts.editor.${kind}.action`);
   const confirm = () => {
     setIsAsking(false);
     void onConfirm();
@@ -153,8 +153,8 @@ function Removal({
       <ConfirmSheet
         danger
         visible={isAsking}
-        title={t(`training.editor.${kind}.question`)}
-        message={t("training.editor.noUndo")}
+        title={t(`workouts.editor.${kind}.question`)}
+        message={t("workouts.editor.noUndo")}
         confirmLabel={label}
         onConfirm={confirm}
         onClose={() => setIsAsking(false)}

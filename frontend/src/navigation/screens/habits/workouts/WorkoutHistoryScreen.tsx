@@ -1,6 +1,6 @@
-import type { Workout } from "@gym/contract/training/workout";
+import type { Workout } from "@gym/contract/habits/workout";
 import { useState } from "react";
-import { refreshShownData } from "../../../api/connection";
+import { refreshShownData } from "@/api/connection";
 import {
   Button,
   Card,
@@ -13,14 +13,14 @@ import {
   SectionHeader,
   Stack,
   Text,
-} from "../../../components";
-import { useToday } from "../../../hooks/useToday";
-import { useI18n } from "../../../i18n";
-import type { Synced } from "../../../store/logQueue/changes";
-import { SyncMark } from "../sync/SyncMark";
+} from "@/components";
+import { useToday } from "@/hooks/useToday";
+import { useI18n } from "@/i18n";
+import type { Synced } from "@/store/logQueue/changes";
+import { SyncMark } from "../logs/SyncMark";
 import { StreakTiles } from "./components/StreakTiles";
 import { useOpenEditor } from "./useOpenEditor";
-import { totalMinutes, useTrainingWords } from "./useTrainingWords";
+import { totalMinutes, useWorkoutWords } from "./useWorkoutWords";
 import { monthOf, useWorkouts } from "./useWorkouts";
 
 const CARDS_UNDER_CALENDAR = 2;
@@ -41,7 +41,7 @@ export function WorkoutHistoryScreen() {
 
   return (
     <ListScreen
-      title={t("training.history.title")}
+      title={t("workouts.history.title")}
       onRefresh={refreshShownData}
       header={
         <>
@@ -56,7 +56,7 @@ export function WorkoutHistoryScreen() {
           />
           <SectionHeader
             title={
-              day ? format.day(day, "long") : t("training.history.workouts")
+              day ? format.day(day, "long") : t("workouts.history.workouts")
             }
             count={shown.length || undefined}
           />
@@ -78,8 +78,8 @@ export function WorkoutHistoryScreen() {
               <EmptyBox
                 message={t(
                   day
-                    ? "training.history.noneThatDay"
-                    : "training.history.noneThatMonth",
+                    ? "workouts.history.noneThatDay"
+                    : "workouts.history.noneThatMonth",
                 )}
               />
             )
@@ -88,7 +88,7 @@ export function WorkoutHistoryScreen() {
       }
       footer={
         <Button
-          label={t("training.editor.new")}
+          label={t("workouts.editor.new")}
           onPress={() => openEditor.blank(day ?? today)}
         />
       }
@@ -104,7 +104,7 @@ function WorkoutCard({
   onPress: () => void;
 }) {
   const { format } = useI18n();
-  const words = useTrainingWords();
+  const words = useWorkoutWords();
   return (
     <Card onPress={onPress}>
       <Row>

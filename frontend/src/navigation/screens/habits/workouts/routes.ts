@@ -1,4 +1,4 @@
-import { defineScreen } from "../../defineScreen";
+import { defineScreen } from "@/navigation/defineScreen";
 import { GoalQuizScreen } from "./GoalQuizScreen";
 import { MachineScreen } from "./MachineScreen";
 import { MachinesScreen } from "./MachinesScreen";
@@ -7,7 +7,7 @@ import { ProgramsScreen } from "./ProgramsScreen";
 import { WorkoutEditorScreen } from "./WorkoutEditorScreen";
 import { WorkoutHistoryScreen } from "./WorkoutHistoryScreen";
 
-export const trainingScreens = {
+export const workoutScreens = {
   Machines: defineScreen("members", "machines", () => MachinesScreen),
   Machine: defineScreen("members", "machines/:id", () => MachineScreen),
   Programs: defineScreen("members", "programs", () => ProgramsScreen),

@@ -1,5 +1,5 @@
-import type { Streaks } from "@gym/contract/training/workout";
-import { addDays } from "../../../utils/dates";
+import type { Streaks } from "@gym/contract/habits/workout";
+import { addDays } from "@/utils/dates";
 
 /**
  * Carries the server's streaks, as they stood on the eve of `from`, on to today, so that unsent

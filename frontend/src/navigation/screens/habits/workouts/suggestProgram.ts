@@ -3,7 +3,7 @@ import type {
   Machine,
   Place,
   Program,
-} from "@gym/contract/training/catalogue";
+} from "@gym/contract/habits/catalogue";
 
 /** At the gym, the goal's course; at home, the menu whose muscles are most like that course's. */
 export function suggestProgram(

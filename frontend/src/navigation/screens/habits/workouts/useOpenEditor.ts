@@ -1,8 +1,8 @@
-import type { Program } from "@gym/contract/training/catalogue";
-import type { Workout } from "@gym/contract/training/workout";
+import type { Program } from "@gym/contract/habits/catalogue";
+import type { Workout } from "@gym/contract/habits/workout";
 import { useNavigation } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
-import { useToday } from "../../../hooks/useToday";
+import { useToday } from "@/hooks/useToday";
 import { useWorkouts } from "./useWorkouts";
 import {
   asTyped,

@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
 import { useFieldArray } from "react-hook-form";
-import { workoutLog } from "../../../api/workoutService";
-import { useSchemaForm } from "../../../hooks/useSchemaForm";
-import { useToday } from "../../../hooks/useToday";
+import { workoutLog } from "@/api/workoutService";
+import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useToday } from "@/hooks/useToday";
 import { blankDraft } from "./useOpenEditor";
 import { useWorkouts } from "./useWorkouts";
 import {

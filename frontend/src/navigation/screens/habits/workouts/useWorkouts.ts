@@ -3,10 +3,10 @@ import {
   useWorkoutsQuery,
   useWorkoutStreaksQuery,
   workoutLog,
-} from "../../../api/workoutService";
-import { useLogs } from "../../../hooks/useLogs";
-import { useToday } from "../../../hooks/useToday";
-import { addDays } from "../../../utils/dates";
+} from "@/api/workoutService";
+import { useLogs } from "@/hooks/useLogs";
+import { useToday } from "@/hooks/useToday";
+import { addDays } from "@/utils/dates";
 import { streaksUntil } from "./streaks";
 
 export const monthOf = (day: string) => day.slice(0, 7);

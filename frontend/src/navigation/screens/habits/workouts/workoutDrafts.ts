@@ -1,12 +1,12 @@
-import { typedNumber } from "@gym/contract/memberLogs/typedNumber";
+import { typedNumber } from "@gym/contract/habits/logs/typedNumber";
 import {
   MOST_ENTRIES,
   workoutEntrySchema,
   type Workout,
   type WorkoutEntry,
-} from "@gym/contract/training/workout";
+} from "@gym/contract/habits/workout";
 import { z } from "zod";
-import { savedValue } from "../../../store/savedValue";
+import { savedValue } from "@/store/savedValue";
 
 const { exercise, sets, reps, weightKg, minutes } = workoutEntrySchema.shape;
 

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { IconButton } from "../../../components";
-import { useI18n } from "../../../i18n";
+import { IconButton } from "@/components";
+import { useI18n } from "@/i18n";
 
 export function AccountButton() {
   const { t } = useI18n();

@@ -1,18 +1,13 @@
-import type { Member } from "@gym/contract/accounts/member";
+import type { Member } from "@gym/contract/members/accounts/member";
 import { useNavigation } from "@react-navigation/native";
-import { useConfigQuery } from "../../../api/configService";
-import { refreshShownData } from "../../../api/connection";
-import { useGymQuery } from "../../../api/locationService";
-import { useMeQuery } from "../../../api/memberService";
-import {
-  QueryView,
-  Screen,
-  SettingsGroup,
-  ValueRow,
-} from "../../../components";
-import { useOpenLink } from "../../../hooks/useOpenLink";
-import { useI18n } from "../../../i18n";
-import { useStage } from "../../../store/session";
+import { useConfigQuery } from "@/api/configService";
+import { refreshShownData } from "@/api/connection";
+import { useGymQuery } from "@/api/locationService";
+import { useMeQuery } from "@/api/memberService";
+import { QueryView, Screen, SettingsGroup, ValueRow } from "@/components";
+import { useOpenLink } from "@/hooks/useOpenLink";
+import { useI18n } from "@/i18n";
+import { useStage } from "@/store/session";
 import { ACCOUNT_LINKS, ACCOUNT_SECTIONS } from "./accountParts";
 import { DataGroup } from "./components/DataGroup";
 import { PreferencesGroup } from "./components/PreferencesGroup";

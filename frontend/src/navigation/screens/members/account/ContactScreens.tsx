@@ -2,25 +2,22 @@ import {
   oneTimeCode,
   phoneNumber,
   type Channel,
-} from "@gym/contract/accounts/contact";
-import type { Member } from "@gym/contract/accounts/member";
-import { email } from "@gym/contract/core/fields";
+} from "@gym/contract/members/accounts/contact";
+import type { Member } from "@gym/contract/members/accounts/member";
+import { email } from "@gym/contract/platform/fields";
 import { useState } from "react";
 import { z } from "zod";
 import {
   useConfirmContactMutation,
   useSendContactCodeMutation,
-} from "../../../api/accountService";
-import { Button, showToast } from "../../../components";
-import {
-  useCodeDelivery,
-  type CodeDelivery,
-} from "../../../hooks/useCodeDelivery";
-import { useFormSubmit } from "../../../hooks/useFormSubmit";
-import { useGoBack } from "../../../hooks/useGoBack";
-import { useSchemaForm } from "../../../hooks/useSchemaForm";
-import { useI18n } from "../../../i18n";
-import { CodeField, ContactField } from "../../onboarding/fields";
+} from "@/api/accountService";
+import { Button, showToast } from "@/components";
+import { useCodeDelivery, type CodeDelivery } from "@/hooks/useCodeDelivery";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useGoBack } from "@/hooks/useGoBack";
+import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useI18n } from "@/i18n";
+import { CodeField, ContactField } from "@/navigation/onboarding/fields";
 import { EditPage, WithMember } from "./components/EditPage";
 import { BLANK_PROOF, ProofFields, useProof } from "./components/proof";
 

@@ -1,24 +1,24 @@
-import type { Member } from "@gym/contract/accounts/member";
+import type { Member } from "@gym/contract/members/accounts/member";
 import {
   useDeleteAccountMutation,
   useDeletionPreviewQuery,
-} from "../../../api/accountService";
-import { signOut } from "../../../api/authService";
+} from "@/api/accountService";
+import { signOut } from "@/api/authService";
 import {
   QueryView,
   RowCard,
   SettingsGroup,
   showToast,
   ValueRow,
-} from "../../../components";
-import { useFormSubmit } from "../../../hooks/useFormSubmit";
-import { useOpenLink } from "../../../hooks/useOpenLink";
-import { useSchemaForm } from "../../../hooks/useSchemaForm";
-import { useI18n } from "../../../i18n";
-import { kindOf } from "../../../store/logQueue/logKinds";
-import { logQueue } from "../../../store/logQueue/queue";
-import { wipeMemberValues } from "../../../store/savedValue";
-import { joinIntent } from "../../onboarding/draft";
+} from "@/components";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useOpenLink } from "@/hooks/useOpenLink";
+import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useI18n } from "@/i18n";
+import { kindOf } from "@/store/logQueue/logKinds";
+import { logQueue } from "@/store/logQueue/queue";
+import { wipeMemberValues } from "@/store/savedValue";
+import { joinIntent } from "@/navigation/onboarding/draft";
 import { EditPage, WithMember } from "./components/EditPage";
 import { BLANK_PROOF, ProofFields, useProof } from "./components/proof";
 

@@ -1,9 +1,9 @@
-import type { Device } from "@gym/contract/accounts/credentials";
+import type { Device } from "@gym/contract/members/accounts/credentials";
 import {
   useDevicesQuery,
   useSignOutDeviceMutation,
   useSignOutOtherDevicesMutation,
-} from "../../../api/accountService";
+} from "@/api/accountService";
 import {
   Button,
   ListScreen,
@@ -11,8 +11,8 @@ import {
   QueryView,
   RetryBanner,
   RowCard,
-} from "../../../components";
-import { useI18n } from "../../../i18n";
+} from "@/components";
+import { useI18n } from "@/i18n";
 
 function DeviceRow({ device }: { device: Device }) {
   const { t, format } = useI18n();

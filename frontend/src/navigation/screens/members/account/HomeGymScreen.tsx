@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useChangeMeMutation, useMeQuery } from "../../../api/memberService";
-import { useGoBack } from "../../../hooks/useGoBack";
-import { useI18n } from "../../../i18n";
-import { GymPicker } from "../../onboarding/GymPicker";
+import { useChangeMeMutation, useMeQuery } from "@/api/memberService";
+import { useGoBack } from "@/hooks/useGoBack";
+import { useI18n } from "@/i18n";
+import { GymPicker } from "@/navigation/onboarding/GymPicker";
 import { EditPage } from "./components/EditPage";
 
 export function HomeGymScreen() {

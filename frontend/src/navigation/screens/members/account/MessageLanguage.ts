@@ -1,7 +1,7 @@
 import { useEffect, useRef } from "react";
-import { useOnline } from "../../../api/connection";
-import { useChangeMeMutation, useMeQuery } from "../../../api/memberService";
-import { useI18n } from "../../../i18n";
+import { useOnline } from "@/api/connection";
+import { useChangeMeMutation, useMeQuery } from "@/api/memberService";
+import { useI18n } from "@/i18n";
 
 /** Has the server write e-mails and texts in the app's language. */
 export function MessageLanguage() {

@@ -1,13 +1,13 @@
 import {
   memberChangesSchema,
   type Member,
-} from "@gym/contract/accounts/member";
-import { useChangeMeMutation } from "../../../api/memberService";
-import { FormTextField } from "../../../components";
-import { useFormSubmit } from "../../../hooks/useFormSubmit";
-import { useGoBack } from "../../../hooks/useGoBack";
-import { useSchemaForm } from "../../../hooks/useSchemaForm";
-import { useI18n } from "../../../i18n";
+} from "@gym/contract/members/accounts/member";
+import { useChangeMeMutation } from "@/api/memberService";
+import { FormTextField } from "@/components";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useGoBack } from "@/hooks/useGoBack";
+import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useI18n } from "@/i18n";
 import { EditPage, WithMember } from "./components/EditPage";
 
 const schema = memberChangesSchema.pick({ name: true });

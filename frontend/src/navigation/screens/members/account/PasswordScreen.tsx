@@ -1,13 +1,13 @@
-import type { Member } from "@gym/contract/accounts/member";
-import { newPassword } from "@gym/contract/core/fields";
+import type { Member } from "@gym/contract/members/accounts/member";
+import { newPassword } from "@gym/contract/platform/fields";
 import { z } from "zod";
-import { useChangePasswordMutation } from "../../../api/accountService";
-import { showToast } from "../../../components";
-import { useFormSubmit } from "../../../hooks/useFormSubmit";
-import { useGoBack } from "../../../hooks/useGoBack";
-import { useSchemaForm } from "../../../hooks/useSchemaForm";
-import { useI18n } from "../../../i18n";
-import { PasswordField } from "../../onboarding/fields";
+import { useChangePasswordMutation } from "@/api/accountService";
+import { showToast } from "@/components";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useGoBack } from "@/hooks/useGoBack";
+import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useI18n } from "@/i18n";
+import { PasswordField } from "@/navigation/onboarding/fields";
 import { EditPage, WithMember } from "./components/EditPage";
 import { BLANK_PROOF, ProofFields, useProof } from "./components/proof";
 

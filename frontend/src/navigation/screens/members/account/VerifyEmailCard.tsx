@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useConfigQuery } from "../../../api/configService";
-import { useMeQuery } from "../../../api/memberService";
-import { RowCard } from "../../../components";
-import { useI18n } from "../../../i18n";
+import { useConfigQuery } from "@/api/configService";
+import { useMeQuery } from "@/api/memberService";
+import { RowCard } from "@/components";
+import { useI18n } from "@/i18n";
 
 export function VerifyEmailCard() {
   const { t } = useI18n();

@@ -1,7 +1,7 @@
 import type { ComponentType } from "react";
-import type { IconName } from "../../../components";
-import type { TextKey } from "../../../i18n";
-import { MembershipSection } from "../billing/MembershipSection";
+import type { IconName } from "@/components";
+import type { TextKey } from "@/i18n";
+import { MembershipSection } from "../membership/MembershipSection";
 
 /** Groups at the top of Account, shown to members only. */
 export const ACCOUNT_SECTIONS: Record<string, ComponentType> = {

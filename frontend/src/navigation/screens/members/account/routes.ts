@@ -1,4 +1,4 @@
-import { defineScreen } from "../../defineScreen";
+import { defineScreen } from "@/navigation/defineScreen";
 import { AccountScreen } from "./AccountScreen";
 import { EmailScreen, PhoneScreen, VerifyEmailScreen } from "./ContactScreens";
 import { DeleteAccountScreen } from "./DeleteAccountScreen";

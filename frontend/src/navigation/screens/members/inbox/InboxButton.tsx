@@ -1,8 +1,8 @@
-import { MINUTE } from "@gym/contract/core/durations";
+import { MINUTE } from "@gym/contract/platform/durations";
 import { useNavigation } from "@react-navigation/native";
-import { useUnreadNoticesQuery } from "../../../api/inboxService";
-import { IconButton } from "../../../components";
-import { useI18n } from "../../../i18n";
+import { useUnreadNoticesQuery } from "@/api/inboxService";
+import { IconButton } from "@/components";
+import { useI18n } from "@/i18n";
 
 export function InboxButton() {
   const { t } = useI18n();

@@ -1,13 +1,13 @@
-import type { Notice } from "@gym/contract/notices/inbox";
+import type { Notice } from "@gym/contract/members/inbox";
 import { useEffect } from "react";
-import { itemsOf } from "../../../api/defineService";
+import { itemsOf } from "@/api/defineService";
 import {
   useMarkNoticesReadMutation,
   useNoticesInfiniteQuery,
-} from "../../../api/inboxService";
-import { PagedListScreen, Pill, RowCard, Text } from "../../../components";
-import { useOpenLink } from "../../../hooks/useOpenLink";
-import { useI18n } from "../../../i18n";
+} from "@/api/inboxService";
+import { PagedListScreen, Pill, RowCard, Text } from "@/components";
+import { useOpenLink } from "@/hooks/useOpenLink";
+import { useI18n } from "@/i18n";
 
 function NoticeCard({
   notice: { title, body, link, createdAt, read },

@@ -1,4 +1,4 @@
-import { defineScreen } from "../../defineScreen";
+import { defineScreen } from "@/navigation/defineScreen";
 import { InboxScreen } from "./InboxScreen";
 
 export const inboxScreens = {

@@ -1,18 +1,18 @@
-import { passwordResetSchema } from "@gym/contract/accounts/auth";
+import { passwordResetSchema } from "@gym/contract/members/accounts/auth";
 import {
   useResetPasswordMutation,
   useSendResetCodeMutation,
-} from "../../../api/authService";
-import { RetryBanner, showToast, StepFrame } from "../../../components";
-import { useCodeDelivery } from "../../../hooks/useCodeDelivery";
-import { useFormSubmit } from "../../../hooks/useFormSubmit";
-import { useStagedForm } from "../../../hooks/useStagedForm";
-import { useI18n } from "../../../i18n";
+} from "@/api/authService";
+import { RetryBanner, showToast, StepFrame } from "@/components";
+import { useCodeDelivery } from "@/hooks/useCodeDelivery";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useStagedForm } from "@/hooks/useStagedForm";
+import { useI18n } from "@/i18n";
 import {
   CodeField,
   ContactField,
   PasswordField,
-} from "../../onboarding/fields";
+} from "@/navigation/onboarding/fields";
 
 const SCHEMAS = {
   ask: passwordResetSchema.pick({ email: true }),

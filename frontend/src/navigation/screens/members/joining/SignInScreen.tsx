@@ -1,14 +1,11 @@
 import {
   passwordLoginSchema,
   phoneLoginSchema,
-} from "@gym/contract/accounts/auth";
-import type { Channel } from "@gym/contract/accounts/contact";
+} from "@gym/contract/members/accounts/auth";
+import type { Channel } from "@gym/contract/members/accounts/contact";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import {
-  useSendPhoneCodeMutation,
-  useSignInMutation,
-} from "../../../api/authService";
+import { useSendPhoneCodeMutation, useSignInMutation } from "@/api/authService";
 import {
   BrandMark,
   Button,
@@ -16,19 +13,19 @@ import {
   Screen,
   Stack,
   Text,
-} from "../../../components";
-import { useCodeDelivery } from "../../../hooks/useCodeDelivery";
-import { useFormSubmit } from "../../../hooks/useFormSubmit";
-import { useStagedForm } from "../../../hooks/useStagedForm";
-import { useI18n } from "../../../i18n";
-import { size } from "../../../theme";
-import { detailsDraft } from "../../onboarding/draft";
+} from "@/components";
+import { useCodeDelivery } from "@/hooks/useCodeDelivery";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { useStagedForm } from "@/hooks/useStagedForm";
+import { useI18n } from "@/i18n";
+import { size } from "@/theme";
+import { detailsDraft } from "@/navigation/onboarding/draft";
 import {
   ChannelSwitch,
   CodeField,
   ContactField,
   PasswordField,
-} from "../../onboarding/fields";
+} from "@/navigation/onboarding/fields";
 
 const SCHEMAS = {
   email: passwordLoginSchema,

@@ -1,10 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { press } from "../../../../test/controls";
-import { fakeServer, refusal, TIMEOUT } from "../../../../test/fakeServer";
-import { MEMBER_ID, renderScreen } from "../../../../test/render";
-import { credentials } from "../../../api/credentials";
-import { detailsDraft } from "../../onboarding/draft";
+import { press } from "@test/controls";
+import { fakeServer, refusal, TIMEOUT } from "@test/fakeServer";
+import { MEMBER_ID, renderScreen } from "@test/render";
+import { credentials } from "@/api/credentials";
+import { detailsDraft } from "@/navigation/onboarding/draft";
 import { SignUpScreen } from "./SignUpScreen";
 
 jest.useFakeTimers();

@@ -3,11 +3,11 @@ import {
   type StaticScreenProps,
 } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { useMeQuery } from "../../../api/memberService";
-import { QueryView, Screen } from "../../../components";
-import { useStage } from "../../../store/session";
-import { joinIntent } from "../../onboarding/draft";
-import { SIGN_UP_STEPS } from "../../onboarding/steps";
+import { useMeQuery } from "@/api/memberService";
+import { QueryView, Screen } from "@/components";
+import { useStage } from "@/store/session";
+import { joinIntent } from "@/navigation/onboarding/draft";
+import { SIGN_UP_STEPS } from "@/navigation/onboarding/steps";
 
 type Params = { referralCode?: string; returnTo?: string };
 

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { useConfigQuery } from "../../../api/configService";
+import { useConfigQuery } from "@/api/configService";
 import {
   BrandMark,
   Button,
@@ -9,11 +9,11 @@ import {
   Screen,
   Stack,
   Text,
-} from "../../../components";
-import { useOpenLink } from "../../../hooks/useOpenLink";
-import { useI18n } from "../../../i18n";
-import { radius, size, space, useTheme } from "../../../theme";
-import { detailsDraft } from "../../onboarding/draft";
+} from "@/components";
+import { useOpenLink } from "@/hooks/useOpenLink";
+import { useI18n } from "@/i18n";
+import { radius, size, space, useTheme } from "@/theme";
+import { detailsDraft } from "@/navigation/onboarding/draft";
 
 function PromiseRow({ words }: { words: string }) {
   const { colors } = useTheme();

@@ -1,8 +1,8 @@
 import { outlastsMembership } from "@gym/contract/booking/limits";
-import type { Membership } from "@gym/contract/membership/membership";
-import { Card, SettingsGroup, ValueRow } from "../../../components";
-import { useUpcomingBookings } from "../../../hooks/useUpcomingBookings";
-import { useI18n } from "../../../i18n";
+import type { Membership } from "@gym/contract/members/membership/membership";
+import { Card, SettingsGroup, ValueRow } from "@/components";
+import { useUpcomingBookings } from "@/hooks/useUpcomingBookings";
+import { useI18n } from "@/i18n";
 import { Timeline } from "./Timeline";
 
 /** When entry ends, that nothing more is charged, and the bookings that go. */
@@ -24,32 +24,32 @@ export function CancelConsequences({
           milestones={[
             {
               icon: "card-outline",
-              title: t("billing.cancel.noCharge"),
-              detail: t("billing.cancel.noChargeDetail"),
+              title: t("membership.cancel.noCharge"),
+              detail: t("membership.cancel.noChargeDetail"),
             },
             {
               icon: "exit-outline",
               title: paidUntil
-                ? t("billing.cancel.entryEnds", {
+                ? t("membership.cancel.entryEnds", {
                     time: format.dateTime(paidUntil, utcOffsetMinutes),
                   })
-                : t("billing.cancel.endsNow"),
+                : t("membership.cancel.endsNow"),
               detail: t(
-                `billing.cancel.${paidUntil ? "entryEndsDetail" : "endsNowDetail"}`,
+                `membership.cancel.${paidUntil ? "entryEndsDetail" : "endsNowDetail"}`,
               ),
             },
             {
               icon: "archive-outline",
-              title: t("billing.cancel.records"),
-              detail: t("billing.cancel.recordsDetail"),
+              title: t("membership.cancel.records"),
+              detail: t("membership.cancel.recordsDetail"),
             },
           ]}
         />
       </Card>
       {released.length > 0 && (
         <SettingsGroup
-          title={t("billing.cancel.released")}
-          footnote={t("billing.cancel.releasedNote")}
+          title={t("membership.cancel.released")}
+          footnote={t("membership.cancel.releasedNote")}
         >
           {released.map((booking) => (
             <ValueRow

@@ -3,10 +3,10 @@ import {
   MOST_NOTE_LENGTH,
   type CancelReason,
   type Membership,
-} from "@gym/contract/membership/membership";
+} from "@gym/contract/members/membership/membership";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { billing } from "../../../api/billingService";
+import { billing } from "@/api/billingService";
 import {
   Button,
   ChoiceGroup,
@@ -15,13 +15,13 @@ import {
   Screen,
   StepFrame,
   TextField,
-} from "../../../components";
-import { useGoBack } from "../../../hooks/useGoBack";
-import { useI18n } from "../../../i18n";
-import { savedValue } from "../../../store/savedValue";
-import { useStage } from "../../../store/session";
-import { joinIntent } from "../../onboarding/draft";
-import { NotFoundScreen } from "../NotFoundScreen";
+} from "@/components";
+import { useGoBack } from "@/hooks/useGoBack";
+import { useI18n } from "@/i18n";
+import { savedValue } from "@/store/savedValue";
+import { useStage } from "@/store/session";
+import { joinIntent } from "@/navigation/onboarding/draft";
+import { NotFoundScreen } from "@/navigation/screens/NotFoundScreen";
 import { CancelConsequences } from "./CancelConsequences";
 import { useBillingAction } from "./useBillingAction";
 import { useUndoCancellation } from "./useUndoCancellation";
@@ -63,13 +63,13 @@ function SignInFirst() {
     navigation.navigate("SignIn");
   };
   return (
-    <Screen title={t("billing.cancel.label")}>
+    <Screen title={t("membership.cancel.label")}>
       <Notice
         icon="person-outline"
-        title={t("billing.cancel.signInTitle")}
-        message={t("billing.cancel.signInMessage")}
+        title={t("membership.cancel.signInTitle")}
+        message={t("membership.cancel.signInMessage")}
         action={{
-          label: t("billing.cancel.signIn"),
+          label: t("membership.cancel.signIn"),
           onPress: signIn,
         }}
       />
@@ -90,11 +90,11 @@ function Questions({ membership }: { membership: Membership }) {
       <StepFrame
         step={2}
         total={STEPS}
-        title={t("billing.cancel.confirmTitle")}
+        title={t("membership.cancel.confirmTitle")}
         onBack={() => setConfirming(false)}
         banner={<RetryBanner error={error} onRetry={cancel} />}
         action={{
-          label: t("billing.cancel.confirm"),
+          label: t("membership.cancel.confirm"),
           variant: "danger",
           onPress: cancel,
           busy,
@@ -112,15 +112,15 @@ function Questions({ membership }: { membership: Membership }) {
     <StepFrame
       step={1}
       total={STEPS}
-      title={t("billing.cancel.reasonTitle")}
-      subtitle={t("billing.cancel.reasonSubtitle")}
+      title={t("membership.cancel.reasonTitle")}
+      subtitle={t("membership.cancel.reasonSubtitle")}
       action={{ onPress: () => setConfirming(true) }}
     >
       <ChoiceGroup
-        label={t("billing.cancel.reasonTitle")}
+        label={t("membership.cancel.reasonTitle")}
         options={CANCEL_REASONS.map((value) => ({
           value,
-          label: t(`billing.cancel.reason.${value}`),
+          label: t(`membership.cancel.reason.${value}`),
         }))}
         value={reason}
         onChange={(chosen) =>
@@ -132,7 +132,7 @@ function Questions({ membership }: { membership: Membership }) {
       />
       <TextField
         multiline
-        label={t("billing.cancel.note")}
+        label={t("membership.cancel.note")}
         maxLength={MOST_NOTE_LENGTH}
         value={note}
         onChangeText={(text) => void answers.set({ reason, note: text })}
@@ -152,8 +152,8 @@ function Finished({ state, endsAt, utcOffsetMinutes }: Membership) {
       step={STEPS}
       total={STEPS}
       leave="close"
-      title={t("billing.cancel.doneTitle")}
-      subtitle={t("billing.cancel.thanks")}
+      title={t("membership.cancel.doneTitle")}
+      subtitle={t("membership.cancel.thanks")}
       banner={<RetryBanner error={undo.error} onRetry={undo.action.onPress} />}
       action={{ label: t("common.done"), onPress: goBack }}
       secondary={lastEntry && <Button variant="text" {...undo.action} />}
@@ -162,12 +162,12 @@ function Finished({ state, endsAt, utcOffsetMinutes }: Membership) {
         icon="checkmark"
         title={
           lastEntry
-            ? t("billing.cancel.entryUntil", {
+            ? t("membership.cancel.entryUntil", {
                 time: format.dateTime(lastEntry, utcOffsetMinutes),
               })
-            : t("billing.notice.ended.title")
+            : t("membership.notice.ended.title")
         }
-        message={t("billing.cancel.doneMessage")}
+        message={t("membership.cancel.doneMessage")}
       />
     </StepFrame>
   );

@@ -1,15 +1,9 @@
 import { useWatch } from "react-hook-form";
-import { useConfigQuery } from "../../../api/configService";
-import { serverNow } from "../../../api/serverClock";
-import {
-  Button,
-  FormTextField,
-  Row,
-  SectionHeader,
-  Stack,
-} from "../../../components";
-import { useI18n } from "../../../i18n";
-import { size, useFontScale } from "../../../theme";
+import { useConfigQuery } from "@/api/configService";
+import { serverNow } from "@/api/serverClock";
+import { Button, FormTextField, Row, SectionHeader, Stack } from "@/components";
+import { useI18n } from "@/i18n";
+import { size, useFontScale } from "@/theme";
 import {
   brandOf,
   testCardValues,
@@ -35,13 +29,13 @@ export function CardFields({ form, onSubmit }: CardFieldsProps) {
   return (
     <Stack>
       <SectionHeader
-        title={t("billing.card.title")}
+        title={t("membership.card.title")}
         trailing={
           config?.mode === "sandbox" && (
             <Button
               variant="text"
               icon="flask-outline"
-              label={t("billing.card.useTest")}
+              label={t("membership.card.useTest")}
               onPress={() => form.reset(testCardValues(serverNow()))}
             />
           )
@@ -50,7 +44,7 @@ export function CardFields({ form, onSubmit }: CardFieldsProps) {
       <FormTextField
         {...digits}
         name="number"
-        label={t("billing.card.number")}
+        label={t("membership.card.number")}
         autoComplete="cc-number"
         tidy={tidyNumber}
         unit={brandOf(number)}
@@ -60,8 +54,8 @@ export function CardFields({ form, onSubmit }: CardFieldsProps) {
         <FormTextField
           {...digits}
           name="expiry"
-          label={t("billing.card.expiry")}
-          placeholder={t("billing.card.expiryPattern")}
+          label={t("membership.card.expiry")}
+          placeholder={t("membership.card.expiryPattern")}
           autoComplete="cc-exp"
           tidy={tidyExpiry}
           containerStyle={half}
@@ -70,7 +64,7 @@ export function CardFields({ form, onSubmit }: CardFieldsProps) {
         <FormTextField
           {...digits}
           name="cvc"
-          label={t("billing.card.cvc")}
+          label={t("membership.card.cvc")}
           autoComplete="cc-csc"
           tidy={tidyCvc}
           containerStyle={half}

@@ -1,10 +1,10 @@
-import { cardExpiry, cardName } from "@gym/contract/membership/card";
-import { DECLINE_WORDING } from "@gym/contract/membership/payments";
+import { cardExpiry, cardName } from "@gym/contract/members/membership/card";
+import { DECLINE_WORDING } from "@gym/contract/members/membership/payments";
 import { useNavigation } from "@react-navigation/native";
-import { useMembershipQuery } from "../../../api/membershipService";
-import { Banner, Button, FeatureCard } from "../../../components";
-import { useI18n } from "../../../i18n";
-import { useStage } from "../../../store/session";
+import { useMembershipQuery } from "@/api/membershipService";
+import { Banner, Button, FeatureCard } from "@/components";
+import { useI18n } from "@/i18n";
+import { useStage } from "@/store/session";
 
 function useOwnMembership() {
   const navigation = useNavigation();
@@ -25,14 +25,14 @@ export function MembershipNotice() {
 
   return (
     <FeatureCard
-      overline={t(`billing.notice.${state}.overline`)}
-      title={t(`billing.notice.${state}.title`)}
-      detail={t(`billing.notice.${state}.detail`, {
+      overline={t(`membership.notice.${state}.overline`)}
+      title={t(`membership.notice.${state}.title`)}
+      detail={t(`membership.notice.${state}.detail`, {
         why: DECLINE_WORDING[declineReason ?? "declined"][language],
       })}
     >
       <Button
-        label={t(`billing.notice.${state}.action`)}
+        label={t(`membership.notice.${state}.action`)}
         onPress={updateCard}
       />
     </FeatureCard>
@@ -50,13 +50,13 @@ export function MembershipAlert() {
     <Banner
       tone="caution"
       icon="card-outline"
-      title={t("billing.notice.expiring.title")}
-      message={t("billing.notice.expiring.detail", {
+      title={t("membership.notice.expiring.title")}
+      message={t("membership.notice.expiring.detail", {
         card: cardName(membership.card),
         expiry: cardExpiry(membership.card),
       })}
       action={{
-        label: t("billing.notice.suspended.action"),
+        label: t("membership.notice.suspended.action"),
         onPress: updateCard,
       }}
     />

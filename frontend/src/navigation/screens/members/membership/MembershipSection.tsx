@@ -1,7 +1,7 @@
-import { cardExpiry, cardName } from "@gym/contract/membership/card";
-import type { Membership } from "@gym/contract/membership/membership";
+import { cardExpiry, cardName } from "@gym/contract/members/membership/card";
+import type { Membership } from "@gym/contract/members/membership/membership";
 import { useNavigation } from "@react-navigation/native";
-import { useMembershipQuery } from "../../../api/membershipService";
+import { useMembershipQuery } from "@/api/membershipService";
 import {
   Button,
   Pill,
@@ -9,8 +9,8 @@ import {
   RetryBanner,
   SettingsGroup,
   ValueRow,
-} from "../../../components";
-import { useI18n } from "../../../i18n";
+} from "@/components";
+import { useI18n } from "@/i18n";
 import { useUndoCancellation } from "./useUndoCancellation";
 
 const STATE_TONES = {
@@ -47,15 +47,15 @@ function Details({
 
   return (
     <>
-      <SettingsGroup title={titled ? t("billing.section.title") : undefined}>
+      <SettingsGroup title={titled ? t("membership.section.title") : undefined}>
         <ValueRow
-          label={t("billing.offer.plan")}
-          detail={t("billing.section.price", {
+          label={t("membership.offer.plan")}
+          detail={t("membership.section.price", {
             price: money(membership.price),
           })}
           trailing={
             <Pill
-              label={t(`billing.state.${state}`)}
+              label={t(`membership.state.${state}`)}
               tone={STATE_TONES[state]}
             />
           }
@@ -63,7 +63,7 @@ function Details({
         {nextCharge && (
           <ValueRow
             label={t(
-              `billing.section.${state === "active" ? "nextCharge" : "nextTry"}`,
+              `membership.section.${state === "active" ? "nextCharge" : "nextTry"}`,
             )}
             detail={format.date(nextCharge.at, offset, "full")}
             value={money(nextCharge.amount)}
@@ -71,7 +71,7 @@ function Details({
         )}
         {endsAt && state !== "pending_payment" && state !== "active" && (
           <ValueRow
-            label={t(`billing.section.ends.${state}`)}
+            label={t(`membership.section.ends.${state}`)}
             value={
               state === "ended"
                 ? format.date(endsAt, offset, "full")
@@ -81,23 +81,23 @@ function Details({
         )}
         {credit > 0 && (
           <ValueRow
-            label={t("billing.section.credit")}
-            detail={t("billing.section.creditDetail")}
+            label={t("membership.section.credit")}
+            detail={t("membership.section.creditDetail")}
             value={money(credit)}
           />
         )}
         {state === "ended" ? (
           <ValueRow
-            label={t("billing.notice.ended.action")}
+            label={t("membership.notice.ended.action")}
             onPress={updateCard}
           />
         ) : (
           <ValueRow
-            label={t("billing.card.title")}
+            label={t("membership.card.title")}
             detail={
               card
                 ? t(
-                    `billing.section.${card.expiresSoon ? "expiresSoon" : "expires"}`,
+                    `membership.section.${card.expiresSoon ? "expiresSoon" : "expires"}`,
                     {
                       expiry: cardExpiry(card),
                     },
@@ -109,12 +109,12 @@ function Details({
           />
         )}
         <ValueRow
-          label={t("billing.payments.title")}
+          label={t("membership.payments.title")}
           onPress={() => navigation.navigate("Payments")}
         />
         {(state === "active" || state === "suspended") && (
           <ValueRow
-            label={t("billing.cancel.label")}
+            label={t("membership.cancel.label")}
             onPress={() => navigation.navigate("CancelMembership")}
           />
         )}

@@ -1,8 +1,8 @@
-import type { Offer } from "@gym/contract/membership/membership";
+import type { Offer } from "@gym/contract/members/membership/membership";
 import { StyleSheet } from "react-native";
-import { Card, Row, Separator, Stack, Text } from "../../../components";
-import { useI18n } from "../../../i18n";
-import { stroke, useTheme } from "../../../theme";
+import { Card, Row, Separator, Stack, Text } from "@/components";
+import { useI18n } from "@/i18n";
+import { stroke, useTheme } from "@/theme";
 import { Timeline } from "./Timeline";
 
 /** The price, what is charged today and next, and how to leave. */
@@ -13,21 +13,21 @@ export function OfferCard({ offer }: { offer: Offer }) {
   const money = (amount: number) => format.money(amount, offer.currency);
   const detail = (part: "today" | "next") => {
     const { creditUsed } = offer[part];
-    const usual = t(`billing.offer.${part}Detail`);
+    const usual = t(`membership.offer.${part}Detail`);
     if (creditUsed === 0) return usual;
-    return `${t("billing.afterCredit", { credit: money(creditUsed) })} ${usual}`;
+    return `${t("membership.afterCredit", { credit: money(creditUsed) })} ${usual}`;
   };
 
   return (
     <Card style={[styles.card, { borderColor: colors.ink }]}>
       <Row wrap justify="space-between">
         <Stack gap="xxs">
-          <Text variant="section">{t("billing.offer.plan")}</Text>
-          <Text variant="caption">{t("billing.offer.noFee")}</Text>
+          <Text variant="section">{t("membership.offer.plan")}</Text>
+          <Text variant="caption">{t("membership.offer.noFee")}</Text>
         </Stack>
         <Stack gap="none" align="flex-end">
           <Text variant="feature">{money(offer.price)}</Text>
-          <Text variant="caption">{t("billing.offer.perMonth")}</Text>
+          <Text variant="caption">{t("membership.offer.perMonth")}</Text>
         </Stack>
       </Row>
       <Separator />
@@ -35,12 +35,12 @@ export function OfferCard({ offer }: { offer: Offer }) {
         milestones={[
           {
             icon: "lock-open",
-            title: t("billing.offer.today", { amount: money(today.amount) }),
+            title: t("membership.offer.today", { amount: money(today.amount) }),
             detail: detail("today"),
           },
           {
             icon: "repeat",
-            title: t("billing.offer.next", {
+            title: t("membership.offer.next", {
               date: format.date(next.at, utcOffsetMinutes, "full"),
               amount: money(next.amount),
             }),
@@ -48,8 +48,8 @@ export function OfferCard({ offer }: { offer: Offer }) {
           },
           {
             icon: "exit-outline",
-            title: t("billing.offer.cancel"),
-            detail: t("billing.offer.cancelDetail"),
+            title: t("membership.offer.cancel"),
+            detail: t("membership.offer.cancelDetail"),
           },
         ]}
       />

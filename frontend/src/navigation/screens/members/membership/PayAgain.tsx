@@ -1,10 +1,10 @@
-import { cardName } from "@gym/contract/membership/card";
-import type { Membership } from "@gym/contract/membership/membership";
+import { cardName } from "@gym/contract/members/membership/card";
+import type { Membership } from "@gym/contract/members/membership/membership";
 import { useState } from "react";
-import { billing } from "../../../api/billingService";
-import { useOfferQuery } from "../../../api/membershipService";
-import { Button, QueryView, Screen, Segmented } from "../../../components";
-import { useI18n } from "../../../i18n";
+import { billing } from "@/api/billingService";
+import { useOfferQuery } from "@/api/membershipService";
+import { Button, QueryView, Screen, Segmented } from "@/components";
+import { useI18n } from "@/i18n";
 import { CardFields } from "./CardFields";
 import { OfferCard } from "./OfferCard";
 import { Terms } from "./Terms";
@@ -28,8 +28,8 @@ export function PayAgain({ state, card }: Membership) {
 
   return (
     <Screen
-      title={t(`billing.${purpose}.title`)}
-      subtitle={t(`billing.${purpose}.subtitle`)}
+      title={t(`membership.${purpose}.title`)}
+      subtitle={t(`membership.${purpose}.subtitle`)}
       footer={
         <>
           {footer.banner}
@@ -43,12 +43,12 @@ export function PayAgain({ state, card }: Membership) {
           <>
             {card && (
               <Segmented
-                label={t("billing.card.payWith")}
+                label={t("membership.card.payWith")}
                 value={source}
                 onChange={setSource}
                 options={[
                   { value: "saved", label: cardName(card) },
-                  { value: "new", label: t("billing.card.new") },
+                  { value: "new", label: t("membership.card.new") },
                 ]}
               />
             )}

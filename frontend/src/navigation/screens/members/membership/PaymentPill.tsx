@@ -1,6 +1,6 @@
-import type { Payment } from "@gym/contract/membership/payments";
-import { Pill } from "../../../components";
-import { useI18n } from "../../../i18n";
+import type { Payment } from "@gym/contract/members/membership/payments";
+import { Pill } from "@/components";
+import { useI18n } from "@/i18n";
 
 const TONES = {
   paid: "good",
@@ -14,6 +14,6 @@ export function PaymentPill({ state, refundPending }: Payment) {
   const { t } = useI18n();
   const shown = refundPending ? "refunding" : state;
   return (
-    <Pill label={t(`billing.payments.state.${shown}`)} tone={TONES[shown]} />
+    <Pill label={t(`membership.payments.state.${shown}`)} tone={TONES[shown]} />
   );
 }

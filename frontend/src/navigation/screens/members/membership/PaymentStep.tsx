@@ -1,7 +1,7 @@
-import { billing } from "../../../api/billingService";
-import { useOfferQuery } from "../../../api/membershipService";
-import { QueryView, StepFrame } from "../../../components";
-import { useI18n } from "../../../i18n";
+import { billing } from "@/api/billingService";
+import { useOfferQuery } from "@/api/membershipService";
+import { QueryView, StepFrame } from "@/components";
+import { useI18n } from "@/i18n";
 import { CardFields } from "./CardFields";
 import { OfferCard } from "./OfferCard";
 import { Terms } from "./Terms";
@@ -27,7 +27,7 @@ export function PaymentStep({ step, total, onBack }: PaymentStepProps) {
     <StepFrame
       {...{ step, total, onBack }}
       {...footer}
-      title={t("billing.step.title")}
+      title={t("membership.step.title")}
     >
       <QueryView query={offer} compact>
         {(data) => (

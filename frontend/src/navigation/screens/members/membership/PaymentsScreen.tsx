@@ -1,8 +1,8 @@
-import type { Payment } from "@gym/contract/membership/payments";
+import type { Payment } from "@gym/contract/members/membership/payments";
 import { useNavigation } from "@react-navigation/native";
-import { usePaymentsInfiniteQuery } from "../../../api/membershipService";
-import { PagedListScreen, RowCard } from "../../../components";
-import { useI18n } from "../../../i18n";
+import { usePaymentsInfiniteQuery } from "@/api/membershipService";
+import { PagedListScreen, RowCard } from "@/components";
+import { useI18n } from "@/i18n";
 import { PaymentPill } from "./PaymentPill";
 
 export function PaymentsScreen() {
@@ -10,10 +10,10 @@ export function PaymentsScreen() {
   const payments = usePaymentsInfiniteQuery();
   return (
     <PagedListScreen<Payment>
-      title={t("billing.payments.title")}
+      title={t("membership.payments.title")}
       query={payments}
       renderItem={({ item }) => <PaymentRow payment={item} />}
-      emptyMessage={t("billing.payments.empty")}
+      emptyMessage={t("membership.payments.empty")}
     />
   );
 }
@@ -29,7 +29,7 @@ function PaymentRow({ payment }: { payment: Payment }) {
         "full",
       )}
       title={format.money(payment.amount, payment.currency)}
-      detail={t(`billing.payments.kind.${payment.kind}`)}
+      detail={t(`membership.payments.kind.${payment.kind}`)}
       trailing={<PaymentPill {...payment} />}
       onPress={() => navigation.navigate("Receipt", { id: payment.id })}
     />

@@ -1,16 +1,13 @@
-import { cardName } from "@gym/contract/membership/card";
+import { cardName } from "@gym/contract/members/membership/card";
 import {
   DECLINE_WORDING,
   type Payment,
-} from "@gym/contract/membership/payments";
+} from "@gym/contract/members/membership/payments";
 import {
   useNavigation,
   type StaticScreenProps,
 } from "@react-navigation/native";
-import {
-  useMembershipQuery,
-  usePaymentQuery,
-} from "../../../api/membershipService";
+import { useMembershipQuery, usePaymentQuery } from "@/api/membershipService";
 import {
   Button,
   FeatureCard,
@@ -18,8 +15,8 @@ import {
   Screen,
   SettingsGroup,
   ValueRow,
-} from "../../../components";
-import { useI18n } from "../../../i18n";
+} from "@/components";
+import { useI18n } from "@/i18n";
 import { PaymentPill } from "./PaymentPill";
 
 export function ReceiptScreen({ route }: StaticScreenProps<{ id: string }>) {
@@ -30,12 +27,12 @@ export function ReceiptScreen({ route }: StaticScreenProps<{ id: string }>) {
   const isReceipt = payment.currentData?.periodEnd !== null;
 
   return (
-    <Screen title={t(`billing.receipt.${isReceipt ? "title" : "attempt"}`)}>
+    <Screen title={t(`membership.receipt.${isReceipt ? "title" : "attempt"}`)}>
       <QueryView query={payment}>{(data) => <Lines {...data} />}</QueryView>
       {(state === "active" || state === "suspended") && (
         <Button
           variant="text"
-          label={t("billing.cancel.label")}
+          label={t("membership.cancel.label")}
           onPress={() => navigation.navigate("CancelMembership")}
         />
       )}
@@ -57,40 +54,42 @@ function Lines(payment: Payment) {
         title={money(payment.amount)}
         detail={
           failure
-            ? t("billing.receipt.notCharged", {
+            ? t("membership.receipt.notCharged", {
                 why: DECLINE_WORDING[failure][language],
               })
-            : t(`billing.payments.kind.${payment.kind}`)
+            : t(`membership.payments.kind.${payment.kind}`)
         }
         trailing={<PaymentPill {...payment} />}
       />
-      <SettingsGroup footnote={t("billing.receipt.number", { id: payment.id })}>
+      <SettingsGroup
+        footnote={t("membership.receipt.number", { id: payment.id })}
+      >
         <ValueRow
-          label={t("billing.receipt.date")}
+          label={t("membership.receipt.date")}
           value={date(payment.createdAt)}
         />
         {periodStart && periodEnd && (
           <ValueRow
-            label={t("billing.receipt.period")}
+            label={t("membership.receipt.period")}
             value={`${date(periodStart, "short")} – ${date(periodEnd, "short")}`}
           />
         )}
         <ValueRow
-          label={t("billing.receipt.fee")}
+          label={t("membership.receipt.fee")}
           value={money(payment.price)}
         />
         {payment.creditUsed > 0 && (
           <ValueRow
-            label={t("billing.section.credit")}
+            label={t("membership.section.credit")}
             value={money(-payment.creditUsed)}
           />
         )}
         {card && (
-          <ValueRow label={t("billing.card.title")} value={cardName(card)} />
+          <ValueRow label={t("membership.card.title")} value={cardName(card)} />
         )}
         {refundedAt && (
           <ValueRow
-            label={t("billing.payments.state.refunded")}
+            label={t("membership.payments.state.refunded")}
             value={date(refundedAt)}
           />
         )}

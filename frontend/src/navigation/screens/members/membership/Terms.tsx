@@ -1,7 +1,7 @@
-import type { Offer } from "@gym/contract/membership/membership";
+import type { Offer } from "@gym/contract/members/membership/membership";
 import { useState } from "react";
-import { BottomSheet, Button, Row, Stack, Text } from "../../../components";
-import { useI18n } from "../../../i18n";
+import { BottomSheet, Button, Row, Stack, Text } from "@/components";
+import { useI18n } from "@/i18n";
 
 /** Says that paying accepts the terms, and opens them. */
 export function Terms({ terms }: Pick<Offer, "terms">) {
@@ -9,15 +9,15 @@ export function Terms({ terms }: Pick<Offer, "terms">) {
   const [isOpen, setOpen] = useState(false);
   return (
     <Row wrap justify="space-between" gap="none">
-      <Text variant="caption">{t("billing.terms.agree")}</Text>
+      <Text variant="caption">{t("membership.terms.agree")}</Text>
       <Button
         variant="text"
-        label={t("billing.terms.read")}
+        label={t("membership.terms.read")}
         onPress={() => setOpen(true)}
       />
       <BottomSheet
         visible={isOpen}
-        title={t("billing.terms.title")}
+        title={t("membership.terms.title")}
         onClose={() => setOpen(false)}
       >
         {terms.clauses.map(({ title, body }) => (
@@ -29,7 +29,7 @@ export function Terms({ terms }: Pick<Offer, "terms">) {
           </Stack>
         ))}
         <Text variant="overline">
-          {t("billing.terms.version", { version: terms.version })}
+          {t("membership.terms.version", { version: terms.version })}
         </Text>
       </BottomSheet>
     </Row>

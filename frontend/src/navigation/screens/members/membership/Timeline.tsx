@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { Icon, Row, Stack, Text, type IconName } from "../../../components";
-import { radius, size, space, stroke, useTheme } from "../../../theme";
+import { Icon, Row, Stack, Text, type IconName } from "@/components";
+import { radius, size, space, stroke, useTheme } from "@/theme";
 
 export interface Milestone {
   icon: IconName;

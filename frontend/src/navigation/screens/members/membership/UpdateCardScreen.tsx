@@ -1,11 +1,11 @@
-import { cardName } from "@gym/contract/membership/card";
-import type { Membership } from "@gym/contract/membership/membership";
-import { grantsAccess } from "@gym/contract/membership/state";
+import { cardName } from "@gym/contract/members/membership/card";
+import type { Membership } from "@gym/contract/members/membership/membership";
+import { grantsAccess } from "@gym/contract/members/membership/state";
 import { useEffect, useEffectEvent, useState } from "react";
-import { changeCard } from "../../../api/membershipService";
-import { Button, RetryBanner, Screen, showToast } from "../../../components";
-import { useGoBack } from "../../../hooks/useGoBack";
-import { useI18n } from "../../../i18n";
+import { changeCard } from "@/api/membershipService";
+import { Button, RetryBanner, Screen, showToast } from "@/components";
+import { useGoBack } from "@/hooks/useGoBack";
+import { useI18n } from "@/i18n";
 import { CardFields } from "./CardFields";
 import { PayAgain } from "./PayAgain";
 import { useBillingAction } from "./useBillingAction";
@@ -30,7 +30,7 @@ function CardOrPayment(membership: Membership) {
 
   const isBackIn = hasAccess && unpaid !== undefined;
   const leave = useEffectEvent(() => {
-    showToast(t("billing.backIn"));
+    showToast(t("membership.backIn"));
     goBack();
   });
   useEffect(() => {
@@ -45,7 +45,7 @@ function ChangeCard({ card }: Membership) {
   const goBack = useGoBack();
   const form = useCardForm();
   const { run, busy, error, clearError } = useBillingAction(() => {
-    showToast(t("billing.change.saved"));
+    showToast(t("membership.change.saved"));
     goBack();
   });
   const submit = form.handleSubmit(async (details) => {
@@ -55,17 +55,17 @@ function ChangeCard({ card }: Membership) {
 
   return (
     <Screen
-      title={t("billing.change.title")}
+      title={t("membership.change.title")}
       subtitle={
         card
-          ? t("billing.change.subtitle", { card: cardName(card) })
+          ? t("membership.change.subtitle", { card: cardName(card) })
           : undefined
       }
       footer={
         <>
           <RetryBanner error={error} onRetry={submit} />
           <Button
-            label={t("billing.change.save")}
+            label={t("membership.change.save")}
             onPress={submit}
             busy={busy}
           />

@@ -1,7 +1,7 @@
-import type { Membership } from "@gym/contract/membership/membership";
+import type { Membership } from "@gym/contract/members/membership/membership";
 import type { ReactNode } from "react";
-import { useMembershipQuery } from "../../../api/membershipService";
-import { QueryView, Screen } from "../../../components";
+import { useMembershipQuery } from "@/api/membershipService";
+import { QueryView, Screen } from "@/components";
 
 /** For a screen whose whole frame depends on the membership. */
 export function WithMembership({

@@ -1,5 +1,8 @@
-import { says } from "@gym/contract/core/fieldMessages";
-import { TEST_CARDS, type CardDetails } from "@gym/contract/membership/card";
+import { says } from "@gym/contract/platform/fieldMessages";
+import {
+  TEST_CARDS,
+  type CardDetails,
+} from "@gym/contract/members/membership/card";
 import { cvv, expirationDate, number as cardNumber } from "card-validator";
 import { z } from "zod";
 

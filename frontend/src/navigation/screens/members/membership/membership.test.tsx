@@ -1,21 +1,21 @@
-import { TEST_CARDS } from "@gym/contract/membership/card";
+import { TEST_CARDS } from "@gym/contract/members/membership/card";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
 import { BackHandler, Platform } from "react-native";
-import { PATIENTLY, press } from "../../../../test/controls";
-import { fakeServer, refusal, TIMEOUT } from "../../../../test/fakeServer";
-import { MEMBER_ID, renderScreen, signInAs } from "../../../../test/render";
-import { billing } from "../../../api/billingService";
-import { FakeBillingService } from "../../../api/fakeBillingService";
-import { useMembershipQuery } from "../../../api/membershipService";
-import { Text } from "../../../components";
+import { PATIENTLY, press } from "@test/controls";
+import { fakeServer, refusal, TIMEOUT } from "@test/fakeServer";
+import { MEMBER_ID, renderScreen, signInAs } from "@test/render";
+import { billing } from "@/api/billingService";
+import { FakeBillingService } from "@/api/fakeBillingService";
+import { useMembershipQuery } from "@/api/membershipService";
+import { Text } from "@/components";
 import { CancelMembershipScreen } from "./CancelMembershipScreen";
 import { MembershipNotice } from "./MembershipNotice";
 import { PaymentStep } from "./PaymentStep";
 import { UpdateCardScreen } from "./UpdateCardScreen";
 
 // Otherwise the progress bar is still filling, on a timer, between a test's steps.
-jest.mock("../../../hooks/useReduceMotion", () => ({
+jest.mock("@/hooks/useReduceMotion", () => ({
   useReduceMotion: () => true,
 }));
 jest.mock("expo-web-browser", () => ({

@@ -1,11 +1,11 @@
-import { defineScreen } from "../../defineScreen";
+import { defineScreen } from "@/navigation/defineScreen";
 import { CancelMembershipScreen } from "./CancelMembershipScreen";
 import { MembershipScreen } from "./MembershipScreen";
 import { PaymentsScreen } from "./PaymentsScreen";
 import { ReceiptScreen } from "./ReceiptScreen";
 import { UpdateCardScreen } from "./UpdateCardScreen";
 
-export const billingScreens = {
+export const membershipScreens = {
   Membership: defineScreen("members", "membership", () => MembershipScreen),
   UpdateCard: defineScreen(
     "members",

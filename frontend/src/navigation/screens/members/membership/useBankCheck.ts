@@ -1,14 +1,14 @@
-import { SECOND } from "@gym/contract/core/durations";
+import { SECOND } from "@gym/contract/platform/durations";
 import {
   billingErrors,
   verificationSchema,
   type Membership,
-} from "@gym/contract/membership/membership";
+} from "@gym/contract/members/membership/membership";
 import { useEffect, useEffectEvent, useRef } from "react";
-import { isRetryable, toFailure, type Failure } from "../../../api/failure";
-import { serverUrl } from "../../../api/httpClient";
-import { confirmPayment } from "../../../api/membershipService";
-import { openBankPage } from "../../../device/bankPage";
+import { isRetryable, toFailure, type Failure } from "@/api/failure";
+import { serverUrl } from "@/api/httpClient";
+import { confirmPayment } from "@/api/membershipService";
+import { openBankPage } from "@/device/bankPage";
 
 const ASK_EVERY = 1.5 * SECOND;
 

@@ -1,10 +1,10 @@
-import type { Membership } from "@gym/contract/membership/membership";
+import type { Membership } from "@gym/contract/members/membership/membership";
 import { useRef, useState } from "react";
-import { api } from "../../../api/api";
-import { toFailure, type Failure } from "../../../api/failure";
-import { membershipReceived } from "../../../api/membershipService";
-import { saveCache } from "../../../store/savedCache";
-import { useAppDispatch } from "../../../store/store";
+import { api } from "@/api/api";
+import { toFailure, type Failure } from "@/api/failure";
+import { membershipReceived } from "@/api/membershipService";
+import { saveCache } from "@/store/savedCache";
+import { useAppDispatch } from "@/store/store";
 
 const FOLLOWS_MEMBERSHIP = ["Membership", "Offer", "Payments", "Bookings"];
 

@@ -1,16 +1,14 @@
-import type { CardDetails } from "@gym/contract/membership/card";
-import type { Membership, Offer } from "@gym/contract/membership/membership";
+import type { CardDetails } from "@gym/contract/members/membership/card";
+import type {
+  Membership,
+  Offer,
+} from "@gym/contract/members/membership/membership";
 import { Keyboard } from "react-native";
-import type { ShownOffer } from "../../../api/billingService";
-import {
-  Banner,
-  Button,
-  RetryBanner,
-  type ButtonProps,
-} from "../../../components";
-import { haptics } from "../../../device/haptics";
-import { useSchemaForm } from "../../../hooks/useSchemaForm";
-import { useI18n } from "../../../i18n";
+import type { ShownOffer } from "@/api/billingService";
+import { Banner, Button, RetryBanner, type ButtonProps } from "@/components";
+import { haptics } from "@/device/haptics";
+import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useI18n } from "@/i18n";
 import { cardFormSchema, EMPTY_CARD } from "./cardForm";
 import { useBankCheck } from "./useBankCheck";
 import { useBillingAction } from "./useBillingAction";
@@ -48,10 +46,10 @@ export function useCheckout({
     void (usesSavedCard ? payWith() : form.handleSubmit(payWith)());
 
   const action: ButtonProps = openBank
-    ? { label: t("billing.bank.open"), onPress: openBank }
+    ? { label: t("membership.bank.open"), onPress: openBank }
     : {
         label: offer
-          ? t(`billing.pay.${label}`, {
+          ? t(`membership.pay.${label}`, {
               amount: format.money(offer.today.amount, offer.currency),
             })
           : t("common.continue"),
@@ -62,8 +60,8 @@ export function useCheckout({
   const banner = openBank ? (
     <Banner
       icon="shield-checkmark-outline"
-      title={t("billing.bank.title")}
-      message={t("billing.bank.message")}
+      title={t("membership.bank.title")}
+      message={t("membership.bank.message")}
     />
   ) : (
     <RetryBanner error={error} onRetry={submit} />
@@ -71,7 +69,7 @@ export function useCheckout({
   const secondary = openBank && (
     <Button
       variant="text"
-      label={t("billing.anotherCard")}
+      label={t("membership.anotherCard")}
       onPress={clearError}
     />
   );

@@ -1,14 +1,17 @@
-import { undoCancellation } from "../../../api/membershipService";
-import { showToast } from "../../../components";
-import { useI18n } from "../../../i18n";
+import { undoCancellation } from "@/api/membershipService";
+import { showToast } from "@/components";
+import { useI18n } from "@/i18n";
 import { useBillingAction } from "./useBillingAction";
 
 export function useUndoCancellation(onUndone?: () => void) {
   const { t } = useI18n();
   const { run, busy, error } = useBillingAction(() => {
-    showToast(t("billing.undo.done"));
+    showToast(t("membership.undo.done"));
     onUndone?.();
   });
   const onPress = () => void run(undoCancellation);
-  return { error, action: { label: t("billing.undo.label"), onPress, busy } };
+  return {
+    error,
+    action: { label: t("membership.undo.label"), onPress, busy },
+  };
 }

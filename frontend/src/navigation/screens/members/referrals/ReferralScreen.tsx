@@ -1,10 +1,10 @@
-import type { Invitation, Referral } from "@gym/contract/referrals/referral";
+import type { Invitation, Referral } from "@gym/contract/members/referral";
 import { setStringAsync } from "expo-clipboard";
 import { StyleSheet } from "react-native";
 import {
   useInvitationQuery,
   useReferralsInfiniteQuery,
-} from "../../../api/referralService";
+} from "@/api/referralService";
 import {
   Button,
   IconButton,
@@ -18,10 +18,10 @@ import {
   showToast,
   Stack,
   Text,
-} from "../../../components";
-import { shareText } from "../../../device/share";
-import { useI18n } from "../../../i18n";
-import { radius, space, stroke, useTheme } from "../../../theme";
+} from "@/components";
+import { shareText } from "@/device/share";
+import { useI18n } from "@/i18n";
+import { radius, space, stroke, useTheme } from "@/theme";
 
 async function copy(text: string, confirmation: string) {
   if (await setStringAsync(text)) showToast(confirmation);

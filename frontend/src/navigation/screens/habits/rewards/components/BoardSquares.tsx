@@ -1,18 +1,10 @@
-import { BOARD_SQUARES } from "@gym/contract/rewards/rewards";
+import { BOARD_SQUARES } from "@gym/contract/habits/rewards/rewards";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon, Text } from "../../../../components";
-import { useReduceMotion } from "../../../../hooks/useReduceMotion";
-import { useI18n } from "../../../../i18n";
-import {
-  edgeOf,
-  fillOf,
-  radius,
-  size,
-  space,
-  stroke,
-  useTheme,
-} from "../../../../theme";
+import { Icon, Text } from "@/components";
+import { useReduceMotion } from "@/hooks/useReduceMotion";
+import { useI18n } from "@/i18n";
+import { edgeOf, fillOf, radius, size, space, stroke, useTheme } from "@/theme";
 
 const COLUMNS = 5;
 const HOP_MILLISECONDS = 140;

@@ -1,4 +1,7 @@
-import type { Challenge, ChallengeKind } from "@gym/contract/rewards/rewards";
+import type {
+  Challenge,
+  ChallengeKind,
+} from "@gym/contract/habits/rewards/rewards";
 import {
   EmptyBox,
   Pill,
@@ -6,10 +9,10 @@ import {
   RowCard,
   SectionHeader,
   Text,
-} from "../../../../components";
-import type { IconName } from "../../../../components/Icon";
-import { useOpenLink } from "../../../../hooks/useOpenLink";
-import { useI18n } from "../../../../i18n";
+} from "@/components";
+import type { IconName } from "@/components/Icon";
+import { useOpenLink } from "@/hooks/useOpenLink";
+import { useI18n } from "@/i18n";
 
 const KINDS: Record<ChallengeKind, { icon: IconName; link: string }> = {
   visit: { icon: "qr-code-outline", link: "/entry" },

@@ -1,9 +1,9 @@
-import type { Board } from "@gym/contract/rewards/rewards";
+import type { Board } from "@gym/contract/habits/rewards/rewards";
 import { useState } from "react";
-import { useRollDiceMutation } from "../../../../api/rewardService";
-import { Button, Card, RetryBanner, Text } from "../../../../components";
-import { haptics } from "../../../../device/haptics";
-import { useI18n } from "../../../../i18n";
+import { useRollDiceMutation } from "@/api/rewardService";
+import { Button, Card, RetryBanner, Text } from "@/components";
+import { haptics } from "@/device/haptics";
+import { useI18n } from "@/i18n";
 import { BoardSquares } from "./BoardSquares";
 import { DrawResult } from "./DrawResult";
 

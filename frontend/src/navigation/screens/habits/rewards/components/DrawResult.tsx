@@ -1,8 +1,8 @@
-import type { Ticket } from "@gym/contract/rewards/rewards";
+import type { Ticket } from "@gym/contract/habits/rewards/rewards";
 import { useEffect } from "react";
-import { Dialog, Stack, Text } from "../../../../components";
-import { haptics } from "../../../../device/haptics";
-import { useI18n } from "../../../../i18n";
+import { Dialog, Stack, Text } from "@/components";
+import { haptics } from "@/device/haptics";
+import { useI18n } from "@/i18n";
 
 export function ClaimCode({
   code,

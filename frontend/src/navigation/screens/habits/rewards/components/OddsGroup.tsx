@@ -1,6 +1,6 @@
-import { usePrizeOddsQuery } from "../../../../api/rewardService";
-import { SettingsGroup, ValueRow } from "../../../../components";
-import { useI18n } from "../../../../i18n";
+import { usePrizeOddsQuery } from "@/api/rewardService";
+import { SettingsGroup, ValueRow } from "@/components";
+import { useI18n } from "@/i18n";
 
 export function OddsGroup() {
   const { t, language } = useI18n();

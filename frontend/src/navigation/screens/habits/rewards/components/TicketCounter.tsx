@@ -1,7 +1,7 @@
-import type { ChallengeDay } from "@gym/contract/rewards/rewards";
-import { useDrawTicketMutation } from "../../../../api/rewardService";
-import { Button, Card, RetryBanner, Stack, Text } from "../../../../components";
-import { useI18n } from "../../../../i18n";
+import type { ChallengeDay } from "@gym/contract/habits/rewards/rewards";
+import { useDrawTicketMutation } from "@/api/rewardService";
+import { Button, Card, RetryBanner, Stack, Text } from "@/components";
+import { useI18n } from "@/i18n";
 import { DrawResult } from "./DrawResult";
 
 export function TicketCounter({

@@ -8,16 +8,9 @@ import {
   Row,
   Stack,
   Text,
-} from "../../../../components";
-import { useI18n } from "../../../../i18n";
-import {
-  radius,
-  size,
-  space,
-  stroke,
-  useTheme,
-  useFontScale,
-} from "../../../../theme";
+} from "@/components";
+import { useI18n } from "@/i18n";
+import { radius, size, space, stroke, useTheme, useFontScale } from "@/theme";
 import type { WorkoutForm } from "../workoutDrafts";
 
 const FIGURES = ["sets", "reps", "weightKg", "minutes"] as const;
@@ -46,14 +39,14 @@ export function EntryCard<Output>({
           <IconButton
             variant="plain"
             icon="play-circle-outline"
-            label={t("training.machines.video", { name: exercise })}
+            label={t("workouts.machines.video", { name: exercise })}
             onPress={onShowHow}
           />
         )}
         <IconButton
           variant="plain"
           icon="trash-outline"
-          label={t("training.editor.remove", { name: exercise })}
+          label={t("workouts.editor.remove", { name: exercise })}
           onPress={onRemove}
         />
       </Row>
@@ -67,7 +60,7 @@ export function EntryCard<Output>({
         return message ? (
           <InlineError
             key={figure}
-            message={`${t(`training.editor.figures.${figure}`)}: ${message}`}
+            message={`${t(`workouts.editor.figures.${figure}`)}: ${message}`}
           />
         ) : null;
       })}
@@ -88,7 +81,7 @@ function FigureInput<Output>({
     field: { ref, value, onChange, onBlur },
     fieldState: { invalid },
   } = useController({ control, name: `entries.${index}.${figure}` });
-  const label = t(`training.editor.figures.${figure}`);
+  const label = t(`workouts.editor.figures.${figure}`);
   const isWeight = figure === "weightKg";
 
   return (

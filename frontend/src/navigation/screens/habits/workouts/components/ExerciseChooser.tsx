@@ -1,9 +1,9 @@
-import type { Machine } from "@gym/contract/training/catalogue";
-import { workoutEntrySchema } from "@gym/contract/training/workout";
+import type { Machine } from "@gym/contract/habits/catalogue";
+import { workoutEntrySchema } from "@gym/contract/habits/workout";
 import { useState } from "react";
-import { EmptyBox, RowCard, SearchField, Stack } from "../../../../components";
-import { useI18n } from "../../../../i18n";
-import { useTrainingWords } from "../useTrainingWords";
+import { EmptyBox, RowCard, SearchField, Stack } from "@/components";
+import { useI18n } from "@/i18n";
+import { useWorkoutWords } from "../useWorkoutWords";
 import { ExerciseRow } from "./ExerciseRow";
 
 const folded = (text: string) => text.normalize("NFKC").trim().toLowerCase();
@@ -17,7 +17,7 @@ export function ExerciseChooser({
   onChoose: (exercise: string) => void;
 }) {
   const { t } = useI18n();
-  const words = useTrainingWords();
+  const words = useWorkoutWords();
   const [typed, setTyped] = useState("");
   const matches = machines.filter(({ name }) =>
     folded(name).includes(folded(typed)),
@@ -30,7 +30,7 @@ export function ExerciseChooser({
   return (
     <Stack gap="sm">
       <SearchField
-        label={t("training.editor.search")}
+        label={t("workouts.editor.search")}
         value={typed}
         onChangeText={setTyped}
       />
@@ -47,12 +47,12 @@ export function ExerciseChooser({
       {offersOwn && (
         <RowCard
           icon="add"
-          title={t("training.editor.addOwn", { name: ownName })}
+          title={t("workouts.editor.addOwn", { name: ownName })}
           onPress={() => onChoose(ownName)}
         />
       )}
       {!offersOwn && matches.length === 0 && (
-        <EmptyBox message={t("training.editor.typeName")} />
+        <EmptyBox message={t("workouts.editor.typeName")} />
       )}
     </Stack>
   );

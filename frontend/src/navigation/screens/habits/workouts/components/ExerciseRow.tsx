@@ -1,16 +1,9 @@
-import type { Machine } from "@gym/contract/training/catalogue";
+import type { Machine } from "@gym/contract/habits/catalogue";
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
-import { serverUrl } from "../../../../api/httpClient";
-import {
-  Card,
-  Icon,
-  Row,
-  Stack,
-  Text,
-  type IconName,
-} from "../../../../components";
-import { radius, size, space, useTheme } from "../../../../theme";
+import { serverUrl } from "@/api/httpClient";
+import { Card, Icon, Row, Stack, Text, type IconName } from "@/components";
+import { radius, size, space, useTheme } from "@/theme";
 
 interface ExerciseRowProps {
   machine?: Machine;

@@ -1,19 +1,12 @@
-import type { Machine } from "@gym/contract/training/catalogue";
+import type { Machine } from "@gym/contract/habits/catalogue";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { serverUrl } from "../../../../api/httpClient";
-import {
-  Card,
-  EmptyBox,
-  Pill,
-  Row,
-  SectionHeader,
-  Text,
-} from "../../../../components";
-import { LoopingVideo } from "../../../../device/LoopingVideo";
-import { useReduceMotion } from "../../../../hooks/useReduceMotion";
-import { useI18n } from "../../../../i18n";
-import { radius, useTheme } from "../../../../theme";
+import { serverUrl } from "@/api/httpClient";
+import { Card, EmptyBox, Pill, Row, SectionHeader, Text } from "@/components";
+import { LoopingVideo } from "@/device/LoopingVideo";
+import { useReduceMotion } from "@/hooks/useReduceMotion";
+import { useI18n } from "@/i18n";
+import { radius, useTheme } from "@/theme";
 import { NumberBadge } from "./NumberBadge";
 
 /** A machine's video, target muscles and form tips. */
@@ -23,17 +16,17 @@ export function HowTo({ machine }: { machine: Machine }) {
   return (
     <>
       <Clip key={machine.videoUrl} machine={machine} />
-      <SectionHeader title={t("training.machines.muscles")} />
+      <SectionHeader title={t("workouts.machines.muscles")} />
       <Row wrap>
         {machine.muscles.map((muscle, index) => (
           <Pill
             key={index}
-            label={t(`training.muscles.${muscle}`)}
+            label={t(`workouts.muscles.${muscle}`)}
             tone={index === 0 ? "ink" : "neutral"}
           />
         ))}
       </Row>
-      <SectionHeader title={t("training.machines.tips")} />
+      <SectionHeader title={t("workouts.machines.tips")} />
       <Card>
         {tips.map((tip, index) => (
           <Row key={index} gap="md">
@@ -55,7 +48,7 @@ function Clip({ machine }: { machine: Machine }) {
   if (hasFailed)
     return (
       <EmptyBox
-        message={t("training.machines.videoFailed")}
+        message={t("workouts.machines.videoFailed")}
         action={{
           label: t("common.retry"),
           onPress: () => setHasFailed(false),
@@ -66,7 +59,7 @@ function Clip({ machine }: { machine: Machine }) {
     <View style={[styles.clip, { backgroundColor: colors.wash }]}>
       <LoopingVideo
         uri={serverUrl(machine.videoUrl)}
-        label={t("training.machines.video", { name: machine.name })}
+        label={t("workouts.machines.video", { name: machine.name })}
         autoPlay={!reduceMotion}
         onError={() => setHasFailed(true)}
       />

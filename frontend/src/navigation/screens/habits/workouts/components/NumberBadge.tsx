@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { Text } from "../../../../components";
-import { radius, size, useTheme } from "../../../../theme";
+import { Text } from "@/components";
+import { radius, size, useTheme } from "@/theme";
 
 export function NumberBadge({ number }: { number: number }) {
   const { colors } = useTheme();

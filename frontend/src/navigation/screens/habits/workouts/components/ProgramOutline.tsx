@@ -1,13 +1,13 @@
-import type { Program } from "@gym/contract/training/catalogue";
+import type { Program } from "@gym/contract/habits/catalogue";
 import { useNavigation } from "@react-navigation/native";
-import { useMachines } from "../../../../api/catalogueService";
-import { SectionHeader, Stack } from "../../../../components";
-import { useTrainingWords } from "../useTrainingWords";
+import { useMachines } from "@/api/catalogueService";
+import { SectionHeader, Stack } from "@/components";
+import { useWorkoutWords } from "../useWorkoutWords";
 import { ExerciseRow } from "./ExerciseRow";
 
 /** A program's exercises in order, each leading to its video. */
 export function ProgramOutline({ program }: { program: Program }) {
-  const words = useTrainingWords();
+  const words = useWorkoutWords();
   const navigation = useNavigation();
   const machines = useMachines().data?.items;
   return (

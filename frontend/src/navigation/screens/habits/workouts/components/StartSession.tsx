@@ -1,7 +1,7 @@
-import type { Program } from "@gym/contract/training/catalogue";
-import { Button, Pill, Row } from "../../../../components";
-import { useToday } from "../../../../hooks/useToday";
-import { useI18n } from "../../../../i18n";
+import type { Program } from "@gym/contract/habits/catalogue";
+import { Button, Pill, Row } from "@/components";
+import { useToday } from "@/hooks/useToday";
+import { useI18n } from "@/i18n";
 import { useOpenEditor } from "../useOpenEditor";
 import { useWorkouts } from "../useWorkouts";
 
@@ -17,12 +17,12 @@ export function StartSession({ program }: { program: Program }) {
     <>
       {isDone && (
         <Row>
-          <Pill tone="ink" icon="checkmark" label={t("training.today.done")} />
+          <Pill tone="ink" icon="checkmark" label={t("workouts.today.done")} />
         </Row>
       )}
       <Button
         variant={isDone ? "outlined" : "filled"}
-        label={t(isDone ? "training.today.again" : "training.today.start")}
+        label={t(isDone ? "workouts.today.again" : "workouts.today.start")}
         onPress={() => openEditor.session(program)}
       />
     </>

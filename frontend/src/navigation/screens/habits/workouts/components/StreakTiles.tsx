@@ -1,5 +1,5 @@
-import { Row, StatTile } from "../../../../components";
-import { useI18n } from "../../../../i18n";
+import { Row, StatTile } from "@/components";
+import { useI18n } from "@/i18n";
 import { useStreaks } from "../useWorkouts";
 
 export function StreakTiles() {
@@ -10,9 +10,9 @@ export function StreakTiles() {
       {(["current", "best"] as const).map((which) => (
         <StatTile
           key={which}
-          label={t(`training.streak.${which}`)}
+          label={t(`workouts.streak.${which}`)}
           value={streaks ? format.number(streaks[which]) : "–"}
-          unit={streaks && t("training.streak.days", { count: streaks[which] })}
+          unit={streaks && t("workouts.streak.days", { count: streaks[which] })}
         />
       ))}
     </Row>

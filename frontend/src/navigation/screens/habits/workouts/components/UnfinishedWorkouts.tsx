@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { RowCard } from "../../../../components";
-import { useI18n } from "../../../../i18n";
-import { useTrainingWords } from "../useTrainingWords";
+import { RowCard } from "@/components";
+import { useI18n } from "@/i18n";
+import { useWorkoutWords } from "../useWorkoutWords";
 import { workoutDrafts } from "../workoutDrafts";
 
 export function UnfinishedWorkouts() {
   const { t, format } = useI18n();
-  const words = useTrainingWords();
+  const words = useWorkoutWords();
   const navigation = useNavigation();
   return workoutDrafts
     .useValue()
@@ -18,8 +18,8 @@ export function UnfinishedWorkouts() {
         overline={format.day(date)}
         title={t(
           isCorrection
-            ? "training.unfinished.correction"
-            : "training.unfinished.workout",
+            ? "workouts.unfinished.correction"
+            : "workouts.unfinished.workout",
         )}
         detail={words.exercises(entries)}
         onPress={() => navigation.navigate("WorkoutEditor", { id })}

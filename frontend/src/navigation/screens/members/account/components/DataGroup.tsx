@@ -1,14 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { fetchMyData, myPhotosRequest } from "../../../../api/accountService";
-import {
-  RetryBanner,
-  SettingsGroup,
-  Spinner,
-  ValueRow,
-} from "../../../../components";
-import { saveDownload, saveFile } from "../../../../device/saveFile";
-import { useI18n } from "../../../../i18n";
+import { fetchMyData, myPhotosRequest } from "@/api/accountService";
+import { RetryBanner, SettingsGroup, Spinner, ValueRow } from "@/components";
+import { saveDownload, saveFile } from "@/device/saveFile";
+import { useI18n } from "@/i18n";
 
 const EXPORTS = {
   async records() {

@@ -1,14 +1,14 @@
-import type { Member } from "@gym/contract/accounts/member";
+import type { Member } from "@gym/contract/members/accounts/member";
 import type { PropsWithChildren, ReactNode } from "react";
-import { useMeQuery } from "../../../../api/memberService";
+import { useMeQuery } from "@/api/memberService";
 import {
   Button,
   QueryView,
   RetryBanner,
   Screen,
   type ButtonProps,
-} from "../../../../components";
-import { useI18n } from "../../../../i18n";
+} from "@/components";
+import { useI18n } from "@/i18n";
 
 /** Holds a page back until the member is known, so that its form starts from their details. */
 export function WithMember({

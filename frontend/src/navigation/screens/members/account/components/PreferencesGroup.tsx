@@ -4,12 +4,9 @@ import {
   ChoiceGroup,
   SettingsGroup,
   ValueRow,
-} from "../../../../components";
-import { useI18n } from "../../../../i18n";
-import {
-  languagePreference,
-  themePreference,
-} from "../../../../store/preferences";
+} from "@/components";
+import { useI18n } from "@/i18n";
+import { languagePreference, themePreference } from "@/store/preferences";
 
 interface PreferenceRowProps<Value> {
   label: string;

@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { signOut } from "../../../../api/authService";
-import { ConfirmSheet, DangerRow, SettingsGroup } from "../../../../components";
-import { useI18n } from "../../../../i18n";
-import { logQueue } from "../../../../store/logQueue/queue";
-import { joinIntent } from "../../../onboarding/draft";
+import { signOut } from "@/api/authService";
+import { ConfirmSheet, DangerRow, SettingsGroup } from "@/components";
+import { useI18n } from "@/i18n";
+import { logQueue } from "@/store/logQueue/queue";
+import { joinIntent } from "@/navigation/onboarding/draft";
 
 export function SignOutRow() {
   const { t } = useI18n();

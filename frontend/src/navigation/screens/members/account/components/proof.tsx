@@ -1,15 +1,15 @@
-import { oneTimeCode } from "@gym/contract/accounts/contact";
-import type { Proof } from "@gym/contract/accounts/credentials";
-import type { Member } from "@gym/contract/accounts/member";
-import { givenPassword } from "@gym/contract/core/fields";
+import { oneTimeCode } from "@gym/contract/members/accounts/contact";
+import type { Proof } from "@gym/contract/members/accounts/credentials";
+import type { Member } from "@gym/contract/members/accounts/member";
+import { givenPassword } from "@gym/contract/platform/fields";
 import { useState } from "react";
 import type { Control, FieldValues, Path } from "react-hook-form";
 import { z } from "zod";
-import { useSendIdentityCodeMutation } from "../../../../api/accountService";
-import { Button, SectionHeader } from "../../../../components";
-import { useCodeDelivery } from "../../../../hooks/useCodeDelivery";
-import { useI18n } from "../../../../i18n";
-import { CodeField, PasswordField } from "../../../onboarding/fields";
+import { useSendIdentityCodeMutation } from "@/api/accountService";
+import { Button, SectionHeader } from "@/components";
+import { useCodeDelivery } from "@/hooks/useCodeDelivery";
+import { useI18n } from "@/i18n";
+import { CodeField, PasswordField } from "@/navigation/onboarding/fields";
 
 export const BLANK_PROOF = { password: "", code: "" };
 

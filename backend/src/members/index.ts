@@ -1,0 +1,16 @@
+import { accountController } from "./accounts/controller";
+import { inboxController } from "./inbox/controller";
+import { membershipController } from "./membership/controller";
+import { referralController } from "./referrals/controller";
+
+export const memberControllers = [
+  accountController,
+  membershipController,
+  referralController,
+  inboxController,
+];
+
+export type { MemberService } from "./accounts/memberService";
+export type { NewNotice, NoticeService } from "./inbox/service";
+export type { MembershipService } from "./membership/service";
+export { createMembers, type Members } from "./wiring";

@@ -1,0 +1,7 @@
+import { officeController } from "./controller";
+import { staffController } from "./staff/controller";
+
+export const officeControllers = [staffController, officeController];
+
+export { auditStaffWrites } from "./audit/hook";
+export { createOffice, type Office } from "./wiring";
