@@ -9,6 +9,94 @@ export const MEMBERSHIP_STATES = [
 ] as const;
 export type MembershipState = (typeof MEMBERSHIP_STATES)[number];
 
+export interface StateRules {
+  /** Gets an entry code, and passes the gate. */
+  mayEnter: boolean;
+  /** Makes and moves bookings, and waits for slots. */
+  mayBook: boolean;
+  /** Earns tickets, rolls, draws and uploads photos. */
+  mayPlay: boolean;
+  /** Which of the bookings already made are kept. `untilNearStart` releases each shortly before it starts. */
+  keepsBookings: "all" | "untilEnd" | "untilNearStart" | "none";
+  /** What the server charges by itself when the time comes. */
+  autoCharge: "renewal" | "retry" | null;
+  /** What the member pays for to get in. Null while the running period is paid for. */
+  paysTo: "join" | "recover" | "rejoin" | null;
+  /** When a cancellation would take effect. Null when there is nothing to cancel. */
+  cancels: "atPeriodEnd" | "atOnce" | null;
+  /** A cancellation is waiting for the period's end, and can be undone. */
+  isLeaving: boolean;
+  /** The agreed price and the reminders are gone; the records stay. */
+  isOver: boolean;
+}
+
+/** What each state allows. Code asks this table and never compares a state's name, which lint enforces. */
+export const STATE_RULES: Record<MembershipState, StateRules> = {
+  pending_payment: {
+    mayEnter: false,
+    mayBook: false,
+    mayPlay: false,
+    keepsBookings: "none",
+    autoCharge: null,
+    paysTo: "join",
+    cancels: null,
+    isLeaving: false,
+    isOver: false,
+  },
+  active: {
+    mayEnter: true,
+    mayBook: true,
+    mayPlay: true,
+    keepsBookings: "all",
+    autoCharge: "renewal",
+    paysTo: null,
+    cancels: "atPeriodEnd",
+    isLeaving: false,
+    isOver: false,
+  },
+  cancel_scheduled: {
+    mayEnter: true,
+    mayBook: true,
+    mayPlay: true,
+    keepsBookings: "untilEnd",
+    autoCharge: null,
+    paysTo: null,
+    cancels: null,
+    isLeaving: true,
+    isOver: false,
+  },
+  suspended: {
+    mayEnter: false,
+    mayBook: false,
+    mayPlay: false,
+    keepsBookings: "untilNearStart",
+    autoCharge: "retry",
+    paysTo: "recover",
+    cancels: "atOnce",
+    isLeaving: false,
+    isOver: false,
+  },
+  ended: {
+    mayEnter: false,
+    mayBook: false,
+    mayPlay: false,
+    keepsBookings: "none",
+    autoCharge: null,
+    paysTo: "rejoin",
+    cancels: null,
+    isLeaving: false,
+    isOver: true,
+  },
+};
+
+/** The states in which `rule` is set, as a list for SQL's `in`. */
+export const sqlStatesWith = (
+  rule: Exclude<keyof StateRules, "keepsBookings">,
+): string =>
+  MEMBERSHIP_STATES.filter((state) => STATE_RULES[state][rule])
+    .map((state) => `'${state}'`)
+    .join(", ");
+
 export interface Standing {
   state: MembershipState;
   /** When the membership ends if nothing more happens: set while it is cancel_scheduled or suspended. */
@@ -23,8 +111,11 @@ export function stateAt(
   return endsAt && endsAt <= now ? "ended" : state;
 }
 
+export const rulesAt = (standing: Standing, now: Date): StateRules =>
+  STATE_RULES[stateAt(standing, now)];
+
 export const grantsAccess = (state: MembershipState): boolean =>
-  state === "active" || state === "cancel_scheduled";
+  STATE_RULES[state].mayEnter;
 
 export const standingErrors = defineErrors({
   membership_inactive: {
