@@ -9,7 +9,7 @@ import type {
   PaymentGateway,
 } from "#platform/providers/paymentGateway";
 import { after } from "#platform/time/clock";
-import { isByMember } from "./billingAccount";
+import { isByMember } from "./membershipAccount";
 import type { LedgerService } from "./ledgerService";
 import * as payments from "./paymentRepository";
 import * as repository from "./repository";

@@ -1,7 +1,7 @@
 import { HOUR } from "@gym/contract/platform/durations";
 import { commonErrors } from "@gym/contract/platform/errors";
 import {
-  billingErrors,
+  membershipErrors,
   type Membership,
   type PaymentRequest,
 } from "@gym/contract/members/membership/membership";
@@ -11,7 +11,11 @@ import type { Platform } from "#platform/platform";
 import { ApiError, found } from "#platform/http/apiError";
 import type { SavedCard } from "#platform/providers/paymentGateway";
 import { after } from "#platform/time/clock";
-import { isByMember, priceFor, type BillingAccount } from "./billingAccount";
+import {
+  isByMember,
+  priceFor,
+  type MembershipAccount,
+} from "./membershipAccount";
 import type { ChargeService } from "./chargeService";
 import type { LedgerService } from "./ledgerService";
 import { countFailuresSince, findPayments } from "./paymentRepository";
@@ -81,11 +85,14 @@ export class CheckoutService {
       if (step.isOurs) return this.answerFor(payment);
       if (payment.state === "pending" && !payment.verificationUrl) break;
     }
-    throw new ApiError(billingErrors.payment_pending);
+    throw new ApiError(membershipErrors.payment_pending);
   }
 
   /** A new attempt opens only when no other is in flight; until then the step is to finish that one. */
-  private nextStep(account: BillingAccount, { purpose, card, shown }: Order) {
+  private nextStep(
+    account: MembershipAccount,
+    { purpose, card, shown }: Order,
+  ) {
     const { row, pending } = account;
     found(row.erased ? null : row);
     if (grantsAccess(row.state)) {
@@ -96,14 +103,14 @@ export class CheckoutService {
     if (purpose === "recover") assertRunning(row.state);
     const paidWith = card ?? row.card;
     if (!paidWith)
-      throw new ApiError(billingErrors.card_needed, { field: "cardToken" });
+      throw new ApiError(membershipErrors.card_needed, { field: "cardToken" });
     if (pending) return stepFor(pending, paidWith);
     const { price } = priceFor(row, this.ledger.plan);
     if (
       shown &&
       (shown.price !== price || shown.termsVersion !== TERMS_VERSION)
     )
-      throw new ApiError(billingErrors.offer_changed);
+      throw new ApiError(membershipErrors.offer_changed);
     const payment = account.openByMember(paidWith);
     return { action: "send", payment, isOurs: true } as const;
   }
@@ -111,13 +118,13 @@ export class CheckoutService {
   private answerFor(payment: PaymentRow): Promise<Membership> {
     const { id, state, failure, verificationUrl } = payment;
     if (failure)
-      throw new ApiError(billingErrors.card_declined, {
+      throw new ApiError(membershipErrors.card_declined, {
         values: (language) => ({ why: DECLINE_WORDING[failure][language] }),
       });
-    if (payment.unwanted) throw new ApiError(billingErrors.membership_ended);
+    if (payment.unwanted) throw new ApiError(membershipErrors.membership_ended);
     if (state !== "pending") return this.memberships.get(payment.memberId);
-    if (!verificationUrl) throw new ApiError(billingErrors.payment_pending);
-    throw new ApiError(billingErrors.verification_needed, {
+    if (!verificationUrl) throw new ApiError(membershipErrors.payment_pending);
+    throw new ApiError(membershipErrors.verification_needed, {
       facts: { paymentId: id, verificationUrl },
     });
   }
@@ -128,10 +135,10 @@ export class CheckoutService {
       .saveCard(memberId, cardToken)
       .catch((error: Error) => {
         log.warn({ reason: error.message }, "A card could not be saved");
-        throw new ApiError(billingErrors.gateway_unavailable);
+        throw new ApiError(membershipErrors.gateway_unavailable);
       });
     if (card) return card;
-    throw new ApiError(billingErrors.card_refused, { field: "cardToken" });
+    throw new ApiError(membershipErrors.card_refused, { field: "cardToken" });
   }
 
   private async assertFewFailures(memberId: string): Promise<void> {

@@ -4,14 +4,14 @@ import type { Db } from "#platform/db/tables";
 import { transact } from "#platform/db/transaction";
 import { found } from "#platform/http/apiError";
 import type { NoticeService } from "../inbox/service";
-import { BillingAccount, type News, type Plan } from "./billingAccount";
+import { MembershipAccount, type News, type Plan } from "./membershipAccount";
 import { findPayments } from "./paymentRepository";
 import * as repository from "./repository";
 import { dueTime } from "./schedule";
 import type { MembershipRow } from "./tables";
 import { noticeOf } from "./wording";
 
-/** Locks memberships, lets their `BillingAccount`s decide, and writes all that follows in the same transaction. */
+/** Locks memberships, lets their `MembershipAccount`s decide, and writes all that follows in the same transaction. */
 export class LedgerService {
   readonly plan: Plan;
 
@@ -29,7 +29,7 @@ export class LedgerService {
 
   async change<Result>(
     memberId: string,
-    decide: (account: BillingAccount) => Result,
+    decide: (account: MembershipAccount) => Result,
     db = this.platform.db,
   ): Promise<{ result: Result; row: MembershipRow }> {
     const [changed] = await this.changeEach(
@@ -42,7 +42,7 @@ export class LedgerService {
 
   changeEach<Result>(
     memberIds: string[],
-    decide: (account: BillingAccount) => Result,
+    decide: (account: MembershipAccount) => Result,
     db = this.platform.db,
   ): Promise<Result[]> {
     return transact(db, async (tx) =>
@@ -53,7 +53,7 @@ export class LedgerService {
   changeDue<Result>(
     now: Date,
     limit: number,
-    decide: (account: BillingAccount) => Result,
+    decide: (account: MembershipAccount) => Result,
   ): Promise<Result[]> {
     return transact(this.platform.db, async (tx) =>
       this.apply(tx, await repository.lockDue(tx, now, limit), decide),
@@ -78,7 +78,7 @@ export class LedgerService {
   private async apply<Result>(
     tx: Db,
     rows: MembershipRow[],
-    decide: (account: BillingAccount) => Result,
+    decide: (account: MembershipAccount) => Result,
   ): Promise<Result[]> {
     const pending = await findPayments(
       tx,
@@ -89,7 +89,7 @@ export class LedgerService {
     const now = this.platform.clock.now();
     const accounts = rows.map(
       (row) =>
-        new BillingAccount(
+        new MembershipAccount(
           row,
           pendingOf.get(row.memberId) ?? null,
           this.plan,
@@ -104,7 +104,7 @@ export class LedgerService {
     return results;
   }
 
-  private async write(tx: Db, accounts: BillingAccount[]): Promise<void> {
+  private async write(tx: Db, accounts: MembershipAccount[]): Promise<void> {
     for (const { row } of accounts) row.dueAt = dueTime(row);
     const changed = accounts
       .filter(({ row, before }) => !isDeepStrictEqual(row, before))
@@ -120,7 +120,7 @@ export class LedgerService {
     );
   }
 
-  private async runHooks(tx: Db, accounts: BillingAccount[]): Promise<void> {
+  private async runHooks(tx: Db, accounts: MembershipAccount[]): Promise<void> {
     for (const { row, events } of accounts) {
       const latest = events.at(-1);
       if (!latest) continue;

@@ -1,5 +1,5 @@
 import type { Page, PageRequest } from "@gym/contract/platform/paging";
-import { billingErrors } from "@gym/contract/members/membership/membership";
+import { membershipErrors } from "@gym/contract/members/membership/membership";
 import type { Payment } from "@gym/contract/members/membership/payments";
 import { z } from "zod";
 import type { Platform } from "#platform/platform";
@@ -47,7 +47,7 @@ export class PaymentService {
     const payment = await this.require(paymentId);
     if (payment.state === "refunded") return this.present(payment);
     if (payment.state !== "paid" || payment.amount === 0)
-      throw new ApiError(billingErrors.not_refundable);
+      throw new ApiError(membershipErrors.not_refundable);
     const { db, clock } = this.platform;
     await repository.requestRefund(db, paymentId, clock.now());
     await this.charges.refund(payment);

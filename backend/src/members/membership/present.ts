@@ -9,7 +9,7 @@ import type { Payment } from "@gym/contract/members/membership/payments";
 import { stateAt } from "@gym/contract/members/membership/state";
 import { isoOrNull } from "#platform/time/iso";
 import { utcOffsetMinutes } from "#platform/time/localDay";
-import { priceFor, type Plan } from "./billingAccount";
+import { priceFor, type Plan } from "./membershipAccount";
 import { cardWarningTime, periodEnd } from "./schedule";
 import type { MembershipRow, PaymentRow } from "./tables";
 import { termsIn } from "./terms";

@@ -1,6 +1,6 @@
 import type { Language } from "@gym/contract/platform/language";
 import {
-  billingErrors,
+  membershipErrors,
   CANCEL_REASONS,
   type Cancellation,
   type Membership,
@@ -16,7 +16,7 @@ import type { Platform } from "#platform/platform";
 import type { Db } from "#platform/db/tables";
 import { ApiError, found } from "#platform/http/apiError";
 import type { SavedCard } from "#platform/providers/paymentGateway";
-import type { BillingAccount, Leaving } from "./billingAccount";
+import type { MembershipAccount, Leaving } from "./membershipAccount";
 import type { ChargeService } from "./chargeService";
 import type { LedgerService } from "./ledgerService";
 import { eraseCards } from "./paymentRepository";
@@ -25,8 +25,9 @@ import * as repository from "./repository";
 import type { MembershipRow, PaymentRow } from "./tables";
 
 export function assertRunning(state: MembershipState): void {
-  if (state === "pending_payment") throw new ApiError(billingErrors.not_joined);
-  if (state === "ended") throw new ApiError(billingErrors.membership_ended);
+  if (state === "pending_payment")
+    throw new ApiError(membershipErrors.not_joined);
+  if (state === "ended") throw new ApiError(membershipErrors.membership_ended);
 }
 
 function leavingOf({ reason, note }: Cancellation, staffId?: string): Leaving {
@@ -90,7 +91,7 @@ export class MembershipService {
     cancellation: Cancellation = {},
     staffId?: string,
   ): Promise<Membership> {
-    const cancel = (account: BillingAccount) => {
+    const cancel = (account: MembershipAccount) => {
       if (!account.allows("cancelled")) assertRunning(account.row.state);
       account.cancel(leavingOf(cancellation, staffId));
     };
@@ -114,7 +115,7 @@ export class MembershipService {
       assertRunning(state);
       if (account.allows("resumed")) account.resume();
       else if (state !== "active")
-        throw new ApiError(billingErrors.not_cancelled);
+        throw new ApiError(membershipErrors.not_cancelled);
     });
     return this.present(row);
   }

@@ -9,7 +9,7 @@ import { moneyInWords } from "@gym/contract/members/membership/money";
 import { DECLINE_WORDING } from "@gym/contract/members/membership/payments";
 import type { NewNotice } from "../inbox/service";
 import { dateInWords, dateTimeInWords } from "#platform/time/wording";
-import type { News } from "./billingAccount";
+import type { News } from "./membershipAccount";
 import type { PaymentRow } from "./tables";
 
 interface Setting {

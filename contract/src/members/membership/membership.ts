@@ -154,7 +154,7 @@ export const membershipRoutes = {
   }),
 };
 
-export const billingErrors = defineErrors({
+export const membershipErrors = defineErrors({
   card_declined: {
     status: 402,
     en: "{why} Nothing was charged. Please try another card.",

@@ -23,7 +23,7 @@ import { useStage } from "@/store/session";
 import { joinIntent } from "@/navigation/onboarding/draft";
 import { NotFoundScreen } from "@/navigation/screens/NotFoundScreen";
 import { CancelConsequences } from "./CancelConsequences";
-import { useBillingAction } from "./useBillingAction";
+import { useMembershipAction } from "./useMembershipAction";
 import { useUndoCancellation } from "./useUndoCancellation";
 import { WithMembership } from "./WithMembership";
 
@@ -82,7 +82,7 @@ function Questions({ membership }: { membership: Membership }) {
   const goBack = useGoBack();
   const [isConfirming, setConfirming] = useState(false);
   const { reason, note } = answers.useValue();
-  const { run, busy, error } = useBillingAction(() => void answers.clear());
+  const { run, busy, error } = useMembershipAction(() => void answers.clear());
   const cancel = () => void run(() => billing.cancel({ reason, note }));
 
   if (isConfirming)

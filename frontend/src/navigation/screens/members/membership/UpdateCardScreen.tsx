@@ -8,7 +8,7 @@ import { useGoBack } from "@/hooks/useGoBack";
 import { useI18n } from "@/i18n";
 import { CardFields } from "./CardFields";
 import { PayAgain } from "./PayAgain";
-import { useBillingAction } from "./useBillingAction";
+import { useMembershipAction } from "./useMembershipAction";
 import { useCardForm } from "./useCheckout";
 import { WithMembership } from "./WithMembership";
 
@@ -44,7 +44,7 @@ function ChangeCard({ card }: Membership) {
   const { t } = useI18n();
   const goBack = useGoBack();
   const form = useCardForm();
-  const { run, busy, error, clearError } = useBillingAction(() => {
+  const { run, busy, error, clearError } = useMembershipAction(() => {
     showToast(t("membership.change.saved"));
     goBack();
   });

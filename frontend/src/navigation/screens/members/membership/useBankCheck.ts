@@ -1,6 +1,6 @@
 import { SECOND } from "@gym/contract/platform/durations";
 import {
-  billingErrors,
+  membershipErrors,
   verificationSchema,
   type Membership,
 } from "@gym/contract/members/membership/membership";
@@ -13,8 +13,8 @@ import { openBankPage } from "@/device/bankPage";
 const ASK_EVERY = 1.5 * SECOND;
 
 const UNDECIDED: string[] = [
-  billingErrors.verification_needed.code,
-  billingErrors.payment_pending.code,
+  membershipErrors.verification_needed.code,
+  membershipErrors.payment_pending.code,
 ];
 
 const isUndecided = (error: unknown) =>

@@ -11,7 +11,7 @@ import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { useI18n } from "@/i18n";
 import { cardFormSchema, EMPTY_CARD } from "./cardForm";
 import { useBankCheck } from "./useBankCheck";
-import { useBillingAction } from "./useBillingAction";
+import { useMembershipAction } from "./useMembershipAction";
 
 export const useCardForm = () => useSchemaForm(cardFormSchema, EMPTY_CARD);
 export type CardForm = ReturnType<typeof useCardForm>;
@@ -32,7 +32,7 @@ export function useCheckout({
 }: CheckoutOptions) {
   const { t, format } = useI18n();
   const form = useCardForm();
-  const { run, busy, error, clearError } = useBillingAction(haptics.success);
+  const { run, busy, error, clearError } = useMembershipAction(haptics.success);
   const openBank = useBankCheck(error, run);
 
   async function payWith(card?: CardDetails) {

@@ -1,11 +1,11 @@
 import { undoCancellation } from "@/api/membershipService";
 import { showToast } from "@/components";
 import { useI18n } from "@/i18n";
-import { useBillingAction } from "./useBillingAction";
+import { useMembershipAction } from "./useMembershipAction";
 
 export function useUndoCancellation(onUndone?: () => void) {
   const { t } = useI18n();
-  const { run, busy, error } = useBillingAction(() => {
+  const { run, busy, error } = useMembershipAction(() => {
     showToast(t("membership.undo.done"));
     onUndone?.();
   });

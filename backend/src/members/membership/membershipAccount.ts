@@ -51,10 +51,10 @@ export function priceFor(row: MembershipRow, plan: Plan) {
 }
 
 /**
- * The billing rules for one member at one instant, with no I/O.
+ * The rules for one membership at one instant, with no I/O.
  * It changes its own copy of the row and collects what else must be written with it.
  */
-export class BillingAccount {
+export class MembershipAccount {
   readonly row: MembershipRow;
   readonly payments = new Set<PaymentRow>();
   readonly events: MembershipEvent[] = [];

@@ -9,7 +9,7 @@ import { useAppDispatch } from "@/store/store";
 const FOLLOWS_MEMBERSHIP = ["Membership", "Offer", "Payments", "Bookings"];
 
 /** Runs one change of the membership at a time, and shows its result everywhere. */
-export function useBillingAction(onDone?: () => void) {
+export function useMembershipAction(onDone?: () => void) {
   const dispatch = useAppDispatch();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
