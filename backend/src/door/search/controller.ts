@@ -5,9 +5,7 @@ import type { Door } from "../wiring";
 import type { Api } from "#platform/http/api";
 
 export function gymSearchController(api: Api, { gymSearch }: Door): void {
-  api.handle(locationRoutes.search, ({ query, reply }) =>
-    reply.type("application/json; charset=utf-8").send(gymSearch.search(query)),
-  );
+  api.handle(locationRoutes.search, ({ query }) => gymSearch.search(query));
   api.handle(locationRoutes.pins, ({ query }) =>
     wholePage(gymSearch.pins(query)),
   );

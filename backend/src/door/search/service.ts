@@ -23,7 +23,6 @@ import {
 } from "./gymIndex";
 import { outlineOf } from "./outline";
 import { searchText, searchWords } from "./searchText";
-import { WrittenRows } from "./writtenRows";
 
 /** Further than this, another gym is no alternative. */
 const ALTERNATIVE_WITHIN_KM = 20;
@@ -60,22 +59,17 @@ function matcher({ q, facility, openNow }: GymFilters, now: number) {
 
 /** The public view of the gyms, answered from memory. */
 export class GymSearchService {
-  private readonly rows = new WrittenRows((gym, now) => this.summary(gym, now));
-
   constructor(
     private readonly platform: Platform,
     private readonly directory: LocationDirectory,
     private readonly crowding: CrowdingService,
-  ) {
-    crowding.onChange((locationId) => this.rows.forget(locationId));
-  }
+  ) {}
 
   nearest(position: Position, options: NearbyOptions): NearbyGym[] {
     return indexOf(this.directory.all()).nearest(position, options);
   }
 
-  /** A page of `GymSummary`, as JSON. */
-  search(query: GymSearchQuery): string {
+  search(query: GymSearchQuery) {
     const { lat, lng, limit } = query;
     const now = this.now();
     const accept = matcher(query, now);
@@ -85,13 +79,12 @@ export class GymSearchService {
       lat === undefined || lng === undefined
         ? this.oldest(wanted, accept)
         : this.nearest({ lat, lng }, { limit: wanted, accept });
-    const { items, nextCursor } = toPage<(typeof matches)[number], string>(
+    return toPage<(typeof matches)[number], GymSummary>(
       matches.slice(skipped),
       limit,
       () => skipped + limit,
-      ({ location, distanceKm }) => this.rows.json(location, distanceKm, now),
+      ({ location, distanceKm }) => this.summary(location, distanceKm, now),
     );
-    return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
   }
 
   pins(filters: GymFilters): GymPin[] {
@@ -142,7 +135,7 @@ export class GymSearchService {
       },
     });
     return nearby
-      ? { ...this.summary(nearby.location, now), distanceKm: nearby.distanceKm }
+      ? this.summary(nearby.location, nearby.distanceKm, now)
       : null;
   }
 
@@ -170,8 +163,9 @@ export class GymSearchService {
 
   private summary(
     location: GymLocation,
+    distanceKm: number | null,
     now: number,
-  ): Omit<GymSummary, "distanceKm"> {
+  ): GymSummary {
     const { id, name, area, lat, lng, simulated } = location;
     return {
       id,
@@ -180,6 +174,7 @@ export class GymSearchService {
       lat,
       lng,
       simulated,
+      distanceKm,
       ...this.status(location, now),
     };
   }
