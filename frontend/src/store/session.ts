@@ -1,3 +1,4 @@
+import { STATE_RULES } from "@gym/contract/members/membership/state";
 import { membershipService } from "@/api/membershipService";
 import { useAppSelector, type RootState } from "./store";
 
@@ -8,7 +9,8 @@ const selectMembership = membershipService.endpoints.membership.select();
 
 function selectStage(state: RootState): Stage {
   if (!state.session.memberId) return "guest";
-  return selectMembership(state).data?.state === "pending_payment"
+  const membership = selectMembership(state).data;
+  return membership && STATE_RULES[membership.state].paysTo === "join"
     ? "joining"
     : "member";
 }

@@ -1,4 +1,5 @@
 import type { ChallengeKind } from "@gym/contract/habits/rewards/rewards";
+import { sqlStatesWith } from "@gym/contract/members/membership/state";
 import type { Selectable, Updateable } from "kysely";
 import { prepared } from "#platform/db/prepared";
 import type { Db, Tables } from "#platform/db/tables";
@@ -81,5 +82,5 @@ export const deedsOf = prepared<
      (select to_state from membership_event where member_id = $1 and at <= deed.received_at order by id desc limit 1),
      (select from_state from membership_event where member_id = $1 order by id limit 1),
      (select state from membership where member_id = $1)
-   ) in ('active', 'cancel_scheduled')`,
+   ) in (${sqlStatesWith("mayPlay")})`,
 );

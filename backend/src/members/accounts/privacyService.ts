@@ -1,6 +1,6 @@
 import type { Proof } from "@gym/contract/members/accounts/credentials";
 import { DAY } from "@gym/contract/platform/durations";
-import { grantsAccess } from "@gym/contract/members/membership/state";
+import { STATE_RULES } from "@gym/contract/members/membership/state";
 import type { Platform } from "#platform/platform";
 import { transact } from "#platform/db/transaction";
 import type { Callers } from "#platform/http/api";
@@ -37,7 +37,7 @@ export class PrivacyService {
   /** A day that has begun counts, so that the warning never understates. */
   async paidDaysLeft(memberId: string): Promise<number> {
     const { state, currentPeriodEnd } = await this.memberships.get(memberId);
-    if (!grantsAccess(state) || !currentPeriodEnd) return 0;
+    if (STATE_RULES[state].paysTo || !currentPeriodEnd) return 0;
     const left =
       Date.parse(currentPeriodEnd) - Number(this.platform.clock.now());
     return Math.max(0, Math.ceil(left / DAY));

@@ -6,7 +6,7 @@ import {
   type PaymentRequest,
 } from "@gym/contract/members/membership/membership";
 import { DECLINE_WORDING } from "@gym/contract/members/membership/payments";
-import { grantsAccess } from "@gym/contract/members/membership/state";
+import { STATE_RULES } from "@gym/contract/members/membership/state";
 import type { Platform } from "#platform/platform";
 import { ApiError, found } from "#platform/http/apiError";
 import type { SavedCard } from "#platform/providers/paymentGateway";
@@ -44,7 +44,7 @@ export class CheckoutService {
 
   async join(memberId: string, request: PaymentRequest): Promise<Membership> {
     const membership = await this.memberships.get(memberId);
-    if (grantsAccess(membership.state)) return membership;
+    if (!STATE_RULES[membership.state].paysTo) return membership;
     return this.pay(memberId, "join", request);
   }
 
@@ -95,7 +95,7 @@ export class CheckoutService {
   ) {
     const { row, pending } = account;
     found(row.erased ? null : row);
-    if (grantsAccess(row.state)) {
+    if (!STATE_RULES[row.state].paysTo) {
       // A retry got there first, but the member still wants the new card.
       if (purpose === "recover" && card) account.setCard(card);
       return null;

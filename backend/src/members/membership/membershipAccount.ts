@@ -5,6 +5,7 @@ import {
   TRANSITIONS,
   type Trigger,
 } from "@gym/contract/members/membership/transitions";
+import { STATE_RULES } from "@gym/contract/members/membership/state";
 import { v4 as randomUuid, v5 as derivedUuid } from "uuid";
 import type {
   ChargeOutcome,
@@ -45,7 +46,7 @@ export const isByMember = ({ kind }: Pick<PaymentRow, "kind">): boolean =>
 
 /** A running membership keeps its price; joining or rejoining takes today's. */
 export function priceFor(row: MembershipRow, plan: Plan) {
-  return row.state !== "ended" && row.price !== null && row.currency
+  return !STATE_RULES[row.state].isOver && row.price !== null && row.currency
     ? { price: row.price, currency: row.currency }
     : { price: plan.price, currency: plan.currency };
 }
@@ -79,17 +80,26 @@ export class MembershipAccount {
   /** Warns of an expiring card and opens the renewal or retry, whichever is due. */
   doDueWork(): PaymentRow | null {
     const { state, card, cardWarningAt, chargeAt } = this.row;
-    if (state === "active" && cardWarningAt && cardWarningAt <= this.now) {
+    const { autoCharge } = STATE_RULES[state];
+    if (
+      autoCharge === "renewal" &&
+      cardWarningAt &&
+      cardWarningAt <= this.now
+    ) {
       this.row.cardWarningAt = null;
       if (card) this.news.push({ kind: "card_expiring", card, at: this.now });
     }
     if (this.pending || !chargeAt || chargeAt > this.now) return null;
-    return this.open(state === "active" ? "renewal" : "retry", card, chargeAt);
+    return autoCharge && this.open(autoCharge, card, chargeAt);
   }
 
   openByMember(card: SavedCard): PaymentRow {
-    const kind = this.row.state === "suspended" ? "recovery" : "join";
-    return this.open(kind, card, this.now);
+    const { paysTo } = STATE_RULES[this.row.state];
+    return this.open(
+      paysTo === "recover" ? "recovery" : "join",
+      card,
+      this.now,
+    );
   }
 
   /** Only the attempt in flight can be settled, so a repeated or late answer changes nothing. */
@@ -124,7 +134,7 @@ export class MembershipAccount {
     const { row, now } = this;
     this.giveUpPending();
     if (!this.move("cancelled", "cancelled", now, leaving)) return;
-    if (row.state === "ended") return this.end(now);
+    if (STATE_RULES[row.state].isOver) return this.end(now);
     const paidUntil = row.currentPeriodEnd ?? now;
     row.chargeAt = null;
     row.endsAt = paidUntil > now ? paidUntil : now;

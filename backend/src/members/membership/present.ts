@@ -6,7 +6,7 @@ import type {
 } from "@gym/contract/members/membership/membership";
 import { billAfterCredit } from "@gym/contract/members/membership/money";
 import type { Payment } from "@gym/contract/members/membership/payments";
-import { stateAt } from "@gym/contract/members/membership/state";
+import { STATE_RULES, stateAt } from "@gym/contract/members/membership/state";
 import { isoOrNull } from "#platform/time/iso";
 import { utcOffsetMinutes } from "#platform/time/localDay";
 import { priceFor, type Plan } from "./membershipAccount";
@@ -35,7 +35,8 @@ export function presentMembership(
   const state = stateAt(row, now);
   const { price, currency } = priceFor({ ...row, state }, plan);
   const { card, credit } = row;
-  const chargeAt = state === "ended" ? null : row.chargeAt;
+  const { autoCharge } = STATE_RULES[state];
+  const chargeAt = autoCharge && row.chargeAt;
   return {
     id: row.id,
     memberId: row.memberId,
@@ -51,7 +52,7 @@ export function presentMembership(
       ...summarise(card),
       expiresSoon: cardWarningTime(card, plan.zone) <= now,
     },
-    declineReason: state === "suspended" ? row.declineReason : null,
+    declineReason: autoCharge === "retry" ? row.declineReason : null,
     termsVersion: row.termsVersion,
     termsAcceptedAt: isoOrNull(row.termsAcceptedAt),
     paymentCustomerRef: row.memberId,

@@ -1,5 +1,6 @@
 import { DAY } from "@gym/contract/platform/durations";
 import type { CardSummary } from "@gym/contract/members/membership/card";
+import { STATE_RULES } from "@gym/contract/members/membership/state";
 import { DateTime } from "luxon";
 import { after } from "#platform/time/clock";
 import { utcDate } from "#platform/time/iso";
@@ -28,10 +29,11 @@ export function cardWarningTime(card: CardSummary, zone: string): Date {
 
 /** When the renewal sweep next has work on this membership. */
 export function dueTime(row: MembershipRow): Date | null {
+  const { autoCharge } = STATE_RULES[row.state];
   const times = [
     row.endsAt,
-    row.pendingPaymentId ? null : row.chargeAt,
-    row.state === "active" ? row.cardWarningAt : null,
+    autoCharge && !row.pendingPaymentId ? row.chargeAt : null,
+    autoCharge === "renewal" ? row.cardWarningAt : null,
   ].filter((time) => time !== null);
   return times.sort((a, b) => Number(a) - Number(b))[0] ?? null;
 }

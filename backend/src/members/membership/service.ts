@@ -7,9 +7,9 @@ import {
   type Offer,
 } from "@gym/contract/members/membership/membership";
 import {
-  grantsAccess,
+  rulesAt,
   standingErrors,
-  stateAt,
+  STATE_RULES,
   type MembershipState,
 } from "@gym/contract/members/membership/state";
 import type { Platform } from "#platform/platform";
@@ -25,9 +25,9 @@ import * as repository from "./repository";
 import type { MembershipRow, PaymentRow } from "./tables";
 
 export function assertRunning(state: MembershipState): void {
-  if (state === "pending_payment")
-    throw new ApiError(membershipErrors.not_joined);
-  if (state === "ended") throw new ApiError(membershipErrors.membership_ended);
+  const { paysTo, isOver } = STATE_RULES[state];
+  if (paysTo === "join") throw new ApiError(membershipErrors.not_joined);
+  if (isOver) throw new ApiError(membershipErrors.membership_ended);
 }
 
 function leavingOf({ reason, note }: Cancellation, staffId?: string): Leaving {
@@ -78,10 +78,10 @@ export class MembershipService {
     return repository.listEvents(this.platform.db, memberId);
   }
 
-  /** Refuses with 403 unless the membership is active or cancel_scheduled. */
+  /** Refuses with 403 unless the member may play. */
   async assertAccess(memberId: string, db = this.platform.db): Promise<void> {
     const row = await repository.findMembership(db, memberId);
-    if (!row || !grantsAccess(stateAt(row, this.platform.clock.now())))
+    if (!row || !rulesAt(row, this.platform.clock.now()).mayPlay)
       throw new ApiError(standingErrors.membership_inactive);
   }
 
@@ -114,7 +114,7 @@ export class MembershipService {
       const { state } = account.row;
       assertRunning(state);
       if (account.allows("resumed")) account.resume();
-      else if (state !== "active")
+      else if (STATE_RULES[state].autoCharge !== "renewal")
         throw new ApiError(membershipErrors.not_cancelled);
     });
     return this.present(row);

@@ -1,7 +1,7 @@
 import { CompiledQuery } from "kysely";
 import type { Db } from "./tables";
 
-const statementNames = new Map<string, string>();
+export const statementNames = new Map<string, string>();
 
 export const statementName = (text: string): string | undefined =>
   statementNames.get(text);

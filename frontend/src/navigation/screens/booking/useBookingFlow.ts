@@ -1,7 +1,7 @@
 import type { Booking } from "@gym/contract/booking/bookings";
 import { isUpcoming } from "@gym/contract/booking/limits";
 import { SECOND } from "@gym/contract/platform/durations";
-import { grantsAccess } from "@gym/contract/members/membership/state";
+import { STATE_RULES } from "@gym/contract/members/membership/state";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useHoldingsQuery } from "@/api/bookingService";
@@ -42,7 +42,8 @@ export function useBookingFlow(moveId?: string) {
     ...useLive(20),
   });
   const membership = useMembershipQuery(undefined, { skip }).data;
-  const lockedOut = membership !== undefined && !grantsAccess(membership.state);
+  const lockedOut =
+    membership !== undefined && !STATE_RULES[membership.state].mayBook;
   const moving = holdings.bookings.find(
     (booking) => booking.id === moveId && isUpcoming(booking, now),
   );

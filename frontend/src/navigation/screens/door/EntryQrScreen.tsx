@@ -1,5 +1,5 @@
 import { SECOND } from "@gym/contract/platform/durations";
-import { grantsAccess } from "@gym/contract/members/membership/state";
+import { STATE_RULES } from "@gym/contract/members/membership/state";
 import { useEffect, useState } from "react";
 import { useOnline } from "@/api/connection";
 import { usePresenceQuery } from "@/api/entryService";
@@ -70,7 +70,7 @@ function LiveCode() {
 
 export function EntryQrScreen() {
   const membership = useMembershipQuery().data;
-  const lockedOut = membership && !grantsAccess(membership.state);
+  const lockedOut = membership && !STATE_RULES[membership.state].mayEnter;
   return (
     <Screen leave="close">
       {lockedOut ? (

@@ -1,3 +1,4 @@
+import { STATE_RULES } from "@gym/contract/members/membership/state";
 import { useEffect } from "react";
 import { useRemindersQuery } from "@/api/reminderService";
 import { useMembershipQuery } from "@/api/membershipService";
@@ -13,7 +14,8 @@ import { useI18n } from "@/i18n";
 export function VisitReminders() {
   const { t } = useI18n();
   const { data: settings } = useRemindersQuery();
-  const hasLeft = useMembershipQuery().data?.state === "ended";
+  const state = useMembershipQuery().data?.state;
+  const hasLeft = state !== undefined && STATE_RULES[state].isOver;
   const { state: permission } = usePermission(notificationPermission);
 
   useEffect(() => {

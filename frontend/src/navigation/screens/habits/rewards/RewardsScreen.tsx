@@ -1,4 +1,4 @@
-import { grantsAccess } from "@gym/contract/members/membership/state";
+import { STATE_RULES } from "@gym/contract/members/membership/state";
 import { useNavigation } from "@react-navigation/native";
 import { refreshShownData } from "@/api/connection";
 import { useMembershipQuery } from "@/api/membershipService";
@@ -23,7 +23,7 @@ export function RewardsScreen() {
   const challenges = useChallengesQuery();
   const board = useBoardQuery();
   const membership = useMembershipQuery().data;
-  const mayPlay = !membership || grantsAccess(membership.state);
+  const mayPlay = !membership || STATE_RULES[membership.state].mayPlay;
 
   return (
     <Screen title={t("rewards.title")} onRefresh={refreshShownData}>

@@ -1,5 +1,6 @@
 import { outlastsMembership } from "@gym/contract/booking/limits";
 import type { Membership } from "@gym/contract/members/membership/membership";
+import { STATE_RULES } from "@gym/contract/members/membership/state";
 import { Card, SettingsGroup, ValueRow } from "@/components";
 import { useUpcomingBookings } from "@/hooks/useUpcomingBookings";
 import { useI18n } from "@/i18n";
@@ -12,7 +13,8 @@ export function CancelConsequences({
   utcOffsetMinutes,
 }: Membership) {
   const { t, format } = useI18n();
-  const paidUntil = state === "active" ? currentPeriodEnd : null;
+  const paidUntil =
+    STATE_RULES[state].cancels === "atPeriodEnd" ? currentPeriodEnd : null;
   const released = useUpcomingBookings().filter(
     (booking) => !paidUntil || outlastsMembership(booking, paidUntil),
   );

@@ -4,6 +4,7 @@ import {
   type CancelReason,
   type Membership,
 } from "@gym/contract/members/membership/membership";
+import { STATE_RULES } from "@gym/contract/members/membership/state";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { billing } from "@/api/billingService";
@@ -45,7 +46,7 @@ export function CancelMembershipScreen() {
   return (
     <WithMembership>
       {(membership) =>
-        membership.state === "active" || membership.state === "suspended" ? (
+        STATE_RULES[membership.state].cancels ? (
           <Questions membership={membership} />
         ) : (
           <Finished {...membership} />
@@ -145,7 +146,7 @@ function Finished({ state, endsAt, utcOffsetMinutes }: Membership) {
   const { t, format } = useI18n();
   const goBack = useGoBack();
   const undo = useUndoCancellation(goBack);
-  const lastEntry = state === "cancel_scheduled" && endsAt;
+  const lastEntry = STATE_RULES[state].isLeaving && endsAt;
 
   return (
     <StepFrame

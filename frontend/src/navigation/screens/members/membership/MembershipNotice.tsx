@@ -1,10 +1,22 @@
 import { cardExpiry, cardName } from "@gym/contract/members/membership/card";
 import { DECLINE_WORDING } from "@gym/contract/members/membership/payments";
+import {
+  STATE_RULES,
+  type MembershipState,
+} from "@gym/contract/members/membership/state";
 import { useNavigation } from "@react-navigation/native";
 import { useMembershipQuery } from "@/api/membershipService";
 import { Banner, Button, FeatureCard } from "@/components";
 import { useI18n } from "@/i18n";
 import { useStage } from "@/store/session";
+
+const NOTICES = {
+  pending_payment: null,
+  active: null,
+  cancel_scheduled: null,
+  suspended: "suspended",
+  ended: "ended",
+} as const satisfies Record<MembershipState, string | null>;
 
 function useOwnMembership() {
   const navigation = useNavigation();
@@ -19,20 +31,19 @@ function useOwnMembership() {
 export function MembershipNotice() {
   const { t, language } = useI18n();
   const { membership, updateCard } = useOwnMembership();
-  if (membership?.state !== "suspended" && membership?.state !== "ended")
-    return null;
-  const { state, declineReason } = membership;
+  const notice = membership && NOTICES[membership.state];
+  if (!notice) return null;
 
   return (
     <FeatureCard
-      overline={t(`membership.notice.${state}.overline`)}
-      title={t(`membership.notice.${state}.title`)}
-      detail={t(`membership.notice.${state}.detail`, {
-        why: DECLINE_WORDING[declineReason ?? "declined"][language],
+      overline={t(`membership.notice.${notice}.overline`)}
+      title={t(`membership.notice.${notice}.title`)}
+      detail={t(`membership.notice.${notice}.detail`, {
+        why: DECLINE_WORDING[membership.declineReason ?? "declined"][language],
       })}
     >
       <Button
-        label={t(`membership.notice.${state}.action`)}
+        label={t(`membership.notice.${notice}.action`)}
         onPress={updateCard}
       />
     </FeatureCard>
@@ -43,7 +54,10 @@ export function MembershipNotice() {
 export function MembershipAlert() {
   const { t } = useI18n();
   const { membership, updateCard } = useOwnMembership();
-  if (membership?.state !== "active" || !membership.card?.expiresSoon)
+  if (
+    !membership?.card?.expiresSoon ||
+    STATE_RULES[membership.state].autoCharge !== "renewal"
+  )
     return <MembershipNotice />;
 
   return (

@@ -1,5 +1,9 @@
 import { cardExpiry, cardName } from "@gym/contract/members/membership/card";
 import type { Membership } from "@gym/contract/members/membership/membership";
+import {
+  STATE_RULES,
+  type MembershipState,
+} from "@gym/contract/members/membership/state";
 import { useNavigation } from "@react-navigation/native";
 import { useMembershipQuery } from "@/api/membershipService";
 import {
@@ -13,13 +17,14 @@ import {
 import { useI18n } from "@/i18n";
 import { useUndoCancellation } from "./useUndoCancellation";
 
-const STATE_TONES = {
-  pending_payment: "neutral",
-  active: "good",
-  cancel_scheduled: "caution",
-  suspended: "danger",
-  ended: "neutral",
-} as const;
+/** `ends` names the row that shows the membership's end. */
+const STATE_LOOKS = {
+  pending_payment: { tone: "neutral", ends: null },
+  active: { tone: "good", ends: null },
+  cancel_scheduled: { tone: "caution", ends: "cancel_scheduled" },
+  suspended: { tone: "danger", ends: "suspended" },
+  ended: { tone: "neutral", ends: "ended" },
+} as const satisfies Record<MembershipState, object>;
 
 /** The state, the next charge, the card and the way out. */
 export function MembershipSection({ titled = true }: { titled?: boolean }) {
@@ -41,6 +46,8 @@ function Details({
   const navigation = useNavigation();
   const undo = useUndoCancellation();
   const { state, nextCharge, endsAt, card, credit } = membership;
+  const { autoCharge, cancels, isLeaving, isOver } = STATE_RULES[state];
+  const { tone, ends } = STATE_LOOKS[state];
   const offset = membership.utcOffsetMinutes;
   const money = (amount: number) => format.money(amount, membership.currency);
   const updateCard = () => navigation.navigate("UpdateCard");
@@ -53,27 +60,22 @@ function Details({
           detail={t("membership.section.price", {
             price: money(membership.price),
           })}
-          trailing={
-            <Pill
-              label={t(`membership.state.${state}`)}
-              tone={STATE_TONES[state]}
-            />
-          }
+          trailing={<Pill label={t(`membership.state.${state}`)} tone={tone} />}
         />
         {nextCharge && (
           <ValueRow
             label={t(
-              `membership.section.${state === "active" ? "nextCharge" : "nextTry"}`,
+              `membership.section.${autoCharge === "renewal" ? "nextCharge" : "nextTry"}`,
             )}
             detail={format.date(nextCharge.at, offset, "full")}
             value={money(nextCharge.amount)}
           />
         )}
-        {endsAt && state !== "pending_payment" && state !== "active" && (
+        {endsAt && ends && (
           <ValueRow
-            label={t(`membership.section.ends.${state}`)}
+            label={t(`membership.section.ends.${ends}`)}
             value={
-              state === "ended"
+              isOver
                 ? format.date(endsAt, offset, "full")
                 : format.dateTime(endsAt, offset)
             }
@@ -86,7 +88,7 @@ function Details({
             value={money(credit)}
           />
         )}
-        {state === "ended" ? (
+        {isOver ? (
           <ValueRow
             label={t("membership.notice.ended.action")}
             onPress={updateCard}
@@ -112,7 +114,7 @@ function Details({
           label={t("membership.payments.title")}
           onPress={() => navigation.navigate("Payments")}
         />
-        {(state === "active" || state === "suspended") && (
+        {cancels && (
           <ValueRow
             label={t("membership.cancel.label")}
             onPress={() => navigation.navigate("CancelMembership")}
@@ -120,9 +122,7 @@ function Details({
         )}
       </SettingsGroup>
       <RetryBanner error={undo.error} onRetry={undo.action.onPress} />
-      {state === "cancel_scheduled" && (
-        <Button variant="outlined" {...undo.action} />
-      )}
+      {isLeaving && <Button variant="outlined" {...undo.action} />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { cardName } from "@gym/contract/members/membership/card";
 import type { Membership } from "@gym/contract/members/membership/membership";
+import { STATE_RULES } from "@gym/contract/members/membership/state";
 import { useState } from "react";
 import { billing } from "@/api/billingService";
 import { useOfferQuery } from "@/api/membershipService";
@@ -13,7 +14,7 @@ import { useCheckout } from "./useCheckout";
 /** Recovers a suspended membership or rejoins after an ended one, with a new card or the one on file. */
 export function PayAgain({ state, card }: Membership) {
   const { t } = useI18n();
-  const purpose = state === "ended" ? "rejoin" : "recover";
+  const purpose = STATE_RULES[state].paysTo === "rejoin" ? "rejoin" : "recover";
   // The card on file has just failed a suspended member.
   const [source, setSource] = useState<"saved" | "new">(
     card && !card.expiresSoon && purpose === "rejoin" ? "saved" : "new",

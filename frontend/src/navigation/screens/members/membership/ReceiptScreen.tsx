@@ -3,6 +3,7 @@ import {
   DECLINE_WORDING,
   type Payment,
 } from "@gym/contract/members/membership/payments";
+import { STATE_RULES } from "@gym/contract/members/membership/state";
 import {
   useNavigation,
   type StaticScreenProps,
@@ -29,7 +30,7 @@ export function ReceiptScreen({ route }: StaticScreenProps<{ id: string }>) {
   return (
     <Screen title={t(`membership.receipt.${isReceipt ? "title" : "attempt"}`)}>
       <QueryView query={payment}>{(data) => <Lines {...data} />}</QueryView>
-      {(state === "active" || state === "suspended") && (
+      {state && STATE_RULES[state].cancels && (
         <Button
           variant="text"
           label={t("membership.cancel.label")}

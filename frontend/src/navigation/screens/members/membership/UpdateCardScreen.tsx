@@ -1,6 +1,6 @@
 import { cardName } from "@gym/contract/members/membership/card";
 import type { Membership } from "@gym/contract/members/membership/membership";
-import { grantsAccess } from "@gym/contract/members/membership/state";
+import { STATE_RULES } from "@gym/contract/members/membership/state";
 import { useEffect, useEffectEvent, useState } from "react";
 import { changeCard } from "@/api/membershipService";
 import { Button, RetryBanner, Screen, showToast } from "@/components";
@@ -24,7 +24,7 @@ export function UpdateCardScreen() {
 function CardOrPayment(membership: Membership) {
   const { t } = useI18n();
   const goBack = useGoBack();
-  const hasAccess = grantsAccess(membership.state);
+  const hasAccess = !STATE_RULES[membership.state].paysTo;
   const [unpaid, setUnpaid] = useState<Membership>();
   if (!hasAccess && unpaid?.state !== membership.state) setUnpaid(membership);
 
