@@ -13,8 +13,9 @@ import {
   type LocationService,
 } from "#gyms";
 import type { NoticeService } from "#members";
-import type { BookingRow } from "./fragments";
+import type { BookingRow } from "./bookingState";
 import { boothsOf, freeSlots, overlaps } from "./grid";
+import { lockGyms } from "./locks";
 import * as outageRepository from "./outageRepository";
 import * as repository from "./repository";
 import type { SlotService } from "./slotService";
@@ -63,6 +64,7 @@ export class ClosureService {
     platform.events.gymEditing.listen(
       "booking/closureService",
       async (tx, gym, options) => {
+        await lockGyms(tx, [gym.id], []);
         const cancelled = await this.cancelHit(tx, gym, options);
         await waits.serveLine(tx, gym.id);
         await this.tell(tx, gym, cancelled);

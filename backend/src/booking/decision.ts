@@ -1,6 +1,6 @@
 import type { Booking } from "@gym/contract/booking/bookings";
 import { bookingErrors } from "@gym/contract/booking/errors";
-import { limitOn } from "@gym/contract/booking/limits";
+import { countsTowardsLimits, limitOn } from "@gym/contract/booking/limits";
 import type { ErrorKind } from "@gym/contract/platform/errors";
 import type {
   BookableType,
@@ -8,18 +8,19 @@ import type {
   FacilityType,
 } from "@gym/contract/gyms/location";
 import {
-  grantsAccess,
+  rulesAt,
   standingErrors,
-  stateAt,
   type Standing,
 } from "@gym/contract/members/membership/state";
 import { openSpansOn } from "#gyms";
 import { localDayAt } from "#platform/time/localDay";
+import { bookingAt, type StoredBooking } from "./bookingState";
 import {
   boothState,
   gridOf,
   isTooFarAhead,
   liesWithin,
+  toBooking,
   type Cell,
   type Timetable,
 } from "./grid";
@@ -75,6 +76,12 @@ export function seatsAt(
     : { refusal: bookingErrors.out_of_order };
 }
 
+export const countedAt = (bookings: StoredBooking[], now: Date): Booking[] =>
+  bookings
+    .map((stored) => bookingAt(stored, +now))
+    .filter(countsTowardsLimits)
+    .map(toBooking);
+
 export interface Situation {
   timetable: Timetable;
   standing: Standing;
@@ -88,7 +95,7 @@ export function decide(
   spread = 0,
 ): Decision {
   const { now } = timetable;
-  if (!grantsAccess(stateAt(standing, new Date(now))))
+  if (!rulesAt(standing, new Date(now)).mayBook)
     return { refusal: standingErrors.membership_inactive };
   const held = bookings.find(
     ({ locationId, type, startAt }) =>

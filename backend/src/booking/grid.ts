@@ -1,3 +1,4 @@
+import type { Booking } from "@gym/contract/booking/bookings";
 import type { Slot, SlotTime } from "@gym/contract/booking/slots";
 import { MINUTE } from "@gym/contract/platform/durations";
 import {
@@ -16,14 +17,14 @@ import {
   utcOffsetMinutes,
   type LocalDay,
 } from "#platform/time/localDay";
+import { holdsSlot, type BookingRow } from "./bookingState";
 
 export const LONGEST_SLOT = Math.max(...SLOT_MINUTES) * MINUTE;
 
 /** A span in which a booth is booked or, with no booking, out of order. */
-export interface Busy extends Span {
-  facilityId: string;
-  bookingId: string | null;
-}
+export type Busy = Span & { facilityId: string } & (
+    { bookingId: string; state: Booking["state"] } | { bookingId: null }
+  );
 
 export interface Cell extends Span {
   time: SlotTime;
@@ -59,6 +60,11 @@ export function slotTime(zone: string, { start, end }: Span): SlotTime {
   };
 }
 
+export function toBooking(row: BookingRow): Booking {
+  const { start, end, timeZone, ...rest } = row;
+  return { ...rest, ...slotTime(timeZone, { start, end }) };
+}
+
 // Every gym in a zone shares these, which spares each request a hundred date conversions.
 const grids = new LRUCache<string, Cell[]>({ max: 1000 });
 
@@ -90,7 +96,7 @@ export function boothState(
   for (const span of busy) {
     if (!overlaps(span, cell)) continue;
     if (span.bookingId === null) return "out_of_order";
-    taken = true;
+    taken ||= holdsSlot(span);
   }
   return taken ? "taken" : "free";
 }

@@ -2,6 +2,6 @@ import { bookingController } from "./controller";
 
 export const bookingControllers = [bookingController];
 
-export { stateAsOf } from "./fragments";
 export { boothsOf } from "./grid";
+export { countBookings } from "./repository";
 export { createBooking, type BookingArea } from "./wiring";

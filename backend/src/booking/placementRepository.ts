@@ -3,18 +3,34 @@ import { sql } from "kysely";
 import { batched } from "#platform/db/batched";
 import { prepared } from "#platform/db/prepared";
 import type { Db } from "#platform/db/tables";
-import {
-  busySpans,
-  recentBookings,
-  interval,
-  type BookingRow,
-} from "./fragments";
+import type { StoredBooking } from "./bookingState";
 import { LONGEST_SLOT, type Busy } from "./grid";
+import { interval, millisecondsOf, recentBookings } from "./repository";
+
+/** The `Busy` spans of a gym's booths of one kind. It must fetch every booking that `holdsSlot`. */
+const busySpans = (
+  locationId: string,
+  type: string,
+  from: string,
+  until: string,
+) => `(
+  select coalesce(json_agg(json_build_object(
+    'facilityId', f.id, 'bookingId', s.id, 'state', s.state,
+    'start', ${millisecondsOf("s.start_at")}, 'end', ${millisecondsOf("s.end_at")}
+  )), '[]')
+  from facility f, lateral (
+    select id, state, start_at, end_at from booking
+    where facility_id = f.id and state <> 'cancelled' and start_at > ${from} - ${interval(LONGEST_SLOT)} and start_at < ${until}
+    union all
+    select null, null, start_at, end_at from facility_outage where facility_id = f.id and end_at > ${from} and start_at < ${until}
+  ) s
+  where f.location_id = ${locationId} and f.type = ${type}
+)`;
 
 interface Facts extends Standing {
   memberVersion: number;
   gymVersion: number;
-  bookings: BookingRow[];
+  bookings: StoredBooking[];
   busy: Busy[];
 }
 
@@ -116,25 +132,5 @@ export const readBusy = prepared<
 export async function insertGuards(db: Db, memberIds: string[]): Promise<void> {
   await sql`insert into booking_guard select unnest(${memberIds}::uuid[]), 0`.execute(
     db,
-  );
-}
-
-/** Until the transaction ends, nobody else books for this member. */
-export async function lockMember(tx: Db, memberId: string): Promise<void> {
-  await tx
-    .insertInto("bookingGuard")
-    .values({ memberId, version: 1 })
-    .onConflict((conflict) =>
-      conflict
-        .column("memberId")
-        .doUpdateSet({ version: sql`booking_guard.version + 1` }),
-    )
-    .execute();
-}
-
-/** Keeps edits out. Taken before any booking's row, which is the order in which an edit locks them. */
-export async function holdGyms(tx: Db, ids: string[]): Promise<void> {
-  await sql`select from location where id = any(${ids}) order by id for key share`.execute(
-    tx,
   );
 }

@@ -5,8 +5,13 @@ import type { Platform } from "#platform/platform";
 import type { Db } from "#platform/db/tables";
 import { ApiError, found } from "#platform/http/apiError";
 import type { LocationDirectory } from "#gyms";
-import { decide, type Refusal, type Situation, type Wish } from "./decision";
-import { toCounted } from "./fragments";
+import {
+  countedAt,
+  decide,
+  type Refusal,
+  type Situation,
+  type Wish,
+} from "./decision";
 import { boothsOf } from "./grid";
 import * as repository from "./placementRepository";
 import type { SlotService } from "./slotService";
@@ -90,7 +95,7 @@ export class PlacementService {
       return {
         memberVersion,
         standing: { state, endsAt: endsAt === null ? null : new Date(endsAt) },
-        bookings: toCounted(facts.bookings),
+        bookings: countedAt(facts.bookings, now),
         timetable: {
           gym,
           booths: boothsOf(gym, type).filter(

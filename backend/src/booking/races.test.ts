@@ -1,8 +1,9 @@
 import { bookingRoutes } from "@gym/contract/booking/bookings";
 import { DAY } from "@gym/contract/platform/durations";
 import { locationAdminRoutes } from "@gym/contract/office/locations";
+import { privacyRoutes } from "@gym/contract/members/accounts/privacy";
 import { sql } from "kysely";
-import { afterAll, describe, expect, it } from "vitest";
+import { afterAll, describe, expect, it, onTestFinished } from "vitest";
 import { billingOf } from "#test/membership";
 import { bookingGym, bookingsOf, cancelBooking, tally } from "#test/booking";
 import { postgresUrl, runSql } from "#test/database";
@@ -216,6 +217,92 @@ describe.runIf(postgresUrl)("races between two server processes", async () => {
         [409, 0],
       ]).toContainEqual([waited.status, won.length]);
     }
+  });
+
+  it("never deadlocks when members leave, with bookings and waits, while staff save their gyms", async () => {
+    const url = new URL(environment.DATABASE_URL);
+    url.searchParams.set("application_name", "racer");
+    const ask = (text: string) => runSql(environment.DATABASE_URL, text);
+    const deadlocks = () =>
+      ask(
+        "select deadlocks from pg_stat_database where datname = current_database()",
+      );
+    const before = await deadlocks();
+    const racer = await spawnServer({ ...environment, DATABASE_URL: url.href });
+    onTestFinished(() => racer.stop());
+    const via = racer.client;
+    const ways = [
+      (as) => billingOf(via, as).cancel(),
+      (as) =>
+        via.send(privacyRoutes.deleteAccount, {
+          as,
+          body: { password: as.password },
+        }),
+      (as, id) => cancelBooking(via, as, id),
+    ];
+    for (const [first, other] of [
+      [0, 0],
+      [1, 1],
+      [0, 1],
+      [2, 2],
+      [2, 0],
+    ]) {
+      // Each holds the slot that the other waits for, at a different gym.
+      const gyms = [await bookingGym(client), await bookingGym(client)];
+      const members = [await client.makeMember(), await client.makeMember()];
+      const times = [gyms[0].at(5, "10:00"), gyms[1].at(6, "10:00")];
+      const ids = [];
+      for (const n of [0, 1])
+        ids.push((await gyms[n].book(members[n], times[n])).body.id);
+      for (const n of [0, 1])
+        expect((await gyms[n].wait(members[1 - n], times[n])).status).toBe(201);
+      await db
+        .updateTable("membership")
+        .set({ currentPeriodEnd: new Date(gyms[0].at(2, "10:00")) })
+        .where(
+          "memberId",
+          "in",
+          members.map(({ id }) => id),
+        )
+        .execute();
+      const save = ({ id }) =>
+        via.send(locationAdminRoutes.changeLocation, {
+          params: { id },
+          body: { name: `Gym ${id}` },
+        });
+      // The saves are first in the queue for the gyms, so the members meet them with whatever they have locked.
+      let leaving;
+      const saves = await atTheWrite(
+        2,
+        () => gyms.map(save),
+        async () => {
+          leaving = [first, other].map((way, n) =>
+            ways[way](members[n], ids[n]),
+          );
+          await untilBlocked(4);
+        },
+      );
+      const answers = [...saves, ...(await Promise.all(leaving))];
+      expect(answers.filter(({ status }) => status >= 300)).toEqual([]);
+      expect(
+        await db
+          .selectFrom("booking")
+          .select("id")
+          .where("id", "in", ids)
+          .where("state", "=", "booked")
+          .execute(),
+      ).toEqual([]);
+    }
+    // A retry would hide a deadlock from the answers, but not from this count, which a connection reports as it closes.
+    await racer.stop();
+    await expect
+      .poll(() =>
+        ask(
+          "select from pg_stat_activity where datname = current_database() and application_name = 'racer'",
+        ),
+      )
+      .toEqual([]);
+    expect(await deadlocks()).toEqual(before);
   });
 
   it("shows one process's booking in the other's slots", async () => {

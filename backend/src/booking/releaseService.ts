@@ -1,16 +1,18 @@
 import type { CancelCause } from "@gym/contract/booking/bookings";
 import { outlastsMembership } from "@gym/contract/booking/limits";
+import { STATE_RULES } from "@gym/contract/members/membership/state";
 import type { Platform } from "#platform/platform";
 import type { Db } from "#platform/db/tables";
 import type { Sweep } from "#platform/jobs/sweeper";
 import type { MembershipChange } from "#events";
 import type { NoticeService } from "#members";
-import { toBooking, type BookingRow } from "./fragments";
-import { holdGyms, lockMember } from "./placementRepository";
+import { releaseTime, type BookingRow } from "./bookingState";
+import { toBooking } from "./grid";
+import { lockBookings, lockGyms } from "./locks";
 import * as repository from "./repository";
 import { transactRetrying } from "./retrying";
 import type { SlotService } from "./slotService";
-import { deleteWaitsFrom, lockWaitsOf } from "./waitRepository";
+import { deleteWaitsFrom } from "./waitRepository";
 import type { WaitService } from "./waitService";
 import { noticeAbout } from "./wording";
 
@@ -34,21 +36,17 @@ export class ReleaseService {
   ) {
     platform.events.membershipChanged.listen(
       "booking/releaseService",
-      (tx, change) => this.follow(tx, change),
+      (tx, change) => this.follow(tx, [change]),
     );
   }
 
-  /** Cancels those that are still booked and returns them. */
+  /** Cancels those that are still booked and returns them. The caller has locked their gyms. */
   async release(
     tx: Db,
     bookings: BookingRow[],
     cause: CancelCause,
   ): Promise<BookingRow[]> {
     if (bookings.length === 0) return [];
-    await holdGyms(
-      tx,
-      bookings.map(({ locationId }) => locationId),
-    );
     const cancelled = await repository.cancelBookings(
       tx,
       this.platform.clock.now(),
@@ -65,37 +63,58 @@ export class ReleaseService {
     return this.waits.serveLine(tx, former.locationId, former);
   }
 
-  /** Releases the bookings and waits that start at or after `end`. */
-  async releaseFrom(tx: Db, memberId: string, end = EVER): Promise<void> {
-    // Serving a line locks its waits and then their members, so this does too.
-    await lockWaitsOf(tx, memberId);
-    await lockMember(tx, memberId);
-    await deleteWaitsFrom(tx, memberId, end);
-    const now = this.platform.clock.now();
-    const upcoming = await repository.upcomingOfMember(tx, now, memberId);
-    await this.release(
-      tx,
-      upcoming.filter((row) => outlastsMembership(toBooking(row), end)),
-      "membership",
+  async releaseAll(tx: Db, memberId: string): Promise<void> {
+    const upcoming = await this.lockUpcoming(tx, [memberId]);
+    await this.releaseFrom(tx, memberId, upcoming, EVER);
+  }
+
+  private lockUpcoming(tx: Db, memberIds: string[]) {
+    return lockBookings(tx, [], memberIds, () =>
+      repository.upcomingOfMembers(tx, this.platform.clock.now(), memberIds),
     );
   }
 
-  private async follow(
+  /** Releases the bookings and waits that start at or after `end`. */
+  private async releaseFrom(
     tx: Db,
-    { memberId, state, endsAt }: MembershipChange,
-  ): Promise<void> {
-    if (state === "ended") return this.releaseFrom(tx, memberId);
-    if (state === "cancel_scheduled" && endsAt)
-      return this.releaseFrom(tx, memberId, endsAt);
-    await lockMember(tx, memberId);
-    const now = this.platform.clock.now();
-    await repository.planRelease(tx, now, memberId, state === "suspended");
+    memberId: string,
+    upcoming: BookingRow[],
+    end: Date,
+  ) {
+    await deleteWaitsFrom(tx, memberId, end);
+    const lost = upcoming.filter((row) =>
+      outlastsMembership(toBooking(row), end),
+    );
+    await this.release(tx, lost, "membership");
+  }
+
+  private async follow(tx: Db, changes: MembershipChange[]): Promise<void> {
+    const memberIds = changes.map(({ memberId }) => memberId);
+    const upcoming = await this.lockUpcoming(tx, memberIds);
+    for (const { memberId, state, endsAt } of changes) {
+      const own = upcoming.filter((row) => row.memberId === memberId);
+      const keeps = STATE_RULES[state].keepsBookings;
+      if (keeps === "none") await this.releaseFrom(tx, memberId, own, EVER);
+      else if (keeps === "untilEnd" && endsAt)
+        await this.releaseFrom(tx, memberId, own, endsAt);
+      else await this.planRelease(tx, own, keeps === "untilNearStart");
+    }
+  }
+
+  /** A release that has fallen due stands, even if the sweep has not reached it. */
+  private async planRelease(tx: Db, bookings: BookingRow[], isWanted: boolean) {
+    const now = this.platform.clock.now().getTime();
+    for (const booking of bookings.filter(({ state }) => state === "booked")) {
+      const at = isWanted ? new Date(releaseTime(booking, now)) : null;
+      await repository.saveReleaseTime(tx, booking.id, at);
+    }
   }
 
   private async releaseSuspended(now: Date): Promise<number> {
     const due = await repository.dueForRelease(this.platform.db, now);
     for (const booking of due)
       await transactRetrying(this.platform.db, async (tx) => {
+        await lockGyms(tx, [booking.locationId], [booking.memberId]);
         const released = await this.release(tx, [booking], "membership");
         await this.notices.send(
           tx,

@@ -1,30 +1,59 @@
-import type { BookingQuery, CancelCause } from "@gym/contract/booking/bookings";
-import { SUSPENDED_RELEASE } from "@gym/contract/booking/limits";
+import type { Booking, CancelCause } from "@gym/contract/booking/bookings";
+import { ARRIVAL_GRACE } from "@gym/contract/booking/limits";
+import { LONGEST_VISIT } from "@gym/contract/door/entry/visit";
+import { HOUR } from "@gym/contract/platform/durations";
 import { prepared } from "#platform/db/prepared";
 import type { Db } from "#platform/db/tables";
-import {
-  BOOKINGS,
-  bookingRow,
-  recentBookings,
-  interval,
-  stateAsOf,
-  type BookingRow,
-} from "./fragments";
+import { bookingAt, type StoredBooking } from "./bookingState";
+
+// The same calendar day can have begun this long ago in another zone.
+const DAY_ANYWHERE = 51 * HOUR;
+
+export const interval = (milliseconds: number) =>
+  `interval '${milliseconds} milliseconds'`;
+
+export const millisecondsOf = (column: string) =>
+  `round(date_part('epoch', ${column}) * 1000)`;
 
 const NOW = "$1::timestamptz";
 const UPCOMING = `b.state = 'booked' and b.start_at > ${NOW}`;
+const BOOKINGS = `booking b join facility f on f.id = b.facility_id join location l on l.id = f.location_id`;
+const VISITS_AROUND = `visit v where v.member_id = b.member_id and v.location_id = f.location_id
+  and v.entry_at > b.start_at - ${interval(LONGEST_VISIT)} and v.entry_at < b.start_at + ${interval(LONGEST_VISIT)}`;
 
-/** A statement whose first parameter is the time and whose rows are bookings. */
+/** A `StoredBooking`, from `BOOKINGS`. Visits are fetched only for one that has started and is not yet settled. */
+const stored = (now: string) => `json_build_object(
+  'id', b.id, 'memberId', b.member_id, 'facilityId', f.id, 'facilityName', f.name, 'type', f.type,
+  'locationId', l.id, 'locationName', l.name, 'timeZone', l.time_zone,
+  'start', ${millisecondsOf("b.start_at")}, 'end', ${millisecondsOf("b.end_at")},
+  'state', b.state, 'cancelledFor', b.cancelled_for, 'releaseAt', ${millisecondsOf("b.release_at")},
+  'stays', case when b.state = 'booked' and b.start_at <= ${now} then (
+    select json_agg(json_build_object('entry', ${millisecondsOf("v.entry_at")}, 'exit', ${millisecondsOf("v.exit_at")}))
+    from ${VISITS_AROUND}
+  ) end
+)`;
+
+/** The `StoredBooking`s that may count towards a member's limits. Each argument is a column or a parameter's mark. */
+export const recentBookings = (memberId: string, now: string) => `(
+  select coalesce(json_agg(${stored(now)} order by b.start_at), '[]') from ${BOOKINGS}
+  where b.member_id = ${memberId} and b.start_at > ${now} - ${interval(DAY_ANYWHERE)}
+    and b.state in ('booked', 'attended')
+)`;
+
+/** A statement whose first parameter is the time and whose rows are bookings, as they stand at that time. */
 function bookingsFrom<Params extends unknown[]>(name: string, text: string) {
-  const run = prepared<[Date, ...Params], { booking: BookingRow }>(name, text);
+  const run = prepared<[Date, ...Params], { booking: StoredBooking }>(
+    name,
+    text,
+  );
   return async (db: Db, now: Date, ...params: Params) =>
-    (await run(db, now, ...params)).map((row) => row.booking);
+    (await run(db, now, ...params)).map((row) => bookingAt(row.booking, +now));
 }
 
 const bookingsWhere = <Params extends unknown[]>(name: string, rest: string) =>
   bookingsFrom<Params>(
     name,
-    `select ${bookingRow(NOW)} as booking from ${BOOKINGS} where ${rest}`,
+    `select ${stored(NOW)} as booking from ${BOOKINGS} where ${rest}`,
   );
 
 export const findBooking = bookingsWhere<[memberId: string, id: string]>(
@@ -47,34 +76,20 @@ const page = (name: string, filter: string, order: "asc" | "desc") =>
     order by b.start_at ${order}, b.id ${order} limit $5`,
   );
 
-export const listBookings: Record<
-  BookingQuery["scope"],
-  ReturnType<typeof page>
-> = {
-  upcoming: page(
-    "upcoming",
-    `b.start_at > ${NOW} and ${stateAsOf(NOW)} = 'booked'`,
-    "asc",
-  ),
-  history: page(
-    "past",
-    `case ${stateAsOf(NOW)} when 'booked' then false when 'attended' then b.end_at <= ${NOW} else true end`,
-    "desc",
-  ),
-  all: page("all", "true", "desc"),
-};
+export const upcomingPage = page("upcoming", UPCOMING, "asc");
+export const latestPage = page("latest", "true", "desc");
 
 export const readHoldings = prepared<
   [now: Date, memberId: string],
-  { bookings: BookingRow[]; endsAt: Date | null }
+  { bookings: StoredBooking[]; endsAt: Date | null }
 >(
   "held bookings",
   `select ${recentBookings("$2", NOW)} as bookings, ends_at from membership where member_id = $2`,
 );
 
-export const upcomingOfMember = bookingsWhere<[memberId: string]>(
-  "member's unreleased bookings",
-  `b.member_id = $2 and ${UPCOMING}`,
+export const upcomingOfMembers = bookingsWhere<[memberIds: string[]]>(
+  "members' unreleased bookings",
+  `b.member_id = any($2) and ${UPCOMING}`,
 );
 
 export const upcomingAtGym = bookingsWhere<[locationId: string]>(
@@ -93,27 +108,25 @@ export const cancelBookings = bookingsFrom<[ids: string[], cause: CancelCause]>(
   `update booking b set state = 'cancelled', cancelled_for = $3
   from facility f join location l on l.id = f.location_id
   where f.id = b.facility_id and b.id = any($2) and b.state = 'booked'
-  returning ${bookingRow(NOW)} as booking`,
+  returning ${stored(NOW)} as booking`,
 );
 
-/** A release that has fallen due stands, even if the sweep has not reached it. */
-export const planRelease = prepared<
-  [now: Date, memberId: string, suspended: boolean]
->(
-  "plan release",
-  `update booking b set release_at = case when $3 then greatest(start_at - ${interval(SUSPENDED_RELEASE)}, ${NOW}) end
-  where member_id = $2 and ${UPCOMING} and (release_at is null or release_at > ${NOW})`,
+export const saveReleaseTime = prepared<[id: string, releaseAt: Date | null]>(
+  "save release time",
+  "update booking set release_at = $2 where id = $1",
 );
 
-export const settleAttendance = prepared<
-  [now: Date, startedBy: Date],
-  { id: string }
->(
-  "settle attendance",
-  `update booking b set state = ${stateAsOf(NOW)}, cancelled_for = case when release_at <= ${NOW} then 'membership' end
-  where id = any(array(
+export const lockUnsettled = bookingsWhere<[startedBy: Date]>(
+  "unsettled bookings",
+  `b.id = any(array(
     select id from booking where state = 'booked' and start_at <= $2 order by start_at limit 500 for update skip locked
-  )) returning id`,
+  ))`,
+);
+
+export const saveStates = prepared<[bookingsAsJson: string]>(
+  "save booking states",
+  `update booking set state = given.state, cancelled_for = "cancelledFor"
+  from json_to_recordset($1) as given(id uuid, state text, "cancelledFor" text) where booking.id = given.id`,
 );
 
 export async function earliestBooked(
@@ -126,16 +139,6 @@ export async function earliestBooked(
     .where("state", "=", "booked")
     .executeTakeFirst();
   return row?.at ?? null;
-}
-
-export async function lockBooking(tx: Db, memberId: string, id: string) {
-  await tx
-    .selectFrom("booking")
-    .select("id")
-    .where("id", "=", id)
-    .where("memberId", "=", memberId)
-    .forUpdate()
-    .execute();
 }
 
 export async function timesMoved(db: Db, id: string): Promise<number> {
@@ -154,10 +157,10 @@ export async function deleteBookingsOf(db: Db, memberId: string) {
 // Live and cancelled bookings have an index each.
 export const readDaySheet = prepared<
   [now: Date, locationId: string, from: Date, until: Date],
-  { booking: BookingRow; memberName: string }
+  { booking: StoredBooking; memberName: string }
 >(
   "day sheet",
-  `select ${bookingRow(NOW)} as booking, m.name as member_name
+  `select ${stored(NOW)} as booking, m.name as member_name
   from ${BOOKINGS} join member m on m.id = b.member_id
   where b.id = any(array(
     select s.id from facility own, lateral (
@@ -166,4 +169,36 @@ export const readDaySheet = prepared<
       select id from booking where facility_id = own.id and start_at >= $3 and start_at < $4 and state = 'cancelled'
     ) s where own.location_id = $2
   )) order by b.start_at, f.position, b.created_at`,
+);
+
+/**
+ * Each gym's bookings within the span given for its zone. The chain's day is too large to fetch,
+ * so this query repeats `bookingAt`, and `bookingState.test.ts` holds the two together.
+ */
+export const countBookings = prepared<
+  [now: Date, zones: string[], starts: Date[], ends: Date[]],
+  Pick<Booking, "type" | "state"> & { count: number }
+>(
+  "count_bookings_of_day",
+  `select f.type, b.state, count(*)
+   from unnest($2::text[], $3::timestamptz[], $4::timestamptz[]) as day (zone, start_at, end_at)
+   join location l on l.time_zone = day.zone
+   join facility f on f.location_id = l.id and f.type <> 'machines',
+   lateral (
+     select case
+       when b.state <> 'booked' then b.state
+       when b.release_at <= ${NOW} then 'cancelled'
+       when b.start_at > ${NOW} then 'booked'
+       when exists (
+         select from ${VISITS_AROUND}
+         and v.entry_at <= b.start_at + ${interval(ARRIVAL_GRACE)} and (v.exit_at is null or v.exit_at > b.start_at)
+       ) then 'attended'
+       when b.start_at + ${interval(ARRIVAL_GRACE)} < ${NOW} then 'no_show'
+       else 'booked'
+     end as state from booking b
+     where b.facility_id = f.id and b.state <> 'cancelled' and b.start_at >= day.start_at and b.start_at < day.end_at
+     -- Keeps this one index probe a facility, however many bookings the table holds.
+     offset 0
+   ) b
+   group by f.type, b.state`,
 );

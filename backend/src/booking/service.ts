@@ -13,6 +13,7 @@ import type { DaySheetLine } from "@gym/contract/office/bookings";
 import { z } from "zod";
 import type { Platform } from "#platform/platform";
 import type { Db } from "#platform/db/tables";
+import { transact } from "#platform/db/transaction";
 import { ApiError, found } from "#platform/http/apiError";
 import { readCursor, toPage } from "#platform/http/paging";
 import type { Sweep } from "#platform/jobs/sweeper";
@@ -21,10 +22,11 @@ import { after } from "#platform/time/clock";
 import { isoOrNull } from "#platform/time/iso";
 import { localDay } from "#platform/time/localDay";
 import { calendarFile } from "./calendarFile";
-import type { Wish } from "./decision";
-import { toBooking, toCounted, type BookingRow } from "./fragments";
-import { LONGEST_SLOT } from "./grid";
-import { holdGyms, insertGuards, lockMember } from "./placementRepository";
+import { bookingAt, isListedIn, type BookingRow } from "./bookingState";
+import { countedAt, type Wish } from "./decision";
+import { LONGEST_SLOT, toBooking } from "./grid";
+import { lockBookings } from "./locks";
+import { insertGuards } from "./placementRepository";
 import type { PlacementService } from "./placementService";
 import type { ReleaseService } from "./releaseService";
 import * as repository from "./repository";
@@ -42,11 +44,13 @@ export class BookingService {
         const at = await repository.earliestBooked(this.platform.db, "startAt");
         return at && after(at, LONGEST_SLOT);
       },
-      run: async (now) => {
-        const startedBy = after(now, -LONGEST_SLOT);
-        const { db } = this.platform;
-        return (await repository.settleAttendance(db, now, startedBy)).length;
-      },
+      run: (now) =>
+        transact(this.platform.db, async (tx) => {
+          const startedBy = after(now, -LONGEST_SLOT);
+          const settled = await repository.lockUnsettled(tx, now, startedBy);
+          await repository.saveStates(tx, JSON.stringify(settled));
+          return settled.length;
+        }),
     },
   ];
 
@@ -64,7 +68,7 @@ export class BookingService {
     platform.events.memberErasing.listen(
       "booking/service",
       async (tx, memberId) => {
-        await releases.releaseFrom(tx, memberId);
+        await releases.releaseAll(tx, memberId);
         await repository.deleteBookingsOf(tx, memberId);
       },
     );
@@ -88,15 +92,19 @@ export class BookingService {
     memberId: string,
     { scope, limit, cursor }: BookingQuery,
   ): Promise<Page<Booking>> {
-    const [startAt, id] = readCursor(cursor, cursorKey) ?? [];
-    const rows = await repository.listBookings[scope](
-      this.platform.db,
-      this.platform.clock.now(),
-      memberId,
-      startAt ? new Date(startAt) : null,
-      id ?? null,
-      limit + 1,
-    );
+    const { db, clock } = this.platform;
+    const now = clock.now();
+    const read =
+      scope === "upcoming" ? repository.upcomingPage : repository.latestPage;
+    const [startAt, id = null] = readCursor(cursor, cursorKey) ?? [];
+    const from = startAt ? new Date(startAt) : null;
+    let rows: BookingRow[] = [];
+    // Only a member's few live bookings are ever left out, so a second read is rare.
+    for (let size = limit + 5; rows.length <= limit; size *= 2) {
+      const fetched = await read(db, now, memberId, from, id, size);
+      rows = fetched.filter((row) => isListedIn(scope, row, +now));
+      if (fetched.length < size) break;
+    }
     return toPage(
       rows,
       limit,
@@ -107,10 +115,11 @@ export class BookingService {
 
   async holdings(memberId: string): Promise<Holdings> {
     const { db, clock } = this.platform;
-    const [row] = await repository.readHoldings(db, clock.now(), memberId);
+    const now = clock.now();
+    const [row] = await repository.readHoldings(db, now, memberId);
     const { bookings, endsAt } = found(row);
     return {
-      bookings: toCounted(bookings),
+      bookings: countedAt(bookings, now),
       waits: await this.waits.list(memberId),
       membershipEndsAt: isoOrNull(endsAt),
     };
@@ -119,29 +128,24 @@ export class BookingService {
   /** Cancelling twice answers the same. */
   cancel(memberId: string, id: string): Promise<Booking> {
     return transactRetrying(this.platform.db, async (tx) => {
-      const booking = await this.find(tx, memberId, id);
+      const booking = await this.lock(tx, memberId, id);
       if (booking.state === "cancelled") return toBooking(booking);
       this.assertNotStarted(booking);
       const [cancelled] = await this.releases.release(tx, [booking], "member");
-      return toBooking(cancelled ?? (await this.find(tx, memberId, id)));
+      return toBooking(found(cancelled));
     });
   }
 
   /** Moving a booking to where it already is changes nothing, so a retry is safe. */
   move(memberId: string, id: string, to: BookingMove): Promise<Booking> {
     return transactRetrying(this.platform.db, async (tx) => {
-      const seen = await this.find(tx, memberId, id);
-      const locationId = to.locationId ?? seen.locationId;
-      await holdGyms(tx, [seen.locationId, locationId]);
-      await lockMember(tx, memberId);
-      await repository.lockBooking(tx, memberId, id);
-      const former = await this.find(tx, memberId, id);
+      const former = await this.lock(tx, memberId, id, to.locationId);
       if (former.state === "cancelled")
         throw new ApiError(bookingErrors.booking_cancelled);
       this.assertNotStarted(former);
       const { booking, isNew } = await this.place(tx, {
         memberId,
-        locationId,
+        locationId: to.locationId ?? former.locationId,
         type: former.type,
         start: Date.parse(to.startAt),
         movingId: id,
@@ -162,15 +166,16 @@ export class BookingService {
   async daySheet(locationId: string, date: string): Promise<DaySheetLine[]> {
     const { timeZone } = await this.directory.require(locationId);
     const { start, end } = localDay(timeZone, date);
+    const now = this.platform.clock.now();
     const rows = await repository.readDaySheet(
       this.platform.db,
-      this.platform.clock.now(),
+      now,
       locationId,
       new Date(start),
       new Date(end),
     );
     return rows.map(({ booking, memberName }) => ({
-      ...toBooking(booking),
+      ...toBooking(bookingAt(booking, +now)),
       memberName,
     }));
   }
@@ -186,6 +191,13 @@ export class BookingService {
     return found((await repository.findBooking(db, now, memberId, id))[0]);
   }
 
+  private async lock(tx: Db, memberId: string, id: string, toGym?: string) {
+    const read = async () => [await this.find(tx, memberId, id)];
+    const { locationId } = await this.find(tx, memberId, id);
+    const gymIds = [locationId, toGym ?? locationId];
+    return found((await lockBookings(tx, gymIds, [memberId], read))[0]);
+  }
+
   private assertNotStarted({ start }: BookingRow): void {
     if (start <= this.platform.clock.now().getTime())
       throw new ApiError(bookingErrors.booking_started);
@@ -193,7 +205,7 @@ export class BookingService {
 
   private async export(memberId: string) {
     const { db, clock } = this.platform;
-    const rows = await repository.listBookings.all(
+    const rows = await repository.latestPage(
       db,
       clock.now(),
       memberId,

@@ -44,8 +44,8 @@ export interface FreedSpan extends Span {
   type: BookableType;
 }
 
-/** Locks the line for a span that has freed, or every line at the gym, first come first. */
-export function lockLine(
+/** The line for a span that has freed, or every line at the gym, first come first. */
+export function lineAt(
   tx: Db,
   locationId: string,
   now: Date,
@@ -56,42 +56,12 @@ export function lockLine(
     .selectAll()
     .where("locationId", "=", locationId)
     .where("lapsesAt", ">", now)
-    .orderBy("position")
-    .forUpdate();
+    .orderBy("position");
   if (!freed) return line.execute();
   return line
     .where("type", "=", freed.type)
     .where("startAt", ">", new Date(freed.start - LONGEST_SLOT))
     .where("startAt", "<", new Date(freed.end))
-    .execute();
-}
-
-export async function lockWaitsOf(tx: Db, memberId: string): Promise<void> {
-  await tx
-    .selectFrom("bookingWait")
-    .select("id")
-    .where("memberId", "=", memberId)
-    .forUpdate()
-    .execute();
-}
-
-/** Makes a cancellation of any booking around this start wait for the transaction, so that it sees the new wait. */
-export async function pinBookings(
-  tx: Db,
-  locationId: string,
-  type: BookableType,
-  start: number,
-): Promise<void> {
-  await tx
-    .selectFrom("booking")
-    .innerJoin("facility", "facility.id", "facilityId")
-    .select("booking.id")
-    .where("locationId", "=", locationId)
-    .where("type", "=", type)
-    .where("state", "<>", "cancelled")
-    .where("startAt", "<", new Date(start + LONGEST_SLOT))
-    .where("startAt", ">", new Date(start - LONGEST_SLOT))
-    .forShare("booking")
     .execute();
 }
 

@@ -9,13 +9,14 @@ import { MINUTE } from "@gym/contract/platform/durations";
 import { commonErrors, type ErrorKind } from "@gym/contract/platform/errors";
 import type { Platform } from "#platform/platform";
 import type { Db } from "#platform/db/tables";
+import { transact } from "#platform/db/transaction";
 import { ApiError, found } from "#platform/http/apiError";
 import type { Sweep } from "#platform/jobs/sweeper";
 import type { LocationDirectory } from "#gyms";
 import type { NoticeService } from "#members";
 import { decide, seatsAt, type Situation, type Wish } from "./decision";
 import { slotTime } from "./grid";
-import { holdGyms, lockMember } from "./placementRepository";
+import { lockGyms } from "./locks";
 import type { PlacementService } from "./placementService";
 import { transactRetrying } from "./retrying";
 import * as repository from "./waitRepository";
@@ -78,9 +79,7 @@ export class WaitService {
     const start = Date.parse(request.startAt);
     const wish = { memberId, locationId, type, start };
     return transactRetrying(this.platform.db, async (tx) => {
-      await holdGyms(tx, [locationId]);
-      await repository.pinBookings(tx, locationId, type, start);
-      await lockMember(tx, memberId);
+      await lockGyms(tx, [locationId], [memberId]);
       const situation = await this.placement.read(tx, wish);
       const cell = takenSlot(wish, situation);
       if (!leavesNotice(request, noticeMinutes, situation.timetable.now))
@@ -101,13 +100,16 @@ export class WaitService {
   }
 
   async leave(memberId: string, id: string): Promise<void> {
-    if (!(await repository.deleteWait(this.platform.db, memberId, id)))
-      throw new ApiError(commonErrors.not_found);
+    const left = await transact(this.platform.db, async (tx) => {
+      await lockGyms(tx, [], [memberId]);
+      return repository.deleteWait(tx, memberId, id);
+    });
+    if (!left) throw new ApiError(commonErrors.not_found);
   }
 
   /**
    * Offers a span that this transaction has freed, or after an edit every slot at the gym, down its line.
-   * A member whom a limit stops keeps their place.
+   * A member whom a limit stops keeps their place. The caller has locked the gym.
    */
   async serveLine(
     tx: Db,
@@ -115,7 +117,7 @@ export class WaitService {
     freed?: repository.FreedSpan,
   ): Promise<void> {
     const now = this.platform.clock.now();
-    const line = await repository.lockLine(tx, locationId, now, freed);
+    const line = await repository.lineAt(tx, locationId, now, freed);
     if (line.length === 0) return;
     const { name, timeZone } = await this.directory.readFrom(tx, locationId);
     const full = new Set<string>();

@@ -1,27 +1,5 @@
-import type { Booking } from "@gym/contract/booking/bookings";
-import type { BookableType } from "@gym/contract/gyms/location";
 import type { CancelReason } from "@gym/contract/members/membership/membership";
-import { stateAsOf } from "#booking";
 import { prepared } from "#platform/db/prepared";
-
-/** Each gym's bookings within the span given for its zone. */
-export const countBookings = prepared<
-  [now: Date, zones: string[], starts: Date[], ends: Date[]],
-  { type: BookableType; state: Booking["state"]; count: number }
->(
-  "count_bookings_of_day",
-  `select f.type, b.state, count(*)
-   from unnest($2::text[], $3::timestamptz[], $4::timestamptz[]) as day (zone, start_at, end_at)
-   join location l on l.time_zone = day.zone
-   join facility f on f.location_id = l.id and f.type <> 'machines',
-   lateral (
-     select ${stateAsOf("$1::timestamptz")} as state from booking b
-     where b.facility_id = f.id and b.state <> 'cancelled' and b.start_at >= day.start_at and b.start_at < day.end_at
-     -- Keeps this one index probe a facility, however many bookings the table holds.
-     offset 0
-   ) b
-   group by f.type, b.state`,
-);
 
 export interface DayCount {
   /** Counts from 0. */

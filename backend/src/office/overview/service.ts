@@ -7,6 +7,7 @@ import {
   type Trends,
 } from "@gym/contract/office/overview";
 import type { Platform } from "#platform/platform";
+import { countBookings } from "#booking";
 import type { CrowdingService } from "#door";
 import { openStateAt, type LocationDirectory } from "#gyms";
 import { addDays, localDay, localDayAt } from "#platform/time/localDay";
@@ -73,7 +74,7 @@ export class OverviewService {
   private async bookingsOn(now: Date): Promise<Overview["bookingsToday"]> {
     const zones = [...new Set(this.directory.all().map((gym) => gym.timeZone))];
     const days = zones.map((zone) => localDayAt(zone, now));
-    const rows = await repository.countBookings(
+    const rows = await countBookings(
       this.platform.db,
       now,
       zones,
