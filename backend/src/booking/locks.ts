@@ -14,7 +14,7 @@ const lockLocations = prepared<[gymIds: string[]]>(
 
 const moveGuards = prepared<[gymIds: string[], memberIds: string[]]>(
   "lock guards",
-  `insert into booking_guard
+  `insert into booking_guard (member_id, version)
   select unnest($2::uuid[]), 1 union select member_id, 1 from booking_wait where location_id = any($1) order by 1
   on conflict (member_id) do update set version = booking_guard.version + 1`,
 );

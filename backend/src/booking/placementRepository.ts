@@ -92,7 +92,7 @@ const guarded = (name: string, write: string) =>
     `, unedited as (
       select * from given where exists (select from location where id = "locationId" and version = "gymVersion" for key share)
     ), guard as (
-      insert into booking_guard select "memberId", "memberVersion" + 1 from unedited
+      insert into booking_guard (member_id, version) select "memberId", "memberVersion" + 1 from unedited
       on conflict (member_id) do update set version = excluded.version where booking_guard.version = excluded.version - 1
       returning member_id, version
     ), admitted as (
@@ -130,7 +130,7 @@ export const readBusy = prepared<
 
 /** Made ahead of need: a plan cached while the table was empty would scan it at every booking. */
 export async function insertGuards(db: Db, memberIds: string[]): Promise<void> {
-  await sql`insert into booking_guard select unnest(${memberIds}::uuid[]), 0`.execute(
+  await sql`insert into booking_guard (member_id, version) select unnest(${memberIds}::uuid[]), 0`.execute(
     db,
   );
 }
