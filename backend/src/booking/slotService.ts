@@ -1,15 +1,12 @@
 import type { FacilityOffer, Slot, SlotDay } from "@gym/contract/booking/slots";
-import { MINUTE } from "@gym/contract/platform/durations";
 import {
   BOOKABLE_TYPES,
   type BookableType,
   type FacilityType,
   type GymLocation,
 } from "@gym/contract/gyms/location";
-import { LRUCache } from "lru-cache";
 import type { Platform } from "#platform/platform";
 import type { Db } from "#platform/db/tables";
-import { afterCommit } from "#platform/db/transaction";
 import type { LocationDirectory } from "#gyms";
 import {
   bookableDates,
@@ -22,30 +19,23 @@ import {
 } from "./grid";
 import * as repository from "./placementRepository";
 
-const TOPIC = "slots";
 // Six kinds at 4,000 gyms.
 const MOST_KEPT = 24_000;
-// Only a process that dies between its commit and its announcement leaves the others wrong.
-const KEPT_FOR = 5 * MINUTE;
 
 const keyOf = (locationId: string, type: FacilityType) =>
   `${locationId} ${type}`;
 
 /** Lists slots from memory. What is busy at a gym is read once and dropped at each change. */
 export class SlotService {
-  private readonly known = new LRUCache<
-    string,
-    { gymVersion: number; busy: Promise<Busy[]> }
-  >({ max: MOST_KEPT, ttl: KEPT_FOR, ttlResolution: 1000 });
+  private readonly topic;
+  private readonly busyAt;
 
   constructor(
     private readonly platform: Platform,
     private readonly directory: LocationDirectory,
   ) {
-    platform.bus.subscribe(TOPIC, {
-      changed: (keys) => keys.forEach((key) => this.known.delete(key)),
-      reload: () => this.known.clear(),
-    });
+    this.topic = platform.bus.topic("slots");
+    this.busyAt = this.topic.cache<Busy[]>(MOST_KEPT);
   }
 
   async ofFacility(id: string, date: string): Promise<Slot[]> {
@@ -100,21 +90,12 @@ export class SlotService {
 
   /** Call with the write that takes or frees a slot. An edit of the gym needs no call, since it moves the gym's version. */
   changed(db: Db, locationId: string, type: FacilityType): void {
-    const key = keyOf(locationId, type);
-    afterCommit(db, () => {
-      this.known.delete(key);
-      this.platform.bus.publish(TOPIC, key);
-    });
+    this.topic.changed(keyOf(locationId, type), db);
   }
 
   private recall(gym: GymLocation, type: FacilityType): Promise<Busy[]> {
-    const key = keyOf(gym.id, type);
-    const entry = this.known.get(key);
-    if (entry?.gymVersion === gym.version) return entry.busy;
-    const busy = this.read(this.platform.db, gym, type);
-    this.known.set(key, { gymVersion: gym.version, busy });
-    busy.catch(() => this.known.delete(key));
-    return busy;
+    const read = () => this.read(this.platform.db, gym, type);
+    return this.busyAt(keyOf(gym.id, type), read, gym.version);
   }
 
   private async read(db: Db, gym: GymLocation, type: FacilityType) {

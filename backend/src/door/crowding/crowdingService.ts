@@ -38,8 +38,10 @@ export class CrowdingService {
 
   /** Tells of each gym whose count or gates change. Time alone changes crowding too, unannounced. */
   onChange(listener: (locationId: string) => void): void {
-    this.gates.on("changed", listener);
-    this.headcount.on("changed", listener);
+    const tell = (ids = this.directory.all().map(({ id }) => id)) =>
+      ids.forEach((id) => listener(id));
+    this.headcount.topic.onChange(tell);
+    this.gates.topic.onChange((ids) => tell(ids && this.gates.gymsOf(ids)));
   }
 
   /** For staff and for the server's own records. */

@@ -1,48 +1,31 @@
-import { SECOND } from "@gym/contract/platform/durations";
-import { EventEmitter } from "node:events";
+import { MINUTE } from "@gym/contract/platform/durations";
 import type { Platform } from "#platform/platform";
 import type { LocationDirectory } from "#gyms";
 import { readOpenVisits } from "./headcountRepository";
 import { Roster } from "./roster";
 
-const TOPIC = "headcount";
 const GYMS_PER_READ = 100;
-/** A process that is killed just after a commit tells nobody, so each second some gyms are read again regardless. */
-const AUDIT_EVERY = SECOND;
 
 type Change = [locationId: string, apply: (roster: Roster) => void];
 
 /** Every gym's open visits, in memory. This process's own changes apply at once; another's are read back. */
-export class HeadcountService extends EventEmitter<{
-  changed: [locationId: string];
-}> {
+export class HeadcountService {
+  /** Its keys are gyms' ids. */
+  readonly topic;
   private readonly rosters = new Map<string, Roster>();
   private readonly outdated = new Set<string>();
   private reading: Promise<void> = Promise.resolve();
   /** What changed here during the read in flight, which may be too early to have seen it. */
   private changesDuringRead: Change[] | null = null;
-  private auditTimer?: NodeJS.Timeout;
-  private auditFrom = 0;
 
   constructor(
     private readonly platform: Platform,
     private readonly directory: LocationDirectory,
   ) {
-    super();
-    platform.bus.subscribe(TOPIC, {
-      changed: (ids) => this.reload(ids),
-      reload: () => this.reload(),
+    this.topic = platform.bus.topic("headcount", {
+      load: (ids) => this.reload(ids),
+      recheckEvery: MINUTE,
     });
-  }
-
-  start(): Promise<void> {
-    this.auditTimer = setInterval(() => this.audit(), AUDIT_EVERY).unref();
-    return Promise.resolve();
-  }
-
-  async stop(): Promise<void> {
-    clearInterval(this.auditTimer);
-    await this.reading;
   }
 
   count(locationId: string, now: number): number {
@@ -72,8 +55,7 @@ export class HeadcountService extends EventEmitter<{
     this.rosters.set(locationId, roster);
     apply(roster);
     this.changesDuringRead?.push(change);
-    this.platform.bus.publish(TOPIC, locationId);
-    this.emit("changed", locationId);
+    this.topic.changed(locationId);
   }
 
   private async readOutdated(): Promise<void> {
@@ -92,20 +74,9 @@ export class HeadcountService extends EventEmitter<{
         for (const [changedId, apply] of changes)
           if (changedId === id) apply(roster);
         this.rosters.set(id, roster);
-        this.emit("changed", id);
       }
     } finally {
       this.changesDuringRead = null;
     }
-  }
-
-  private audit(): void {
-    if (this.changesDuringRead) return;
-    const gyms = this.directory.all();
-    if (this.auditFrom >= gyms.length) this.auditFrom = 0;
-    const turn = gyms.slice(this.auditFrom, (this.auditFrom += GYMS_PER_READ));
-    this.reload(turn.map(({ id }) => id)).catch((error: unknown) =>
-      this.platform.log.warn({ err: error }, "The counts could not be checked"),
-    );
   }
 }

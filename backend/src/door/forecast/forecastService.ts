@@ -9,6 +9,7 @@ import { startOfHour } from "./hours";
 import { banded, crowdPoint, outlookFrom } from "./outlook";
 import { USUAL_SPAN, usualWeek } from "./usualWeek";
 
+const MOST_GYMS_KEPT = 20_000;
 const TOO_LITTLE_HISTORY: CrowdOutlook = {
   usual: null,
   soFar: [],
@@ -76,21 +77,11 @@ export class ForecastService {
     return readings.map(({ at, count }) => ({ at, count: banded(count) }));
   }
 
-  /** Callers who ask together share one piece of work, and a failure is not kept. */
   private hourly<Value>(workOut: (gym: GymLocation) => Promise<Value>) {
-    const known = new Map<
-      string,
-      { hour: number; gym: GymLocation; value: Promise<Value> }
-    >();
-    this.history.on("changed", () => known.clear());
+    const recall = this.history.topic.cache<Value>(MOST_GYMS_KEPT);
     return (gym: GymLocation): Promise<Value> => {
       const hour = startOfHour(this.platform.clock.now());
-      const entry = known.get(gym.id);
-      if (entry?.hour === hour && entry.gym === gym) return entry.value;
-      const value = workOut(gym);
-      known.set(gym.id, { hour, gym, value });
-      value.catch(() => known.delete(gym.id));
-      return value;
+      return recall(gym.id, () => workOut(gym), `${hour} ${gym.version}`);
     };
   }
 }

@@ -1,11 +1,10 @@
 import { DAY, HOUR, MINUTE } from "@gym/contract/platform/durations";
 import { FRESH_FOR } from "@gym/contract/door/crowding/occupancy";
 import type { GymLocation } from "@gym/contract/gyms/location";
-import { EventEmitter } from "node:events";
 import type { Platform } from "#platform/platform";
 import type { CrowdingService } from "../crowding/crowdingService";
 import type { Db } from "#platform/db/tables";
-import { afterCommit, transact } from "#platform/db/transaction";
+import { transact } from "#platform/db/transaction";
 import type { Sweep } from "#platform/jobs/sweeper";
 import type { LocationDirectory } from "#gyms";
 import { after } from "#platform/time/clock";
@@ -15,10 +14,10 @@ import type { HourlyCount, Reading } from "./repository";
 
 export const HISTORY_KEPT_FOR = 26 * 7 * DAY;
 const CHECK_EVERY = 5 * MINUTE;
-const TOPIC = "crowd history";
 
 /** Each gym's hourly mean count, for the open hours throughout which its gates were live. */
-export class CrowdHistoryService extends EventEmitter<{ changed: [] }> {
+export class CrowdHistoryService {
+  readonly topic;
   /** Due only while some gym is live, so a clock jump steps through ten minutes of it at most. */
   readonly sweeps: Sweep[] = [
     {
@@ -33,9 +32,7 @@ export class CrowdHistoryService extends EventEmitter<{ changed: [] }> {
     private readonly directory: LocationDirectory,
     private readonly crowding: CrowdingService,
   ) {
-    super();
-    const tell = () => void this.emit("changed");
-    platform.bus.subscribe(TOPIC, { changed: tell, reload: tell });
+    this.topic = platform.bus.topic("crowd history", { recheckEvery: HOUR });
   }
 
   /** The finished hours of about the last `span` milliseconds, oldest first. */
@@ -54,10 +51,7 @@ export class CrowdHistoryService extends EventEmitter<{ changed: [] }> {
   /** Replaces whatever was stored for these hours. */
   async store(hours: HourlyCount[], db = this.platform.db): Promise<void> {
     await repository.saveHours(db, hours);
-    afterCommit(db, () => {
-      this.emit("changed");
-      this.platform.bus.publish(TOPIC, "stored");
-    });
+    this.topic.changed(undefined, db);
   }
 
   private readonly isLive = ({ id }: GymLocation) =>

@@ -1,7 +1,6 @@
 import { SECOND } from "@gym/contract/platform/durations";
 import type { GateIdentity } from "@gym/contract/door/entry/scan";
 import type { Gate } from "@gym/contract/office/gates";
-import { EventEmitter } from "node:events";
 import type { Platform } from "#platform/platform";
 import { found } from "#platform/http/apiError";
 import type { Callers } from "#platform/http/api";
@@ -11,7 +10,6 @@ import { isoOrNull } from "#platform/time/iso";
 import * as repository from "./repository";
 import type { GateRow } from "./repository";
 
-const TOPIC = "gate";
 /** A busy gate's row is written this often, not at every scan. */
 const SAVE_EVERY = 20 * SECOND;
 
@@ -35,9 +33,9 @@ const presentGate = (row: GateRow): Gate => ({
 });
 
 /** Every gate, in memory: its key, and when it last gave a sign of life. */
-export class GateService extends EventEmitter<{
-  changed: [locationId: string];
-}> {
+export class GateService {
+  /** Its keys are gates' ids. */
+  readonly topic;
   private readonly byId = new Map<string, GateRow>();
   private readonly byKeyHash = new Map<string, GateRow>();
   private readonly byLocation = new Map<string, GateRow[]>();
@@ -46,10 +44,8 @@ export class GateService extends EventEmitter<{
     private readonly platform: Platform,
     private readonly directory: LocationDirectory,
   ) {
-    super();
-    platform.bus.subscribe(TOPIC, {
-      changed: (ids) => this.load(["id", ids]),
-      reload: () => this.load(),
+    this.topic = platform.bus.topic("gate", {
+      load: (ids) => this.load(ids && ["id", ids]),
     });
   }
 
@@ -107,6 +103,10 @@ export class GateService extends EventEmitter<{
     );
   }
 
+  gymsOf(gateIds: string[]): string[] {
+    return gateIds.flatMap((id) => this.byId.get(id)?.locationId ?? []);
+  }
+
   async noteHeartbeat(gateId: string, now: Date): Promise<void> {
     await this.save({ gateId, heard: now, heartbeat: now, counted: null });
   }
@@ -148,8 +148,9 @@ export class GateService extends EventEmitter<{
   }
 
   private announce(row: GateRow): GateRow {
-    this.platform.bus.publish(TOPIC, row.id);
-    return this.keep(row);
+    const gate = this.keep(row);
+    this.topic.changed(gate.id);
+    return gate;
   }
 
   /** A gate's times only move forward, so rows may be taken in any order. */
@@ -159,7 +160,6 @@ export class GateService extends EventEmitter<{
     gate.lastHeartbeatAt = later(gate.lastHeartbeatAt, row.lastHeartbeatAt);
     gate.lastCountedAt = later(gate.lastCountedAt, row.lastCountedAt);
     gate.revokedAt ??= row.revokedAt;
-    this.emit("changed", gate.locationId);
     return gate;
   }
 

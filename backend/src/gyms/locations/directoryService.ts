@@ -1,25 +1,19 @@
 import type { Facility, GymLocation } from "@gym/contract/gyms/location";
-import { EventEmitter } from "node:events";
 import type { Platform } from "#platform/platform";
 import type { Db } from "#platform/db/tables";
 import { found } from "#platform/http/apiError";
 import * as repository from "./repository";
 
-const TOPIC = "location";
-
 /** Every gym, in memory. A change replaces the gym's object, so anything derived from one can be cached in a WeakMap. */
-export class LocationDirectory extends EventEmitter<{
-  changed: [GymLocation];
-}> {
+export class LocationDirectory {
+  readonly topic;
   private readonly locations = new Map<string, GymLocation>();
   private readonly locationIdsByFacility = new Map<string, string>();
   private list: GymLocation[] | null = null;
 
   constructor(private readonly platform: Platform) {
-    super();
-    platform.bus.subscribe(TOPIC, {
-      changed: (ids) => this.reload(ids),
-      reload: () => this.reload(),
+    this.topic = platform.bus.topic("location", {
+      load: (ids) => this.reload(ids),
     });
   }
 
@@ -72,7 +66,7 @@ export class LocationDirectory extends EventEmitter<{
   /** Takes in a change that this process has committed, and tells the others. */
   announce(location: GymLocation): void {
     this.keep(location);
-    this.platform.bus.publish(TOPIC, location.id);
+    this.topic.changed(location.id);
   }
 
   private keep(location: GymLocation): void {
@@ -82,6 +76,5 @@ export class LocationDirectory extends EventEmitter<{
     for (const facility of location.facilities)
       this.locationIdsByFacility.set(facility.id, location.id);
     this.list = null;
-    this.emit("changed", location);
   }
 }

@@ -17,7 +17,6 @@ import type { SignInKind } from "./tables";
 const ACCESS_LIFE = 15 * MINUTE;
 const REUSE_GRACE = 60 * SECOND;
 const IDLE_LIFE = { member: Infinity, staff: 30 * DAY };
-const REVOKED_TOPIC = "sign_in_revoked";
 
 interface AccessClaims {
   sub: string;
@@ -29,6 +28,7 @@ interface AccessClaims {
 /** Access and refresh tokens, for members and for staff. */
 export class SignInService {
   readonly sweeps: Sweep[];
+  private readonly topic;
   private readonly sign: (claims: AccessClaims) => string;
   private readonly verify: (token: string) => AccessClaims;
   // Remembered until their last access token has died, so that checking one needs no query.
@@ -53,15 +53,13 @@ export class SignInService {
       algorithms: ["HS256"],
       ignoreExpiration: true,
     });
-    platform.bus.subscribe(REVOKED_TOPIC, {
-      changed: (ids) => this.remember(ids),
-      reload: async () =>
+    this.topic = platform.bus.topic("sign_in_revoked", {
+      load: async (ids) => {
+        const since = after(platform.clock.now(), -ACCESS_LIFE);
         this.remember(
-          await repository.revokedSince(
-            platform.db,
-            after(platform.clock.now(), -ACCESS_LIFE),
-          ),
-        ),
+          ids ?? (await repository.revokedSince(platform.db, since)),
+        );
+      },
     });
   }
 
@@ -155,7 +153,7 @@ export class SignInService {
     );
     afterCommit(db, () => {
       this.remember(ids);
-      for (const id of ids) this.platform.bus.publish(REVOKED_TOPIC, id);
+      for (const id of ids) this.topic.changed(id);
     });
     return ids.length;
   }
