@@ -42,8 +42,8 @@ export const api = createApi({
   endpoints: () => ({}),
   keepUnusedDataFor: DAY / SECOND,
   refetchOnMountOrArgChange: true,
+  // `refreshShownData` raises this, on reconnecting too.
   refetchOnFocus: true,
-  refetchOnReconnect: true,
   extractRehydrationInfo: (action) =>
     cacheRestored.match(action) ? action.payload : undefined,
 });

@@ -1,14 +1,11 @@
 import { SECOND } from "@gym/contract/platform/durations";
 import { serviceRoutes } from "@gym/contract/platform/service";
-import { AppState } from "react-native";
 import { watchNetwork } from "@/device/network";
 import { store } from "@/store/store";
 import { api } from "./api";
 import { callRoute } from "./callRoute";
 import { online } from "./httpClient";
-
-const FIRST_WAIT = 2 * SECOND;
-const LONGEST_WAIT = 30 * SECOND;
+import { onWake, retrier } from "./retrier";
 
 export const useOnline = online.useValue;
 
@@ -18,38 +15,28 @@ export async function refreshShownData() {
   await Promise.all(store.dispatch(api.util.getRunningQueriesThunk()));
 }
 
-const probe = () =>
-  void callRoute(serviceRoutes.health, undefined, {
+async function probe() {
+  await callRoute(serviceRoutes.health, undefined, {
     timeout: 4 * SECOND,
   }).catch(() => {});
+}
 
-/** While offline, asks the server ever less often; on reconnecting or returning, refreshes. */
+/** Reads have no loops of their own: one probe asks while offline, and on waking RTK Query fetches what is shown. */
 export function watchConnection(): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const probeAfter = (wait: number) => {
-    timer = setTimeout(() => {
-      probe();
-      probeAfter(Math.min(wait * 2, LONGEST_WAIT));
-    }, wait);
-  };
-
-  const stopFollowing = online.subscribe((isOnline) => {
-    clearTimeout(timer);
-    if (isOnline) store.dispatch(api.internalActions.onOnline());
-    else probeAfter(FIRST_WAIT);
+  const probing = retrier("visible", async ({ later }) => {
+    await probe();
+    if (!online.get()) later();
   });
-  const stopWatching = watchNetwork((connected) => {
-    if (!connected) online.set(false);
-    else if (!online.get()) probe();
-  });
-  const foreground = AppState.addEventListener("change", (state) => {
-    if (state === "active") void refreshShownData();
-  });
-
-  return () => {
-    clearTimeout(timer);
-    stopFollowing();
-    stopWatching();
-    foreground.remove();
-  };
+  const stops = [
+    probing.stop,
+    online.subscribe((isOnline) =>
+      isOnline ? probing.reset() : probing.later(),
+    ),
+    watchNetwork((connected) => {
+      if (!connected) online.set(false);
+      else if (!online.get()) probing.now();
+    }),
+    onWake(() => void refreshShownData()),
+  ];
+  return () => stops.forEach((stop) => stop());
 }

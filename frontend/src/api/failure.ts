@@ -1,6 +1,7 @@
 import { errorBodySchema } from "@gym/contract/platform/errors";
 import { isAxiosError } from "axios";
 import { translate } from "@/i18n/translate";
+import { isRefusal } from "./retryPolicy";
 
 /** Why a call failed, as plain data. `message` is always fit to show. */
 export interface Failure {
@@ -53,5 +54,4 @@ export function toFailure(error: unknown): Failure {
   return localFailure(error.code === "ETIMEDOUT" ? "timeout" : "offline");
 }
 
-export const isRetryable = (error: unknown) =>
-  toFailure(error).kind !== "refused";
+export const isRetryable = (error: unknown) => !isRefusal(toFailure(error));

@@ -1,8 +1,7 @@
-import { isAnyOf, type Middleware } from "@reduxjs/toolkit";
+import type { Middleware } from "@reduxjs/toolkit";
 import { api } from "./api";
 
-const { onFocus, onOnline, removeQueryResult } = api.internalActions;
-const isRefresh = isAnyOf(onFocus, onOnline);
+const { onFocus, removeQueryResult } = api.internalActions;
 
 /**
  * On a refresh RTK Query drops every answer that no screen shows. Those are what the member has
@@ -12,7 +11,7 @@ export const keepUnshownAnswers: Middleware = () => (next) => {
   let refreshing = false;
   return (action) => {
     if (refreshing && removeQueryResult.match(action)) return action;
-    if (!isRefresh(action)) return next(action);
+    if (!onFocus.match(action)) return next(action);
     refreshing = true;
     try {
       return next(action);

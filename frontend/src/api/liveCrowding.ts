@@ -1,4 +1,3 @@
-import { SECOND } from "@gym/contract/platform/durations";
 import {
   crowdingRoutes,
   MOST_WATCHED_GYMS,
@@ -10,12 +9,11 @@ import { observable } from "@/utils/observable";
 import { callRoute } from "./callRoute";
 import { readCrowdingStream } from "./crowdingStream";
 import { online } from "./httpClient";
+import { retrier } from "./retrier";
 import { noteServerTime, serverNow } from "./serverClock";
 
 /** Scrolling changes the gyms on screen many times a second; the connection follows this often. */
 const SETTLE_MS = 200;
-const FIRST_WAIT = SECOND;
-const LONGEST_WAIT = 20 * SECOND;
 
 interface Reading {
   occupancy: Occupancy;
@@ -37,21 +35,12 @@ function keep(items: GymOccupancy[]) {
   readings.set(next);
 }
 
-/** Spread at random, so that a restarted server is not met by every phone at once. */
-const waitAfter = (failures: number) =>
-  Math.min(FIRST_WAIT * 2 ** failures, LONGEST_WAIT) * (1 - Math.random() / 2);
-
 /** Streams, and whenever the stream is down, polls once and tries it again a little later. */
 function connect(gymIds: string[]): () => void {
   const ids = gymIds.join(",");
-  const closing = new AbortController();
-  const { signal } = closing;
-  let failures = 0;
-  let retry: ReturnType<typeof setTimeout> | undefined;
-
-  async function attempt() {
+  const stream = retrier("visible", async ({ signal, reset, later }) => {
     await readCrowdingStream(ids, signal, ({ now, items }) => {
-      failures = 0;
+      reset();
       noteServerTime(now);
       keep(items);
       streaming.set(true);
@@ -65,14 +54,10 @@ function connect(gymIds: string[]): () => void {
     ).catch(() => null);
     if (signal.aborted) return;
     if (polled) keep(polled.items);
-    retry = setTimeout(() => void attempt(), waitAfter(failures++));
-  }
-
-  void attempt();
-  return () => {
-    clearTimeout(retry);
-    closing.abort();
-  };
+    later();
+  });
+  stream.now();
+  return stream.stop;
 }
 
 function relink(ids: string[]) {
@@ -95,6 +80,7 @@ function interestsChanged() {
   else settling ??= setTimeout(followInterests, SETTLE_MS);
 }
 
+// A stream can look open long after the connection under it has changed.
 online.subscribe(() => {
   if (link) relink(link.ids);
 });

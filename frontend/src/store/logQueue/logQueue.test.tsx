@@ -28,9 +28,11 @@ const sent = (requests) =>
   requests.map(({ route, body }) => `${route} ${body?.id ?? ""}`.trim());
 
 let stop;
+let random;
 beforeEach(() => signInAs());
 afterEach(() => {
   stop?.();
+  random?.mockRestore();
   jest.useRealTimers();
 });
 
@@ -122,6 +124,8 @@ test("a log is on disk before it is sent, and is still sent if the disk is full"
 test("while the server is down, tries come ever more slowly and never run out", async () => {
   await workoutLog.create(workout("a"));
   jest.useFakeTimers();
+  // No wait is cut short at random.
+  random = jest.spyOn(Math, "random").mockReturnValue(0);
   const start = Date.now();
   const seconds = [];
   fakeServer({

@@ -1,5 +1,6 @@
-import { MINUTE, SECOND } from "@gym/contract/platform/durations";
 import type { Failure } from "@/api/failure";
+// A relative path, since the server's tests run this file without the alias.
+import { isOutage, isRefusal } from "../../api/retryPolicy";
 import {
   isSameLog,
   isWaiting,
@@ -8,11 +9,7 @@ import {
   type LogChange,
 } from "./changes";
 
-const FIRST_WAIT = SECOND;
-const LONGEST_WAIT = MINUTE;
 const MOST_FAULTS = 5;
-// Signed out, throttled, or the server is down: none is this log's fault.
-const NOT_ITS_FAULT = [401, 408, 429, 502, 503, 504];
 
 /** What the sender needs of the phone and the server. */
 export interface SenderPorts {
@@ -24,7 +21,7 @@ export interface SenderPorts {
   prepare(change: LogChange): Promise<object | undefined>;
   send(change: LogChange): Promise<unknown>;
   delivered(change: LogChange): void;
-  /** Whether the first in line has failed and is waiting for another try. */
+  /** Whether the first in line has failed, and needs another `flush` later. */
   stalled(isStalled: boolean): void;
   toFailure(error: unknown): Failure;
 }
@@ -32,21 +29,17 @@ export interface SenderPorts {
 /** Sends one member's queue in order, one change at a time. */
 export class LogSender {
   private running?: Promise<void>;
-  private timer?: ReturnType<typeof setTimeout>;
-  private wait = FIRST_WAIT;
   private stopped = false;
 
   constructor(private readonly ports: SenderPorts) {}
 
-  /** Sends now, cutting short any back-off. Resolves when nothing more can be sent for the moment. */
+  /** Resolves when nothing more can be sent for the moment. */
   flush(): Promise<void> {
-    clearTimeout(this.timer);
     return (this.running ??= this.drain());
   }
 
   stop(): void {
     this.stopped = true;
-    clearTimeout(this.timer);
   }
 
   private async drain(): Promise<void> {
@@ -60,8 +53,6 @@ export class LogSender {
     this.running = undefined;
     if (this.stopped) return;
     this.ports.stalled(isStalled);
-    if (isStalled) this.timer = setTimeout(() => void this.flush(), this.wait);
-    this.wait = isStalled ? Math.min(this.wait * 2, LONGEST_WAIT) : FIRST_WAIT;
     if (!isStalled && this.ports.read().some(isWaiting)) await this.flush();
   }
 
@@ -109,16 +100,10 @@ export class LogSender {
   }
 
   private noteFailure(change: LogChange, failure: Failure): boolean {
-    const { kind, code, status = 0, message, fields = {} } = failure;
-    if (
-      kind === "offline" ||
-      kind === "timeout" ||
-      code === "signed_out" ||
-      NOT_ITS_FAULT.includes(status)
-    )
-      return false;
+    if (isOutage(failure)) return false;
+    const { message, fields = {} } = failure;
     const faults = change.faults + 1;
-    const givesUp = kind === "refused" || faults >= MOST_FAULTS;
+    const givesUp = isRefusal(failure) || faults >= MOST_FAULTS;
     const patch = givesUp
       ? { setAside: Object.values(fields)[0] ?? message }
       : { faults };

@@ -1,7 +1,6 @@
-import { AppState } from "react-native";
 import { api } from "@/api/api";
 import { toFailure } from "@/api/failure";
-import { online } from "@/api/httpClient";
+import { onWake, retrier, type Retrier } from "@/api/retrier";
 import { store } from "../store";
 import { isSameLog, without, withRetried, type LogChange } from "./changes";
 import { sendChange } from "./logKind";
@@ -30,7 +29,7 @@ export async function discardChange(change: LogChange) {
   releaseIfLast(change);
 }
 
-function senderFor(memberId: string): LogSender {
+function senderFor(memberId: string, retry: Retrier): LogSender {
   const staleTags = new Set<string>();
   return new LogSender({
     read: () => logQueue.get(memberId),
@@ -52,7 +51,9 @@ function senderFor(memberId: string): LogSender {
     // Lists are fetched again once for a whole backlog, not once for each change.
     stalled(isStalled) {
       queueIsStalled.set(isStalled);
-      if (isStalled || staleTags.size === 0) return;
+      if (isStalled) return retry.later();
+      retry.reset();
+      if (staleTags.size === 0) return;
       store.dispatch(api.util.invalidateTags([...staleTags]));
       staleTags.clear();
     },
@@ -61,22 +62,15 @@ function senderFor(memberId: string): LogSender {
 
 /** Sends a member's logs now, after each save, on reconnecting and on returning to the app. */
 export function keepSending(memberId: string): () => void {
-  const sender = senderFor(memberId);
-  const flush = () => void sender.flush();
-  const stopFollowingQueue = lastQueueWrite.subscribe(flush);
-  const stopFollowingNetwork = online.subscribe(
-    (isOnline) => isOnline && flush(),
-  );
-  const foreground = AppState.addEventListener(
-    "change",
-    (state) => state === "active" && flush(),
-  );
-  flush();
-
-  return () => {
-    sender.stop();
-    stopFollowingQueue();
-    stopFollowingNetwork();
-    foreground.remove();
-  };
+  const retry = retrier("background", () => sender.flush());
+  const sender: LogSender = senderFor(memberId, retry);
+  const stops = [
+    () => sender.stop(),
+    retry.stop,
+    lastQueueWrite.subscribe(retry.now),
+    // Even when nothing has failed here: another browser tab may have left logs behind.
+    onWake(retry.now),
+  ];
+  retry.now();
+  return () => stops.forEach((stop) => stop());
 }

@@ -1,11 +1,10 @@
-import { SECOND } from "@gym/contract/platform/durations";
 import { useEffect } from "react";
-import { useOnline } from "@/api/connection";
 import {
   unsentLeave,
   useLeaveVisitMutation,
   usePresenceQuery,
 } from "@/api/entryService";
+import { sendUntilAnswered } from "@/api/retrier";
 import { clockOffset } from "@/api/serverClock";
 import { reportError } from "@/device/crashReports";
 import {
@@ -16,27 +15,21 @@ import { usePermission } from "@/hooks/usePermission";
 import { useI18n } from "@/i18n";
 import { NUDGE_AFTER, useOpenVisit } from "./useOpenVisit";
 
-const RESEND_EVERY = 15 * SECOND;
-
-/** Sends "I've left" until the server shows that visit closed. */
+/** Sends "I've left", and keeps it until the server shows that visit closed. */
 function useLeaveDelivery() {
   const unsent = unsentLeave.useValue();
   const presence = usePresenceQuery().data;
-  const online = useOnline();
   const [send] = useLeaveVisitMutation();
   const settled = presence && presence.visit?.id !== unsent?.visitId;
 
   useEffect(() => {
     if (!unsent) return;
     if (settled) return void unsentLeave.clear();
-    if (!online) return;
     const { visitId, leftAt } = unsent;
-    const deliver = () =>
-      void send({ params: { id: visitId }, body: { leftAt } });
-    deliver();
-    const timer = setInterval(deliver, RESEND_EVERY);
-    return () => clearInterval(timer);
-  }, [unsent, settled, online, send]);
+    return sendUntilAnswered("visible", () =>
+      send({ params: { id: visitId }, body: { leftAt } }),
+    );
+  }, [unsent, settled, send]);
 }
 
 function useNudge() {

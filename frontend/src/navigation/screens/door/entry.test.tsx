@@ -162,6 +162,25 @@ test("a nudge is set for 90 minutes after entry, and “I've left” takes it aw
   );
 });
 
+test("a code that fails is asked for again by itself, but a refused one is not", async () => {
+  jest.useFakeTimers();
+  const answers = [
+    refusal(503, "unavailable"),
+    refusal(503, "unavailable"),
+    refusal(403, "forbidden"),
+  ];
+  let asked = 0;
+  serve({ "POST /entry-token": () => answers[asked++] });
+  renderScreen(<EntryQrScreen />);
+  for (let second = 0; second < 12; second++)
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(asked).toBe(3);
+
+  serve();
+  fireEvent.press(screen.getByRole("button", { name: "Retry" }));
+  await screen.findByLabelText("Your entry code");
+});
+
 test("acceptance check 2: after 31 s a new code has replaced the old one", async () => {
   jest.useFakeTimers();
   let issued = 0;

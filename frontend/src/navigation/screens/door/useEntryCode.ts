@@ -9,13 +9,13 @@ import { standingErrors } from "@gym/contract/members/membership/state";
 import { useEffect, useEffectEvent, useState } from "react";
 import { callRoute } from "@/api/callRoute";
 import { savedEntryCode } from "@/api/entryService";
-import { toFailure, type Failure } from "@/api/failure";
+import { isRetryable, toFailure, type Failure } from "@/api/failure";
 import { membershipService } from "@/api/membershipService";
+import { retrier } from "@/api/retrier";
 import { clockOffset, serverNow } from "@/api/serverClock";
 import { useServerNow } from "@/hooks/useServerNow";
 import { store } from "@/store/store";
 
-const RETRY_AFTER = 2 * SECOND;
 /** Asking for a code kills the saved one, so that is shown only when the answer is slow or fails. */
 const SAVED_CODE_WAITS = SECOND;
 
@@ -45,10 +45,8 @@ const requestCode = () =>
 export const refreshTime = (code: EntryCode) =>
   Date.parse(code.issuedAt) + CODE_REFRESH_EVERY;
 
-function waitForNext(last: Outcome | null, code: EntryCode | null): number {
-  if (last?.failure) return RETRY_AFTER;
-  return last && code ? Math.max(0, refreshTime(code) - serverNow()) : 0;
-}
+const waitForNext = (last: Outcome | null, code: EntryCode | null) =>
+  last && code ? Math.max(0, refreshTime(code) - serverNow()) : 0;
 
 /** While `active`, keeps a live code: a new one on opening, every 30 s, and as soon as one is scanned. */
 export function useEntryCode(active: boolean, lastScan?: Presence["lastScan"]) {
@@ -64,17 +62,29 @@ export function useEntryCode(active: boolean, lastScan?: Presence["lastScan"]) {
 
   async function renew() {
     setBusy(true);
-    setLast(await requestCode());
+    const outcome = await requestCode();
+    setLast(outcome);
     setBusy(false);
+    return outcome;
   }
   const renewWhenDue = useEffectEvent(renew);
 
   useEffect(() => {
-    if (!active || busy) return;
+    if (!active || busy || last?.failure) return;
     const wait = waitForNext(last, unspent);
     const timer = setTimeout(() => void renewWhenDue(), wait);
     return () => clearTimeout(timer);
   }, [active, busy, last, unspent, offset]);
+
+  const failing = last?.failure !== undefined && isRetryable(last.failure);
+  useEffect(() => {
+    if (!active || !failing) return;
+    const retry = retrier("blocking", async ({ later }) => {
+      if ((await renewWhenDue()).failure) later();
+    });
+    retry.later();
+    return retry.stop;
+  }, [active, failing]);
 
   useEffect(() => {
     const timer = setTimeout(() => setWaitedOut(true), SAVED_CODE_WAITS);

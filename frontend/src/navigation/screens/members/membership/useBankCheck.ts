@@ -1,4 +1,3 @@
-import { SECOND } from "@gym/contract/platform/durations";
 import {
   membershipErrors,
   verificationSchema,
@@ -8,9 +7,8 @@ import { useEffect, useEffectEvent, useRef } from "react";
 import { isRetryable, toFailure, type Failure } from "@/api/failure";
 import { serverUrl } from "@/api/httpClient";
 import { confirmPayment } from "@/api/membershipService";
+import { retrier } from "@/api/retrier";
 import { openBankPage } from "@/device/bankPage";
-
-const ASK_EVERY = 1.5 * SECOND;
 
 const UNDECIDED: string[] = [
   membershipErrors.verification_needed.code,
@@ -35,18 +33,16 @@ export function useBankCheck(
 
   useEffect(() => {
     if (!paymentId) return;
-    let isWaiting = true;
-    const ask = async () => {
+    const asking = retrier("blocking", async ({ signal, later }) => {
       const outcome = confirmPayment(paymentId);
       const undecided = await outcome.then(() => false, isUndecided);
-      if (!isWaiting) return;
-      if (undecided) timer = setTimeout(ask, ASK_EVERY);
+      if (signal.aborted) return;
+      if (undecided) later();
       else report(() => outcome);
-    };
-    let timer = setTimeout(ask, ASK_EVERY);
+    });
+    asking.later();
     return () => {
-      isWaiting = false;
-      clearTimeout(timer);
+      asking.stop();
       closePage.current?.();
     };
   }, [paymentId]);
