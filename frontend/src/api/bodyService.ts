@@ -22,7 +22,7 @@ export const { useReadingsQuery, useLatestReadingsQuery, useStepDaysQuery } =
 
 export const readingLog = defineLogKind<BodyMetric>({
   name: "bodyMetric",
-  label: "sync.kinds.bodyMetric",
+  label: "logs.kinds.bodyMetric",
   describe: describeReading,
   routes: bodyMetricRoutes,
   invalidates: ["Readings"],
@@ -30,7 +30,7 @@ export const readingLog = defineLogKind<BodyMetric>({
 
 export const stepLog = defineLogKind<StepDay & { id: string }>({
   name: "steps",
-  label: "sync.kinds.steps",
+  label: "logs.kinds.steps",
   describe: ({ steps }, i18n) => describeSteps(steps, i18n),
   routes: { create: stepRoutes.create },
   invalidates: ["Steps"],

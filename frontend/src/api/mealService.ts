@@ -62,7 +62,7 @@ export async function downloadPhoto(photoRef: string, signal: AbortSignal) {
 
 export const mealLog = defineLogKind<LocalMeal>({
   name: "meal",
-  label: "sync.kinds.meal",
+  label: "logs.kinds.meal",
   describe: ({ items }) => items.map(({ name }) => name).join(" · "),
   routes: mealRoutes,
   invalidates: ["Meals"],

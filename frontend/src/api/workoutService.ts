@@ -13,7 +13,7 @@ export const { useWorkoutsQuery, useWorkoutStreaksQuery } = workoutService;
 
 export const workoutLog = defineLogKind<Workout>({
   name: "workout",
-  label: "sync.kinds.workout",
+  label: "logs.kinds.workout",
   describe: ({ entries }) =>
     entries.map(({ exercise }) => exercise).join(" · "),
   routes: workoutRoutes,

@@ -7,7 +7,7 @@ import { GymSearchScreen } from "./screens/gyms/GymSearchScreen";
 import { HomeScreen } from "./screens/home/HomeScreen";
 import { LogScreen } from "./screens/habits/logs/LogScreen";
 import { RewardsScreen } from "./screens/habits/rewards/RewardsScreen";
-import { SyncPill } from "./screens/habits/logs/SyncPill";
+import { UnsentLogsPill } from "./screens/habits/logs/UnsentLogsPill";
 import { TrainScreen } from "./screens/habits/workouts/TrainScreen";
 
 // Getters, so that a tab's code is evaluated only when it is first opened.
@@ -47,7 +47,7 @@ const screens = {
 export const Tabs = createBottomTabNavigator({
   tabBar: (props: BottomTabBarProps) => (
     <>
-      <SyncPill />
+      <UnsentLogsPill />
       <TabBar {...props} />
     </>
   ),

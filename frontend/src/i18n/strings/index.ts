@@ -1,5 +1,4 @@
 import { account } from "./account";
-import { membership } from "./membership";
 import { body } from "./body";
 import { booking } from "./booking";
 import { common } from "./common";
@@ -9,16 +8,16 @@ import { gyms } from "./gyms";
 import { home } from "./home";
 import { inbox } from "./inbox";
 import { joining } from "./joining";
+import { logs } from "./logs";
 import { meals } from "./meals";
+import { membership } from "./membership";
 import { referral } from "./referral";
 import { reminders } from "./reminders";
 import { rewards } from "./rewards";
-import { sync } from "./sync";
 import { workouts } from "./workouts";
 
 export const strings = {
   account,
-  membership,
   body,
   booking,
   common,
@@ -28,10 +27,11 @@ export const strings = {
   home,
   inbox,
   joining,
+  logs,
   meals,
+  membership,
   referral,
   reminders,
   rewards,
-  sync,
   workouts,
 };

@@ -16,7 +16,7 @@ import type { QueryLike } from "@/components/QueryView";
 import { useI18n } from "@/i18n";
 import { describeReading, describeSteps } from "@/i18n/describeBody";
 import { size } from "@/theme";
-import { SyncMark } from "../logs/SyncMark";
+import { UnsentMark } from "../logs/UnsentMark";
 import {
   MEASURES,
   rangeOf,
@@ -109,7 +109,7 @@ export function Trends({ today, measure, onMeasure, onEdit }: TrendsProps) {
               key={date}
               label={describeSteps(steps, i18n)}
               detail={`${format.day(date)} · ${t(`body.source.${source}`)}`}
-              trailing={<SyncMark state={sync} />}
+              trailing={<UnsentMark state={sync} />}
             />
           )}
         />
@@ -122,7 +122,7 @@ export function Trends({ today, measure, onMeasure, onEdit }: TrendsProps) {
               key={reading.id}
               label={describeReading(reading, i18n)}
               detail={`${format.day(reading.date)} · ${t(`body.source.${reading.source}`)}`}
-              trailing={<SyncMark state={sync} />}
+              trailing={<UnsentMark state={sync} />}
               onPress={() => onEdit(reading)}
             />
           )}

@@ -13,7 +13,7 @@ import { isWaiting, type LogChange } from "@/store/logQueue/changes";
 import { kindOf } from "@/store/logQueue/logKinds";
 import { logQueue } from "@/store/logQueue/queue";
 import { discardChange, retryChange } from "@/store/logQueue/sending";
-import { SyncMark } from "./SyncMark";
+import { UnsentMark } from "./UnsentMark";
 
 export function UnsentLogsScreen() {
   const { t } = useI18n();
@@ -28,8 +28,8 @@ export function UnsentLogsScreen() {
   return (
     <>
       <ListScreen
-        title={t("sync.title")}
-        subtitle={changes.some(isWaiting) ? t("sync.explanation") : undefined}
+        title={t("logs.title")}
+        subtitle={changes.some(isWaiting) ? t("logs.explanation") : undefined}
         data={[
           ...changes.filter((change) => !isWaiting(change)),
           ...changes.filter(isWaiting),
@@ -41,17 +41,17 @@ export function UnsentLogsScreen() {
         empty={
           <Notice
             icon="cloud-done-outline"
-            title={t("sync.empty.title")}
-            message={t("sync.empty.message")}
+            title={t("logs.empty.title")}
+            message={t("logs.empty.message")}
           />
         }
       />
       <ConfirmSheet
         danger
         visible={discarding !== null}
-        title={t("sync.discard.title")}
-        message={t("sync.discard.message")}
-        confirmLabel={t("sync.discard.action")}
+        title={t("logs.discard.title")}
+        message={t("logs.discard.message")}
+        confirmLabel={t("logs.discard.action")}
         onConfirm={discard}
         onClose={() => setDiscarding(null)}
       />
@@ -73,8 +73,10 @@ function ChangeCard({
     <RowCard
       overline={`${format.day(change.log.date)} · ${t(kind.label)}`}
       title={kind.describe(change.log, i18n) || t(kind.label)}
-      detail={t(`sync.actions.${change.action}`)}
-      trailing={<SyncMark state={isWaiting(change) ? "waiting" : "setAside"} />}
+      detail={t(`logs.actions.${change.action}`)}
+      trailing={
+        <UnsentMark state={isWaiting(change) ? "waiting" : "setAside"} />
+      }
     >
       {!isWaiting(change) && (
         <>
@@ -83,7 +85,7 @@ function ChangeCard({
             <Button
               small
               variant="dangerText"
-              label={t("sync.discard.action")}
+              label={t("logs.discard.action")}
               onPress={onDiscard}
             />
             <Button

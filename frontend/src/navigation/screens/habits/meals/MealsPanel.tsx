@@ -16,7 +16,7 @@ import { useToday } from "@/hooks/useToday";
 import { useI18n } from "@/i18n";
 import type { Synced } from "@/store/logQueue/changes";
 import { size } from "@/theme";
-import { SyncMark } from "../logs/SyncMark";
+import { UnsentMark } from "../logs/UnsentMark";
 import { AddMeal } from "./AddMeal";
 import { DaySummary } from "./DaySummary";
 import { MealPhoto } from "./MealPhoto";
@@ -76,7 +76,7 @@ function MealRow({ meal }: { meal: Synced<LocalMeal> }) {
             {mealLog.describe(meal, i18n)}
           </Text>
           <Text variant="caption">{`${format.time(eatenAt)} · ${kcal}`}</Text>
-          <SyncMark state={meal.sync} />
+          <UnsentMark state={meal.sync} />
         </Stack>
         <Chevron />
       </Row>

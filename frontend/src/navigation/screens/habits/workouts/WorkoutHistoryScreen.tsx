@@ -17,7 +17,7 @@ import {
 import { useToday } from "@/hooks/useToday";
 import { useI18n } from "@/i18n";
 import type { Synced } from "@/store/logQueue/changes";
-import { SyncMark } from "../logs/SyncMark";
+import { UnsentMark } from "../logs/UnsentMark";
 import { StreakTiles } from "./components/StreakTiles";
 import { useOpenEditor } from "./useOpenEditor";
 import { totalMinutes, useWorkoutWords } from "./useWorkoutWords";
@@ -114,7 +114,7 @@ function WorkoutCard({
             {words.minutes(totalMinutes(workout.entries))}
           </Text>
         </Stack>
-        <SyncMark state={workout.sync} />
+        <UnsentMark state={workout.sync} />
         <Chevron />
       </Row>
       {workout.entries.map((entry, index) => (

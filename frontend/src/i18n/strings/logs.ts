@@ -1,6 +1,6 @@
 import { defineStrings } from "../defineStrings";
 
-export const sync = defineStrings({
+export const logs = defineStrings({
   en: {
     title: "Unsent logs",
     explanation:

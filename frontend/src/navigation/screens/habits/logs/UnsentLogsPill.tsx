@@ -11,7 +11,7 @@ import {
 import { radius, size, space, stroke, useTheme } from "@/theme";
 
 /** Sits above the tabs while logs are held up. One that is sent at the first try never shows it. */
-export function SyncPill() {
+export function UnsentLogsPill() {
   const { colors } = useTheme();
   const { t } = useI18n();
   const navigation = useNavigation();
@@ -26,9 +26,9 @@ export function SyncPill() {
   const needsMember = setAside > 0 || !isOnDisk;
   const counted =
     setAside > 0
-      ? t("sync.setAside", { count: setAside })
-      : t("sync.waiting", { count: waiting });
-  const message = isOnDisk ? counted : t("sync.notOnDisk");
+      ? t("logs.setAside", { count: setAside })
+      : t("logs.waiting", { count: waiting });
+  const message = isOnDisk ? counted : t("logs.notOnDisk");
   return (
     <Tappable
       aria-label={message}

@@ -3,12 +3,12 @@ import { useI18n } from "@/i18n";
 import type { SyncState } from "@/store/logQueue/changes";
 
 /** Marks a log that the server does not have yet. */
-export function SyncMark({ state }: { state: SyncState }) {
+export function UnsentMark({ state }: { state: SyncState }) {
   const { t } = useI18n();
   if (state === "sent") return null;
   return (
     <Pill
-      label={t(`sync.state.${state}`)}
+      label={t(`logs.state.${state}`)}
       tone={state === "waiting" ? "neutral" : "danger"}
     />
   );
