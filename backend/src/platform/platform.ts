@@ -50,8 +50,7 @@ export async function openFoundation(settings: Settings): Promise<Foundation> {
   const log = createLog(settings);
   const database = await openDatabase(settings, log);
   try {
-    await migrate(database.db);
-    const mode = await stateOrInitial(database.db, "mode", settings.mode);
+    const mode = await migrate(database.db, settings.mode);
     if (mode !== settings.mode)
       throw new StartupError(
         `This database belongs to ${mode} mode, and cannot be used in ${settings.mode} mode.`,

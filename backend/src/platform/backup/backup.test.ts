@@ -25,7 +25,12 @@ import { readBack } from "#test/storedData/readBack";
 import { createLog } from "../platform";
 import { readSettings } from "../config/settings";
 import { openDatabase } from "../db/database";
-import { appliedMigrations, knownMigrations, migrate } from "../db/migrate";
+import {
+  appliedMigrations,
+  applyMigrations,
+  knownMigrations,
+  migrate,
+} from "../db/migrate";
 import { saveState, stateOrInitial } from "../db/serverState";
 import { backup, restore } from "./commands";
 import { tableNames } from "./repository";
@@ -148,7 +153,7 @@ describe("restoring changes nothing when", () => {
     expect(readdirSync(videos)).toEqual([]);
     await using(settings, async (db) => {
       expect(await tableNames(db)).toEqual([]);
-      await migrate(db);
+      await migrate(db, "sandbox");
     });
     await expect(restore(settings, archive)).rejects.toThrow(
       "The database is not empty",
@@ -177,10 +182,10 @@ describe.runIf(postgresUrl)("on PostgreSQL", () => {
   });
 
   test("an older backup goes through the later migrations", async () => {
-    const known = await knownMigrations();
+    const known = knownMigrations();
     const [older, target] = [await blankTarget(), await blankTarget()];
     await using(older.settings, async (db) => {
-      await migrate(db, known.slice(0, 3));
+      await applyMigrations(db, known.slice(0, 3));
       await saveState(db, "kept", "from before");
     });
     const file = newFile();
@@ -190,6 +195,24 @@ describe.runIf(postgresUrl)("on PostgreSQL", () => {
       expect(await appliedMigrations(db)).toEqual(known);
       expect(await stateOrInitial(db, "kept", "lost")).toBe("from before");
     });
+  });
+
+  test("migrations that ran out of their numbers' order are repeated in that order", async () => {
+    const late = "V110__create_reminders.sql";
+    const others = knownMigrations().filter(
+      (name) => name !== late && name < "V170",
+    );
+    const [older, target] = [await blankTarget(), await blankTarget()];
+    await using(older.settings, async (db) => {
+      await applyMigrations(db, others);
+      await migrate(db, "sandbox");
+    });
+    const file = newFile();
+    await backup(older.settings, file);
+    await restore(target.settings, file);
+    const applied = await using(target.settings, appliedMigrations);
+    expect(applied.slice(0, others.length + 1)).toEqual([...others, late]);
+    expect(JSON.parse(linesOf(file)[0]).migrations).toEqual(applied);
   });
 
   test("a backup taken while members join is of one moment", async () => {

@@ -7,9 +7,10 @@ import { embeddedFolder } from "../db/embedded";
 import { isPassingFailure, isSqlError } from "../db/failures";
 import {
   appliedMigrations,
-  knownMigrations,
+  applyMigrations,
   lockMigrations,
   migrate,
+  refuseNewer,
 } from "../db/migrate";
 import type { Db } from "../db/tables";
 import {
@@ -108,32 +109,27 @@ export async function backup(settings: Settings, file: string) {
 /** Builds the tables as the backup knew them, fills them, and then migrates them as any upgrade would. */
 async function load(
   tx: Db,
-  dataDir: string,
+  { DATA_DIR, mode }: Settings,
   migrations: string[],
   entries: AsyncIterable<Entry>,
 ): Promise<void> {
-  await migrate(tx, migrations);
+  await applyMigrations(tx, migrations);
   await repository.emptyTables(tx, await repository.tableNames(tx));
   const putConstraintsBack = await repository.liftConstraints(tx);
   for await (const entry of entries) {
     if (entry.kind === "rows") await repository.insertRows(tx, entry);
     if (entry.kind === "sequence") await repository.setSequence(tx, entry);
-    if (entry.kind === "file") await writePiece(dataDir, entry);
+    if (entry.kind === "file") await writePiece(DATA_DIR, entry);
   }
   await putConstraintsBack();
-  await migrate(tx);
+  await migrate(tx, mode);
   await repository.gatherStatistics(tx);
 }
 
 export async function restore(settings: Settings, file: string) {
   const { DATA_DIR } = settings;
   const migrations = await checkArchive(file).catch(explained);
-  const known = await knownMigrations();
-  const unknown = migrations.find((name) => !known.includes(name));
-  if (unknown)
-    throw new StartupError(
-      `This backup is newer than this server: it has ${unknown}. Upgrade the server.`,
-    );
+  refuseNewer("backup", migrations);
   for await (const path of storedFiles(DATA_DIR))
     throw new StartupError(
       `DATA_DIR is not empty: it holds ${path}. Restore into a new folder. Nothing was changed.`,
@@ -146,7 +142,7 @@ export async function restore(settings: Settings, file: string) {
         "The database is not empty. Restore into a new one, before any server has started on it. Nothing was changed.",
       );
     try {
-      await load(tx, DATA_DIR, migrations, tally.counting(readArchive(file)));
+      await load(tx, settings, migrations, tally.counting(readArchive(file)));
     } catch (error) {
       await removeStoredFiles(DATA_DIR);
       throw error;

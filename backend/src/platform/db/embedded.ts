@@ -15,6 +15,7 @@ import { join } from "node:path";
 import type { PoolConfig } from "pg";
 import { StartupError } from "../config/startupError";
 
+// Only the released first migration needs pg_trgm, which a later one drops.
 const extensions = { btree_gist, pg_trgm };
 
 /** Two processes on one folder would silently lose writes. The system frees the lock when its holder dies. */

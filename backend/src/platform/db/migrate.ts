@@ -1,20 +1,41 @@
+// Kysely's Migrator cannot run inside restore's transaction, nor apply only the migrations that a backup names.
 import { sql } from "kysely";
-import { readdir, readFile } from "node:fs/promises";
+import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
-import { packagePath } from "../paths";
+import type { Mode } from "../config/settings";
 import { StartupError } from "../config/startupError";
+import { packagePath } from "../paths";
+import { stateOrInitial } from "./serverState";
 import type { Db } from "./tables";
 import { transact } from "./transaction";
 
-const MIGRATIONS = packagePath("backend/db/migration");
+const filesIn = (folder: string) =>
+  new Map(
+    readdirSync(packagePath(folder))
+      .filter((name) => name.endsWith(".sql"))
+      .sort()
+      .map((name) => [name, join(packagePath(folder), name)]),
+  );
 
-export const knownMigrations = async (): Promise<string[]> =>
-  (await readdir(MIGRATIONS)).filter((name) => name.endsWith(".sql")).sort();
+const COMMON = filesIn("backend/db/migration");
+const ALL = new Map([...COMMON, ...filesIn("backend/src/sandbox/migration")]);
 
+export const knownMigrations = (): string[] => [...ALL.keys()];
+
+export function refuseNewer(what: "database" | "backup", names: string[]) {
+  const unknown = names.find((name) => !ALL.has(name));
+  if (unknown)
+    throw new StartupError(
+      `This ${what} is newer than this server: it has ${unknown}. Upgrade the server.`,
+    );
+}
+
+/** In the order in which they ran. Before V162 there is no position, and that order is by name. */
 export async function appliedMigrations(db: Db): Promise<string[]> {
-  const { rows } = await sql<{
-    name: string;
-  }>`select name from migration order by name`.execute(db);
+  const { rows } = await sql<{ name: string }>`
+    select name from migration m order by to_jsonb(m) -> 'position', name`.execute(
+    db,
+  );
   return rows.map((row) => row.name);
 }
 
@@ -23,24 +44,26 @@ export async function lockMigrations(tx: Db): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext('migrate'))`.execute(tx);
 }
 
-/** Applies what is missing, or what is missing of `only`, all or nothing. Processes that start together take turns. */
-export async function migrate(db: Db, only?: string[]): Promise<void> {
-  const known = await knownMigrations();
-  await transact(db, async (tx) => {
-    await lockMigrations(tx);
-    await sql`create table if not exists migration (name text primary key)`.execute(
-      tx,
-    );
-    const applied = await appliedMigrations(tx);
-    const unknown = applied.find((name) => !known.includes(name));
-    if (unknown)
-      throw new StartupError(
-        `This database is newer than this server: it has ${unknown}. Upgrade the server.`,
-      );
-    for (const name of known) {
-      if (applied.includes(name) || (only && !only.includes(name))) continue;
-      await sql.raw(await readFile(join(MIGRATIONS, name), "utf8")).execute(tx);
-      await sql`insert into migration values (${name})`.execute(tx);
-    }
-  });
+/** Runs those of `names` that have not run yet, in the order given. */
+export async function applyMigrations(tx: Db, names: Iterable<string>) {
+  await sql`create table if not exists migration (name text primary key)`.execute(
+    tx,
+  );
+  const applied = await appliedMigrations(tx);
+  refuseNewer("database", applied);
+  for (const name of names) {
+    if (applied.includes(name)) continue;
+    await sql.raw(readFileSync(ALL.get(name)!, "utf8")).execute(tx);
+    await sql`insert into migration values (${name})`.execute(tx);
+  }
 }
+
+/** Brings a database up to date for its own mode, which it returns. Processes that start together take turns. */
+export const migrate = (db: Db, modeIfNew: Mode): Promise<string> =>
+  transact(db, async (tx) => {
+    await lockMigrations(tx);
+    await applyMigrations(tx, COMMON.keys());
+    const mode = await stateOrInitial(tx, "mode", modeIfNew);
+    if (mode === "sandbox") await applyMigrations(tx, ALL.keys());
+    return mode;
+  });
