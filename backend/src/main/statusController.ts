@@ -6,10 +6,11 @@ import type { Platform } from "#platform/platform";
 
 export function statusController(
   api: Api,
-  { urgentDb, settings, clock, providers }: Platform,
+  { urgentDb, watchdog, settings, clock, providers }: Platform,
 ): void {
   api.handle(serviceRoutes.health, async () => {
-    await sql`select 1`.execute(urgentDb);
+    // The watchdog's connection has no queue. The embedded database has no watchdog, and no locks to wait on.
+    await (watchdog?.check() ?? sql`select 1`.execute(urgentDb));
     return { status: "ok" as const };
   });
   api.handle(serviceRoutes.config, () => ({

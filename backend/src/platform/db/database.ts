@@ -11,12 +11,12 @@ import type { Settings } from "../config/settings";
 import { DatabaseSilent } from "./failures";
 import { statementName } from "./prepared";
 import type { Db, Tables } from "./tables";
-import { Turns, type Lane } from "./turns";
+import { takingTurns, type Turns } from "./turns";
 import { Watchdog } from "./watchdog";
 
 export interface Database {
   db: Db;
-  /** The same database, ahead of the queue: for the doors and the health check only. */
+  /** The same database, ahead of the queue: for the doors only. */
   urgentDb: Db;
   turns: Turns;
   /** The embedded database needs none. */
@@ -39,12 +39,10 @@ async function openEngine(settings: Settings, log: Logger): Promise<Engine> {
   const { DATABASE_URL, DATABASE_POOL_SIZE, DATA_DIR } = settings;
   if (!DATABASE_URL) {
     const { openEmbedded } = await import("./embedded");
-    return { ...(await openEmbedded(DATA_DIR)), turns: new Turns(1, 0) };
+    return { ...(await openEmbedded(DATA_DIR)), turns: takingTurns(1, 0) };
   }
-  const turns = new Turns(DATABASE_POOL_SIZE, SPARE_CONNECTIONS);
-  const watchdog = new Watchdog(DATABASE_URL, log, (error) =>
-    turns.failWaiting(error),
-  );
+  const turns = takingTurns(DATABASE_POOL_SIZE, SPARE_CONNECTIONS);
+  const watchdog = new Watchdog(DATABASE_URL, log);
   const poolConfig: pg.PoolConfig = {
     ...watchdog.connection,
     max: DATABASE_POOL_SIZE + SPARE_CONNECTIONS,
@@ -58,32 +56,27 @@ async function openEngine(settings: Settings, log: Logger): Promise<Engine> {
   return { poolConfig, turns, watchdog, close };
 }
 
-async function connect(
-  pool: pg.Pool,
-  { turns, watchdog }: Engine,
-  lane: Lane,
-): Promise<PostgresPoolClient> {
-  if (watchdog?.isSilent) throw new DatabaseSilent();
-  const turn = turns.take(lane);
-  if (turn) await turn;
-  let client: pg.PoolClient;
-  try {
-    client = await pool.connect();
-  } catch (error) {
-    turns.give(lane);
-    throw error;
-  }
-  // Kysely names no statements, so the names given to `prepared` are added here.
-  const query = (text: string, values: unknown[]) =>
-    client.query({ name: statementName(text), text, values });
-  return {
-    query: query as unknown as PostgresPoolClient["query"],
-    release(isBroken?: boolean) {
-      client.release(isBroken);
-      turns.give(lane);
-    },
-  };
-}
+/** The turn lasts until the connection is released. */
+const connect = (pool: pg.Pool, engine: Engine, lane: keyof Turns) =>
+  new Promise<PostgresPoolClient>((resolve, reject) => {
+    engine.turns[lane]
+      .run(async () => {
+        if (engine.watchdog?.isSilent) throw new DatabaseSilent();
+        const client = await pool.connect();
+        // Kysely names no statements, so the names given to `prepared` are added here.
+        const query = ((text: string, values: unknown[]) =>
+          client.query({
+            name: statementName(text),
+            text,
+            values,
+          })) as unknown as PostgresPoolClient["query"];
+        const isBroken = await new Promise<boolean | void>((release) =>
+          resolve({ query, release }),
+        );
+        client.release(isBroken === true);
+      })
+      .catch(reject);
+  });
 
 export async function openDatabase(
   settings: Settings,
@@ -96,7 +89,7 @@ export async function openDatabase(
   );
   // A busy connection's loss also fails its query, which is where it gets reported.
   pool.on("connect", (client) => client.on("error", () => undefined));
-  const inLane = (lane: Lane) =>
+  const inLane = (lane: keyof Turns) =>
     new Kysely<Tables>({
       dialect: new PostgresDialect({
         pool: {

@@ -17,15 +17,14 @@ export class Watchdog {
   /** Settings for any connection that should be cut when the database falls silent. */
   readonly connection: pg.ClientConfig;
   private readonly sockets = new Set<Socket>();
-  private probe?: pg.Client;
-  private isAsking = false;
+  private readonly probe: pg.Pool;
+  private asking?: Promise<unknown>;
   private silentTicks = 0;
   private timer?: NodeJS.Timeout;
 
   constructor(
     url: string,
     private readonly log: Logger,
-    private readonly onSilence: (error: Error) => void,
   ) {
     this.connection = {
       connectionString: url,
@@ -34,6 +33,7 @@ export class Watchdog {
       keepAliveInitialDelayMillis: 10 * SECOND,
       stream: () => this.openSocket(),
     };
+    this.probe = new pg.Pool(this.connection).on("error", () => undefined);
   }
 
   start(): void {
@@ -42,7 +42,28 @@ export class Watchdog {
 
   stop(): void {
     clearInterval(this.timer);
-    this.dropProbe();
+    void this.probe.end();
+  }
+
+  /** Rejects unless the database answers. Callers share the question under way, so one connection serves them all. */
+  async check(): Promise<void> {
+    if (this.isSilent) throw new DatabaseSilent();
+    await this.ask();
+  }
+
+  private ask(): Promise<unknown> {
+    return (this.asking ??= this.probe
+      .query("select 1")
+      .finally(() => (this.asking = undefined)));
+  }
+
+  private tick(): void {
+    if (++this.silentTicks > MOST_SILENT_TICKS) return this.cutEverything();
+    this.ask().then(
+      () => this.heard(),
+      // A refusal, such as for too many connections, is an answer too.
+      (error) => isSqlError(error) && this.heard(),
+    );
   }
 
   private heard(): void {
@@ -57,39 +78,10 @@ export class Watchdog {
     return socket.once("close", () => this.sockets.delete(socket));
   }
 
-  private tick(): void {
-    if (++this.silentTicks > MOST_SILENT_TICKS) this.cutEverything();
-    else if (!this.isAsking) void this.ask();
-  }
-
-  private async ask(): Promise<void> {
-    this.isAsking = true;
-    try {
-      if (!this.probe) {
-        this.probe = new pg.Client(this.connection);
-        await this.probe.on("error", () => undefined).connect();
-      }
-      await this.probe.query("select 1");
-      this.heard();
-    } catch (error) {
-      // A refusal, such as for too many connections, is an answer too.
-      if (isSqlError(error)) this.heard();
-      this.dropProbe();
-    }
-    this.isAsking = false;
-  }
-
-  private dropProbe(): void {
-    void this.probe?.end();
-    this.probe = undefined;
-  }
-
   private cutEverything(): void {
     if (!this.isSilent) this.log.error("The database does not answer");
     this.isSilent = true;
     this.silentTicks = 0;
-    const error = new DatabaseSilent();
-    this.onSilence(error);
-    for (const socket of this.sockets) socket.destroy(error);
+    for (const socket of this.sockets) socket.destroy(new DatabaseSilent());
   }
 }

@@ -89,17 +89,17 @@ function reportState(registry: Registry, sources: Sources): void {
   );
   gaugeBy(
     "lane",
-    () => Object.entries(turns.busy),
+    () => Object.entries(turns),
     "gym_database_busy",
     "Connections in use",
-    (count) => count,
+    (lane) => lane.busy,
   );
   gaugeBy(
     "lane",
-    () => Object.entries(turns.waiting),
+    () => Object.entries(turns),
     "gym_database_waiting",
     "Callers waiting for a connection",
-    (queue) => queue.length,
+    (lane) => lane.waiting(),
   );
   gaugeBy(
     "sweep",
