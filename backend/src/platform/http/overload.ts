@@ -22,6 +22,7 @@ export const isEssential = (route: Route): boolean =>
 /**
  * Refuses requests once more have kept coming than get done. Counting unfinished handlers covers every
  * queue behind them (connections, password hashing, photos); a late timer shows a full event loop.
+ * Fastify's under-pressure sees no such queue, and refuses at its first bad sample, so it would shed a burst.
  */
 export class Overload {
   unfinished = 0;

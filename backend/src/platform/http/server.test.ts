@@ -1,6 +1,8 @@
 import { authRoutes } from "@gym/contract/members/accounts/auth";
+import { readFileSync } from "node:fs";
 import { expect, test } from "vitest";
 import { useTestServer } from "#test/server";
+import { packagePath } from "../paths";
 
 const { client, server } = await useTestServer();
 const post = (body, type = "application/json") =>
@@ -69,4 +71,20 @@ test("the OpenAPI document describes every route", async () => {
     ).toBe(route.summary);
   }
   expect((await fetch(`${client.url}/docs`)).status).toBe(200);
+});
+
+test("every route of 1.0.0 is still in the OpenAPI document", async () => {
+  const { paths } = await (await fetch(`${client.url}/openapi.json`)).json();
+  const released = readFileSync(
+    packagePath("backend/test/storedData/1.0.0.routes"),
+    "utf8",
+  )
+    .trim()
+    .split(/\r?\n/);
+  const missing = released.filter((route) => {
+    const [method, path] = route.split(" ");
+    return !paths[path]?.[method.toLowerCase()];
+  });
+  expect(released).toHaveLength(161);
+  expect(missing).toEqual([]);
 });

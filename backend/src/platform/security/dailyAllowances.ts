@@ -32,6 +32,7 @@ const ALLOWANCES = new Map<Route, number>([
 ]);
 const CALLERS_REMEMBERED = 20_000;
 
+// @fastify/rate-limit's store reads the system's clock, and a store for the injected one would be this function.
 function allowing(most: number, clock: Clock): preHandlerHookHandler {
   const days = new LRUCache<string, { used: number; endsAt: number }>({
     max: CALLERS_REMEMBERED,
