@@ -1,4 +1,5 @@
 import type { CancelReason } from "@gym/contract/members/membership/membership";
+import { sqlStatesWith } from "@gym/contract/members/membership/state";
 import { prepared } from "#platform/db/prepared";
 
 export interface DayCount {
@@ -18,7 +19,7 @@ export const countByDay = prepared<[dayStarts: Date[], since: Date], DayCount>(
      where event in ('joined', 'rejoined') and at >= $2
      union all
      select member_id, at, 'cancellations', reason from membership_event
-     where event in ('cancelled', 'erased') and from_state in ('active', 'suspended') and at >= $2
+     where event in ('cancelled', 'erased') and from_state in (${sqlStatesWith("cancels")}) and at >= $2
      union all
      select member_id, created_at, 'failedPayments', null from payment
      where state = 'failed' and failure <> 'cancelled' and created_at >= $2
