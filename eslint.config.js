@@ -1,7 +1,13 @@
 import expo from "eslint-config-expo/flat.js";
 import reactHooks from "eslint-plugin-react-hooks";
 import { defineConfig, globalIgnores } from "eslint/config";
+import { require as requireTypeScript } from "tsx/cjs/api";
 import typescript from "typescript-eslint";
+
+const { noRawText } = requireTypeScript(
+  "./scripts/lint/noRawText.ts",
+  import.meta.url,
+);
 
 const TESTS = ["**/*.{test,spec}.{js,ts,tsx}", "{backend,frontend}/test/**"];
 
@@ -190,6 +196,12 @@ export default defineConfig(
         { checksVoidReturn: false },
       ],
     },
+  },
+  {
+    files: ["frontend/src/**/*.tsx"],
+    ignores: TESTS,
+    plugins: { app: { rules: { "no-raw-text": noRawText } } },
+    rules: { "app/no-raw-text": "error" },
   },
   importDirections,
   banSyntax(
