@@ -269,9 +269,28 @@ test("an admin adds staff, who are signed out when deactivated", async ({
     "Operator",
   );
   await snap(page, "office-staff");
+  await press(page, "Add staff");
+  await fillIn(page, {
+    Name: "Twin",
+    "E-mail": staff.email,
+    "First password": staff.password,
+  });
+  await press(page, "Save");
+  await expect(page.getByLabel("E-mail")).toHaveAttribute(
+    "aria-invalid",
+    "true",
+  );
+  await expect(page.getByRole("dialog").getByText(/already/)).toHaveCount(1);
+  await press(page, "Close");
+  await press(page, "Discard");
   const theirs = await newDevice(desktop);
-  await openOffice(theirs, "/audit", staff);
-  await expect(theirs.getByText("Your account may not do this.")).toBeVisible();
+  await openOffice(theirs, "/accounts", staff);
+  await expect(
+    theirs.getByText("Only an admin can open this page."),
+  ).toBeVisible();
+  await expect(theirs.getByRole("button", { name: "Add staff" })).toHaveCount(
+    0,
+  );
 
   await press(page, "Edit Night Shift");
   await page.getByLabel("May sign in").uncheck();
@@ -279,7 +298,7 @@ test("an admin adds staff, who are signed out when deactivated", async ({
   await expect(page.getByRole("row", { name: /Night Shift/ })).toContainText(
     "Deactivated",
   );
-  await press(theirs, "Retry");
+  await theirs.getByRole("link", { name: "Members" }).click();
   await expect(theirs.getByRole("button", { name: "Sign in" })).toBeVisible();
   await snap(theirs, "office-sign-in");
   await expectAccessible(theirs);

@@ -1,22 +1,14 @@
 import { QueryClient } from "@tanstack/react-query";
-import { Admin, CustomRoutes, Resource } from "react-admin";
-import { Route } from "react-router-dom";
+import { Admin, Resource } from "react-admin";
+import { Fragment } from "react";
 import { authProvider } from "./api/authProvider";
-import { dataProvider } from "./api/dataProvider";
-import { ChallengeList } from "./habits/ChallengeList";
-import { MachineList } from "./habits/MachineList";
-import { PrizePage } from "./habits/PrizePage";
-import { ProgramList } from "./habits/ProgramList";
-import { GymList } from "./gyms/GymList";
-import { GymPage } from "./gyms/GymPage";
+import { dataProviderOf } from "./api/dataProvider";
+import { i18nProvider } from "./language/i18nProvider";
+import { AdminPage } from "./layout/AdminPage";
 import { Layout } from "./layout/Layout";
 import { SignInPage } from "./layout/SignInPage";
-import { MemberList } from "./members/MemberList";
-import { MemberPage } from "./members/MemberPage";
 import { OverviewPage } from "./overview/OverviewPage";
-import { SandboxPage } from "./sandbox/SandboxPage";
-import { AuditList } from "./staff/AuditList";
-import { StaffList } from "./staff/StaffList";
+import { PAGES } from "./pages";
 import { darkTheme, lightTheme } from "./theme";
 
 // A failure is shown at once, with a way to retry, in place of waiting for the network in silence.
@@ -27,12 +19,15 @@ const queryClient = new QueryClient({
   },
 });
 
+const dataProvider = dataProviderOf(PAGES);
+
 export const App = () => (
   <Admin
     disableTelemetry
     requireAuth
     authProvider={authProvider}
     dataProvider={dataProvider}
+    i18nProvider={i18nProvider}
     queryClient={queryClient}
     theme={lightTheme}
     darkTheme={darkTheme}
@@ -40,16 +35,26 @@ export const App = () => (
     loginPage={SignInPage}
     dashboard={OverviewPage}
   >
-    <Resource name="gyms" list={GymList} show={GymPage} />
-    <Resource name="members" list={MemberList} show={MemberPage} />
-    <Resource name="machines" list={MachineList} />
-    <Resource name="programs" list={ProgramList} />
-    <Resource name="challenges" list={ChallengeList} />
-    <Resource name="prizes" list={PrizePage} />
-    <Resource name="accounts" list={StaffList} />
-    <Resource name="audit" list={AuditList} />
-    <CustomRoutes>
-      <Route path="/sandbox" element={<SandboxPage />} />
-    </CustomRoutes>
+    {PAGES.map(({ name, Main, Detail, adminOnly }) => {
+      const Guard = adminOnly ? AdminPage : Fragment;
+      return (
+        <Resource
+          key={name}
+          name={name}
+          list={
+            <Guard>
+              <Main />
+            </Guard>
+          }
+          show={
+            Detail && (
+              <Guard>
+                <Detail />
+              </Guard>
+            )
+          }
+        />
+      );
+    })}
   </Admin>
 );

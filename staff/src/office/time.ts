@@ -1,12 +1,13 @@
 import { DateTime, FixedOffsetZone } from "luxon";
 import { serverNow } from "./api/client";
+import { language, t } from "./language/text";
 
 /** An IANA name, or an offset from UTC in minutes. */
 export type Zone = string | number;
 
 const read = (iso: string, zone: Zone) =>
   DateTime.fromISO(iso, {
-    locale: "en",
+    locale: language,
     zone: typeof zone === "number" ? FixedOffsetZone.instance(zone) : zone,
   });
 
@@ -15,15 +16,16 @@ export const clockTime = (instant: string, zone: Zone) =>
 
 /** Takes an instant, or with no zone a calendar date. */
 export const dateInWords = (iso: string, zone: Zone = 0) =>
-  read(iso, zone).toFormat("d MMM yyyy");
+  read(iso, zone).toFormat(t("d MMM yyyy", "yyyy年M月d日"));
 
 export const dayInWords = (date: string) =>
-  read(date, 0).toFormat("ccc d MMM yyyy");
+  read(date, 0).toFormat(t("ccc d MMM yyyy", "yyyy年M月d日(ccc)"));
 
-export const shortDay = (date: string) => read(date, 0).toFormat("d MMM");
+export const shortDay = (date: string) =>
+  read(date, 0).toFormat(t("d MMM", "M月d日"));
 
 export const timeInWords = (instant: string, zone: Zone) =>
-  read(instant, zone).toFormat("d MMM yyyy, HH:mm");
+  read(instant, zone).toFormat(t("d MMM yyyy, HH:mm", "yyyy年M月d日 HH:mm"));
 
 export const nowIn = (zone: string) =>
   DateTime.fromMillis(serverNow(), { zone });
@@ -41,9 +43,9 @@ export const instantOf = (wallClock: unknown, zone: string) =>
     : undefined;
 
 export function ago(instant: string | null): string {
-  if (!instant) return "Never";
+  if (!instant) return t("Never", "記録なし");
   const [then, base] = [read(instant, 0), nowIn("utc")];
   return base.diff(then).as("minutes") < 1
-    ? "Just now"
+    ? t("Just now", "たった今")
     : (then.toRelative({ base }) ?? "");
 }

@@ -13,10 +13,13 @@ import {
 } from "@gym/contract/platform/route";
 import { staffSignInRoutes } from "@gym/contract/office/signIn";
 import { session } from "./session";
+import { language, t } from "../language/text";
 
 const PATIENCE = { read: 15 * SECOND, write: 2 * MINUTE };
-const NO_ANSWER =
-  "The server didn't answer. Check your connection and try again.";
+const NO_ANSWER = t(
+  "The server didn't answer. Check your connection and try again.",
+  "サーバーから応答がありません。接続を確認して、もう一度お試しください。",
+);
 
 export class Refusal extends Error {
   constructor(
@@ -54,7 +57,7 @@ async function send(
   const response = await fetch(url, {
     method: route.method,
     headers: {
-      "accept-language": "en",
+      "accept-language": language,
       ...(token && { authorization: `Bearer ${token}` }),
       ...(body !== undefined && { "content-type": "application/json" }),
     },
@@ -71,7 +74,7 @@ async function send(
   // A proxy's error page is not JSON.
   const refusal = await response.json().catch(() => ({
     code: "unavailable",
-    message: commonErrors.unavailable.en,
+    message: commonErrors.unavailable[language],
   }));
   throw new Refusal(response.status, refusal as ErrorBody);
 }

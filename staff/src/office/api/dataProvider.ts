@@ -1,32 +1,14 @@
+import { MOST_ROWS_SKIPPED } from "@gym/contract/office/paging";
 import type { Page } from "@gym/contract/platform/paging";
 import type { Route } from "@gym/contract/platform/route";
-import { staffAccountRoutes } from "@gym/contract/office/accounts";
-import { auditRoutes } from "@gym/contract/office/audit";
-import {
-  machineAdminRoutes,
-  programAdminRoutes,
-} from "@gym/contract/office/catalogue";
-import { memberAdminRoutes } from "@gym/contract/office/members";
-import { overviewRoutes } from "@gym/contract/office/overview";
-import { challengeAdminRoutes } from "@gym/contract/office/rewards";
 import type { DataProvider, GetListParams, RaRecord } from "react-admin";
 import { call } from "./client";
-
-const LISTS: Record<string, Route> = {
-  gyms: overviewRoutes.gyms,
-  members: memberAdminRoutes.search,
-  machines: machineAdminRoutes.list,
-  programs: programAdminRoutes.list,
-  challenges: challengeAdminRoutes.list,
-  accounts: staffAccountRoutes.list,
-  audit: auditRoutes.list,
-};
+import type { OfficePage } from "../layout/officePage";
 
 async function getList(
-  resource: string,
+  route: Route,
   { pagination, sort, filter }: GetListParams,
 ) {
-  const route = LISTS[resource]!;
   const { page = 1, perPage = 25 } = pagination ?? {};
   const skipped = (page - 1) * perPage;
   // A route with no query answers with its whole list.
@@ -47,12 +29,21 @@ async function getList(
   const { items, nextCursor, total } = (await call(route, {
     query,
   })) as unknown as Page<RaRecord> & { total?: number };
+  // Members and the audit log are too many to count, but their last page gives the total.
+  const isLast =
+    nextCursor === null &&
+    items.length > 0 &&
+    skipped + perPage <= MOST_ROWS_SKIPPED;
   return {
     data: items,
-    total,
+    total: total ?? (isLast ? skipped + items.length : undefined),
     pageInfo: { hasPreviousPage: page > 1, hasNextPage: nextCursor !== null },
   };
 }
 
 /** Feeds react-admin's lists. Everything else calls its own route, and so is typed by the contract. */
-export const dataProvider = { getList } as DataProvider;
+export const dataProviderOf = (pages: OfficePage[]) =>
+  ({
+    getList: (resource: string, params: GetListParams) =>
+      getList(pages.find(({ name }) => name === resource)!.rows!, params),
+  }) as DataProvider;

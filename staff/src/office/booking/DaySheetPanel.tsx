@@ -13,6 +13,7 @@ import { QueryView } from "../components/QueryView";
 import { memberPath, Named, Table } from "../components/Table";
 import { clockTime, dayInWords, todayIn } from "../time";
 import { FACILITY_WORDS } from "../words";
+import { t } from "../language/text";
 
 export function DaySheetPanel({ gym }: { gym: GymLocation }) {
   const today = todayIn(gym.timeZone);
@@ -27,10 +28,10 @@ export function DaySheetPanel({ gym }: { gym: GymLocation }) {
     setTyped(DateTime.fromISO(date).plus({ days }).toFormat("yyyy-MM-dd"));
   return (
     <Panel
-      title="Bookings"
+      title={t("Bookings", "予約")}
       actions={
         <>
-          <IconButton aria-label="Day before" onClick={step(-1)}>
+          <IconButton aria-label={t("Day before", "前の日")} onClick={step(-1)}>
             <ChevronLeftIcon />
           </IconButton>
           <FilledInput
@@ -39,9 +40,9 @@ export function DaySheetPanel({ gym }: { gym: GymLocation }) {
             size="small"
             value={typed}
             onChange={(event) => setTyped(event.target.value)}
-            inputProps={{ "aria-label": "Day" }}
+            inputProps={{ "aria-label": t("Day", "日付") }}
           />
-          <IconButton aria-label="Day after" onClick={step(1)}>
+          <IconButton aria-label={t("Day after", "次の日")} onClick={step(1)}>
             <ChevronRightIcon />
           </IconButton>
         </>
@@ -51,30 +52,33 @@ export function DaySheetPanel({ gym }: { gym: GymLocation }) {
         {({ items }) => (
           <Table
             rows={items}
-            empty={`No bookings on ${dayInWords(date)}.`}
+            empty={t(
+              `No bookings on ${dayInWords(date)}.`,
+              `${dayInWords(date)}の予約はありません。`,
+            )}
             columns={[
               {
-                label: "Time",
+                label: t("Time", "時間"),
                 render: ({ startAt, endAt }) =>
                   `${clockTime(startAt, gym.timeZone)}–${clockTime(endAt, gym.timeZone)}`,
               },
               {
-                label: "Facility",
+                label: t("Facility", "設備"),
                 render: ({ type, facilityName }) => (
                   <Named name={FACILITY_WORDS[type]} detail={facilityName} />
                 ),
               },
               {
-                label: "Member",
+                label: t("Member", "会員"),
                 render: ({ memberId, memberName }) => (
                   <Named
-                    name={memberName || "Deleted member"}
+                    name={memberName || t("Deleted member", "削除済みの会員")}
                     to={memberPath(memberId)}
                   />
                 ),
               },
               {
-                label: "State",
+                label: t("State", "状態"),
                 render: ({ state }) => <StatusPill status={state} />,
               },
             ]}

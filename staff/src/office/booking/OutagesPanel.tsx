@@ -12,7 +12,8 @@ import { Fields, Panel } from "../components/Page";
 import { QueryView } from "../components/QueryView";
 import { Named, Table } from "../components/Table";
 import { instantOf, nowIn, timeInWords, wallClockOf } from "../time";
-import { FACILITY_WORDS } from "../words";
+import { FACILITY_WORDS, listed } from "../words";
+import { t } from "../language/text";
 
 /** The times are typed as the gym's clocks show them. */
 const outageSchemaIn = (zone: string) =>
@@ -35,38 +36,52 @@ export function OutagesPanel({ gym }: { gym: GymLocation }) {
     .filter(({ type }) => type !== "machines")
     .map(({ id, type, name }) => ({
       id,
-      name: `${FACILITY_WORDS[type]}, ${name}`,
+      name: listed([FACILITY_WORDS[type], name]),
     }));
   if (booths.length === 0) return null;
   return (
     <Panel
-      title="Out of order"
+      title={t("Out of order", "利用停止中のブース")}
       actions={
         <FormButton
-          title="Take a booth out"
-          intro={`It can't be booked in this span. Times are the gym's (${gym.timeZone}).`}
+          title={t("Take a booth out", "ブースを利用停止にする")}
+          intro={t(
+            `It can't be booked in this span. Times are the gym's (${gym.timeZone}).`,
+            `この期間は予約できなくなります。時刻は店舗の現地時間（${gym.timeZone}）です。`,
+          )}
           schema={outageSchemaIn(gym.timeZone)}
           record={{ startAt: wallClockOf(nowIn(gym.timeZone)) }}
           send={({ facilityId, ...body }, { query }) =>
             call(routes.addOutage, { params: { id: facilityId }, query, body })
           }
-          done="Marked out of order"
+          done={t("Marked out of order", "利用停止にしました")}
         >
           <SelectInput
             source="facilityId"
-            label="Booth"
+            label={t("Booth", "ブース")}
             isRequired
             choices={booths}
             translateChoice={false}
           />
           <Fields least={220}>
-            <TextInput source="startAt" label="From" type="datetime-local" />
-            <TextInput source="endAt" label="Until" type="datetime-local" />
+            <TextInput
+              source="startAt"
+              label={t("From", "開始")}
+              type="datetime-local"
+            />
+            <TextInput
+              source="endAt"
+              label={t("Until", "終了")}
+              type="datetime-local"
+            />
           </Fields>
           <TextInput
             source="note"
-            label="Note"
-            helperText="Only staff see this."
+            label={t("Note", "メモ")}
+            helperText={t(
+              "Only staff see this.",
+              "スタッフにのみ表示されます。",
+            )}
           />
         </FormButton>
       }
@@ -75,10 +90,13 @@ export function OutagesPanel({ gym }: { gym: GymLocation }) {
         {({ items }) => (
           <Table
             rows={items}
-            empty="Every booth is in service."
+            empty={t(
+              "Every booth is in service.",
+              "すべてのブースが利用できます。",
+            )}
             columns={[
               {
-                label: "Booth",
+                label: t("Booth", "ブース"),
                 render: ({ facilityId, note }) => (
                   <Named
                     name={
@@ -89,21 +107,21 @@ export function OutagesPanel({ gym }: { gym: GymLocation }) {
                 ),
               },
               {
-                label: "From",
+                label: t("From", "開始"),
                 render: ({ startAt }) => timeInWords(startAt, gym.timeZone),
               },
               {
-                label: "Until",
+                label: t("Until", "終了"),
                 render: ({ endAt }) => timeInWords(endAt, gym.timeZone),
               },
               {
-                label: "Actions",
+                label: t("Actions", "操作"),
                 align: "right",
                 render: ({ id }) => (
                   <ActionButton
-                    label="Put back"
+                    label={t("Put back", "再開する")}
                     send={() => call(routes.removeOutage, { params: { id } })}
-                    done="Back in service"
+                    done={t("Back in service", "利用を再開しました")}
                   />
                 ),
               },

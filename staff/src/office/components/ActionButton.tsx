@@ -15,7 +15,7 @@ interface Props<Result> extends Pick<
   done: string | ((result: Result) => string);
 }
 
-/** A change that needs no form. */
+/** A change that needs no form. react-admin's buttons only update or delete a record. */
 export function ActionButton<Result>({
   label,
   question,

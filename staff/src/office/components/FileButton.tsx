@@ -8,6 +8,7 @@ interface Props {
   onPick(file: File): void;
 }
 
+/** Not react-admin's `FileInput`, which holds a file until a form is saved: ours are sent as they are picked. */
 export function FileButton({ label, accept, loading, onPick }: Props) {
   const input = useRef<HTMLInputElement>(null);
   return (

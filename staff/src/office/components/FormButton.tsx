@@ -24,6 +24,7 @@ import { isRefusal, Refusal } from "../api/client";
 import { resolverOf } from "./formValues";
 import { useAsk } from "./Questions";
 import { useWrite } from "./useWrite";
+import { t } from "../language/text";
 
 interface FormProps<Values, Seen, Result> {
   title: string;
@@ -43,10 +44,13 @@ interface FormProps<Values, Seen, Result> {
 }
 
 const DISCARD = {
-  title: "Discard your changes?",
-  message: "What you entered has not been saved.",
-  yes: "Discard",
-  no: "Keep editing",
+  title: t("Discard your changes?", "変更を破棄しますか？"),
+  message: t(
+    "What you entered has not been saved.",
+    "入力した内容はまだ保存されていません。",
+  ),
+  yes: t("Discard", "破棄する"),
+  no: t("Keep editing", "編集を続ける"),
 };
 
 function Actions({
@@ -67,7 +71,7 @@ function Actions({
   useImperativeHandle(ref, () => ({ leave }));
   return (
     <DialogActions>
-      <Button onClick={leave}>Close</Button>
+      <Button onClick={leave}>{t("Close", "閉じる")}</Button>
       <Button type="submit" variant="contained" loading={isSubmitting}>
         {label}
       </Button>
@@ -82,11 +86,18 @@ function Problem({ error, onReload }: { error: Error; onReload(): void }) {
       severity="error"
       sx={{ mx: 3, mt: 1 }}
       action={
-        isConflict && <Button onClick={onReload}>Load their version</Button>
+        isConflict && (
+          <Button onClick={onReload}>
+            {t("Load their version", "最新の内容を読み込む")}
+          </Button>
+        )
       }
     >
       {isConflict
-        ? "Someone else changed this while you were editing, so yours was not saved."
+        ? t(
+            "Someone else changed this while you were editing, so yours was not saved.",
+            "編集中にほかのスタッフが内容を変更したため、保存できませんでした。",
+          )
         : error.message}
     </Alert>
   );
@@ -99,8 +110,12 @@ function FormDialog<Values extends FieldValues, Seen extends object, Result>({
   const write = useWrite();
   const notify = useNotify();
   const actions = useRef<{ leave(): void }>(null);
+  const inputs = useRef<HTMLDivElement>(null);
   const [seen, setSeen] = useState(props.record);
   const [error, setError] = useState<Error>();
+
+  const hasInput = (name: string) =>
+    inputs.current?.querySelector(`[name="${CSS.escape(name)}"]`);
 
   async function submit(values: FieldValues) {
     setError(undefined);
@@ -108,18 +123,16 @@ function FormDialog<Values extends FieldValues, Seen extends object, Result>({
       const sent = await write((query) =>
         props.send(values as Values, { seen, query }),
       );
-      if (!sent) return { root: "Not confirmed" };
+      if (!sent) return { root: "unconfirmed" };
       // At once, or the form would still hold back a move to another page.
       flushSync(onClose);
       if (props.done) notify(props.done);
       props.onDone?.(sent.result);
     } catch (failure) {
-      setError(failure as Error);
-      return (
-        (failure instanceof Refusal && failure.body.fields) || {
-          root: "Not saved",
-        }
-      );
+      const fields = (failure instanceof Refusal && failure.body.fields) || {};
+      // What stands beside an input is not said again under the form.
+      if (!Object.keys(fields).some(hasInput)) setError(failure as Error);
+      return { root: "refused", ...fields };
     }
   }
 
@@ -146,7 +159,7 @@ function FormDialog<Values extends FieldValues, Seen extends object, Result>({
         warnWhenUnsavedChanges
         disableInvalidFormNotification
       >
-        <DialogContent sx={{ py: 0 }}>
+        <DialogContent ref={inputs} sx={{ py: 0 }}>
           {props.intro && (
             <DialogContentText sx={{ mb: 2 }}>{props.intro}</DialogContentText>
           )}
@@ -155,7 +168,7 @@ function FormDialog<Values extends FieldValues, Seen extends object, Result>({
         {error && <Problem error={error} onReload={reload} />}
         <Actions
           ref={actions}
-          label={props.submitLabel ?? "Save"}
+          label={props.submitLabel ?? t("Save", "保存")}
           onClose={onClose}
         />
       </Form>
@@ -163,7 +176,7 @@ function FormDialog<Values extends FieldValues, Seen extends object, Result>({
   );
 }
 
-/** A button that opens a form in a dialog. */
+/** A button that opens a form in a dialog. react-admin's own dialog forms are in its paid edition. */
 export function FormButton<
   Values extends FieldValues,
   Seen extends object,

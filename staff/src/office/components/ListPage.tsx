@@ -84,6 +84,7 @@ export const SearchFilter = ({ label }: { label: string }) => (
   </FilterLiveForm>
 );
 
+/** react-admin's toggles are items of a sidebar, which these pages do not have. */
 export function ToggleFilter({ name, label }: { name: string; label: string }) {
   const { filterValues, setFilters } = useListContext();
   const { [name]: value, ...others } = filterValues as Record<string, unknown>;

@@ -1,6 +1,7 @@
 import { Box, Card, Stack, Typography, type SxProps } from "@mui/material";
 import { useId, type ReactNode } from "react";
 import { radius } from "../theme";
+import { t } from "../language/text";
 
 export const Row = ({
   children,
@@ -31,7 +32,7 @@ export const Page = ({
   children,
 }: Titled & { overline: string; subtitle?: string }) => (
   <Stack spacing={2} useFlexGap>
-    <title>{`${title} · Back office`}</title>
+    <title>{t(`${title} · Back office`, `${title} · 管理画面`)}</title>
     <Row sx={{ justifyContent: "space-between", mb: 1 }}>
       <div>
         <Typography variant="overline">{overline}</Typography>

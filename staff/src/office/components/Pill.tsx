@@ -5,6 +5,7 @@ import type { MembershipState } from "@gym/contract/members/membership/state";
 import type { GateHealth } from "@gym/contract/office/overview";
 import { Box } from "@mui/material";
 import { radius } from "../theme";
+import { t } from "../language/text";
 
 export type Tone = "good" | "caution" | "danger" | "secondary";
 
@@ -18,32 +19,32 @@ type Status =
   | Payment["state"];
 
 const STATUSES: Record<Status, [word: string, tone: Tone]> = {
-  low: ["Low", "good"],
-  medium: ["Medium", "caution"],
-  high: ["High", "danger"],
-  unavailable: ["Unavailable", "secondary"],
-  closed: ["Closed", "secondary"],
+  low: [t("Low", "空いている"), "good"],
+  medium: [t("Medium", "やや混雑"), "caution"],
+  high: [t("High", "混雑"), "danger"],
+  unavailable: [t("Unavailable", "情報なし"), "secondary"],
+  closed: [t("Closed", "営業時間外"), "secondary"],
 
-  working: ["Working", "good"],
-  unused: ["Not yet used", "secondary"],
-  silent: ["Silent", "danger"],
-  not_counting: ["Counts nobody", "danger"],
+  working: [t("Working", "正常"), "good"],
+  unused: [t("Not yet used", "未使用"), "secondary"],
+  silent: [t("Silent", "応答なし"), "danger"],
+  not_counting: [t("Counts nobody", "通過記録なし"), "danger"],
 
-  pending_payment: ["Not yet paid", "secondary"],
-  active: ["Active", "good"],
-  cancel_scheduled: ["Cancelling", "caution"],
-  suspended: ["Suspended", "danger"],
-  ended: ["Ended", "secondary"],
+  pending_payment: [t("Not yet paid", "支払い待ち"), "secondary"],
+  active: [t("Active", "有効"), "good"],
+  cancel_scheduled: [t("Cancelling", "退会予定"), "caution"],
+  suspended: [t("Suspended", "利用停止中"), "danger"],
+  ended: [t("Ended", "退会済み"), "secondary"],
 
-  booked: ["Booked", "secondary"],
-  attended: ["Attended", "good"],
-  no_show: ["No-show", "danger"],
-  cancelled: ["Cancelled", "caution"],
+  booked: [t("Booked", "予約中"), "secondary"],
+  attended: [t("Attended", "利用済み"), "good"],
+  no_show: [t("No-show", "無断キャンセル"), "danger"],
+  cancelled: [t("Cancelled", "キャンセル済み"), "caution"],
 
-  paid: ["Paid", "good"],
-  pending: ["Pending", "caution"],
-  failed: ["Failed", "danger"],
-  refunded: ["Refunded", "secondary"],
+  paid: [t("Paid", "支払い済み"), "good"],
+  pending: [t("Pending", "処理中"), "caution"],
+  failed: [t("Failed", "失敗"), "danger"],
+  refunded: [t("Refunded", "返金済み"), "secondary"],
 };
 
 export const Pill = ({ label, tone }: { label: string; tone: Tone }) => (

@@ -7,6 +7,7 @@ import {
   DialogTitle,
 } from "@mui/material";
 import { createContext, useContext, useState, type ReactNode } from "react";
+import { t } from "../language/text";
 
 export interface Question {
   title: string;
@@ -22,6 +23,7 @@ const AskContext = createContext<(question: Question) => Promise<boolean>>(() =>
 /** `await ask(question)` tells whether to go ahead. */
 export const useAsk = () => useContext(AskContext);
 
+/** Not react-admin's `Confirm`, which focuses its yes button, so that a stray Enter would refund or revoke. */
 export function Questions({ children }: { children: ReactNode }) {
   const [open, setOpen] = useState<
     Question & { resolve(yes: boolean): void }
@@ -44,7 +46,9 @@ export function Questions({ children }: { children: ReactNode }) {
             <DialogContentText>{open.message}</DialogContentText>
           </DialogContent>
           <DialogActions>
-            <Button onClick={answer(false)}>{open.no ?? "Go back"}</Button>
+            <Button onClick={answer(false)}>
+              {open.no ?? t("Go back", "戻る")}
+            </Button>
             <Button variant="contained" color="error" onClick={answer(true)}>
               {open.yes}
             </Button>

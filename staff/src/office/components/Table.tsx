@@ -9,8 +9,10 @@ import {
   type RaRecord,
 } from "react-admin";
 import { Link } from "react-router-dom";
+import { useIsAdmin } from "../api/queries";
 import { EmptyBox, Note } from "./Page";
 import { QueryView } from "./QueryView";
+import { t } from "../language/text";
 
 export interface Column<Item> {
   label: string;
@@ -18,6 +20,7 @@ export interface Column<Item> {
   /** The server's name for this order. */
   sortBy?: string;
   align?: "right";
+  adminOnly?: true;
 }
 
 export interface TableProps<Item> {
@@ -30,28 +33,32 @@ export interface TableProps<Item> {
 export const ListTable = <Item extends RaRecord>({
   columns,
   empty,
-}: TableProps<Item>) => (
-  <Box sx={{ overflowX: "auto" }}>
-    <DataTable
-      resource="rows"
-      size="medium"
-      rowClick={false}
-      hover={false}
-      bulkActionButtons={false}
-      empty={<EmptyBox>{empty}</EmptyBox>}
-    >
-      {columns.map(({ label, render, sortBy, align }) => (
-        <DataTable.Col<Item>
-          key={label}
-          label={label}
-          source={sortBy}
-          render={render}
-          align={align}
-        />
-      ))}
-    </DataTable>
-  </Box>
-);
+}: TableProps<Item>) => {
+  const isAdmin = useIsAdmin();
+  const shown = columns.filter(({ adminOnly }) => isAdmin || !adminOnly);
+  return (
+    <Box sx={{ overflowX: "auto" }}>
+      <DataTable
+        resource="rows"
+        size="medium"
+        rowClick={false}
+        hover={false}
+        bulkActionButtons={false}
+        empty={<EmptyBox>{empty}</EmptyBox>}
+      >
+        {shown.map(({ label, render, sortBy, align }) => (
+          <DataTable.Col<Item>
+            key={label}
+            label={label}
+            source={sortBy}
+            render={render}
+            align={align}
+          />
+        ))}
+      </DataTable>
+    </Box>
+  );
+};
 
 export const Table = <Item extends RaRecord>({
   rows,
@@ -74,7 +81,7 @@ interface PagedProps<Item> extends TableProps<Item> {
   load(query: { limit: number; cursor?: string }): Promise<Page<Item>>;
 }
 
-/** A table that grows by a page at a time. */
+/** A table that grows by a page at a time. react-admin's infinite list needs page numbers, and these routes give cursors. */
 export function PagedTable<Item extends RaRecord>({
   name,
   load,
@@ -97,7 +104,7 @@ export function PagedTable<Item extends RaRecord>({
               loading={query.isFetchingNextPage}
               onClick={() => query.fetchNextPage()}
             >
-              Show more
+              {t("Show more", "もっと見る")}
             </Button>
           )}
         </>

@@ -1,6 +1,7 @@
 import { fieldMessages } from "@gym/contract/platform/fieldMessages";
 import { set, type FieldValues, type Resolver } from "react-hook-form";
 import type { z } from "zod";
+import { language } from "../language/text";
 
 /** react-admin gives an emptied field as null, which a schema should see as missing. */
 const withoutNulls = (values: FieldValues): unknown =>
@@ -14,7 +15,7 @@ export const resolverOf =
     if (!error) return { values: data, errors: {} };
     const errors = {};
     for (const [path, message] of Object.entries(
-      fieldMessages(error.issues, "en"),
+      fieldMessages(error.issues, language),
     ))
       set(errors, path, { type: "schema", message });
     return { values: {}, errors };

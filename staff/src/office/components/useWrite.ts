@@ -1,8 +1,9 @@
 import { locationAdminErrors } from "@gym/contract/office/locations";
 import { useQueryClient } from "@tanstack/react-query";
 import { isRefusal } from "../api/client";
-import { counted } from "../words";
+import { counted, figure } from "../words";
 import { useAsk } from "./Questions";
+import { t } from "../language/text";
 
 /** `query` goes to a route that may cancel bookings. */
 export type Write<Result> = (query: { confirm?: true }) => Promise<Result>;
@@ -19,11 +20,15 @@ export function useWrite() {
     } catch (error) {
       if (!isRefusal(error, locationAdminErrors.bookings_affected.code))
         throw error;
-      const bookings = counted(Number(error.body.count), "booking");
+      const count = Number(error.body.count);
+      const bookings = t(counted(count, "booking"), `予約${figure(count)}件`);
       const agreed = await ask({
-        title: `Cancel ${bookings}?`,
-        message: `This change cancels ${bookings}. Each member is told at once, and undoing the change does not bring a booking back.`,
-        yes: `Cancel ${bookings}`,
+        title: t(`Cancel ${bookings}?`, `${bookings}をキャンセルしますか？`),
+        message: t(
+          `This change cancels ${bookings}. Each member is told at once, and undoing the change does not bring a booking back.`,
+          `この変更で${bookings}がキャンセルされます。会員にはすぐに通知され、変更を元に戻しても予約は復元されません。`,
+        ),
+        yes: t(`Cancel ${bookings}`, `${bookings}をキャンセル`),
       });
       return agreed ? { result: await write({ confirm: true }) } : null;
     } finally {

@@ -4,6 +4,7 @@ import { Note, Row } from "../components/Page";
 import { Pill, StatusPill } from "../components/Pill";
 import { gymPath, Named, type Column } from "../components/Table";
 import { radius } from "../theme";
+import { t } from "../language/text";
 
 export const CrowdPill = ({ gym }: { gym: GymLine }) => (
   <StatusPill
@@ -34,24 +35,28 @@ export function GatesPill({ gym: { gates } }: { gym: GymLine }) {
   return worst ? (
     <StatusPill status={worst.health} />
   ) : (
-    <Pill label="No gate" tone="secondary" />
+    <Pill label={t("No gate", "ゲートなし")} tone="secondary" />
   );
 }
 
 export const GYM_COLUMNS = {
   name: {
-    label: "Gym",
+    label: t("Gym", "店舗"),
     sortBy: "name",
     render: (gym) => (
       <Named
         name={gym.name}
-        detail={gym.simulated ? `${gym.area} · simulated` : gym.area}
+        detail={
+          gym.simulated
+            ? t(`${gym.area} · simulated`, `${gym.area} · シミュレーション`)
+            : gym.area
+        }
         to={gymPath(gym.id)}
       />
     ),
   },
   inside: {
-    label: "Inside",
+    label: t("Inside", "在館"),
     sortBy: "crowding",
     render: (gym) => (
       <Row sx={{ flexWrap: "nowrap", whiteSpace: "nowrap" }}>
@@ -62,5 +67,8 @@ export const GYM_COLUMNS = {
       </Row>
     ),
   },
-  crowding: { label: "Crowding", render: (gym) => <CrowdPill gym={gym} /> },
+  crowding: {
+    label: t("Crowding", "混雑状況"),
+    render: (gym) => <CrowdPill gym={gym} />,
+  },
 } satisfies Record<string, Column<GymLine>>;

@@ -23,10 +23,17 @@ import { Panel, Row } from "../components/Page";
 import { StatusPill } from "../components/Pill";
 import { Named, Table } from "../components/Table";
 import { ago } from "../time";
+import { t } from "../language/text";
 
 export const GATE_ADVICE: Partial<Record<GateHealth, string>> = {
-  silent: "Check its power and network",
-  not_counting: "Nobody in a busy hour: check its reader",
+  silent: t(
+    "Check its power and network",
+    "電源とネットワークを確認してください",
+  ),
+  not_counting: t(
+    "Nobody in a busy hour: check its reader",
+    "混雑する時間帯に通過がありません。リーダーを確認してください",
+  ),
 };
 
 // Only its button closes this, since a stray click would lose the key.
@@ -38,14 +45,16 @@ const KeyDialog = ({
   onClose(): void;
 }) => (
   <Dialog open>
-    <DialogTitle>The gate&apos;s key</DialogTitle>
+    <DialogTitle>{t("The gate's key", "ゲートのキー")}</DialogTitle>
     <DialogContent>
       <DialogContentText sx={{ mb: 2 }}>
-        It is shown only now. Enter it on the door&apos;s device, or open one of
-        the kiosk links there.
+        {t(
+          "It is shown only now. Enter it on the door's device, or open one of the kiosk links there.",
+          "キーが表示されるのは今回だけです。ドアの端末に入力するか、その端末で下のリンクを開いてください。",
+        )}
       </DialogContentText>
       <TextField
-        label="Key"
+        label={t("Key", "キー")}
         value={gateKey}
         sx={{ "& input": { fontFamily: "monospace" } }}
         onFocus={(event) => event.target.select()}
@@ -59,14 +68,16 @@ const KeyDialog = ({
             href={`/gate/#key=${gateKey}&direction=${direction}`}
             target="_blank"
           >
-            {direction === "in" ? "Entry kiosk" : "Exit kiosk"}
+            {direction === "in"
+              ? t("Entry kiosk", "入館用の画面")
+              : t("Exit kiosk", "退館用の画面")}
           </Button>
         ))}
       </Row>
     </DialogContent>
     <DialogActions>
       <Button variant="contained" onClick={onClose}>
-        I have the key
+        {t("I have the key", "キーを控えました")}
       </Button>
     </DialogActions>
   </Dialog>
@@ -74,17 +85,19 @@ const KeyDialog = ({
 
 const RevokeButton = ({ id, name }: GateStatus) => (
   <ActionButton
-    label="Revoke"
-    aria-label={`Revoke ${name}`}
+    label={t("Revoke", "無効にする")}
+    aria-label={t(`Revoke ${name}`, `${name}を無効にする`)}
     color="error"
     question={{
-      title: `Revoke ${name}?`,
-      message:
+      title: t(`Revoke ${name}?`, `${name}を無効にしますか？`),
+      message: t(
         "Its key stops working at once and for good. That door lets nobody in until it has a new key.",
-      yes: "Revoke",
+        "キーはすぐに使えなくなり、元に戻せません。新しいキーを設定するまで、このドアからは入館できません。",
+      ),
+      yes: t("Revoke", "無効にする"),
     }}
     send={() => call(routes.revokeGate, { params: { id } })}
-    done="Key revoked"
+    done={t("Key revoked", "キーを無効にしました")}
   />
 );
 
@@ -92,11 +105,11 @@ export function GatesPanel({ gym }: { gym: GymFile }) {
   const [newKey, setNewKey] = useState<string>();
   return (
     <Panel
-      title="Gates"
+      title={t("Gates", "ゲート")}
       actions={
         <FormButton
-          title="Add a gate"
-          submitLabel="Make its key"
+          title={t("Add a gate", "ゲートを追加")}
+          submitLabel={t("Make its key", "キーを発行")}
           schema={routes.createGate.body}
           record={{ locationId: gym.id }}
           send={(body) => call(routes.createGate, { body })}
@@ -104,33 +117,39 @@ export function GatesPanel({ gym }: { gym: GymFile }) {
         >
           <TextInput
             source="name"
-            label="Name"
-            helperText="Such as “Front door”."
+            label={t("Name", "名前")}
+            helperText={t("Such as “Front door”.", "例：「正面入口」")}
           />
         </FormButton>
       }
     >
       <Table
         rows={gym.gates}
-        empty="Add a gate, so that members can get in and be counted."
+        empty={t(
+          "Add a gate, so that members can get in and be counted.",
+          "ゲートを追加すると、会員が入館でき、人数も数えられます。",
+        )}
         columns={[
           {
-            label: "Gate",
+            label: t("Gate", "ゲート"),
             render: ({ name, health }) => (
               <Named name={name} detail={GATE_ADVICE[health]} />
             ),
           },
           {
-            label: "State",
+            label: t("State", "状態"),
             render: ({ health }) => <StatusPill status={health} />,
           },
-          { label: "Heard", render: ({ lastHeardAt }) => ago(lastHeardAt) },
           {
-            label: "Counted",
+            label: t("Heard", "最終通信"),
+            render: ({ lastHeardAt }) => ago(lastHeardAt),
+          },
+          {
+            label: t("Counted", "最終通過"),
             render: ({ lastCountedAt }) => ago(lastCountedAt),
           },
           {
-            label: "Actions",
+            label: t("Actions", "操作"),
             align: "right",
             render: (gate) => <RevokeButton {...gate} />,
           },

@@ -1,19 +1,22 @@
-import { MINUTE } from "@gym/contract/platform/durations";
 import { gymFileRoutes } from "@gym/contract/office/gymImport";
+import { downloadCSV } from "react-admin";
 import { respondTo } from "../api/client";
 import { ActionButton } from "../components/ActionButton";
+import { t } from "../language/text";
 
-/** As bytes: reading it as text would drop the byte order mark that spreadsheets look for. */
 async function downloadGyms() {
-  const file = await (await respondTo(gymFileRoutes.exportGyms)).blob();
-  const href = URL.createObjectURL(file);
-  Object.assign(document.createElement("a"), {
-    href,
-    download: "gyms.csv",
-  }).click();
-  setTimeout(() => URL.revokeObjectURL(href), MINUTE);
+  const bytes = await (await respondTo(gymFileRoutes.exportGyms)).arrayBuffer();
+  // Spreadsheets look for the byte order mark, which `text()` would drop.
+  downloadCSV(
+    new TextDecoder("utf-8", { ignoreBOM: true }).decode(bytes),
+    "gyms",
+  );
 }
 
 export const ExportButton = () => (
-  <ActionButton label="Export" send={downloadGyms} done="Saved as gyms.csv" />
+  <ActionButton
+    label={t("Export", "エクスポート")}
+    send={downloadGyms}
+    done={t("Saved as gyms.csv", "gyms.csv として保存しました")}
+  />
 );

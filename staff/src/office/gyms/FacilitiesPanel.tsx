@@ -13,6 +13,7 @@ import { changesTo } from "../components/formValues";
 import { Panel } from "../components/Page";
 import { Named, Table } from "../components/Table";
 import { choicesOf, FACILITY_WORDS } from "../words";
+import { t } from "../language/text";
 
 const editSchema = facilitySchema.pick({
   name: true,
@@ -24,11 +25,16 @@ const BookingInputs = () => (
   <>
     <SelectInput
       source="slotMinutes"
-      label="Slot length"
+      label={t("Slot length", "1枠の長さ")}
       isRequired
-      choices={choicesOf(SLOT_MINUTES, (minutes) => `${minutes} minutes`)}
+      choices={choicesOf(SLOT_MINUTES, (minutes) =>
+        t(`${minutes} minutes`, `${minutes}分`),
+      )}
     />
-    <BooleanInput source="bookable" label="Members can book it" />
+    <BooleanInput
+      source="bookable"
+      label={t("Members can book it", "会員の予約を受け付ける")}
+    />
   </>
 );
 
@@ -40,8 +46,8 @@ const EditButton = ({
   version: number;
 }) => (
   <FormButton
-    label="Edit"
-    title={`Edit ${facility.name}`}
+    label={t("Edit", "編集")}
+    title={t(`Edit ${facility.name}`, `${facility.name}を編集`)}
     schema={editSchema}
     record={{ ...facility, version }}
     send={(values, { seen, query }) =>
@@ -51,39 +57,44 @@ const EditButton = ({
         body: changesTo(seen, values),
       })
     }
-    done="Saved"
+    done={t("Saved", "保存しました")}
   >
-    <TextInput source="name" label="Name" />
+    <TextInput source="name" label={t("Name", "名前")} />
     {facility.type !== "machines" && <BookingInputs />}
   </FormButton>
 );
 
 function bookingInWords({ type, bookable, slotMinutes }: Facility): string {
-  if (type === "machines") return "No booking needed";
-  return bookable ? `${slotMinutes}-minute slots` : "Not bookable";
+  if (type === "machines") return t("No booking needed", "予約不要");
+  return bookable
+    ? t(`${slotMinutes}-minute slots`, `1枠${slotMinutes}分`)
+    : t("Not bookable", "予約不可");
 }
 
 export const FacilitiesPanel = ({ gym }: { gym: GymLocation }) => (
   <Panel
-    title="Facilities"
+    title={t("Facilities", "設備")}
     actions={
       <FormButton
-        title="Add a booth"
+        title={t("Add a booth", "ブースを追加")}
         schema={routes.createFacility.body}
         record={{ locationId: gym.id, bookable: true, slotMinutes: 30 }}
         send={(body) => call(routes.createFacility, { body })}
-        done="Booth added"
+        done={t("Booth added", "ブースを追加しました")}
       >
         <SelectInput
           source="type"
-          label="Kind"
+          label={t("Kind", "種類")}
           isRequired
           choices={choicesOf(BOOKABLE_TYPES, (type) => FACILITY_WORDS[type])}
         />
         <TextInput
           source="name"
-          label="Name"
-          helperText="As on its door, such as “Booth A”."
+          label={t("Name", "名前")}
+          helperText={t(
+            "As on its door, such as “Booth A”.",
+            "ドアの表示と同じ名前にします。例：「ブースA」",
+          )}
         />
         <BookingInputs />
       </FormButton>
@@ -91,13 +102,19 @@ export const FacilitiesPanel = ({ gym }: { gym: GymLocation }) => (
   >
     <Table
       rows={gym.facilities}
-      empty="No facilities yet."
+      empty={t("No facilities yet.", "設備はまだありません。")}
       columns={[
-        { label: "Name", render: ({ name }) => <Named name={name} /> },
-        { label: "Kind", render: ({ type }) => FACILITY_WORDS[type] },
-        { label: "Booking", render: bookingInWords },
         {
-          label: "Actions",
+          label: t("Name", "名前"),
+          render: ({ name }) => <Named name={name} />,
+        },
+        {
+          label: t("Kind", "種類"),
+          render: ({ type }) => FACILITY_WORDS[type],
+        },
+        { label: t("Booking", "予約"), render: bookingInWords },
+        {
+          label: t("Actions", "操作"),
           align: "right",
           render: (facility) => (
             <EditButton facility={facility} version={gym.version} />

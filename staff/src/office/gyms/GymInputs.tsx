@@ -1,29 +1,37 @@
 import { NumberInput, TextInput } from "react-admin";
 import { Fields } from "../components/Page";
+import { t } from "../language/text";
 
 const ZONE_LIST = "time-zones";
 
 export const GymInputs = ({ codeHint }: { codeHint: string }) => (
   <>
-    <TextInput source="name" label="Name" />
+    <TextInput source="name" label={t("Name", "名前")} />
     <Fields>
-      <TextInput source="area" label="Area" />
-      <TextInput source="code" label="Code" helperText={codeHint} />
+      <TextInput source="area" label={t("Area", "エリア")} />
+      <TextInput
+        source="code"
+        label={t("Code", "店舗コード")}
+        helperText={codeHint}
+      />
     </Fields>
     <Fields>
-      <NumberInput source="lat" label="Latitude" step="any" />
-      <NumberInput source="lng" label="Longitude" step="any" />
+      <NumberInput source="lat" label={t("Latitude", "緯度")} step="any" />
+      <NumberInput source="lng" label={t("Longitude", "経度")} step="any" />
     </Fields>
     <Fields>
       <TextInput
         source="timeZone"
-        label="Time zone"
+        label={t("Time zone", "タイムゾーン")}
         slotProps={{ htmlInput: { list: ZONE_LIST } }}
       />
       <NumberInput
         source="capacity"
-        label="Capacity"
-        helperText="Crowding is a share of this."
+        label={t("Capacity", "定員")}
+        helperText={t(
+          "Crowding is a share of this.",
+          "混雑状況は定員に対する割合で決まります。",
+        )}
       />
     </Fields>
     <datalist id={ZONE_LIST}>

@@ -4,7 +4,7 @@ import { overviewRoutes, type GymFile } from "@gym/contract/office/overview";
 import { Button, Stack, Typography } from "@mui/material";
 import { Link, useParams } from "react-router-dom";
 import { call } from "../api/client";
-import { LIVE, useIsAdmin, useRoute } from "../api/queries";
+import { LIVE, useRoute } from "../api/queries";
 import { ActionButton } from "../components/ActionButton";
 import { FormButton } from "../components/FormButton";
 import { filteredPath } from "../components/ListPage";
@@ -19,6 +19,8 @@ import { GatesPanel } from "../door/GatesPanel";
 import { GymInputs } from "./GymInputs";
 import { ClosedDatesPanel, HoursPanel } from "./HoursPanels";
 import { OutagesPanel } from "../booking/OutagesPanel";
+import { t } from "../language/text";
+import { AdminOnly } from "../components/AdminOnly";
 
 const detailsSchema = locationFieldsSchema.omit({
   openHours: true,
@@ -26,7 +28,7 @@ const detailsSchema = locationFieldsSchema.omit({
 });
 
 const NowPanel = ({ gym }: { gym: GymFile }) => (
-  <Panel title="Inside now">
+  <Panel title={t("Inside now", "現在の在館人数")}>
     <Padded>
       <Row sx={{ justifyContent: "space-between" }}>
         <Typography variant="h1" component="p">
@@ -37,23 +39,33 @@ const NowPanel = ({ gym }: { gym: GymFile }) => (
       <CrowdBar gym={gym} />
       {!gym.occupancy.level && (
         <Note>
-          Members see “Unavailable” until every gate in use is heard from.
+          {t(
+            "Members see “Unavailable” until every gate in use is heard from.",
+            "使用中のすべてのゲートと通信できるまで、会員には混雑状況が表示されません。",
+          )}
         </Note>
       )}
       <ActionButton
         variant="outlined"
-        label="The gym is empty"
+        label={t("The gym is empty", "在館人数をリセット")}
         disabled={gym.occupancy.count === 0}
         question={{
-          title: "Set the count to 0?",
-          message:
+          title: t("Set the count to 0?", "在館人数を0にしますか？"),
+          message: t(
             "Every open visit here is closed now. Do this only when you know that nobody is inside.",
-          yes: "Set to 0",
+            "在館中の全員を退館扱いにします。館内に誰もいないことを確認してから実行してください。",
+          ),
+          yes: t("Set to 0", "0にする"),
         }}
         send={() =>
           call(gateAdminRoutes.emptyGym, { params: { locationId: gym.id } })
         }
-        done={({ closed }) => `Closed ${counted(closed, "visit")}`}
+        done={({ closed }) =>
+          t(
+            `Closed ${counted(closed, "visit")}`,
+            `${closed}人を退館扱いにしました`,
+          )
+        }
       />
     </Padded>
   </Panel>
@@ -62,7 +74,7 @@ const NowPanel = ({ gym }: { gym: GymFile }) => (
 export function GymPage() {
   const { id = "" } = useParams();
   const query = useRoute(overviewRoutes.gym, { params: { id } }, LIVE);
-  const isAdmin = useIsAdmin();
+
   return (
     <QueryView query={query}>
       {(gym) => (
@@ -72,23 +84,28 @@ export function GymPage() {
           title={gym.name}
           actions={
             <>
-              {isAdmin && (
+              <AdminOnly>
                 <Button
                   component={Link}
                   to={filteredPath("audit", { locationId: gym.id })}
                 >
-                  History
+                  {t("History", "履歴")}
                 </Button>
-              )}
+              </AdminOnly>
               <FormButton
                 variant="outlined"
-                title="Edit details"
+                title={t("Edit details", "基本情報を編集")}
                 schema={detailsSchema}
                 record={gym}
                 send={changeGym}
-                done="Saved"
+                done={t("Saved", "保存しました")}
               >
-                <GymInputs codeHint="Imports find the gym by this." />
+                <GymInputs
+                  codeHint={t(
+                    "Imports find the gym by this.",
+                    "インポート時はこのコードで店舗を照合します。",
+                  )}
+                />
               </FormButton>
             </>
           }

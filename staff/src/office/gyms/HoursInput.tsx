@@ -22,8 +22,9 @@ import {
 import { useController } from "react-hook-form";
 import { Note, Row } from "../components/Page";
 import { TARGET } from "../theme";
-import { WEEKDAY_WORDS } from "../words";
+import { shortWeekday, WEEKDAY_WORDS } from "../words";
 import { runsIntoNextDay } from "./hours";
+import { t } from "../language/text";
 
 const USUAL_SPAN = { open: "06:00", close: "23:00" };
 const MOST_SPANS = 6;
@@ -62,24 +63,27 @@ function Spans({
   return (
     <Stack spacing={0.5}>
       {spans.map((span, index) => {
-        const name = index === 0 ? day : `${day}, span ${index + 1},`;
+        const name =
+          index === 0
+            ? day
+            : t(`${day}, span ${index + 1},`, `${day}（${index + 1}つ目）`);
         const change = (end: keyof HoursSpan) => (time: string) =>
           onChange(spans.with(index, { ...span, [end]: time }));
         return (
           <Row key={index} sx={{ gap: 0.5 }}>
             <TimeInput
-              label={`${name} opens`}
+              label={t(`${name} opens`, `${name}の開店時刻`)}
               value={span.open}
               onChange={change("open")}
             />
             <TimeInput
-              label={`${name} closes`}
+              label={t(`${name} closes`, `${name}の閉店時刻`)}
               value={span.close}
               onChange={change("close")}
             />
             {index === 0 ? (
               <IconButton
-                aria-label={`Add a span on ${day}`}
+                aria-label={t(`Add a span on ${day}`, `${day}に時間帯を追加`)}
                 disabled={spans.length >= MOST_SPANS}
                 onClick={() => onChange([...spans, { open: "", close: "" }])}
               >
@@ -87,13 +91,18 @@ function Spans({
               </IconButton>
             ) : (
               <IconButton
-                aria-label={`Remove span ${index + 1} of ${day}`}
+                aria-label={t(
+                  `Remove span ${index + 1} of ${day}`,
+                  `${day}の${index + 1}つ目の時間帯を削除`,
+                )}
                 onClick={() => onChange(spans.toSpliced(index, 1))}
               >
                 <CloseIcon />
               </IconButton>
             )}
-            {runsIntoNextDay(span) && <Note>Closes the next day</Note>}
+            {runsIntoNextDay(span) && (
+              <Note>{t("Closes the next day", "翌日に閉店")}</Note>
+            )}
           </Row>
         );
       })}
@@ -120,7 +129,7 @@ function Day({
         aria-hidden
         sx={{ width: 40, fontWeight: 600, lineHeight: `${TARGET}px` }}
       >
-        {day.slice(0, 3)}
+        {shortWeekday(weekday)}
       </Typography>
       <NativeSelect
         value={kind}
@@ -130,9 +139,9 @@ function Day({
         input={<FilledInput hiddenLabel size="small" />}
         inputProps={{ "aria-label": day }}
       >
-        <option value="24h">24 hours</option>
-        <option value="spans">Set hours</option>
-        <option value="closed">Closed</option>
+        <option value="24h">{t("24 hours", "24時間営業")}</option>
+        <option value="spans">{t("Set hours", "時間を指定")}</option>
+        <option value="closed">{t("Closed", "休業")}</option>
       </NativeSelect>
       {kind === "spans" && (
         <Spans
@@ -143,7 +152,10 @@ function Day({
       )}
       {isInvalid && (
         <FormHelperText error role="alert" sx={{ width: 1 }}>
-          Give each of {day}&apos;s spans an opening and a closing time.
+          {t(
+            `Give each of ${day}'s spans an opening and a closing time.`,
+            `${day}の各時間帯に開店時刻と閉店時刻を入力してください。`,
+          )}
         </FormHelperText>
       )}
     </Row>
@@ -158,11 +170,13 @@ export function HoursInput() {
   >({ name: "openHours" });
   const week = field.value;
   return (
-    <Box role="group" aria-label="Opening hours">
+    <Box role="group" aria-label={t("Opening hours", "営業時間")}>
       <Row sx={{ justifyContent: "space-between" }}>
-        <Typography variant="overline">Opening hours</Typography>
+        <Typography variant="overline">
+          {t("Opening hours", "営業時間")}
+        </Typography>
         <Button onClick={() => field.onChange(everyDay(week.mon))}>
-          Copy Monday to all
+          {t("Copy Monday to all", "月曜日を全曜日にコピー")}
         </Button>
       </Row>
       {WEEKDAYS.map((weekday) => (

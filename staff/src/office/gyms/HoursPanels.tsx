@@ -17,6 +17,7 @@ import { WEEKDAY_WORDS } from "../words";
 import { changeGym } from "./changeGym";
 import { hoursInWords } from "./hours";
 import { HoursInput } from "./HoursInput";
+import { t } from "../language/text";
 
 const LONGEST_CLOSURE_DAYS = 366;
 
@@ -46,16 +47,16 @@ const datesOf = (closure: z.infer<typeof closureSchema>) =>
 
 export const HoursPanel = ({ gym }: { gym: GymLocation }) => (
   <Panel
-    title="Hours"
+    title={t("Hours", "営業時間")}
     actions={
       <FormButton
-        label="Edit"
+        label={t("Edit", "編集")}
         wide
-        title="Edit hours"
+        title={t("Edit hours", "営業時間を編集")}
         schema={locationFieldsSchema.pick({ openHours: true })}
         record={gym}
         send={changeGym}
-        done="Hours saved"
+        done={t("Hours saved", "営業時間を保存しました")}
       >
         <HoursInput />
       </FormButton>
@@ -79,12 +80,15 @@ export function ClosedDatesPanel({ gym }: { gym: GymLocation }) {
   const coming = gym.closedDates.filter((date) => date >= today).sort();
   return (
     <Panel
-      title="Closed dates"
+      title={t("Closed dates", "休業日")}
       actions={
         <FormButton
-          label="Add"
-          title="Add closed dates"
-          intro="The gym is shut from midnight to midnight. If that hits any bookings, you will be asked first."
+          label={t("Add", "追加")}
+          title={t("Add closed dates", "休業日を追加")}
+          intro={t(
+            "The gym is shut from midnight to midnight. If that hits any bookings, you will be asked first.",
+            "0時から24時まで終日休業になります。予約に影響する場合は、保存の前に確認します。",
+          )}
           schema={closureSchema}
           record={gym}
           send={(closure, context) =>
@@ -100,21 +104,26 @@ export function ClosedDatesPanel({ gym }: { gym: GymLocation }) {
               context,
             )
           }
-          done="Closed dates saved"
+          done={t("Closed dates saved", "休業日を保存しました")}
         >
           <Fields>
-            <DateInput source="first" label="First day" />
+            <DateInput source="first" label={t("First day", "初日")} />
             <DateInput
               source="last"
-              label="Last day"
-              helperText="Leave empty for one day."
+              label={t("Last day", "最終日")}
+              helperText={t(
+                "Leave empty for one day.",
+                "1日だけの場合は空欄にします。",
+              )}
             />
           </Fields>
         </FormButton>
       }
     >
       <Padded>
-        {coming.length === 0 && <Note>None coming.</Note>}
+        {coming.length === 0 && (
+          <Note>{t("None coming.", "予定はありません。")}</Note>
+        )}
         {coming.map((date) => (
           <Row
             key={date}
@@ -122,8 +131,11 @@ export function ClosedDatesPanel({ gym }: { gym: GymLocation }) {
           >
             <Typography variant="body2">{dayInWords(date)}</Typography>
             <ActionButton
-              label="Reopen"
-              aria-label={`Reopen ${dayInWords(date)}`}
+              label={t("Reopen", "営業日に戻す")}
+              aria-label={t(
+                `Reopen ${dayInWords(date)}`,
+                `${dayInWords(date)}を営業日に戻す`,
+              )}
               send={(query) =>
                 changeGym(
                   {
@@ -134,7 +146,10 @@ export function ClosedDatesPanel({ gym }: { gym: GymLocation }) {
                   { seen: gym, query },
                 )
               }
-              done={`Open again on ${dayInWords(date)}`}
+              done={t(
+                `Open again on ${dayInWords(date)}`,
+                `${dayInWords(date)}を営業日に戻しました`,
+              )}
             />
           </Row>
         ))}

@@ -24,6 +24,7 @@ import { Loading } from "../components/QueryView";
 import { useWrite } from "../components/useWrite";
 import { counted, figure } from "../words";
 import { ImportPreview, ImportProblems } from "./ImportPreview";
+import { t } from "../language/text";
 
 type Encoding = (typeof IMPORT_ENCODINGS)[number];
 
@@ -32,6 +33,8 @@ const ENCODING_NAMES: Record<Encoding, string> = {
   shift_jis: "Shift_JIS",
   "windows-1252": "Windows-1252",
 };
+const COLUMNS =
+  "code, name, area, lat, lng, time_zone, capacity, hours, closed_dates, facilities";
 const MOST_MB = MOST_IMPORT_BYTES / 2 ** 20;
 
 /** The bytes are kept, so that what is imported is what was previewed, even if the file changes meanwhile. */
@@ -43,9 +46,19 @@ async function previewOf({
   encoding: Encoding;
 }) {
   if (picked.size > MOST_IMPORT_BYTES)
-    throw new Error(`A file may be at most ${MOST_MB} MB.`);
+    throw new Error(
+      t(
+        `A file may be at most ${MOST_MB} MB.`,
+        `ファイルは${MOST_MB} MB以下にしてください。`,
+      ),
+    );
   const bytes = await picked.arrayBuffer().catch(() => {
-    throw new Error("The file has changed or moved. Choose it again.");
+    throw new Error(
+      t(
+        "The file has changed or moved. Choose it again.",
+        "ファイルが変更または移動されました。もう一度選択してください。",
+      ),
+    );
   });
   const file = new Blob([bytes], { type: `text/csv; charset=${encoding}` });
   return {
@@ -68,7 +81,10 @@ function ImportDialog({ onClose }: { onClose(): void }) {
     onSuccess(sent) {
       if (!sent) return;
       notify(
-        `${figure(sent.result.created)} created, ${figure(sent.result.updated)} updated`,
+        t(
+          `${figure(sent.result.created)} created, ${figure(sent.result.updated)} updated`,
+          `${figure(sent.result.created)}件を追加、${figure(sent.result.updated)}件を更新しました`,
+        ),
       );
       onClose();
     },
@@ -84,19 +100,19 @@ function ImportDialog({ onClose }: { onClose(): void }) {
 
   return (
     <Dialog open maxWidth="lg" onClose={onClose}>
-      <DialogTitle>Import gyms</DialogTitle>
+      <DialogTitle>{t("Import gyms", "店舗をインポート")}</DialogTitle>
       <DialogContent>
         <Stack spacing={2}>
           <Note>
-            A CSV file with the columns code, name, area, lat, lng, time_zone,
-            capacity, hours, closed_dates and facilities, of up to{" "}
-            {figure(MOST_IMPORT_ROWS)} gyms and {MOST_MB} MB. A known code
-            updates its gym. Nothing changes until you import.
+            {t(
+              `A CSV file with the columns ${COLUMNS}, of up to ${figure(MOST_IMPORT_ROWS)} gyms and ${MOST_MB} MB. A known code updates its gym. Nothing changes until you import.`,
+              `${COLUMNS} の列を持つCSVファイルです（${figure(MOST_IMPORT_ROWS)}店舗、${MOST_MB} MBまで）。登録済みの店舗コードは、その店舗を更新します。インポートするまで何も変更されません。`,
+            )}
           </Note>
           <Row sx={{ gap: 2 }}>
             <TextField
               select
-              label="Encoding"
+              label={t("Encoding", "文字コード")}
               margin="none"
               value={encoding}
               onChange={(event) =>
@@ -112,7 +128,7 @@ function ImportDialog({ onClose }: { onClose(): void }) {
               ))}
             </TextField>
             <FileButton
-              label="Choose a file"
+              label={t("Choose a file", "ファイルを選択")}
               accept=".csv,.tsv,.txt,text/csv"
               onPick={(file) => choose(file, encoding)}
             />
@@ -124,7 +140,7 @@ function ImportDialog({ onClose }: { onClose(): void }) {
         </Stack>
       </DialogContent>
       <DialogActions>
-        <Button onClick={onClose}>Close</Button>
+        <Button onClick={onClose}>{t("Close", "閉じる")}</Button>
         <Button
           variant="contained"
           disabled={!preview.data}
@@ -132,8 +148,11 @@ function ImportDialog({ onClose }: { onClose(): void }) {
           onClick={() => preview.data && commit.mutate(preview.data.file)}
         >
           {preview.data
-            ? `Import ${counted(preview.data.result.rows.length, "gym")}`
-            : "Import"}
+            ? t(
+                `Import ${counted(preview.data.result.rows.length, "gym")}`,
+                `${figure(preview.data.result.rows.length)}店舗をインポート`,
+              )
+            : t("Import", "インポート")}
         </Button>
       </DialogActions>
     </Dialog>
@@ -144,7 +163,7 @@ export function ImportButton() {
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <Button onClick={() => setOpen(true)}>Import</Button>
+      <Button onClick={() => setOpen(true)}>{t("Import", "インポート")}</Button>
       {isOpen && <ImportDialog onClose={() => setOpen(false)} />}
     </>
   );

@@ -6,17 +6,16 @@ import {
   type OpenHours,
   type Weekday,
 } from "@gym/contract/gyms/openHours";
-import { WEEKDAY_WORDS } from "../words";
+import { listed, shortWeekday } from "../words";
+import { t } from "../language/text";
 
 export const runsIntoNextDay = ({ open, close }: HoursSpan) =>
   close !== "" && close !== "00:00" && close <= open;
 
 export function hoursInWords(hours: DayHours): string {
-  if (hours === "24h") return "24 hours";
-  if (hours === "closed") return "Closed";
-  return spansOf(hours)
-    .map(({ open, close }) => `${open}–${close}`)
-    .join(", ");
+  if (hours === "24h") return t("24 hours", "24時間営業");
+  if (hours === "closed") return t("Closed", "休業");
+  return listed(spansOf(hours).map(({ open, close }) => `${open}–${close}`));
 }
 
 /** Days in a row with the same hours share a line: "Mon–Fri 06:00–24:00". */
@@ -30,6 +29,6 @@ export function weekInWords(week: OpenHours): string[] {
   }
   return runs.map(({ days, words }) => {
     const ends = [...new Set([days[0]!, days.at(-1)!])];
-    return `${ends.map((day) => WEEKDAY_WORDS[day].slice(0, 3)).join("–")} ${words}`;
+    return `${ends.map(shortWeekday).join("–")} ${words}`;
   });
 }

@@ -1,5 +1,8 @@
+import type { Wording } from "@gym/contract/platform/language";
 import { TextInput } from "react-admin";
 import { Fields } from "../components/Page";
+import { Named } from "../components/Table";
+import { language, t } from "../language/text";
 
 interface Props {
   source: string;
@@ -17,17 +20,22 @@ export const BothLanguages = ({ source, label, ...input }: Props) => (
     <TextInput
       {...input}
       source={`${source}.en`}
-      label={`${label} in English`}
+      label={t(`${label} in English`, `${label}（英語）`)}
       defaultValue=""
       parse={asTyped}
     />
     <TextInput
       {...input}
       source={`${source}.ja`}
-      label={`${label} in Japanese`}
+      label={t(`${label} in Japanese`, `${label}（日本語）`)}
       defaultValue=""
       parse={asTyped}
       slotProps={{ htmlInput: { lang: "ja" } }}
     />
   </Fields>
+);
+
+/** The reader's language over the other. */
+export const NamedInBoth = ({ name }: { name: Wording }) => (
+  <Named name={name[language]} detail={t(name.ja, name.en)} />
 );

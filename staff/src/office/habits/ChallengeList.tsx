@@ -9,64 +9,74 @@ import { BooleanInput, NumberInput, SelectInput } from "react-admin";
 import { ListPage } from "../components/ListPage";
 import { Fields, Note } from "../components/Page";
 import { Pill } from "../components/Pill";
-import { Named } from "../components/Table";
 import { choicesOf, figure } from "../words";
-import { BothLanguages } from "./BothLanguages";
+import { BothLanguages, NamedInBoth } from "./BothLanguages";
 import { editorsOf } from "./editors";
+import { language, t } from "../language/text";
+import type { OfficePage } from "../layout/officePage";
 
 type Challenge = RouteResponse<typeof challengeAdminRoutes.create>;
 
 const KIND_WORDS: Record<ChallengeKind, string> = {
-  visit: "Gym visits",
-  workout: "Minutes of training",
-  meal: "Meals logged",
-  steps: "Measured steps",
+  visit: t("Gym visits", "来館回数"),
+  workout: t("Minutes of training", "トレーニング時間（分）"),
+  meal: t("Meals logged", "食事の記録数"),
+  steps: t("Measured steps", "計測した歩数"),
 };
 
 const { addButton, actionsColumn } = editorsOf<Challenge>({
-  noun: "challenge",
+  noun: t("challenge", "チャレンジ"),
   routes: challengeAdminRoutes,
-  nameOf: ({ title }) => title.en,
+  nameOf: ({ title }) => title[language],
   blank: { active: true },
   inputs: (
     <>
-      <BothLanguages source="title" label="Title" />
+      <BothLanguages source="title" label={t("Title", "タイトル")} />
       <Fields>
         <SelectInput
           source="kind"
-          label="Counts"
+          label={t("Counts", "集計対象")}
           isRequired
           choices={choicesOf(CHALLENGE_KINDS, (kind) => KIND_WORDS[kind])}
         />
         <NumberInput
           source="target"
-          label="Target"
-          helperText="Within one day."
+          label={t("Target", "目標")}
+          helperText={t("Within one day.", "1日あたりの目標です。")}
         />
       </Fields>
-      <BooleanInput source="active" label="Offered to members" />
+      <BooleanInput
+        source="active"
+        label={t("Offered to members", "会員に配信する")}
+      />
     </>
   ),
 });
 
-export const ChallengeList = () => (
+const ChallengeList = () => (
   <ListPage<Challenge>
-    overline="Content"
-    title="Challenges"
+    overline={t("Content", "コンテンツ")}
+    title={t("Challenges", "チャレンジ")}
     actions={addButton}
-    empty="No challenges yet. Add the first."
+    empty={t(
+      "No challenges yet. Add the first.",
+      "チャレンジはまだありません。最初の1件を追加してください。",
+    )}
     columns={[
       {
-        label: "Challenge",
-        render: ({ title }) => <Named name={title.en} detail={title.ja} />,
+        label: t("Challenge", "チャレンジ"),
+        render: ({ title }) => <NamedInBoth name={title} />,
       },
-      { label: "Counts", render: ({ kind }) => KIND_WORDS[kind] },
-      { label: "Target", render: ({ target }) => figure(target) },
       {
-        label: "State",
+        label: t("Counts", "集計対象"),
+        render: ({ kind }) => KIND_WORDS[kind],
+      },
+      { label: t("Target", "目標"), render: ({ target }) => figure(target) },
+      {
+        label: t("State", "状態"),
         render: ({ active }) => (
           <Pill
-            label={active ? "Offered" : "Paused"}
+            label={active ? t("Offered", "配信中") : t("Paused", "停止中")}
             tone={active ? "good" : "secondary"}
           />
         ),
@@ -75,8 +85,17 @@ export const ChallengeList = () => (
     ]}
   >
     <Note>
-      Members get {CHALLENGES_A_DAY} a day, in rotation, and earn a ticket for
-      each one done.
+      {t(
+        `Members get ${CHALLENGES_A_DAY} a day, in rotation, and earn a ticket for each one done.`,
+        `会員には毎日${CHALLENGES_A_DAY}件が順番に配信され、達成するごとにチケットを1枚獲得できます。`,
+      )}
     </Note>
   </ListPage>
 );
+
+export const challengesPage: OfficePage = {
+  name: "challenges",
+  label: t("Challenges", "チャレンジ"),
+  Main: ChallengeList,
+  rows: challengeAdminRoutes.list,
+};

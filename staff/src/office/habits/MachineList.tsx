@@ -5,7 +5,7 @@ import {
   MOST_VIDEO_MB,
   videoAdminRoutes,
 } from "@gym/contract/office/catalogue";
-import { MUSCLES, PLACES } from "@gym/contract/habits/catalogue";
+import { MUSCLES, PLACES, type Muscle } from "@gym/contract/habits/catalogue";
 import { Box, FormHelperText, Typography } from "@mui/material";
 import { useMutation } from "@tanstack/react-query";
 import { CheckboxGroupInput, RadioButtonGroupInput } from "react-admin";
@@ -14,19 +14,34 @@ import { call } from "../api/client";
 import { FileButton } from "../components/FileButton";
 import { ListPage } from "../components/ListPage";
 import { Row } from "../components/Page";
-import { Named } from "../components/Table";
 import { radius } from "../theme";
-import { choicesOf, inWords } from "../words";
+import { choicesOf, listed } from "../words";
 import { editorsOf } from "./editors";
-import { BothLanguages } from "./BothLanguages";
+import { BothLanguages, NamedInBoth } from "./BothLanguages";
+import { language, t } from "../language/text";
+import type { OfficePage } from "../layout/officePage";
 
 type Machine = RouteResponse<typeof machineAdminRoutes.create>;
 
-const PLACE_WORDS = { gym: "In the gym", home: "At home" };
+const PLACE_WORDS = {
+  gym: t("In the gym", "ジム"),
+  home: t("At home", "自宅"),
+};
+
+const MUSCLE_WORDS: Record<Muscle, string> = {
+  chest: t("Chest", "胸"),
+  back: t("Back", "背中"),
+  shoulders: t("Shoulders", "肩"),
+  arms: t("Arms", "腕"),
+  abs: t("Abs", "お腹"),
+  glutes: t("Glutes", "お尻"),
+  thighs: t("Thighs", "太もも"),
+  calves: t("Calves", "ふくらはぎ"),
+};
 
 async function uploadVideo(picked: File) {
   if (picked.size > MOST_VIDEO_MB * 2 ** 20)
-    throw new Error(catalogueErrors.video_too_large.en);
+    throw new Error(catalogueErrors.video_too_large[language]);
   return call(videoAdminRoutes.upload, {
     file: new Blob([picked], { type: "video/mp4" }),
   });
@@ -41,15 +56,19 @@ function VideoInput() {
     onSuccess: ({ videoUrl }) => field.onChange(videoUrl),
   });
   const problem =
-    upload.error?.message ?? (fieldState.error && "Upload a video.");
+    upload.error?.message ??
+    (fieldState.error &&
+      t("Upload a video.", "動画をアップロードしてください。"));
   return (
     <>
-      <Typography variant="overline">How-to video</Typography>
+      <Typography variant="overline">
+        {t("How-to video", "使い方の動画")}
+      </Typography>
       <Row sx={{ gap: 2, mt: 0.5 }}>
         {field.value && (
           <Box
             component="video"
-            aria-label="How-to video"
+            aria-label={t("How-to video", "使い方の動画")}
             src={field.value}
             controls
             muted
@@ -58,7 +77,11 @@ function VideoInput() {
           />
         )}
         <FileButton
-          label={field.value ? "Replace the video" : "Upload a video"}
+          label={
+            field.value
+              ? t("Replace the video", "動画を差し替える")
+              : t("Upload a video", "動画をアップロード")
+          }
           accept="video/mp4"
           loading={upload.isPending}
           onPick={upload.mutate}
@@ -66,59 +89,73 @@ function VideoInput() {
       </Row>
       <FormHelperText error={Boolean(problem)} role={problem && "alert"}>
         {problem ??
-          `MP4, up to ${MOST_VIDEO_MB} MB. H.264 plays on every phone.`}
+          t(
+            `MP4, up to ${MOST_VIDEO_MB} MB. H.264 plays on every phone.`,
+            `MP4形式、${MOST_VIDEO_MB} MBまで。H.264ならどのスマートフォンでも再生できます。`,
+          )}
       </FormHelperText>
     </>
   );
 }
 
 const { addButton, actionsColumn } = editorsOf<Machine>({
-  noun: "machine",
+  noun: t("machine", "マシン"),
   routes: machineAdminRoutes,
-  nameOf: ({ name }) => name.en,
+  nameOf: ({ name }) => name[language],
   blank: { place: "gym", muscles: [] },
   inputs: (
     <>
-      <BothLanguages source="name" label="Name" />
+      <BothLanguages source="name" label={t("Name", "名前")} />
       <RadioButtonGroupInput
         source="place"
-        label="Place"
+        label={t("Place", "場所")}
         choices={choicesOf(PLACES, (place) => PLACE_WORDS[place])}
         helperText={false}
       />
       <CheckboxGroupInput
         source="muscles"
-        label="Muscles"
-        choices={choicesOf(MUSCLES, inWords)}
+        label={t("Muscles", "部位")}
+        choices={choicesOf(MUSCLES, (muscle) => MUSCLE_WORDS[muscle])}
       />
       <BothLanguages
         source="tips"
-        label="Tips"
+        label={t("Tips", "ポイント")}
         multiline
-        helperText="One tip a line."
+        helperText={t("One tip a line.", "1行に1つずつ入力します。")}
       />
       <VideoInput />
     </>
   ),
 });
 
-export const MachineList = () => (
+const MachineList = () => (
   <ListPage<Machine>
-    overline="Content"
-    title="Machines"
+    overline={t("Content", "コンテンツ")}
+    title={t("Machines", "マシン")}
     actions={addButton}
-    empty="No machines yet. Add the first."
+    empty={t(
+      "No machines yet. Add the first.",
+      "マシンはまだありません。最初の1件を追加してください。",
+    )}
     columns={[
       {
-        label: "Machine",
-        render: ({ name }) => <Named name={name.en} detail={name.ja} />,
+        label: t("Machine", "マシン"),
+        render: ({ name }) => <NamedInBoth name={name} />,
       },
-      { label: "Place", render: ({ place }) => PLACE_WORDS[place] },
+      { label: t("Place", "場所"), render: ({ place }) => PLACE_WORDS[place] },
       {
-        label: "Muscles",
-        render: ({ muscles }) => muscles.map(inWords).join(", "),
+        label: t("Muscles", "部位"),
+        render: ({ muscles }) =>
+          listed(muscles.map((muscle) => MUSCLE_WORDS[muscle])),
       },
       actionsColumn,
     ]}
   />
 );
+
+export const machinesPage: OfficePage = {
+  name: "machines",
+  label: t("Machines", "マシン"),
+  Main: MachineList,
+  rows: machineAdminRoutes.list,
+};

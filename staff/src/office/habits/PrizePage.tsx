@@ -8,16 +8,18 @@ import { NOW_AND_THEN, useRoute } from "../api/queries";
 import { Fields, Page } from "../components/Page";
 import { Pill } from "../components/Pill";
 import { QueryView } from "../components/QueryView";
-import { Named, Table } from "../components/Table";
+import { Table } from "../components/Table";
 import { figure } from "../words";
-import { BothLanguages } from "./BothLanguages";
+import { BothLanguages, NamedInBoth } from "./BothLanguages";
 import { editorsOf } from "./editors";
 import { WinsPanel } from "./WinsPanel";
+import { language, t } from "../language/text";
+import type { OfficePage } from "../layout/officePage";
 
 type Prize = RouteResponse<typeof prizeAdminRoutes.create>;
 
 const percent = (chance: number) =>
-  chance.toLocaleString("en", {
+  chance.toLocaleString(language, {
     style: "percent",
     maximumSignificantDigits: 3,
   });
@@ -36,64 +38,85 @@ function WeightInput() {
   return (
     <NumberInput
       source="weight"
-      label="Weight"
-      helperText={`Odds: ${percent(typed!.chance)} of draws`}
+      label={t("Weight", "抽選の重み")}
+      helperText={t(
+        `Odds: ${percent(typed!.chance)} of draws`,
+        `当選確率：${percent(typed!.chance)}`,
+      )}
     />
   );
 }
 
 const { addButton, actionsColumn } = editorsOf<Prize>({
-  noun: "prize",
+  noun: t("prize", "景品"),
   routes: prizeAdminRoutes,
-  nameOf: ({ name }) => name.en,
+  nameOf: ({ name }) => name[language],
   blank: { isPrize: true },
   inputs: (
     <>
-      <BothLanguages source="name" label="Name" />
-      <BothLanguages source="claim" label="How to get it" multiline />
+      <BothLanguages source="name" label={t("Name", "名前")} />
+      <BothLanguages
+        source="claim"
+        label={t("How to get it", "受け取り方法")}
+        multiline
+      />
       <Fields>
-        <NumberInput source="stock" label="Stock" />
+        <NumberInput source="stock" label={t("Stock", "在庫")} />
         <WeightInput />
       </Fields>
       <BooleanInput
         source="isPrize"
-        label="Wins something"
-        helperText="Off for “No prize”, which never runs out."
+        label={t("Wins something", "当たりにする")}
+        helperText={t(
+          "Off for “No prize”, which never runs out.",
+          "「はずれ」の場合はオフにします。在庫は減りません。",
+        )}
       />
     </>
   ),
 });
 
 function Stock({ isPrize, stock }: Prize) {
-  if (!isPrize) return "Never runs out";
-  return stock > 0 ? figure(stock) : <Pill label="None left" tone="danger" />;
+  if (!isPrize) return t("Never runs out", "無制限");
+  return stock > 0 ? (
+    figure(stock)
+  ) : (
+    <Pill label={t("None left", "在庫切れ")} tone="danger" />
+  );
 }
 
-export const PrizePage = () => (
-  <Page overline="Content" title="Prizes" actions={addButton}>
+const PrizePage = () => (
+  <Page
+    overline={t("Content", "コンテンツ")}
+    title={t("Prizes", "景品")}
+    actions={addButton}
+  >
     <Card>
       <QueryView query={useRoute(prizeAdminRoutes.list, {}, NOW_AND_THEN)}>
         {({ items }) => (
           <Table<Prize & { chance: number }>
             rows={withChances(items)}
-            empty="No prizes yet. Add the first."
+            empty={t(
+              "No prizes yet. Add the first.",
+              "景品はまだありません。最初の1件を追加してください。",
+            )}
             columns={[
               {
-                label: "Prize",
-                render: ({ name }) => <Named name={name.en} detail={name.ja} />,
+                label: t("Prize", "景品"),
+                render: ({ name }) => <NamedInBoth name={name} />,
               },
               {
-                label: "Stock",
+                label: t("Stock", "在庫"),
                 align: "right",
                 render: (prize) => <Stock {...prize} />,
               },
               {
-                label: "Weight",
+                label: t("Weight", "抽選の重み"),
                 align: "right",
                 render: ({ weight }) => figure(weight),
               },
               {
-                label: "Odds",
+                label: t("Odds", "当選確率"),
                 align: "right",
                 render: ({ chance }) => percent(chance),
               },
@@ -106,3 +129,9 @@ export const PrizePage = () => (
     <WinsPanel />
   </Page>
 );
+
+export const prizesPage: OfficePage = {
+  name: "prizes",
+  label: t("Prizes", "景品"),
+  Main: PrizePage,
+};

@@ -10,17 +10,21 @@ import { ActionButton } from "../components/ActionButton";
 import { Panel } from "../components/Page";
 import { memberPath, Named, PagedTable } from "../components/Table";
 import { dateInWords } from "../time";
+import { t } from "../language/text";
 
 const HandOverButton = ({ id, name, claimCode }: Win) => (
   <ActionButton
-    label="Hand over"
+    label={t("Hand over", "引き渡す")}
     question={{
-      title: "Mark as handed over?",
-      message: `“${name}”, claim code ${claimCode}. This can't be undone.`,
-      yes: "Handed over",
+      title: t("Mark as handed over?", "引き渡し済みにしますか？"),
+      message: t(
+        `“${name}”, claim code ${claimCode}. This can't be undone.`,
+        `「${name}」、引換コード ${claimCode}。この操作は取り消せません。`,
+      ),
+      yes: t("Handed over", "引き渡し済み"),
     }}
     send={() => call(routes.handOver, { params: { id } })}
-    done="Marked as handed over"
+    done={t("Marked as handed over", "引き渡し済みにしました")}
   />
 );
 
@@ -33,16 +37,19 @@ export function WinsPanel() {
   const filter = claimCode ? { claimCode } : { waiting: waiting || undefined };
   return (
     <Panel
-      title="Won"
+      title={t("Won", "当選")}
       actions={
         <>
           <FilledInput
             hiddenLabel
             size="small"
-            placeholder="Claim code"
+            placeholder={t("Claim code", "引換コード")}
             value={typed}
             onChange={(event) => setTyped(event.target.value)}
-            inputProps={{ "aria-label": "Claim code", maxLength: 20 }}
+            inputProps={{
+              "aria-label": t("Claim code", "引換コード"),
+              maxLength: 20,
+            }}
           />
           <ToggleButton
             value="waiting"
@@ -50,7 +57,7 @@ export function WinsPanel() {
             disabled={claimCode !== ""}
             onChange={() => setWaiting(!waiting)}
           >
-            Still to hand over
+            {t("Still to hand over", "未引き渡しのみ")}
           </ToggleButton>
         </>
       }
@@ -60,28 +67,37 @@ export function WinsPanel() {
         load={(page) => call(routes.list, { query: { ...page, ...filter } })}
         empty={
           claimCode
-            ? "No win has this code. Enter the whole code from the member's app."
-            : "Nothing here. Prizes appear as members win them."
+            ? t(
+                "No win has this code. Enter the whole code from the member's app.",
+                "このコードの当選はありません。会員のアプリに表示されたコードをすべて入力してください。",
+              )
+            : t(
+                "Nothing here. Prizes appear as members win them.",
+                "該当する当選はありません。会員が当選するとここに表示されます。",
+              )
         }
         columns={[
           {
-            label: "Prize",
+            label: t("Prize", "景品"),
             render: ({ name, claimCode }) => (
               <Named name={name} detail={claimCode} />
             ),
           },
           {
-            label: "Member",
+            label: t("Member", "会員"),
             render: ({ memberId, memberName }) => (
               <Named
-                name={memberName || "Deleted member"}
+                name={memberName || t("Deleted member", "削除済みの会員")}
                 to={memberPath(memberId)}
               />
             ),
           },
-          { label: "Won", render: ({ wonAt }) => dateInWords(wonAt, zone) },
           {
-            label: "Handed over",
+            label: t("Won", "当選"),
+            render: ({ wonAt }) => dateInWords(wonAt, zone),
+          },
+          {
+            label: t("Handed over", "引き渡し済み"),
             align: "right",
             render: (win) =>
               win.handedOverAt ? (

@@ -8,6 +8,7 @@ import { ActionButton } from "../components/ActionButton";
 import { FormButton } from "../components/FormButton";
 import { changesTo } from "../components/formValues";
 import type { Column } from "../components/Table";
+import { t } from "../language/text";
 
 interface Kind<Item> {
   noun: string;
@@ -35,24 +36,24 @@ export function editorsOf<Item extends { id: string; version: number }>({
     <FormButton
       wide
       variant="contained"
-      title={`Add a ${noun}`}
+      title={t(`Add a ${noun}`, `${noun}を追加`)}
       schema={create.body}
       record={blank}
       send={(body) => call<Route>(create, { body })}
-      done="Added"
+      done={t("Added", "追加しました")}
     >
       {inputs}
     </FormButton>
   );
   const actionsColumn: Column<Item> = {
-    label: "Actions",
+    label: t("Actions", "操作"),
     align: "right",
     render: (item) => (
       <Box sx={{ display: "flex", justifyContent: "flex-end" }}>
         <FormButton
           wide
-          label="Edit"
-          title={`Edit ${nameOf(item)}`}
+          label={t("Edit", "編集")}
+          title={t(`Edit ${nameOf(item)}`, `${nameOf(item)}を編集`)}
           schema={create.body}
           record={item}
           send={(values, { seen }) =>
@@ -61,22 +62,25 @@ export function editorsOf<Item extends { id: string; version: number }>({
               body: changesTo(seen, values),
             })
           }
-          done="Saved"
+          done={t("Saved", "保存しました")}
         >
           {inputs}
         </FormButton>
         {remove && (
           <ActionButton
-            label="Remove"
-            aria-label={`Remove ${nameOf(item)}`}
+            label={t("Remove", "削除")}
+            aria-label={t(`Remove ${nameOf(item)}`, `${nameOf(item)}を削除`)}
             color="error"
             question={{
-              title: `Remove this ${noun}?`,
-              message: `Members will no longer see “${nameOf(item)}”. This can't be undone.`,
-              yes: "Remove",
+              title: t(`Remove this ${noun}?`, `この${noun}を削除しますか？`),
+              message: t(
+                `Members will no longer see “${nameOf(item)}”. This can't be undone.`,
+                `「${nameOf(item)}」は会員に表示されなくなります。この操作は取り消せません。`,
+              ),
+              yes: t("Remove", "削除"),
             }}
             send={() => call(remove, { params: { id: item.id } })}
-            done="Removed"
+            done={t("Removed", "削除しました")}
           />
         )}
       </Box>

@@ -8,23 +8,22 @@ import { Note } from "../components/Page";
 import { Pill } from "../components/Pill";
 import { Questions } from "../components/Questions";
 import { ChangePasswordButton } from "../staff/ChangePasswordButton";
+import { LanguageButton } from "../language/LanguageButton";
+import { PAGES } from "../pages";
+import { t } from "../language/text";
 
 const MENU_WIDTH = 224;
 
 function Menu() {
   const isAdmin = useIsAdmin();
   const isSandbox = useConfig()?.mode === "sandbox";
-  const links = {
-    "/": "Overview",
-    "/gyms": "Gyms",
-    "/members": "Members",
-    "/machines": "Machines",
-    "/programs": "Programs",
-    "/challenges": "Challenges",
-    "/prizes": "Prizes",
-    ...(isAdmin && { "/accounts": "Staff", "/audit": "Audit log" }),
-    ...(isAdmin && isSandbox && { "/sandbox": "Sandbox" }),
-  };
+  const links = [
+    { name: "", label: t("Overview", "概要") },
+    ...PAGES.filter(
+      ({ adminOnly, sandboxOnly }) =>
+        (isAdmin || !adminOnly) && (isSandbox || !sandboxOnly),
+    ),
+  ];
   return (
     <Box
       component="nav"
@@ -36,11 +35,11 @@ function Menu() {
         width: 1,
       }}
     >
-      {Object.entries(links).map(([path, label]) => (
+      {links.map(({ name, label }) => (
         <Button
-          key={path}
+          key={name}
           component={NavLink}
-          to={path}
+          to={`/${name}`}
           sx={{
             px: 1.75,
             flexShrink: 0,
@@ -72,7 +71,8 @@ function Account() {
         <Note>{me?.name}</Note>
       </Box>
       <ChangePasswordButton />
-      <Button onClick={() => logout()}>Sign out</Button>
+      <Button onClick={() => logout()}>{t("Sign out", "ログアウト")}</Button>
+      <LanguageButton />
     </Box>
   );
 }
@@ -101,12 +101,14 @@ export const Layout = ({ children }: { children: ReactNode }) => (
         }}
       >
         <Box sx={{ px: 1.75, pt: 2 }}>
-          <Typography variant="overline">Back office</Typography>
+          <Typography variant="overline">
+            {t("Back office", "管理画面")}
+          </Typography>
           <Typography variant="h2" component="p" sx={{ mb: 1 }}>
-            Convenience Store Gym
+            {t("Convenience Store Gym", "コンビニジム")}
           </Typography>
           {useConfig()?.mode === "sandbox" && (
-            <Pill label="Sandbox" tone="caution" />
+            <Pill label={t("Sandbox", "サンドボックス")} tone="caution" />
           )}
         </Box>
         <Menu />

@@ -4,6 +4,8 @@ import { useMutation } from "@tanstack/react-query";
 import { Form, PasswordInput, TextInput, useLogin } from "react-admin";
 import { resolverOf } from "../components/formValues";
 import { Note, Page } from "../components/Page";
+import { LanguageButton } from "../language/LanguageButton";
+import { t } from "../language/text";
 
 export function SignInPage() {
   const login = useLogin();
@@ -12,7 +14,11 @@ export function SignInPage() {
   });
   return (
     <Box component="main" sx={{ maxWidth: 420, mx: "auto", mt: "16vh", p: 3 }}>
-      <Page overline="Convenience Store Gym" title="Back office">
+      <Page
+        overline={t("Convenience Store Gym", "コンビニジム")}
+        title={t("Back office", "管理画面")}
+        actions={<LanguageButton />}
+      >
         <Form
           resolver={resolverOf(staffSignInRoutes.logIn.body)}
           onSubmit={(values: object) => mutate(values)}
@@ -21,14 +27,14 @@ export function SignInPage() {
         >
           <TextInput
             source="email"
-            label="E-mail"
+            label={t("E-mail", "メールアドレス")}
             type="email"
             autoComplete="username"
             autoFocus
           />
           <PasswordInput
             source="password"
-            label="Password"
+            label={t("Password", "パスワード")}
             autoComplete="current-password"
           />
           {error && (
@@ -43,11 +49,14 @@ export function SignInPage() {
             loading={isPending}
             sx={{ minHeight: 54 }}
           >
-            Sign in
+            {t("Sign in", "ログイン")}
           </Button>
         </Form>
         <Note>
-          Forgotten your password? An admin can set a new one on the Staff page.
+          {t(
+            "Forgotten your password? An admin can set a new one on the Staff page.",
+            "パスワードを忘れた場合は、管理者に「スタッフ」ページでの再設定を依頼してください。",
+          )}
         </Note>
       </Page>
     </Box>

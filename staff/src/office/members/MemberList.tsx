@@ -1,30 +1,42 @@
-import type { MemberLine } from "@gym/contract/office/members";
+import {
+  memberAdminRoutes,
+  type MemberLine,
+} from "@gym/contract/office/members";
 import { useChainZone } from "../api/queries";
 import { ListPage, SearchFilter, ToggleFilter } from "../components/ListPage";
 import { Row } from "../components/Page";
 import { Pill, StatusPill } from "../components/Pill";
 import { memberPath, Named } from "../components/Table";
 import { dateInWords } from "../time";
+import { contactOf } from "./contactOf";
+import { MemberPage } from "./MemberPage";
+import { t } from "../language/text";
+import type { OfficePage } from "../layout/officePage";
 
-export const contactOf = ({ email, phone }: MemberLine) =>
-  [email, phone].filter(Boolean).join(" · ");
-
-export function MemberList() {
+function MemberList() {
   const zone = useChainZone();
   return (
     <ListPage<MemberLine>
-      overline="Find someone"
-      title="Members"
+      overline={t("Find someone", "会員を探す")}
+      title={t("Members", "会員")}
       filters={
         <>
-          <SearchFilter label="Name, e-mail or phone" />
-          <ToggleFilter name="flagged" label="May be sharing a code" />
+          <SearchFilter
+            label={t("Name, e-mail or phone", "氏名、メールアドレス、電話番号")}
+          />
+          <ToggleFilter
+            name="flagged"
+            label={t("May be sharing a code", "コード共有の疑い")}
+          />
         </>
       }
-      empty="Nobody matches. Try the start of a family name, a given name or an e-mail address, or a whole phone number."
+      empty={t(
+        "Nobody matches. Try the start of a family name, a given name or an e-mail address, or a whole phone number.",
+        "該当する会員はいません。姓、名、メールアドレスの先頭部分か、電話番号の全桁で検索してください。",
+      )}
       columns={[
         {
-          label: "Member",
+          label: t("Member", "会員"),
           render: (member) => (
             <Named
               name={member.name}
@@ -34,25 +46,36 @@ export function MemberList() {
           ),
         },
         {
-          label: "Membership",
+          label: t("Membership", "契約"),
           render: ({ state, sharedCodeSuspected }) => (
             <Row>
               <StatusPill status={state} />
               {sharedCodeSuspected && (
-                <Pill label="Shared code?" tone="danger" />
+                <Pill
+                  label={t("Shared code?", "コード共有の疑い")}
+                  tone="danger"
+                />
               )}
             </Row>
           ),
         },
         {
-          label: "Home gym",
+          label: t("Home gym", "ホーム店舗"),
           render: ({ homeLocationName }) => homeLocationName,
         },
         {
-          label: "Signed up",
+          label: t("Signed up", "登録日"),
           render: ({ createdAt }) => dateInWords(createdAt, zone),
         },
       ]}
     />
   );
 }
+
+export const membersPage: OfficePage = {
+  name: "members",
+  label: t("Members", "会員"),
+  Main: MemberList,
+  Detail: MemberPage,
+  rows: memberAdminRoutes.search,
+};

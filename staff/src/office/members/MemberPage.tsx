@@ -1,5 +1,4 @@
 import { CANCEL_REASONS } from "@gym/contract/members/membership/membership";
-import { moneyInWords } from "@gym/contract/members/membership/money";
 import {
   memberAdminRoutes as routes,
   SHARED_CODE,
@@ -11,14 +10,14 @@ import { useParams } from "react-router-dom";
 import { call } from "../api/client";
 import { useChainZone, useRoute } from "../api/queries";
 import { FormButton } from "../components/FormButton";
-import { Columns, Facts, Padded, Page, Panel } from "../components/Page";
-import { StatusPill } from "../components/Pill";
+import { Columns, Page } from "../components/Page";
 import { QueryView } from "../components/QueryView";
-import { Named } from "../components/Table";
-import { dateInWords, timeInWords } from "../time";
-import { choicesOf, inWords, REASON_WORDS } from "../words";
-import { contactOf } from "./MemberList";
+import { timeInWords } from "../time";
+import { choicesOf, REASON_WORDS } from "../words";
+import { contactOf } from "./contactOf";
 import { BookingsPanel, PaymentsPanel, VisitsPanel } from "./RecordPanels";
+import { DetailsPanel, HistoryPanel, MembershipPanel } from "./SidePanels";
+import { t } from "../language/text";
 
 function CancelButton({
   member: { id, name, membership },
@@ -30,95 +29,45 @@ function CancelButton({
   if (state !== "active" && state !== "suspended") return null;
   const effect =
     state === "active" && currentPeriodEnd
-      ? `${name} keeps access until ${timeInWords(currentPeriodEnd, zone)} and is not charged again. Bookings after that are released.`
-      : `${name}'s membership ends at once, and nothing is owed.`;
+      ? t(
+          `${name} keeps access until ${timeInWords(currentPeriodEnd, zone)} and is not charged again. Bookings after that are released.`,
+          `${name}さんは${timeInWords(currentPeriodEnd, zone)}まで利用でき、以降の請求はありません。それより後の予約は取り消されます。`,
+        )
+      : t(
+          `${name}'s membership ends at once, and nothing is owed.`,
+          `${name}さんはすぐに退会となり、未払い分の請求はありません。`,
+        );
   return (
     <FormButton
       variant="outlined"
       color="error"
-      title="Cancel membership"
-      submitLabel="Cancel the membership"
-      intro={`${effect} They will be told.`}
+      title={t("Cancel membership", "退会手続き")}
+      submitLabel={t("Cancel the membership", "退会を確定する")}
+      intro={t(
+        `${effect} They will be told.`,
+        `${effect}会員には通知が届きます。`,
+      )}
       schema={routes.cancel.body}
       record={{}}
       send={(body) => call(routes.cancel, { params: { id }, body })}
-      done="Membership cancelled"
+      done={t("Membership cancelled", "退会を受け付けました")}
     >
       <SelectInput
         source="reason"
-        label="Their reason"
-        emptyText="Not given"
+        label={t("Their reason", "退会理由")}
+        emptyText={t("Not given", "回答なし")}
         choices={choicesOf(CANCEL_REASONS, (reason) => REASON_WORDS[reason])}
       />
       <TextInput
         source="note"
-        label="Note"
+        label={t("Note", "メモ")}
         multiline
-        helperText="The member can read this in their data export."
+        helperText={t(
+          "The member can read this in their data export.",
+          "このメモは、会員がデータをエクスポートすると本人も読めます。",
+        )}
       />
     </FormButton>
-  );
-}
-
-function SidePanels({ member }: { member: MemberFile }) {
-  const zone = useChainZone();
-  const { price, credit, currency, nextCharge, endsAt, card, state } =
-    member.membership;
-  const money = (amount: number) => moneyInWords(amount, currency, "en");
-  return (
-    <Stack spacing={2}>
-      <Panel title="Membership" actions={<StatusPill status={state} />}>
-        <Padded>
-          <Facts
-            facts={{
-              "Monthly fee": money(price),
-              "Next charge":
-                nextCharge &&
-                `${money(nextCharge.amount)} on ${dateInWords(nextCharge.at, zone)}`,
-              [state === "ended" ? "Ended" : "Ends"]:
-                endsAt && timeInWords(endsAt, zone),
-              Credit: credit > 0 && money(credit),
-              Card:
-                card &&
-                `${inWords(card.brand)} ${card.last4}, ${card.expMonth}/${card.expYear}`,
-            }}
-          />
-        </Padded>
-      </Panel>
-      <Panel title="Details">
-        <Padded>
-          <Facts
-            facts={{
-              Born: member.birthDate && dateInWords(member.birthDate),
-              "Home gym": member.homeLocationName,
-              "Signed up": dateInWords(member.createdAt, zone),
-              Deleted: member.deletedAt && dateInWords(member.deletedAt, zone),
-            }}
-          />
-        </Padded>
-      </Panel>
-      {member.history.length > 0 && (
-        <Panel title="History">
-          <Padded>
-            {member.history
-              .toReversed()
-              .map(({ event, reason, note, at }, index) => (
-                <Named
-                  key={index}
-                  name={inWords(event)}
-                  detail={[
-                    timeInWords(at, zone),
-                    reason && REASON_WORDS[reason],
-                    note,
-                  ]
-                    .filter(Boolean)
-                    .join(" · ")}
-                />
-              ))}
-          </Padded>
-        </Panel>
-      )}
-    </Stack>
   );
 }
 
@@ -129,25 +78,30 @@ export function MemberPage() {
       {(member) => (
         <Page
           key={id}
-          overline="Member"
+          overline={t("Member", "会員")}
           subtitle={contactOf(member)}
-          title={member.name || "Deleted member"}
+          title={member.name || t("Deleted member", "削除済みの会員")}
           actions={<CancelButton member={member} />}
         >
           {member.sharedCodeSuspected && (
             <Alert severity="warning">
-              This member entered while already inside {member.reentries} times
-              in the last {SHARED_CODE.withinDays} days. They may be sharing
-              their code, or forgetting to scan out.
+              {t(
+                `This member entered while already inside ${member.reentries} times in the last ${SHARED_CODE.withinDays} days. They may be sharing their code, or forgetting to scan out.`,
+                `この会員は過去${SHARED_CODE.withinDays}日間に${member.reentries}回、在館中のまま再入館しています。コードを共有しているか、退館時のスキャンを忘れている可能性があります。`,
+              )}
             </Alert>
           )}
           <Columns shares={[2, 1]}>
             <Stack spacing={2}>
-              <PaymentsPanel id={id} />
-              <BookingsPanel id={id} />
-              <VisitsPanel id={id} />
+              <PaymentsPanel member={member} />
+              <BookingsPanel member={member} />
+              <VisitsPanel member={member} />
             </Stack>
-            <SidePanels member={member} />
+            <Stack spacing={2}>
+              <MembershipPanel member={member} />
+              <DetailsPanel member={member} />
+              <HistoryPanel member={member} />
+            </Stack>
           </Columns>
         </Page>
       )}

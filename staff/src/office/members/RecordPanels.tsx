@@ -1,110 +1,135 @@
 import type { VisitEnding } from "@gym/contract/door/entry/visit";
-import { moneyInWords } from "@gym/contract/members/membership/money";
 import type { Payment } from "@gym/contract/members/membership/payments";
-import { memberAdminRoutes as routes } from "@gym/contract/office/members";
+import {
+  memberAdminRoutes as routes,
+  type MemberFile,
+} from "@gym/contract/office/members";
 import { call } from "../api/client";
-import { useIsAdmin } from "../api/queries";
 import { ActionButton } from "../components/ActionButton";
 import { Panel } from "../components/Page";
 import { Pill, StatusPill } from "../components/Pill";
 import { gymPath, Named, PagedTable, type Column } from "../components/Table";
 import { clockTime, timeInWords } from "../time";
-import { FACILITY_WORDS, inWords } from "../words";
+import { FACILITY_WORDS, listed, money } from "../words";
+import { t } from "../language/text";
 
 const ENDINGS: Record<VisitEnding, string> = {
-  gate: "Scanned out",
-  member: "Tapped “I've left”",
-  reentry: "Entered again",
-  staff: "Closed by staff",
-  timeout: "Never scanned out",
+  gate: t("Scanned out", "ゲートで退館"),
+  member: t("Tapped “I've left”", "アプリで退館"),
+  reentry: t("Entered again", "再入館"),
+  staff: t("Closed by staff", "スタッフが退館処理"),
+  timeout: t("Never scanned out", "退館記録なし"),
 };
 
-const amountOf = ({ amount, currency }: Payment) =>
-  moneyInWords(amount, currency, "en");
+const PAYMENT_WORDS: Record<
+  Payment["kind"] | NonNullable<Payment["failure"]>,
+  string
+> = {
+  join: t("Join", "入会"),
+  renewal: t("Renewal", "更新"),
+  retry: t("Retry", "再請求"),
+  recovery: t("Recovery", "未払い分の支払い"),
+  declined: t("Declined", "承認されず"),
+  insufficient_funds: t("Insufficient funds", "限度額超過"),
+  expired_card: t("Expired card", "有効期限切れ"),
+  not_verified: t("Not verified", "本人認証未完了"),
+  cancelled: t("Cancelled", "取り消し"),
+};
+
+const amountOf = ({ amount, currency }: Payment) => money(amount, currency);
 
 const REFUND_COLUMN: Column<Payment> = {
-  label: "Actions",
+  label: t("Actions", "操作"),
+  adminOnly: true,
   align: "right",
   render: (payment) =>
     payment.state === "paid" &&
     payment.amount > 0 &&
     !payment.refundPending && (
       <ActionButton
-        label="Refund"
+        label={t("Refund", "返金する")}
         question={{
-          title: `Refund ${amountOf(payment)}?`,
-          message:
+          title: t(
+            `Refund ${amountOf(payment)}?`,
+            `${amountOf(payment)}を返金しますか？`,
+          ),
+          message: t(
             "The whole payment goes back to the card. This can't be undone, and it does not cancel the membership.",
-          yes: "Refund",
+            "全額をカードに返金します。この操作は取り消せません。返金しても退会にはなりません。",
+          ),
+          yes: t("Refund", "返金する"),
         }}
         send={() => call(routes.refund, { params: { id: payment.id } })}
         done={({ refundPending }) =>
           refundPending
-            ? "The card service is not answering. The refund will be sent again by itself."
-            : "Refunded"
+            ? t(
+                "The card service is not answering. The refund will be sent again by itself.",
+                "決済サービスから応答がありません。返金は自動で再送されます。",
+              )
+            : t("Refunded", "返金済み")
         }
       />
     ),
 };
 
-export const PaymentsPanel = ({ id }: { id: string }) => (
-  <Panel title="Payments">
+export const PaymentsPanel = ({ member: { id } }: { member: MemberFile }) => (
+  <Panel title={t("Payments", "支払い")}>
     <PagedTable<Payment>
       name={`payments of ${id}`}
       load={(query) => call(routes.payments, { params: { id }, query })}
-      empty="No payments yet."
+      empty={t("No payments yet.", "支払いはまだありません。")}
       columns={[
         {
-          label: "Payment",
+          label: t("Payment", "支払い"),
           render: ({ createdAt, utcOffsetMinutes, kind, failure }) => (
             <Named
               name={timeInWords(createdAt, utcOffsetMinutes)}
               detail={[kind, failure]
-                .flatMap((code) => (code ? inWords(code) : []))
+                .flatMap((code) => (code ? PAYMENT_WORDS[code] : []))
                 .join(" · ")}
             />
           ),
         },
-        { label: "Amount", render: amountOf },
+        { label: t("Amount", "金額"), render: amountOf },
         {
-          label: "State",
+          label: t("State", "状態"),
           render: ({ state, refundPending }) =>
             refundPending ? (
-              <Pill label="Refunding" tone="caution" />
+              <Pill label={t("Refunding", "返金処理中")} tone="caution" />
             ) : (
               <StatusPill status={state} />
             ),
         },
-        ...(useIsAdmin() ? [REFUND_COLUMN] : []),
+        REFUND_COLUMN,
       ]}
     />
   </Panel>
 );
 
-export const BookingsPanel = ({ id }: { id: string }) => (
-  <Panel title="Bookings">
+export const BookingsPanel = ({ member: { id } }: { member: MemberFile }) => (
+  <Panel title={t("Bookings", "予約")}>
     <PagedTable
       name={`bookings of ${id}`}
       load={(query) => call(routes.bookings, { params: { id }, query })}
-      empty="No bookings yet."
+      empty={t("No bookings yet.", "予約はまだありません。")}
       columns={[
         {
-          label: "Booking",
+          label: t("Booking", "予約"),
           render: ({ startAt, utcOffsetMinutes, type, facilityName }) => (
             <Named
               name={timeInWords(startAt, utcOffsetMinutes)}
-              detail={`${FACILITY_WORDS[type]}, ${facilityName}`}
+              detail={listed([FACILITY_WORDS[type], facilityName])}
             />
           ),
         },
         {
-          label: "Gym",
+          label: t("Gym", "店舗"),
           render: ({ locationId, locationName }) => (
             <Named name={locationName} to={gymPath(locationId)} />
           ),
         },
         {
-          label: "State",
+          label: t("State", "状態"),
           render: ({ state }) => <StatusPill status={state} />,
         },
       ]}
@@ -112,27 +137,27 @@ export const BookingsPanel = ({ id }: { id: string }) => (
   </Panel>
 );
 
-export const VisitsPanel = ({ id }: { id: string }) => (
-  <Panel title="Visits">
+export const VisitsPanel = ({ member: { id } }: { member: MemberFile }) => (
+  <Panel title={t("Visits", "来館履歴")}>
     <PagedTable
       name={`visits of ${id}`}
       load={(query) => call(routes.visits, { params: { id }, query })}
-      empty="No visits yet."
+      empty={t("No visits yet.", "来館はまだありません。")}
       columns={[
         {
-          label: "Entered",
+          label: t("Entered", "入館"),
           render: ({ entryAt, utcOffsetMinutes }) => (
             <Named name={timeInWords(entryAt, utcOffsetMinutes)} />
           ),
         },
         {
-          label: "Gym",
+          label: t("Gym", "店舗"),
           render: ({ locationId, locationName }) => (
             <Named name={locationName} to={gymPath(locationId)} />
           ),
         },
         {
-          label: "Left",
+          label: t("Left", "退館"),
           render: ({ exitAt, closedBy, utcOffsetMinutes }) =>
             exitAt ? (
               <Named
@@ -140,7 +165,7 @@ export const VisitsPanel = ({ id }: { id: string }) => (
                 detail={closedBy && ENDINGS[closedBy]}
               />
             ) : (
-              <Pill label="Inside" tone="good" />
+              <Pill label={t("Inside", "在館中")} tone="good" />
             ),
         },
       ]}

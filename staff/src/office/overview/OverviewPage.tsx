@@ -18,6 +18,7 @@ import { GYM_COLUMNS } from "../door/Crowding";
 import { GATE_ADVICE } from "../door/GatesPanel";
 import { ago } from "../time";
 import { counted, FACILITY_WORDS, figure } from "../words";
+import { t } from "../language/text";
 
 // The chart library is a download of its own, which the live figures need not wait for.
 const TrendPanels = lazy(() => import("./TrendPanels"));
@@ -62,7 +63,7 @@ const Tiles = ({ peopleInside, gyms }: Overview) => (
   >
     <Tile count={peopleInside} unit="">
       <Typography variant="overline" sx={{ mt: 1.5 }}>
-        People inside
+        {t("People inside", "在館人数")}
       </Typography>
     </Tile>
     {(["low", "medium", "high", "unavailable", "closed"] as const).map(
@@ -70,7 +71,7 @@ const Tiles = ({ peopleInside, gyms }: Overview) => (
         <Tile
           key={status}
           count={gyms[status]}
-          unit={gyms[status] === 1 ? "gym" : "gyms"}
+          unit={t(gyms[status] === 1 ? "gym" : "gyms", "店舗")}
         >
           <StatusPill status={status} />
         </Tile>
@@ -88,13 +89,16 @@ function GateTroublePanel() {
   if (!data?.total) return null;
   return (
     <Panel
-      title={`Gate trouble at ${counted(data.total, "gym")}`}
+      title={t(
+        `Gate trouble at ${counted(data.total, "gym")}`,
+        `${figure(data.total)}店舗でゲート異常`,
+      )}
       actions={
         <Button
           component={Link}
           to={filteredPath("gyms", { gateTrouble: true })}
         >
-          See all
+          {t("See all", "すべて見る")}
         </Button>
       }
     >
@@ -102,20 +106,20 @@ function GateTroublePanel() {
         rows={data.items.flatMap((gym) =>
           gym.gates.filter(isInTrouble).map((gate) => ({ ...gate, gym })),
         )}
-        empty="Every gate is working."
+        empty={t("Every gate is working.", "すべてのゲートが正常です。")}
         columns={[
           {
-            label: "Gate",
+            label: t("Gate", "ゲート"),
             render: ({ gym, name }) => (
               <Named name={gym.name} detail={name} to={gymPath(gym.id)} />
             ),
           },
           {
-            label: "State",
+            label: t("State", "状態"),
             render: ({ health }) => <StatusPill status={health} />,
           },
           {
-            label: "Last sign",
+            label: t("Last sign", "最終確認"),
             render: (gate) =>
               ago(
                 gate.health === "silent"
@@ -123,7 +127,10 @@ function GateTroublePanel() {
                   : gate.lastCountedAt,
               ),
           },
-          { label: "What to do", render: ({ health }) => GATE_ADVICE[health] },
+          {
+            label: t("What to do", "対応"),
+            render: ({ health }) => GATE_ADVICE[health],
+          },
         ]}
       />
     </Panel>
@@ -131,7 +138,7 @@ function GateTroublePanel() {
 }
 
 const CrowdingPanel = () => (
-  <Panel title="Crowding, fullest first">
+  <Panel title={t("Crowding, fullest first", "混雑状況（混んでいる順）")}>
     <ListBase
       resource="gyms"
       perPage={6}
@@ -141,7 +148,10 @@ const CrowdingPanel = () => (
       queryOptions={{ ...QUIETLY, ...LIVE }}
     >
       <ListBody<GymLine>
-        empty="No gyms yet. Open the first one on the Gyms page."
+        empty={t(
+          "No gyms yet. Open the first one on the Gyms page.",
+          "店舗はまだありません。「店舗」ページで最初の店舗を開設してください。",
+        )}
         columns={Object.values(GYM_COLUMNS).map(({ label, render }) => ({
           label,
           render,
@@ -152,27 +162,27 @@ const CrowdingPanel = () => (
 );
 
 const BookingsPanel = ({ bookingsToday }: Overview) => (
-  <Panel title="Today's bookings">
+  <Panel title={t("Today's bookings", "本日の予約")}>
     <Table
       rows={bookingsToday.map((line) => ({ ...line, id: line.type }))}
-      empty="No bookings today."
+      empty={t("No bookings today.", "本日の予約はありません。")}
       columns={[
         {
-          label: "Facility",
+          label: t("Facility", "設備"),
           render: ({ type }) => <Named name={FACILITY_WORDS[type]} />,
         },
         {
-          label: "To come",
+          label: t("To come", "利用前"),
           align: "right",
           render: ({ booked }) => figure(booked),
         },
         {
-          label: "Came",
+          label: t("Came", "利用済み"),
           align: "right",
           render: ({ attended }) => figure(attended),
         },
         {
-          label: "No-show",
+          label: t("No-show", "無断キャンセル"),
           align: "right",
           render: ({ noShows }) => figure(noShows),
         },
@@ -190,16 +200,22 @@ const SuspectsNotice = ({ sharedCodeSuspects }: Overview) =>
           component={Link}
           to={filteredPath("members", { flagged: true })}
         >
-          See who
+          {t("See who", "該当者を見る")}
         </Button>
       }
     >
-      {counted(sharedCodeSuspects, "member")} may be sharing an entry code.
+      {t(
+        `${counted(sharedCodeSuspects, "member")} may be sharing an entry code.`,
+        `${figure(sharedCodeSuspects)}人の会員に入館コード共有の疑いがあります。`,
+      )}
     </Alert>
   );
 
 export const OverviewPage = () => (
-  <Page overline="The chain, live" title="Overview">
+  <Page
+    overline={t("The chain, live", "全店舗の現在の状況")}
+    title={t("Overview", "概要")}
+  >
     <QueryView query={useRoute(routes.overview, {}, NOW_AND_THEN)}>
       {(overview) => (
         <>

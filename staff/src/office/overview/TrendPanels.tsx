@@ -18,6 +18,7 @@ import { Columns, Padded, Panel } from "../components/Page";
 import { QueryView } from "../components/QueryView";
 import { shortDay } from "../time";
 import { figure, REASON_WORDS } from "../words";
+import { t } from "../language/text";
 
 interface Point {
   label: string;
@@ -25,7 +26,7 @@ interface Point {
 }
 
 const CHART_HEIGHT = 200;
-const REASONS = { ...REASON_WORDS, not_given: "Not given" };
+const REASONS = { ...REASON_WORDS, not_given: t("Not given", "回答なし") };
 
 function ChartPanel({
   title,
@@ -51,8 +52,11 @@ function ChartPanel({
       actions={
         <Typography variant="overline" sx={{ pr: 1.25 }}>
           {sideways
-            ? `Last ${TREND_DAYS} days`
-            : `${figure(total)} in ${TREND_DAYS} days`}
+            ? t(`Last ${TREND_DAYS} days`, `過去${TREND_DAYS}日間`)
+            : t(
+                `${figure(total)} in ${TREND_DAYS} days`,
+                `${TREND_DAYS}日間で${figure(total)}件`,
+              )}
         </Typography>
       }
     >
@@ -120,17 +124,20 @@ export default function TrendPanels() {
     <QueryView query={useRoute(overviewRoutes.trends)}>
       {(trends) => (
         <Columns shares={[1, 1]}>
-          <ChartPanel title="Joins" points={daily(trends, "joins")} />
           <ChartPanel
-            title="Failed payments"
+            title={t("Joins", "入会")}
+            points={daily(trends, "joins")}
+          />
+          <ChartPanel
+            title={t("Failed payments", "決済の失敗")}
             points={daily(trends, "failedPayments")}
           />
           <ChartPanel
-            title="Cancellations"
+            title={t("Cancellations", "退会")}
             points={daily(trends, "cancellations")}
           />
           <ChartPanel
-            title="Why members cancel"
+            title={t("Why members cancel", "退会理由")}
             points={byReason(trends)}
             sideways
           />

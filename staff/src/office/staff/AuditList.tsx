@@ -1,4 +1,4 @@
-import type { AuditEntry } from "@gym/contract/office/audit";
+import { auditRoutes, type AuditEntry } from "@gym/contract/office/audit";
 import { Box, Button } from "@mui/material";
 import { useListContext } from "react-admin";
 import { useChainZone } from "../api/queries";
@@ -6,6 +6,9 @@ import { filteredPath, ListPage } from "../components/ListPage";
 import { Note } from "../components/Page";
 import { gymPath, memberPath, Named } from "../components/Table";
 import { timeInWords } from "../time";
+import { actionInWords } from "./auditActions";
+import { t } from "../language/text";
+import type { OfficePage } from "../layout/officePage";
 
 const FIELDS_SHOWN = 2;
 
@@ -17,7 +20,7 @@ function Subject({
   locationName,
 }: AuditEntry) {
   if (recordId && action.includes("/members/"))
-    return <Named name="Member" to={memberPath(recordId)} />;
+    return <Named name={t("Member", "会員")} to={memberPath(recordId)} />;
   if (locationId && locationName)
     return (
       <Named
@@ -57,7 +60,9 @@ function Change({ change }: AuditEntry) {
         lines
       ) : (
         <details>
-          <summary>{lines.length} fields</summary>
+          <summary>
+            {t(`${lines.length} fields`, `${lines.length}項目`)}
+          </summary>
           {lines}
         </details>
       )}
@@ -70,22 +75,22 @@ function ShowAllButton() {
   if (Object.keys(filterValues as object).length === 0) return null;
   return (
     <Button variant="outlined" onClick={() => setFilters({})}>
-      Show all changes
+      {t("Show all changes", "すべての変更を表示")}
     </Button>
   );
 }
 
-export function AuditList() {
+function AuditList() {
   const zone = useChainZone();
   return (
     <ListPage<AuditEntry>
-      overline="Who changed what"
-      title="Audit log"
+      overline={t("Who changed what", "誰が何を変更したか")}
+      title={t("Audit log", "操作履歴")}
       actions={<ShowAllButton />}
-      empty="No changes have been made here."
+      empty={t("No changes have been made here.", "変更の記録はありません。")}
       columns={[
         {
-          label: "Who",
+          label: t("Who", "担当者"),
           render: ({ staffId, staffName, at }) => (
             <Named
               name={staffName}
@@ -94,14 +99,24 @@ export function AuditList() {
             />
           ),
         },
-        // A route's summary goes on to address programmers.
+        { label: t("What", "操作"), render: actionInWords },
         {
-          label: "What",
-          render: ({ summary }) => summary.split(/[;:]|, from /)[0],
+          label: t("Record", "対象"),
+          render: (entry) => <Subject {...entry} />,
         },
-        { label: "Record", render: (entry) => <Subject {...entry} /> },
-        { label: "Change", render: (entry) => <Change {...entry} /> },
+        {
+          label: t("Change", "変更内容"),
+          render: (entry) => <Change {...entry} />,
+        },
       ]}
     />
   );
 }
+
+export const auditPage: OfficePage = {
+  name: "audit",
+  label: t("Audit log", "操作履歴"),
+  Main: AuditList,
+  rows: auditRoutes.list,
+  adminOnly: true,
+};

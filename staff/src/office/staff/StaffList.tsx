@@ -15,27 +15,42 @@ import { changesTo } from "../components/formValues";
 import { filteredPath, ListPage } from "../components/ListPage";
 import { Pill } from "../components/Pill";
 import { Named } from "../components/Table";
-import { choicesOf, inWords } from "../words";
+import { choicesOf } from "../words";
+import { t } from "../language/text";
+import type { OfficePage } from "../layout/officePage";
+
+const ROLE_WORDS: Record<StaffAccount["role"], string> = {
+  admin: t("Admin", "管理者"),
+  operator: t("Operator", "オペレーター"),
+};
 
 const editSchema = routes.change.body.required({ name: true, email: true });
 
 const StaffInputs = () => (
   <>
-    <TextInput source="name" label="Name" />
-    <TextInput source="email" label="E-mail" type="email" autoComplete="off" />
+    <TextInput source="name" label={t("Name", "名前")} />
+    <TextInput
+      source="email"
+      label={t("E-mail", "メールアドレス")}
+      type="email"
+      autoComplete="off"
+    />
     <RadioButtonGroupInput
       source="role"
-      label="Role"
-      choices={choicesOf(STAFF_ROLES, inWords)}
-      helperText="Only admins refund payments, manage staff and read the audit log."
+      label={t("Role", "権限")}
+      choices={choicesOf(STAFF_ROLES, (role) => ROLE_WORDS[role])}
+      helperText={t(
+        "Only admins refund payments, manage staff and read the audit log.",
+        "返金、スタッフの管理、操作履歴の閲覧は管理者のみ行えます。",
+      )}
     />
   </>
 );
 
 const EditButton = ({ account }: { account: StaffAccount }) => (
   <FormButton
-    label="Edit"
-    title={`Edit ${account.name}`}
+    label={t("Edit", "編集")}
+    title={t(`Edit ${account.name}`, `${account.name}を編集`)}
     schema={editSchema}
     record={account}
     send={(values, { seen }) =>
@@ -44,70 +59,81 @@ const EditButton = ({ account }: { account: StaffAccount }) => (
         body: changesTo(seen, values),
       })
     }
-    done="Saved"
+    done={t("Saved", "保存しました")}
   >
     <StaffInputs />
     <PasswordInput
       source="password"
-      label="New password"
+      label={t("New password", "新しいパスワード")}
       autoComplete="new-password"
-      helperText="Leave empty to keep it. Setting one signs them out."
+      helperText={t(
+        "Leave empty to keep it. Setting one signs them out.",
+        "変更しない場合は空欄にします。設定すると本人はログアウトされます。",
+      )}
     />
-    <BooleanInput source="active" label="May sign in" />
+    <BooleanInput source="active" label={t("May sign in", "ログインを許可")} />
   </FormButton>
 );
 
-export const StaffList = () => (
+const StaffList = () => (
   <ListPage<StaffAccount>
-    overline="Who may sign in"
-    title="Staff"
-    empty="No staff yet."
+    overline={t("Who may sign in", "ログインできる人")}
+    title={t("Staff", "スタッフ")}
+    empty={t("No staff yet.", "スタッフはまだいません。")}
     actions={
       <FormButton
         variant="contained"
-        title="Add staff"
+        title={t("Add staff", "スタッフを追加")}
         schema={routes.create.body}
         record={{ role: "operator" }}
         send={(body) => call(routes.create, { body })}
-        done="Account added"
+        done={t("Account added", "アカウントを追加しました")}
       >
         <StaffInputs />
         <PasswordInput
           source="password"
-          label="First password"
+          label={t("First password", "初期パスワード")}
           autoComplete="new-password"
         />
       </FormButton>
     }
     columns={[
       {
-        label: "Name",
+        label: t("Name", "名前"),
         render: ({ name, email }) => <Named name={name} detail={email} />,
       },
-      { label: "Role", render: ({ role }) => inWords(role) },
+      { label: t("Role", "権限"), render: ({ role }) => ROLE_WORDS[role] },
       {
-        label: "State",
+        label: t("State", "状態"),
         render: ({ active }) => (
           <Pill
-            label={active ? "Active" : "Deactivated"}
+            label={active ? t("Active", "有効") : t("Deactivated", "無効")}
             tone={active ? "good" : "secondary"}
           />
         ),
       },
       {
-        label: "Audit log",
+        label: t("Audit log", "操作履歴"),
         render: ({ id }) => (
           <Named
-            name="Their changes"
+            name={t("Their changes", "この人の操作")}
             to={filteredPath("audit", { staffId: id })}
           />
         ),
       },
       {
-        label: "Actions",
+        label: t("Actions", "操作"),
         align: "right",
         render: (account) => <EditButton account={account} />,
       },
     ]}
   />
 );
+
+export const staffPage: OfficePage = {
+  name: "accounts",
+  label: t("Staff", "スタッフ"),
+  Main: StaffList,
+  rows: routes.list,
+  adminOnly: true,
+};
