@@ -7,7 +7,7 @@ import { expect, onTestFinished, test } from "vitest";
 import { LARGEST_BURST } from "#platform/http/overload";
 import { bookingGym, tally } from "../booking";
 import { postgresUrl } from "../database";
-import { makeGymWithDoor } from "../door";
+import { codeOf, makeGymWithDoor } from "../door";
 import { useTestServer } from "../server";
 
 const { client, environment } = await useTestServer();
@@ -54,5 +54,30 @@ test.runIf(postgresUrl)(
     const { 200: answered, unavailable = 0 } = tally(await Promise.all(piled));
     expect(answered + unavailable).toBe(piled.length);
     expect((await client.send(serviceRoutes.config)).status).toBe(200);
+  },
+);
+
+test.runIf(postgresUrl)(
+  "the health check answers while the doors hold every connection",
+  async () => {
+    const members = await client.makeMembers(12);
+    const blocker = new pg.Client(environment.DATABASE_URL);
+    await blocker.connect();
+    onTestFinished(() => blocker.end());
+    await blocker.query("begin; lock table entry_token");
+    const blockedCalls = async () =>
+      (
+        await blocker.query(
+          `select from pg_locks where not granted
+           and database = (select oid from pg_database where datname = current_database())`,
+        )
+      ).rowCount;
+
+    const codes = members.map((member) => codeOf(client, member));
+    await expect.poll(blockedCalls).toBe(12);
+    expect((await client.send(serviceRoutes.health)).status).toBe(200);
+
+    await blocker.query("rollback");
+    expect(new Set(await Promise.all(codes)).size).toBe(12);
   },
 );
