@@ -130,6 +130,29 @@ const importDirections = [
 ];
 
 const COLOUR = "/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\\()/i";
+const COLOURS = [
+  `Literal[value=${COLOUR}]`,
+  `TemplateElement[value.raw=${COLOUR}]`,
+  "Property[key.name=/color$/i] > Literal[value=/^(white|black|gr[ae]y|red|green|blue)$/]",
+];
+
+const TEXT_PROP =
+  "/^(aria-label|alt|label|title|subtitle|overline|intro|done|empty|message|yes|no|detail|unit|placeholder|.+(Label|Text|Hint))$/";
+const WORDS =
+  ":matches(Literal[value=type(string)][value=/[a-z]{2}/i], TemplateLiteral:has(> TemplateElement[value.raw=/[a-z]{2}/i]))";
+const TEXT_PLACES = [
+  ":matches(JSXElement, JSXFragment) > JSXExpressionContainer",
+  `JSXAttribute[name.name=${TEXT_PROP}]`,
+  `JSXAttribute[name.name=${TEXT_PROP}] > JSXExpressionContainer`,
+  `Property[key.name=${TEXT_PROP}]`,
+];
+const BARE_TEXT = [
+  "JSXText[value=/[a-z]/i]",
+  ...TEXT_PLACES.flatMap((place) => [
+    `${place} > ${WORDS}`,
+    `${place} > :matches(ConditionalExpression, LogicalExpression) > ${WORDS}`,
+  ]),
+];
 
 export default defineConfig(
   globalIgnores([
@@ -208,11 +231,13 @@ export default defineConfig(
     ["{frontend,staff}/src/**"],
     ["**/theme/**", "**/theme.ts"],
     "Colours come from the theme.",
-    [
-      `Literal[value=${COLOUR}]`,
-      `TemplateElement[value.raw=${COLOUR}]`,
-      "Property[key.name=/color$/i] > Literal[value=/^(white|black|gr[ae]y|red|green|blue)$/]",
-    ],
+    COLOURS,
+  ),
+  banSyntax(
+    ["staff/src/office/**"],
+    ["**/theme.ts"],
+    'Write texts as t("English", "日本語"), and take colours from the theme.',
+    [...COLOURS, ...BARE_TEXT],
   ),
   banSyntax(
     ["backend/src/**"],
