@@ -83,7 +83,9 @@ export class SlotService {
   ): Promise<Timetable> {
     const { clock, settings } = this.platform;
     const booths = boothsOf(gym, type);
-    const busy = await (tx ? this.read(tx, gym, type) : this.recall(gym, type));
+    const read = () => this.read(tx ?? this.platform.db, gym, type);
+    const key = keyOf(gym.id, type);
+    const busy = await (tx ? read() : this.busyAt(key, read, gym.version));
     const now = clock.now().getTime();
     return { gym, booths, busy, now, days: settings.BOOKING_DAYS };
   }
@@ -91,11 +93,6 @@ export class SlotService {
   /** Call with the write that takes or frees a slot. An edit of the gym needs no call, since it moves the gym's version. */
   changed(db: Db, locationId: string, type: FacilityType): void {
     this.topic.changed(keyOf(locationId, type), db);
-  }
-
-  private recall(gym: GymLocation, type: FacilityType): Promise<Busy[]> {
-    const read = () => this.read(this.platform.db, gym, type);
-    return this.busyAt(keyOf(gym.id, type), read, gym.version);
   }
 
   private async read(db: Db, gym: GymLocation, type: FacilityType) {

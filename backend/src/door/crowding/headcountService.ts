@@ -69,12 +69,9 @@ export class HeadcountService {
     try {
       const rows = await readOpenVisits(this.platform.db, ids);
       const entries = new Map(rows.map((row) => [row.locationId, row.entries]));
-      const fresh = new Map(ids.map((id) => [id, new Roster(entries.get(id))]));
-      for (const [id, roster] of fresh) {
-        for (const [changedId, apply] of changes)
-          if (changedId === id) apply(roster);
-        this.rosters.set(id, roster);
-      }
+      for (const id of ids) this.rosters.set(id, new Roster(entries.get(id)));
+      for (const [id, apply] of changes)
+        if (ids.includes(id)) apply(this.rosters.get(id)!);
     } finally {
       this.changesDuringRead = null;
     }

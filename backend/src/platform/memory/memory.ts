@@ -1,4 +1,4 @@
-import { SECOND } from "@gym/contract/platform/durations";
+import { MINUTE, SECOND } from "@gym/contract/platform/durations";
 import { randomUUID } from "node:crypto";
 import pg from "pg";
 import type { Logger } from "pino";
@@ -7,9 +7,10 @@ import { Topic, type Keys, type TopicOptions } from "./topic";
 const CHANNEL = "gym_changes";
 const BATCH_MILLISECONDS = 15;
 // NOTIFY carries under 8,000 bytes; keys are at most 70 characters.
-const KEYS_PER_MESSAGE = 100;
+const MOST_KEYS = 100;
 // Ticks rather than time, so that a stall of this process is not blamed on another.
 const MOST_SILENT_TICKS = 3;
+const USUAL = { recheckEvery: 5 * MINUTE };
 const [ALL, ALIVE, LEAVING] = ["*", "alive", "leaving"];
 
 type Message = [sender: string, topic: string, keys: string[]];
@@ -38,9 +39,11 @@ export class Memory {
   ) {}
 
   /** Call before the server starts. Topics are loaded in the order they were made. */
-  topic(name: string, options: TopicOptions = {}): Topic {
+  topic(name: string, given?: Partial<TopicOptions>): Topic {
     if (this.topics.has(name)) throw new Error(`Two topics are named ${name}`);
-    const topic = new Topic(options, (key) => this.send(name, key));
+    const topic = new Topic({ ...USUAL, ...given }, (id) =>
+      this.send(name, id),
+    );
     this.topics.set(name, topic);
     return topic;
   }
@@ -69,7 +72,7 @@ export class Memory {
       this.doubtAll();
     }
     for (const topic of this.topics.values())
-      if ((this.ticks * SECOND) % topic.recheckEvery < SECOND)
+      if ((this.ticks * SECOND) % topic.options.recheckEvery < SECOND)
         this.doubted.add(topic);
     this.healing ??= this.heal()
       .catch(this.warn)
@@ -88,12 +91,8 @@ export class Memory {
   }
 
   private async listen(): Promise<void> {
-    const link = new pg.Client(this.connection)
-      .on("error", this.warn)
-      .on(
-        "notification",
-        ({ payload }) => void this.receive(payload!).catch(this.warn),
-      );
+    const link = new pg.Client(this.connection).on("error", this.warn);
+    link.on("notification", (note) => void this.receive(note).catch(this.warn));
     try {
       await link.connect();
       await link.query(
@@ -114,7 +113,7 @@ export class Memory {
     await this.flush();
   }
 
-  private async receive(payload: string): Promise<void> {
+  private async receive({ payload = "" }: pg.Notification): Promise<void> {
     const [sender, name, keys] = JSON.parse(payload) as Message;
     if (sender === this.id) return;
     if (name === ALIVE) this.lastHeard.set(sender, this.ticks);
@@ -137,10 +136,8 @@ export class Memory {
 
   private send(name: string, key = ALL): void {
     if (!this.link) return;
-    this.unsent.set(
-      name,
-      (this.unsent.get(name) ?? new Set<string>()).add(key),
-    );
+    const keys = this.unsent.get(name) ?? new Set<string>();
+    this.unsent.set(name, keys.add(key));
     this.batch ??= setTimeout(() => void this.flush(), BATCH_MILLISECONDS);
   }
 
@@ -152,9 +149,7 @@ export class Memory {
     const payloads: string[] = [];
     for (const [name, [...keys]] of this.unsent)
       while (keys.length > 0)
-        payloads.push(
-          JSON.stringify([id, name, keys.splice(0, KEYS_PER_MESSAGE)]),
-        );
+        payloads.push(JSON.stringify([id, name, keys.splice(0, MOST_KEYS)]));
     this.unsent.clear();
     await link
       ?.query("select pg_notify($1, unnest($2::text[]))", [CHANNEL, payloads])

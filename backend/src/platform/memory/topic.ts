@@ -1,4 +1,3 @@
-import { MINUTE } from "@gym/contract/platform/durations";
 import { LRUCache } from "lru-cache";
 import type { Db } from "../db/tables";
 import { afterCommit } from "../db/transaction";
@@ -10,26 +9,24 @@ export interface TopicOptions {
   /** Reads what is held whole: at start, and after another process's change. The writer updates its own copy. */
   load?: (keys: Keys) => Promise<void> | void;
   /** How often to distrust all of it, in case of an edit by hand or a commit whose answer was lost. */
-  recheckEvery?: number;
+  recheckEvery: number;
 }
 
 /** One kind of thing that every process keeps in memory. Make one with `platform.bus.topic`. */
 export class Topic {
-  readonly recheckEvery: number;
   private readonly listeners: ((keys: Keys) => void)[] = [];
 
   constructor(
-    private readonly options: TopicOptions,
+    readonly options: TopicOptions,
     private readonly tellOthers: (key?: string) => void,
-  ) {
-    this.recheckEvery = options.recheckEvery ?? 5 * MINUTE;
-  }
+  ) {}
 
   /** Call with each write. Given a transaction, it waits for the commit. With no key, everything changed. */
   changed(key?: string, db?: Db): void {
     if (db) return afterCommit(db, () => this.changed(key));
     this.tellOthers(key);
-    this.tellListeners(key === undefined ? undefined : [key]);
+    const keys = key === undefined ? undefined : [key];
+    for (const listener of this.listeners) listener(keys);
   }
 
   /** Hears of a change by any process, once memory shows it. */
@@ -55,10 +52,6 @@ export class Topic {
 
   async refresh(keys?: Keys): Promise<void> {
     await this.options.load?.(keys);
-    this.tellListeners(keys);
-  }
-
-  private tellListeners(keys: Keys): void {
     for (const listener of this.listeners) listener(keys);
   }
 }
