@@ -8,6 +8,7 @@ import type { Db } from "#platform/db/tables";
 import { transact } from "#platform/db/transaction";
 import { ApiError } from "#platform/http/apiError";
 import type { LocationDirectory } from "../locations/directoryService";
+import { lockLocations } from "../locations/repository";
 import type { LocationService } from "../locations/service";
 import { cellsOf, GymRowReader } from "./gymRows";
 import { readSheet, writeSheet } from "./sheet";
@@ -18,6 +19,20 @@ interface ImportOptions {
   dryRun?: boolean;
   confirm?: boolean;
 }
+
+/** The booths that a row lists beyond those that the gym has. */
+const missingBooths = (gym: GymLocation, { facilities }: ImportedGym) =>
+  BOOKABLE_TYPES.flatMap((type) => {
+    const made = gym.facilities.filter((booth) => booth.type === type).length;
+    const names = facilities.filter((listed) => listed === type).map(boothName);
+    return names.slice(made).map((name) => ({ type, name }));
+  });
+
+const boothName = (_type: string, n: number) =>
+  `Booth ${n < 26 ? String.fromCharCode("A".charCodeAt(0) + n) : n + 1}`;
+
+const hasNewCells = (gym: GymLocation, row: ImportedGym) =>
+  !isDeepStrictEqual(cellsOf(gym), cellsOf(row));
 
 /** Ends a transaction without keeping it. */
 class Rehearsal extends Error {}
@@ -50,8 +65,15 @@ export class GymFileService {
     );
     const rows = new GymRowReader(sheet, gymsByCode, language).read();
 
+    const editedIds = rows.flatMap((row) => {
+      const gym = gymsByCode.get(row.code);
+      if (!gym) return [];
+      return hasNewCells(gym, row) || missingBooths(gym, row)[0] ? gym.id : [];
+    });
     let count = 0;
     await transact(this.platform.db, async (tx) => {
+      // Gyms are locked together, and before anything that an edit locks for their bookings.
+      await lockLocations(tx, editedIds);
       for (const row of rows) {
         const gym = gymsByCode.get(row.code);
         if (gym)
@@ -63,13 +85,17 @@ export class GymFileService {
           values: { count },
           facts: { count },
         });
-      for (const row of rows)
-        await this.addBooths(
-          tx,
+      for (const row of rows) {
+        const gym =
           gymsByCode.get(row.code) ??
-            (await this.locations.create(row, { db: tx })),
-          row,
-        );
+          (await this.locations.create(row, { db: tx }));
+        // A file never removes a booth.
+        for (const booth of missingBooths(gym, row))
+          await this.locations.addFacility(
+            { locationId: gym.id, ...booth, slotMinutes: 30 },
+            { db: tx },
+          );
+      }
     }).catch((error: unknown) => {
       if (!(error instanceof Rehearsal)) throw error;
     });
@@ -90,7 +116,7 @@ export class GymFileService {
     row: ImportedGym,
     confirm: boolean,
   ): Promise<number> {
-    if (isDeepStrictEqual(cellsOf(gym), cellsOf(row))) return 0;
+    if (!hasNewCells(gym, row)) return 0;
     const { facilities: _booths, notes: _notes, ...fields } = row;
     try {
       await this.locations.change(gym.id, fields, { db: tx, confirm });
@@ -102,29 +128,6 @@ export class GymFileService {
       )
         return Number(error.details.facts?.count);
       throw error;
-    }
-  }
-
-  private async addBooths(
-    tx: Db,
-    gym: GymLocation,
-    { facilities }: ImportedGym,
-  ): Promise<void> {
-    for (const type of BOOKABLE_TYPES) {
-      const wanted = facilities.filter((listed) => listed === type).length;
-      for (
-        let made = gym.facilities.filter(
-          (facility) => facility.type === type,
-        ).length;
-        made < wanted;
-        made++
-      ) {
-        const name = `Booth ${made < 26 ? String.fromCharCode("A".charCodeAt(0) + made) : made + 1}`;
-        await this.locations.addFacility(
-          { locationId: gym.id, type, name, slotMinutes: 30 },
-          { db: tx },
-        );
-      }
     }
   }
 }

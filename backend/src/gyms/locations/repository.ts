@@ -73,14 +73,11 @@ export async function updateLocation(
     .execute();
 }
 
-/** Takes the strongest row lock, which waits for every write that refers to the gym. */
-export async function lockLocation(db: Db, id: string): Promise<void> {
-  await db
-    .selectFrom("location")
-    .select("id")
-    .where("id", "=", id)
-    .forUpdate()
-    .execute();
+/** Takes the strongest row lock, which waits for every write that refers to one of the gyms. */
+export async function lockLocations(db: Db, ids: string[]): Promise<void> {
+  await sql`select from location where id = any(${ids}) order by id for update`.execute(
+    db,
+  );
 }
 
 export async function advanceVersion(db: Db, id: string): Promise<void> {

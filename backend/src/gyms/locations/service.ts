@@ -128,7 +128,7 @@ export class LocationService {
     write: (tx: Db, location: GymLocation) => Promise<void>,
   ): Promise<GymLocation> {
     return transact(options.db ?? this.platform.db, async (tx) => {
-      await repository.lockLocation(tx, id);
+      await repository.lockLocations(tx, [id]);
       const before = found((await repository.loadLocations(tx, [id]))[0]);
       if (options.version !== undefined && options.version !== before.version)
         throw new ApiError(commonErrors.edit_conflict);
