@@ -47,12 +47,9 @@ export class ReleaseService {
     cause: CancelCause,
   ): Promise<BookingRow[]> {
     if (bookings.length === 0) return [];
-    const cancelled = await repository.cancelBookings(
-      tx,
-      this.platform.clock.now(),
-      bookings.map(({ id }) => id),
-      cause,
-    );
+    const now = this.platform.clock.now();
+    const ids = bookings.map(({ id }) => id);
+    const cancelled = await repository.cancelBookings(tx, now, ids, cause);
     for (const booking of cancelled) await this.handOn(tx, booking);
     return cancelled;
   }
@@ -63,50 +60,29 @@ export class ReleaseService {
     return this.waits.serveLine(tx, former.locationId, former);
   }
 
-  async releaseAll(tx: Db, memberId: string): Promise<void> {
-    const upcoming = await this.lockUpcoming(tx, [memberId]);
-    await this.releaseFrom(tx, memberId, upcoming, EVER);
-  }
-
-  private lockUpcoming(tx: Db, memberIds: string[]) {
-    return lockBookings(tx, [], memberIds, () =>
-      repository.upcomingOfMembers(tx, this.platform.clock.now(), memberIds),
-    );
-  }
-
-  /** Releases the bookings and waits that start at or after `end`. */
-  private async releaseFrom(
-    tx: Db,
-    memberId: string,
-    upcoming: BookingRow[],
-    end: Date,
-  ) {
-    await deleteWaitsFrom(tx, memberId, end);
-    const lost = upcoming.filter((row) =>
-      outlastsMembership(toBooking(row), end),
-    );
-    await this.release(tx, lost, "membership");
-  }
-
-  private async follow(tx: Db, changes: MembershipChange[]): Promise<void> {
+  /** Releases the bookings and waits that these members can no longer use, or plans when to. */
+  async follow(tx: Db, changes: Omit<MembershipChange, "at">[]): Promise<void> {
+    const { clock } = this.platform;
     const memberIds = changes.map(({ memberId }) => memberId);
-    const upcoming = await this.lockUpcoming(tx, memberIds);
+    const upcoming = await lockBookings(tx, [], memberIds, () =>
+      repository.upcomingOfMembers(tx, clock.now(), memberIds),
+    );
     for (const { memberId, state, endsAt } of changes) {
       const own = upcoming.filter((row) => row.memberId === memberId);
       const keeps = STATE_RULES[state].keepsBookings;
-      if (keeps === "none") await this.releaseFrom(tx, memberId, own, EVER);
-      else if (keeps === "untilEnd" && endsAt)
-        await this.releaseFrom(tx, memberId, own, endsAt);
-      else await this.planRelease(tx, own, keeps === "untilNearStart");
-    }
-  }
-
-  /** A release that has fallen due stands, even if the sweep has not reached it. */
-  private async planRelease(tx: Db, bookings: BookingRow[], isWanted: boolean) {
-    const now = this.platform.clock.now().getTime();
-    for (const booking of bookings.filter(({ state }) => state === "booked")) {
-      const at = isWanted ? new Date(releaseTime(booking, now)) : null;
-      await repository.saveReleaseTime(tx, booking.id, at);
+      const end = keeps === "none" ? EVER : keeps === "untilEnd" && endsAt;
+      if (end) {
+        await deleteWaitsFrom(tx, memberId, end);
+        const lost = own.filter((b) => outlastsMembership(toBooking(b), end));
+        await this.release(tx, lost, "membership");
+        continue;
+      }
+      // A release that has fallen due stands, even if the sweep has not reached it.
+      for (const booking of own.filter((row) => row.state === "booked")) {
+        const at = new Date(releaseTime(booking, +clock.now()));
+        const planned = keeps === "untilNearStart" ? at : null;
+        await repository.saveReleaseTime(tx, booking.id, planned);
+      }
     }
   }
 

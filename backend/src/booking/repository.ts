@@ -61,15 +61,15 @@ export const findBooking = bookingsWhere<[memberId: string, id: string]>(
   "b.member_id = $2 and b.id = $3",
 );
 
-type PageParams = [
-  memberId: string,
-  afterStart: Date | null,
-  afterId: string | null,
-  limit: number | null,
-];
+export const allBookings = bookingsWhere<[memberId: string]>(
+  "all bookings",
+  "b.member_id = $2 order by b.start_at desc, b.id desc",
+);
+
+type Cursor = [afterStart: Date | null, afterId: string | null];
 
 const page = (name: string, filter: string, order: "asc" | "desc") =>
-  bookingsWhere<PageParams>(
+  bookingsWhere<[memberId: string, ...Cursor, limit: number | null]>(
     `${name} bookings`,
     `b.member_id = $2 and ${filter}
     and ($3::timestamptz is null or (b.start_at, b.id) ${order === "asc" ? ">" : "<"} ($3, $4::uuid))
@@ -141,14 +141,10 @@ export async function earliestBooked(
   return row?.at ?? null;
 }
 
-export async function timesMoved(db: Db, id: string): Promise<number> {
-  const row = await db
-    .selectFrom("booking")
-    .select("moves")
-    .where("id", "=", id)
-    .executeTakeFirst();
-  return row?.moves ?? 0;
-}
+export const timesMoved = prepared<[id: string], { moves: number }>(
+  "times moved",
+  "select moves from booking where id = $1",
+);
 
 export async function deleteBookingsOf(db: Db, memberId: string) {
   await db.deleteFrom("booking").where("memberId", "=", memberId).execute();

@@ -68,7 +68,7 @@ export class BookingService {
     platform.events.memberErasing.listen(
       "booking/service",
       async (tx, memberId) => {
-        await releases.releaseAll(tx, memberId);
+        await releases.follow(tx, [{ memberId, state: "ended", endsAt: null }]);
         await repository.deleteBookingsOf(tx, memberId);
       },
     );
@@ -159,7 +159,7 @@ export class BookingService {
     const { db, clock } = this.platform;
     const booking = toBooking(await this.find(db, memberId, id));
     const gym = await this.directory.require(booking.locationId);
-    const moves = await repository.timesMoved(db, id);
+    const { moves } = found((await repository.timesMoved(db, id))[0]);
     return calendarFile(booking, gym, { moves, language, now: clock.now() });
   }
 
@@ -205,14 +205,7 @@ export class BookingService {
 
   private async export(memberId: string) {
     const { db, clock } = this.platform;
-    const rows = await repository.latestPage(
-      db,
-      clock.now(),
-      memberId,
-      null,
-      null,
-      null,
-    );
+    const rows = await repository.allBookings(db, clock.now(), memberId);
     return {
       bookings: rows.map(toBooking),
       waits: await this.waits.list(memberId),

@@ -1,5 +1,6 @@
 import type { BookableType } from "@gym/contract/gyms/location";
 import { sql, type Insertable } from "kysely";
+import { prepared } from "#platform/db/prepared";
 import type { Db, Tables } from "#platform/db/tables";
 import type { Span } from "#gyms";
 import { LONGEST_SLOT } from "./grid";
@@ -65,22 +66,15 @@ export function lineAt(
     .execute();
 }
 
-export async function deleteWait(db: Db, memberId: string, id: string) {
-  const { numDeletedRows } = await db
-    .deleteFrom("bookingWait")
-    .where("id", "=", id)
-    .where("memberId", "=", memberId)
-    .executeTakeFirstOrThrow();
-  return numDeletedRows > 0n;
-}
+export const deleteWait = prepared<[memberId: string, id: string], object>(
+  "delete wait",
+  "delete from booking_wait where member_id = $1 and id = $2 returning id",
+);
 
-export async function deleteWaitsFrom(db: Db, memberId: string, from: Date) {
-  await db
-    .deleteFrom("bookingWait")
-    .where("memberId", "=", memberId)
-    .where("startAt", ">=", from)
-    .execute();
-}
+export const deleteWaitsFrom = prepared<[memberId: string, from: Date]>(
+  "delete later waits",
+  "delete from booking_wait where member_id = $1 and start_at >= $2",
+);
 
 export async function earliestLapse(db: Db): Promise<Date | null> {
   const row = await db

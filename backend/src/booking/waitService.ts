@@ -6,7 +6,7 @@ import {
   outlastsMembership,
 } from "@gym/contract/booking/limits";
 import { MINUTE } from "@gym/contract/platform/durations";
-import { commonErrors, type ErrorKind } from "@gym/contract/platform/errors";
+import type { ErrorKind } from "@gym/contract/platform/errors";
 import type { Platform } from "#platform/platform";
 import type { Db } from "#platform/db/tables";
 import { transact } from "#platform/db/transaction";
@@ -100,11 +100,10 @@ export class WaitService {
   }
 
   async leave(memberId: string, id: string): Promise<void> {
-    const left = await transact(this.platform.db, async (tx) => {
+    await transact(this.platform.db, async (tx) => {
       await lockGyms(tx, [], [memberId]);
-      return repository.deleteWait(tx, memberId, id);
+      found((await repository.deleteWait(tx, memberId, id))[0]);
     });
-    if (!left) throw new ApiError(commonErrors.not_found);
   }
 
   /**
