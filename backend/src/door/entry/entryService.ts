@@ -63,7 +63,7 @@ export class EntryService {
     private readonly headcount: HeadcountService,
   ) {
     this.key = keyFor(platform.secret, "entry code");
-    this.sweeps = [expirySweep(platform.db, "gateScan")];
+    this.sweeps = [expirySweep(platform, "gateScan")];
     platform.events.memberErasing.listen("door/entry/entryService", (tx, id) =>
       repository.deleteCode(tx, id),
     );

@@ -3,7 +3,7 @@ import {
   LONGEST_VISIT,
   type VisitEnding,
 } from "@gym/contract/door/entry/visit";
-import type { Selectable } from "kysely";
+import { sql, type Selectable } from "kysely";
 import { prepared } from "#platform/db/prepared";
 import type { Db, Tables } from "#platform/db/tables";
 
@@ -34,24 +34,9 @@ export const closeAtGym = closeWhere<string>(
   "close_gym_visits",
   "location_id = $1",
 );
-export const closeEnteredBy = closeWhere<Date>(
-  "close_old_visits",
-  `id = any(array(
-     select id from visit where exit_at is null and entry_at <= $1
-     order by entry_at limit 1000 for update skip locked))`,
-);
+export const closeEach = closeWhere<string[]>("close_visits", "id = any($1)");
 
-export async function oldestOpenEntry(db: Db): Promise<Date | undefined> {
-  const oldest = await db
-    .selectFrom("visit")
-    .select("entryAt")
-    .where("exitAt", "is", null)
-    .where("entryAt", "is not", null)
-    .orderBy("entryAt")
-    .limit(1)
-    .executeTakeFirst();
-  return oldest?.entryAt;
-}
+export const IS_OPEN = sql`exit_at is null`;
 
 const visitsOf = (db: Db, memberId: string) =>
   db.selectFrom("visit").selectAll().where("memberId", "=", memberId);

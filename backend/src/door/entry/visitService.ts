@@ -11,6 +11,7 @@ import type { HeadcountService } from "../crowding/headcountService";
 import { afterCommit } from "#platform/db/transaction";
 import { found } from "#platform/http/apiError";
 import { readCursor, toPage } from "#platform/http/paging";
+import { rowSweep } from "#platform/jobs/rowSweep";
 import type { Sweep } from "#platform/jobs/sweeper";
 import type { LocationDirectory } from "#gyms";
 import { after } from "#platform/time/clock";
@@ -30,30 +31,28 @@ function settled(row: VisitRow, now: Date): VisitRow {
 
 /** Visits once the gate has opened them: reading them, and every way to close one but a scan. */
 export class VisitService {
-  readonly sweeps: Sweep[] = [
-    {
-      name: "overlong visits",
-      nextDue: async () => {
-        const oldest = await repository.oldestOpenEntry(this.platform.db);
-        return oldest ? after(oldest, LONGEST_VISIT) : null;
-      },
-      run: async (now) =>
-        this.uncount(
-          await repository.closeEnteredBy(
-            this.platform.db,
-            after(now, -LONGEST_VISIT),
-            now,
-            "timeout",
-          ),
-        ),
-    },
-  ];
+  readonly sweeps: Sweep[];
 
   constructor(
     private readonly platform: Platform,
     private readonly directory: LocationDirectory,
     private readonly headcount: HeadcountService,
   ) {
+    this.sweeps = [
+      rowSweep(platform, {
+        name: "overlong visits",
+        table: "visit",
+        key: "id",
+        dueAt: "entryAt",
+        delay: LONGEST_VISIT,
+        where: repository.IS_OPEN,
+        batch: 1000,
+        work: async (tx, ids, now) => {
+          const closed = await repository.closeEach(tx, ids, now, "timeout");
+          afterCommit(tx, () => this.uncount(closed));
+        },
+      }),
+    ];
     platform.events.memberExporting.listen(
       "door/entry/visitService",
       async (memberId) => ({

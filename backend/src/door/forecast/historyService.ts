@@ -5,6 +5,8 @@ import type { Platform } from "#platform/platform";
 import type { CrowdingService } from "../crowding/crowdingService";
 import type { Db } from "#platform/db/tables";
 import { transact } from "#platform/db/transaction";
+import { found } from "#platform/http/apiError";
+import { rowSweep } from "#platform/jobs/rowSweep";
 import type { Sweep } from "#platform/jobs/sweeper";
 import type { LocationDirectory } from "#gyms";
 import { after } from "#platform/time/clock";
@@ -18,14 +20,7 @@ const CHECK_EVERY = 5 * MINUTE;
 /** Each gym's hourly mean count, for the open hours throughout which its gates were live. */
 export class CrowdHistoryService {
   readonly topic;
-  /** Due only while some gym is live, so a clock jump steps through ten minutes of it at most. */
-  readonly sweeps: Sweep[] = [
-    {
-      name: "crowd history",
-      nextDue: () => this.nextCheck(),
-      run: (now) => transact(this.platform.db, (tx) => this.check(tx, now)),
-    },
-  ];
+  readonly sweeps: Sweep[];
 
   constructor(
     private readonly platform: Platform,
@@ -33,6 +28,23 @@ export class CrowdHistoryService {
     private readonly crowding: CrowdingService,
   ) {
     this.topic = platform.bus.topic("crowd history", { recheckEvery: HOUR });
+    this.sweeps = [
+      // Due only while some gym is live, so a clock jump steps through ten minutes of it at most.
+      {
+        name: "crowd coverage",
+        nextDue: () => this.nextCheck(),
+        run: (now) => transact(platform.db, (tx) => this.check(tx, now)),
+      },
+      rowSweep(platform, {
+        name: "crowd history",
+        table: "crowdCoverage",
+        key: "locationId",
+        dueAt: "checkedAt",
+        where: repository.COVERS_AN_HOUR,
+        batch: 5000,
+        work: (tx, ids) => this.record(tx, ids),
+      }),
+    ];
   }
 
   /** The finished hours of about the last `span` milliseconds, oldest first. */
@@ -69,31 +81,26 @@ export class CrowdHistoryService {
     const coveredSince = new Map(
       before
         .filter(({ checkedAt }) => after(checkedAt, FRESH_FOR) >= now)
-        .map(({ locationId, since }) => [locationId, since.getTime()]),
+        .map(({ locationId, since }) => [locationId, since]),
     );
     const live = this.directory.all().filter(this.isLive);
-    const since = ({ id }: GymLocation) =>
-      coveredSince.get(id) ?? now.getTime();
-    const thisHour = startOfHour(now);
-    const lastHour = thisHour - HOUR;
-    const covered = live.filter(
-      (gym) => since(gym) <= lastHour && openShare(gym, lastHour) > 0,
-    );
-    if (covered.length > 0) await this.record(tx, covered, new Date(lastHour));
     await repository.insertCoverage(
       tx,
       live.map((gym) => ({
         locationId: gym.id,
-        since: new Date(Math.max(since(gym), thisHour)),
+        since: coveredSince.get(gym.id) ?? now,
         checkedAt: now,
       })),
     );
     return Math.max(before.length, live.length);
   }
 
-  private async record(tx: Db, gyms: GymLocation[], at: Date): Promise<void> {
-    const means = await repository.meanCounts(tx, at);
-    const ids = gyms.map(({ id }) => id);
+  private async record(tx: Db, gymIds: string[]): Promise<void> {
+    const at = after(await repository.restartCoverage(tx, gymIds), -HOUR);
+    const ids = gymIds.filter(
+      (id) => openShare(found(this.directory.get(id)), Number(at)) > 0,
+    );
+    const means = await repository.meanCounts(tx, ids, at);
     await this.store(
       ids.map((id) => ({ locationId: id, at, count: means.get(id) ?? 0 })),
       tx,

@@ -77,6 +77,7 @@ export async function deleteDaysBefore(
 /** The mean number inside during one hour, for each gym that had anyone. */
 export async function meanCounts(
   db: Db,
+  locationIds: string[],
   start: Date,
 ): Promise<Map<string, number>> {
   const end = new Date(start.getTime() + HOUR);
@@ -85,7 +86,7 @@ export async function meanCounts(
       least(exit_at, entry_at + ${LONGEST_VISIT} * interval '1 millisecond', ${end}) - greatest(entry_at, ${start})
     ))) / 3600 as mean
     from visit
-    where (exit_at > ${start} or exit_at is null) and entry_at < ${end}
+    where (exit_at > ${start} or exit_at is null) and entry_at < ${end} and location_id = any(${locationIds})
     group by location_id`.execute(db);
   return new Map(rows.map(({ locationId, mean }) => [locationId, mean]));
 }
@@ -98,6 +99,20 @@ export async function lastCheck(db: Db): Promise<Date | null> {
     .limit(1)
     .executeTakeFirst();
   return row?.checkedAt ?? null;
+}
+
+const CHECKED_HOUR = sql<Date>`date_trunc('hour', checked_at, 'UTC')`;
+export const COVERS_AN_HOUR = sql`since <= ${CHECKED_HOUR} - interval '1 hour'`;
+
+/** Returns the start of the hour of the last check, which is the same for every gym. */
+export async function restartCoverage(tx: Db, locationIds: string[]) {
+  const { since } = await tx
+    .updateTable("crowdCoverage")
+    .set({ since: CHECKED_HOUR })
+    .where("locationId", "in", locationIds)
+    .returning("since")
+    .executeTakeFirstOrThrow();
+  return since;
 }
 
 /** Empties the table and holds it for this transaction, which then writes it anew. */

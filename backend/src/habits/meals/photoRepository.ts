@@ -36,38 +36,21 @@ export async function reviewPhotoOfMeal(db: Db, meal: LogKey, at: Date) {
     .execute();
 }
 
-export async function nextReview(db: Db): Promise<Date | null> {
-  const first = await db
-    .selectFrom("photo")
-    .select("reviewAt")
-    .where("reviewAt", "is not", null)
-    .orderBy("reviewAt")
-    .limit(1)
-    .executeTakeFirst();
-  return first?.reviewAt ?? null;
-}
-
-export function claimDueReviews(tx: Db, now: Date, limit: number) {
+export async function keepShownPhotos(db: Db, ids: string[]): Promise<void> {
   const isShown = sql<boolean>`exists (
     select from meal where meal.member_id = photo.member_id and meal.photo_ref = photo.id::text)`;
-  return tx
-    .selectFrom("photo")
-    .select(["id", isShown.as("isShown")])
-    .where("reviewAt", "<=", now)
-    .limit(limit)
-    .forUpdate()
-    .skipLocked()
-    .execute();
-}
-
-export async function keepPhoto(db: Db, id: string): Promise<void> {
   await db
     .updateTable("photo")
     .set({ reviewAt: null })
-    .where("id", "=", id)
+    .where("id", "in", ids)
+    .where(isShown)
     .execute();
 }
 
-export async function deletePhoto(db: Db, id: string): Promise<void> {
-  await db.deleteFrom("photo").where("id", "=", id).execute();
-}
+export const deleteUnkeptPhotos = (db: Db, ids: string[]) =>
+  db
+    .deleteFrom("photo")
+    .where("id", "in", ids)
+    .where("reviewAt", "is not", null)
+    .returning("id")
+    .execute();

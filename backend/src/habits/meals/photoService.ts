@@ -2,8 +2,9 @@ import { DAY } from "@gym/contract/platform/durations";
 import { makeZip } from "client-zip";
 import { randomUUID } from "node:crypto";
 import type { Platform } from "#platform/platform";
-import { transact } from "#platform/db/transaction";
+import type { Db } from "#platform/db/tables";
 import { found } from "#platform/http/apiError";
+import { rowSweep } from "#platform/jobs/rowSweep";
 import type { Sweep } from "#platform/jobs/sweeper";
 import type { MembershipService } from "#members";
 import { PhotoStore } from "#platform/providers/photoStore";
@@ -16,7 +17,6 @@ import * as repository from "./photoRepository";
 const UPLOADS_A_DAY = 100;
 /** Long, because the meal may wait on a phone with no connection. */
 const UNUSED_KEPT_FOR = 30 * DAY;
-const REVIEW_BATCH = 100;
 
 type Photo = Awaited<ReturnType<typeof repository.listPhotos>>[number];
 
@@ -27,13 +27,7 @@ const fileNameOf = ({ id, createdAt }: Photo) =>
 export class PhotoService {
   private readonly store: PhotoStore;
 
-  readonly sweeps: Sweep[] = [
-    {
-      name: "unused photos",
-      nextDue: () => repository.nextReview(this.platform.db),
-      run: (now) => this.deleteUnused(now),
-    },
-  ];
+  readonly sweeps: Sweep[];
 
   constructor(
     private readonly platform: Platform,
@@ -41,6 +35,16 @@ export class PhotoService {
     private readonly tries: TryService,
   ) {
     this.store = new PhotoStore(platform.settings.DATA_DIR);
+    this.sweeps = [
+      rowSweep(platform, {
+        name: "unused photos",
+        table: "photo",
+        key: "id",
+        dueAt: "reviewAt",
+        batch: 100,
+        work: (tx, ids) => this.deleteUnused(tx, ids),
+      }),
+    ];
     platform.events.memberExporting.listen(
       "habits/meals/photoService",
       (memberId) => this.exported(memberId),
@@ -99,18 +103,9 @@ export class PhotoService {
     };
   }
 
-  private deleteUnused(now: Date): Promise<number> {
-    return transact(this.platform.db, async (tx) => {
-      const due = await repository.claimDueReviews(tx, now, REVIEW_BATCH);
-      for (const { id, isShown } of due) {
-        if (isShown) {
-          await repository.keepPhoto(tx, id);
-          continue;
-        }
-        await this.store.remove(id);
-        await repository.deletePhoto(tx, id);
-      }
-      return due.length;
-    });
+  private async deleteUnused(tx: Db, ids: string[]): Promise<void> {
+    await repository.keepShownPhotos(tx, ids);
+    for (const { id } of await repository.deleteUnkeptPhotos(tx, ids))
+      await this.store.remove(id);
   }
 }

@@ -50,7 +50,7 @@ export class CodeService {
     private readonly platform: Platform,
     private readonly tries: TryService,
   ) {
-    this.sweeps = [expirySweep(platform.db, "oneTimeCode")];
+    this.sweeps = [expirySweep(platform, "oneTimeCode")];
   }
 
   /** `instead` is sent in place of the code, with the same caps and timing, so that the caller can't tell. */

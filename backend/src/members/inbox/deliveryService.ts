@@ -1,27 +1,32 @@
 import type { Platform } from "#platform/platform";
+import { rowSweep } from "#platform/jobs/rowSweep";
 import type { Sweep } from "#platform/jobs/sweeper";
 import { failureCode } from "#platform/providers/messages";
 import * as repository from "./repository";
 
-const BATCH = 20;
 // The waits double from five minutes, so the last try comes after about two days.
 const MOST_TRIES = 10;
 
 /** Mirrors the inbox by e-mail and text, at least once. */
 export class DeliveryService {
-  readonly sweeps: Sweep[] = [
-    {
-      name: "notice delivery",
-      nextDue: () => repository.nextDelivery(this.platform.db),
-      run: (now) => this.deliverDue(now),
-    },
-  ];
+  readonly sweeps: Sweep[];
 
-  constructor(private readonly platform: Platform) {}
+  constructor(private readonly platform: Platform) {
+    this.sweeps = [
+      rowSweep(platform, {
+        name: "notice delivery",
+        table: "notice",
+        key: "id",
+        dueAt: "deliverAt",
+        batch: 20,
+        work: repository.claimDeliveries,
+        afterwards: (due) => this.deliverEach(due),
+      }),
+    ];
+  }
 
-  private async deliverDue(now: Date): Promise<number> {
+  private async deliverEach(due: repository.Delivery[]): Promise<void> {
     const { db, log } = this.platform;
-    const due = await repository.claimDeliveries(db, now, BATCH);
     const finished: number[] = [];
     await Promise.all(
       due.map(async (notice) => {
@@ -42,7 +47,6 @@ export class DeliveryService {
       }),
     );
     if (finished.length > 0) await repository.finishDeliveries(db, finished);
-    return due.length;
   }
 
   private async deliver({

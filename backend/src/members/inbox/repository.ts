@@ -59,37 +59,16 @@ export async function deleteNoticesOf(db: Db, memberId: string): Promise<void> {
   await db.deleteFrom("notice").where("memberId", "=", memberId).execute();
 }
 
-export async function nextDelivery(db: Db): Promise<Date | null> {
-  return (
-    await db
-      .selectFrom("notice")
-      .select((query) => query.fn.min("deliverAt").as("due"))
-      .executeTakeFirstOrThrow()
-  ).due;
-}
-
 /** Takes due notices by setting their next try, which doubles from five minutes. A sender that dies loses nothing. */
-export async function claimDeliveries(db: Db, now: Date, limit: number) {
+export async function claimDeliveries(db: Db, ids: number[], now: Date) {
   const claimed = await db
-    .with(
-      (cte) => cte("due").materialized(),
-      (query) =>
-        query
-          .selectFrom("notice")
-          .select("id")
-          .where("deliverAt", "<=", now)
-          .orderBy("deliverAt")
-          .limit(limit)
-          .forUpdate()
-          .skipLocked(),
-    )
     .updateTable("notice")
-    .from(["due", "member"])
+    .from("member")
     .set({
       deliverAt: sql`${now}::timestamptz + interval '5 minutes' * 2 ^ delivery_tries`,
       deliveryTries: sql`delivery_tries + 1`,
     })
-    .whereRef("notice.id", "=", "due.id")
+    .where("notice.id", "in", ids)
     .whereRef("member.id", "=", "notice.memberId")
     .returning([
       "notice.id",

@@ -3,6 +3,7 @@ import { membershipRoutes } from "@gym/contract/members/membership/membership";
 import pMap from "p-map";
 import type { Platform } from "#platform/platform";
 import { transact } from "#platform/db/transaction";
+import { rowSweep } from "#platform/jobs/rowSweep";
 import type { Sweep } from "#platform/jobs/sweeper";
 import type {
   ChargeOutcome,
@@ -15,9 +16,6 @@ import * as payments from "./paymentRepository";
 import * as repository from "./repository";
 import type { PaymentRow } from "./tables";
 
-// Members' requests wait while a batch is worked out.
-const BATCH_SIZE = 100;
-const GENTLE_BATCH_SIZE = 5;
 const AT_ONCE = { concurrency: 25 };
 const MEMBER_WAITS_AT_MOST = 15 * MINUTE;
 const UNKNOWN: ChargeOutcome = { status: "processing" };
@@ -26,19 +24,7 @@ type Ask = (payment: PaymentRow) => Promise<ChargeOutcome>;
 
 /** Talks to the gateway about attempts that the ledger already holds, always outside a transaction. */
 export class ChargeService {
-  readonly sweeps: Sweep[] = [
-    {
-      name: "renewals",
-      nextDue: () => repository.earliestDue(this.platform.db),
-      run: (now, gently) =>
-        this.renewDue(now, gently ? GENTLE_BATCH_SIZE : BATCH_SIZE),
-    },
-    {
-      name: "unsettled payments",
-      nextDue: () => payments.earliestCheck(this.platform.db),
-      run: (now) => this.checkDue(now),
-    },
-  ];
+  readonly sweeps: Sweep[];
   private readonly gateway: PaymentGateway;
 
   constructor(
@@ -46,6 +32,31 @@ export class ChargeService {
     private readonly ledger: LedgerService,
   ) {
     this.gateway = platform.providers.payments;
+    this.sweeps = [
+      rowSweep(platform, {
+        name: "renewals",
+        table: "membership",
+        key: "memberId",
+        dueAt: "dueAt",
+        // Members' requests wait while a batch is worked out.
+        batch: 100,
+        gentleBatch: 5,
+        work: async (tx, ids) =>
+          (await ledger.changeEach(ids, (one) => one.doDueWork(), tx)).filter(
+            (payment) => payment !== null,
+          ),
+        afterwards: (opened) => this.settle(opened, this.charge),
+      }),
+      rowSweep(platform, {
+        name: "unsettled payments",
+        table: "payment",
+        key: "id",
+        dueAt: "checkAt",
+        batch: 100,
+        work: payments.putOffChecks,
+        afterwards: (due) => this.checkEach(due),
+      }),
+    ];
   }
 
   /** Sends a new attempt and records how it went. */
@@ -81,23 +92,10 @@ export class ChargeService {
     });
   }
 
-  private async renewDue(now: Date, most: number): Promise<number> {
-    const opened = await this.ledger.changeDue(now, most, (account) =>
-      account.doDueWork(),
-    );
-    await this.settle(
-      opened.filter((payment) => payment !== null),
-      this.charge,
-    );
-    return opened.length;
-  }
-
-  private async checkDue(now: Date): Promise<number> {
-    const due = await payments.claimChecks(this.platform.db, now, BATCH_SIZE);
+  private async checkEach(due: PaymentRow[]): Promise<void> {
     const inState = (state: string) => due.filter((one) => one.state === state);
     await this.settle(inState("pending"), this.lookUp);
     await pMap(inState("paid"), (payment) => this.refund(payment), AT_ONCE);
-    return due.length;
   }
 
   private async settle(attempts: PaymentRow[], ask: Ask): Promise<void> {

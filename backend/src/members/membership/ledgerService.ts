@@ -50,16 +50,6 @@ export class LedgerService {
     );
   }
 
-  changeDue<Result>(
-    now: Date,
-    limit: number,
-    decide: (account: MembershipAccount) => Result,
-  ): Promise<Result[]> {
-    return transact(this.platform.db, async (tx) =>
-      this.apply(tx, await repository.lockDue(tx, now, limit), decide),
-    );
-  }
-
   tell(tx: Db, told: { row: MembershipRow; news: News[] }[]): Promise<void> {
     const setting = {
       zone: this.plan.zone,

@@ -43,23 +43,13 @@ export async function countFailuresSince(
   return count;
 }
 
-export async function earliestCheck(db: Db): Promise<Date | null> {
-  const { due } = await db
-    .selectFrom("payment")
-    .select((row) => row.fn.min("checkAt").as("due"))
-    .executeTakeFirstOrThrow();
-  return due;
-}
-
-/** Takes the payments that are due a check, and puts their next one off by half their age: 30 seconds to an hour. */
-export async function claimChecks(db: Db, now: Date, limit: number) {
+/** Puts the next check off by half of a payment's age: 30 seconds to an hour. */
+export async function putOffChecks(db: Db, ids: string[], now: Date) {
   const { rows } = await sql<PaymentRow>`
     update payment
     set check_at = ${now}::timestamptz + least(interval '1 hour', greatest(interval '30 seconds',
       (${now}::timestamptz - coalesce(refund_requested_at, created_at)) / 2))
-    where id = any(array(
-      select id from payment where check_at <= ${now} order by check_at limit ${limit} for update skip locked))
-    returning *`.execute(db);
+    where id = any(${ids}) returning *`.execute(db);
   return rows;
 }
 

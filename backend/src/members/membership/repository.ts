@@ -64,26 +64,6 @@ export function lockMemberships(tx: Db, memberIds: string[]) {
     .execute();
 }
 
-export function lockDue(tx: Db, now: Date, limit: number) {
-  return tx
-    .selectFrom("membership")
-    .selectAll()
-    .where("dueAt", "<=", now)
-    .orderBy("dueAt")
-    .limit(limit)
-    .forNoKeyUpdate()
-    .skipLocked()
-    .execute();
-}
-
-export async function earliestDue(db: Db): Promise<Date | null> {
-  const { due } = await db
-    .selectFrom("membership")
-    .select((row) => row.fn.min("dueAt").as("due"))
-    .executeTakeFirstOrThrow();
-  return due;
-}
-
 export async function addCredit(
   db: Db,
   memberId: string,

@@ -48,7 +48,7 @@ export class ReferralService {
     private readonly memberships: MembershipService,
     private readonly notices: NoticeService,
   ) {
-    this.sweeps = [expirySweep(platform.db, "formerMember")];
+    this.sweeps = [expirySweep(platform, "formerMember")];
     platform.events.referralCodeGiven.listen(
       "members/referrals/service",
       (...args) => this.redeem(...args),

@@ -1,6 +1,8 @@
 import { HOUR } from "@gym/contract/platform/durations";
 import { sql } from "kysely";
-import type { Db, Tables } from "../db/tables";
+import type { Tables } from "../db/tables";
+import type { Platform } from "../platform";
+import { rowSweep, type Column, type DueRows } from "./rowSweep";
 import type { Sweep } from "./sweeper";
 
 type ExpiringTable = {
@@ -9,46 +11,30 @@ type ExpiringTable = {
     : never;
 }[keyof Tables];
 
-const BATCH = 5000;
-
-interface Retention {
-  /** A column that identifies a row. */
-  key: string;
-  /** An indexed instant; a row without one stays. */
-  from: string;
-  keptFor: number;
-}
-
 /** Deletes rows that readers already ignore. It falls due on the hour, so that many go in one statement. */
-export function retentionSweep(
-  db: Db,
-  name: keyof Tables,
-  retention: Retention,
+export function retentionSweep<Table extends keyof Tables>(
+  platform: Platform,
+  rows: DueRows<Table, Column<Table>>,
 ): Sweep {
-  const table = sql.table(name);
-  const [key, from] = [sql.ref(retention.key), sql.ref(retention.from)];
-  return {
-    name: `expired ${name}`,
+  const sweep = rowSweep(platform, {
+    ...rows,
+    name: `expired ${rows.table}`,
+    batch: 5000,
+    async work(tx, keys) {
+      await sql`delete from ${sql.table(rows.table)} where ${sql.ref(rows.key)} = any(${keys})`.execute(
+        tx,
+      );
+    },
+  });
+  const exactly = sweep.nextDue.bind(sweep);
+  return Object.assign(sweep, {
     onlyTidies: true,
     async nextDue() {
-      const { rows } = await sql<{
-        first: Date | null;
-      }>`select min(${from}) as first from ${table}`.execute(db);
-      const first = rows[0]?.first;
-      if (!first) return null;
-      const end = Number(first) + retention.keptFor;
-      return new Date(Math.ceil(end / HOUR) * HOUR);
+      const due = await exactly();
+      return due && new Date(Math.ceil(Number(due) / HOUR) * HOUR);
     },
-    async run(now) {
-      const before = new Date(Number(now) - retention.keptFor);
-      const result = await sql`
-        delete from ${table} where ${key} = any(array(
-          select ${key} from ${table} where ${from} <= ${before} limit ${BATCH} for update skip locked
-        ))`.execute(db);
-      return Number(result.numAffectedRows);
-    },
-  };
+  });
 }
 
-export const expirySweep = (db: Db, table: ExpiringTable): Sweep =>
-  retentionSweep(db, table, { key: "key", from: "expiresAt", keptFor: 0 });
+export const expirySweep = (platform: Platform, table: ExpiringTable): Sweep =>
+  retentionSweep(platform, { table, key: "key", dueAt: "expiresAt" });

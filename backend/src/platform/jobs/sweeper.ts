@@ -4,7 +4,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import type { Logger } from "pino";
 import type { Clock } from "../time/clock";
 
-/** Work that falls due with time. It is found from the rows' own columns, so any process may run it, twice or late. */
+/** Work that falls due with time. It is found from the rows' own columns, so any process may run it, twice or late. Make one with `rowSweep`. */
 export interface Sweep {
   name: string;
   /** When the earliest waiting work falls due, past or future; null when there is none. */
@@ -13,6 +13,16 @@ export interface Sweep {
   run(now: Date, gently?: boolean): Promise<number>;
   /** Set when it only deletes what readers already ignore, so that a moving clock need not stop for it. */
   onlyTidies?: boolean;
+  /** How many rows the `set_aside` table held for it at the last `nextDue`. */
+  setAside?: number;
+}
+
+interface Health {
+  /** Tries in a row in which the whole sweep failed. */
+  failures: number;
+  /** How long the oldest due work has waited. */
+  lateBy: number;
+  setAside: number;
 }
 
 export const POLL_EVERY = SECOND;
@@ -21,8 +31,8 @@ const RETRY_AFTER = SECOND / 20;
 const MOST_IDLE_RETRIES = 100;
 
 export class Sweeper {
-  /** By name: how many tries in a row have failed, and how long the oldest due work has waited. */
-  readonly health = new Map<string, { failures: number; lateBy: number }>();
+  /** By each sweep's name. */
+  readonly health = new Map<string, Health>();
   private readonly running = new Map<Sweep, Promise<number>>();
   private readonly stopping = new AbortController();
   private loops: Promise<void>[] = [];
@@ -106,12 +116,13 @@ export class Sweeper {
   /** A sweep that keeps failing is tried less and less often, and logged at its 1st, 2nd, 4th, 8th… failure. */
   private async loop(sweep: Sweep): Promise<void> {
     const { signal } = this.stopping;
-    const health = { failures: 0, lateBy: 0 };
+    const health = { failures: 0, lateBy: 0, setAside: 0 };
     this.health.set(sweep.name, health);
     while (!signal.aborted) {
       try {
         const due = await sweep.nextDue();
         const now = this.clock.now();
+        health.setAside = sweep.setAside ?? 0;
         health.lateBy = Math.max(0, Number(now) - Number(due ?? now));
         const done = due && due <= now ? await this.runBatch(sweep) : 0;
         health.failures = 0;

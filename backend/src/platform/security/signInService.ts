@@ -39,10 +39,11 @@ export class SignInService {
 
   constructor(private readonly platform: Platform) {
     this.sweeps = [
-      retentionSweep(platform.db, "signIn", {
+      retentionSweep(platform, {
+        table: "signIn",
         key: "id",
-        from: "revokedAt",
-        keptFor: DAY,
+        dueAt: "revokedAt",
+        delay: DAY,
       }),
     ];
     const key = keyFor(platform.secret, "access token");

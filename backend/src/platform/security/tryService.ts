@@ -36,7 +36,7 @@ export class TryService {
   readonly sweeps: Sweep[];
 
   constructor(private readonly platform: Platform) {
-    this.sweeps = [expirySweep(platform.db, "tryCounter")];
+    this.sweeps = [expirySweep(platform, "tryCounter")];
   }
 
   /** Counts a try, and refuses it when it passes a limit. */
