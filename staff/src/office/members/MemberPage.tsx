@@ -4,6 +4,7 @@ import {
   SHARED_CODE,
   type MemberFile,
 } from "@gym/contract/office/members";
+import { STATE_RULES } from "@gym/contract/members/membership/state";
 import { Alert, Stack } from "@mui/material";
 import { SelectInput, TextInput } from "react-admin";
 import { useParams } from "react-router-dom";
@@ -26,9 +27,10 @@ function CancelButton({
 }) {
   const zone = useChainZone();
   const { state, currentPeriodEnd } = membership;
-  if (state !== "active" && state !== "suspended") return null;
+  const { cancels } = STATE_RULES[state];
+  if (!cancels) return null;
   const effect =
-    state === "active" && currentPeriodEnd
+    cancels === "atPeriodEnd" && currentPeriodEnd
       ? t(
           `${name} keeps access until ${timeInWords(currentPeriodEnd, zone)} and is not charged again. Bookings after that are released.`,
           `${name}さんは${timeInWords(currentPeriodEnd, zone)}まで利用でき、以降の請求はありません。それより後の予約は取り消されます。`,
