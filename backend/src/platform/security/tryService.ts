@@ -31,7 +31,10 @@ export const addressLimit = (address: string): Limit => ({
   within: 15 * MINUTE,
 });
 
-/** Limits on tries. They are kept in the database, so that they hold across processes, and age with the injected clock. */
+/**
+ * Limits on tries. They are kept in the database, so that they hold across processes.
+ * rate-limiter-flexible reads the system's clock, and these must age with the injected one.
+ */
 export class TryService {
   readonly sweeps: Sweep[];
 
