@@ -1,14 +1,14 @@
 import { defineConfig } from "@playwright/test";
 import { chromiumOptions, phoneInTokyo } from "../scripts/lib/chromium";
-import { inProject } from "../scripts/lib/project";
+import { inProject, workersPerSuite } from "../scripts/lib/project";
 
 // The timeouts only stop a hung test; they leave room for a slow, busy machine.
 export default defineConfig({
   testMatch: "**/*.spec.ts",
+  globalSetup: inProject("backend/test/globalSetup.ts"),
   outputDir: inProject("test-results"),
-  workers: Number(process.env.E2E_WORKERS ?? 2),
+  workers: Number(process.env.E2E_WORKERS ?? workersPerSuite),
   forbidOnly: Boolean(process.env.CI),
-  retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: "list",

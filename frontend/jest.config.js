@@ -1,3 +1,8 @@
+const { TEST_START } = require("tsx/cjs/api").require(
+  "../backend/test/testTime.ts",
+  __filename,
+);
+
 const UNCOMPILED_PACKAGES = [
   "(jest-)?react-native",
   "@react-native",
@@ -21,6 +26,7 @@ const project = (platform) => ({
   resolver: "react-native-worklets/jest/resolver",
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
+  fakeTimers: { now: TEST_START },
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/src/$1",
     "^@test/(.*)$": "<rootDir>/test/$1",

@@ -76,7 +76,9 @@ const fromGit = process.argv.includes("--git");
 await install(fromGit ? `git+${pathToFileURL(projectRoot)}` : await pack());
 checkContents();
 await checkSandbox();
-await tool("playwright", ["test", "--config=e2e", "mainJob"], {
+// Playwright empties its output folder, which the browser tests may be using.
+const output = `--output=${join(folder, "test-results")}`;
+await tool("playwright", ["test", "--config=e2e", output, "mainJob"], {
   env: { E2E_PROGRAM: command },
 });
 console.log("✓ The installed package serves its pages and runs the main job.");

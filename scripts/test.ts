@@ -1,132 +1,74 @@
-// `npm test` runs every part; `npm test -- lint types` runs those named.
+// `npm test` runs the usual parts; `npm test -- lint booking` runs the parts and areas named.
+// `--release` adds the phone bundles and the package, and lets no part be left out.
+import { totalmem } from "node:os";
 import { parseArgs } from "node:util";
-import {
-  findPostgres,
-  startPostgresCluster,
-} from "../backend/test/postgresCluster";
+import pMap from "p-map";
 import { buildStale } from "./build/buildStale";
-import {
-  chooseByName,
-  messageOf,
-  npm,
-  secondsSince,
-  tool,
-} from "./lib/commands";
-import { ensureChromium } from "./lib/installChromium";
-import { expoEnv } from "./lib/project";
+import { chooseByName, messageOf, secondsSince } from "./lib/commands";
+import { cores } from "./lib/project";
+import { parts, type Part } from "./test/parts";
+import { tally } from "./test/tally";
 
-interface Part {
-  name: string;
-  title: string;
-  /** Why the part cannot run on this machine, if it cannot. */
-  obstacle?(): Promise<string | undefined>;
-  run(): Promise<unknown>;
-}
-
-const WORKSPACES = ["contract", "backend", "frontend", "staff"];
-
-/** Runs a tool once for each list of arguments, and fails only after all have had their say. */
-async function runEach(name: string, argumentLists: string[][]) {
-  const failures: string[] = [];
-  for (const args of argumentLists) {
-    await tool(name, args).catch(() => failures.push(args.join(" ")));
-  }
-  if (failures.length) throw new Error(`${name}: ${failures.join("; ")}`);
-}
-
-// One process a workspace, so that only one workspace's types are in memory at a time.
-function lint() {
-  const rest = [".", ...WORKSPACES.map((name) => `--ignore-pattern=${name}/`)];
-  const targets = [...WORKSPACES.map((name) => [name]), rest];
-  return runEach(
-    "eslint",
-    targets.map((target) => [...target, "--max-warnings=0"]),
-  );
-}
-
-const vitest = (databaseUrl: string | undefined) =>
-  tool("vitest", ["run"], { env: { TEST_DATABASE_URL: databaseUrl } });
-
-async function vitestOnPostgres() {
-  if (process.env.TEST_DATABASE_URL) {
-    return vitest(process.env.TEST_DATABASE_URL);
-  }
-  const cluster = await startPostgresCluster({ fsync: "off" });
-  return vitest(cluster.url).finally(() => cluster.remove());
-}
-
-const parts: Part[] = [
-  {
-    name: "format",
-    title: "Prettier",
-    run: () => tool("prettier", ["--check", "--cache", "."]),
-  },
-  { name: "lint", title: "ESLint", run: lint },
-  {
-    name: "types",
-    title: "TypeScript",
-    run: () =>
-      runEach(
-        "tsc",
-        [...WORKSPACES, "."].map((project) => ["--project", project]),
-      ),
-  },
-  {
-    name: "server",
-    title: "Server tests on the embedded database",
-    run: () => buildStale(["server", "detector"]).then(() => vitest(undefined)),
-  },
-  {
-    name: "postgres",
-    title: "Server tests on PostgreSQL",
-    obstacle: async () =>
-      process.env.TEST_DATABASE_URL || findPostgres()
-        ? undefined
-        : "PostgreSQL is not installed",
-    run: () => buildStale(["server", "detector"]).then(vitestOnPostgres),
-  },
-  {
-    name: "app",
-    title: "App tests for iOS and Android",
-    run: () => npm(["test", "--workspace", "frontend"], { env: expoEnv }),
-  },
-  {
-    name: "browser",
-    title: "Browser tests",
-    obstacle: async () =>
-      (await ensureChromium())
-        ? undefined
-        : "no Chromium could be installed; set CHROMIUM_PATH",
-    run: () => npm(["run", "--silent", "e2e"]),
-  },
-];
-
-async function runPart(part: Part) {
-  console.log(`\n── ${part.title} ──`);
-  const start = performance.now();
-  const obstacle = await part.obstacle?.();
-  if (obstacle) return { outcome: "SKIPPED", detail: obstacle };
-  try {
-    await part.run();
-    return { outcome: "passed", detail: secondsSince(start) };
-  } catch (error) {
-    console.error(messageOf(error));
-    return { outcome: "FAILED", detail: secondsSince(start) };
-  }
-}
+const MEMORY_PER_CHECK = 2.5 * 2 ** 30;
+const AT_ONCE = {
+  check: Math.min(cores, Math.ceil(totalmem() / MEMORY_PER_CHECK)),
+  suite: cores < 4 ? 1 : 2,
+};
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
-  options: { "no-skips": { type: "boolean" } },
+  options: { release: { type: "boolean" } },
 });
-const accepted = values["no-skips"] ? ["passed"] : ["passed", "SKIPPED"];
+const chosen = positionals.length
+  ? chooseByName(parts, positionals)
+  : parts.filter(
+      ({ onRequest }) =>
+        !onRequest || (values.release && onRequest === "release"),
+    );
 
-const summary = ["\n── Summary ──"];
-for (const part of chooseByName(parts, positionals)) {
-  const { outcome, detail } = await runPart(part);
-  if (!accepted.includes(outcome)) process.exitCode = 1;
-  summary.push(
-    `${outcome.padEnd(8)} ${part.name.padEnd(9)} ${part.title} (${detail})`,
-  );
+const total = { passed: 0, failed: 0 };
+const summary: string[] = [];
+
+function record(outcome: string, { name, title }: Part, detail: string) {
+  const line = `${outcome.padEnd(8)} ${name.padEnd(9)} ${title} (${detail})`;
+  summary.push(line);
+  console.log(line);
 }
-console.log(summary.join("\n"));
+
+async function runPart(part: Part) {
+  if (part.obstacle) {
+    if (values.release || positionals.length) total.failed++;
+    return record("NOT RUN", part, part.obstacle);
+  }
+  if (part.kind === "suite") console.log(`Running: ${part.title}…`);
+  const start = performance.now();
+  const [succeeded, output] = await part.run().then(
+    (text) => [true, text] as const,
+    (error) => [false, messageOf(error)] as const,
+  );
+  if (!succeeded) console.log(`\n── ${part.title} ──\n${output}\n`);
+  const { passed, failed } = tally(output, succeeded);
+  total.passed += passed;
+  total.failed += failed;
+  const counted = part.kind === "suite" ? `${passed} passed in ` : "";
+  record(succeeded ? "passed" : "FAILED", part, counted + secondsSince(start));
+}
+
+const runAll = (kind: Part["kind"], first: Part[] = []) =>
+  pMap([...first, ...chosen.filter((part) => part.kind === kind)], runPart, {
+    concurrency: AT_ONCE[kind],
+  });
+
+const steps = chosen.flatMap((part) => part.needs ?? []);
+const build: Part = {
+  name: "build",
+  title: "What the tests need",
+  kind: "check",
+  run: () => buildStale(steps).then(() => ""),
+};
+
+await runAll("check", steps.length ? [build] : []);
+await runAll("suite");
+console.log(`\n── Summary ──\n${summary.join("\n")}\n`);
+console.log(`${total.passed} passed, ${total.failed} failed`);
+process.exitCode = total.failed ? 1 : 0;

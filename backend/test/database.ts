@@ -14,10 +14,13 @@ export async function runSql(url: string, text: string, values?: unknown[]) {
   }
 }
 
-/** An empty database on the PostgreSQL server at `serverUrl`. */
-export async function scratchDatabase(serverUrl = postgresUrl!) {
+/** A database on the PostgreSQL server at `serverUrl`: empty, or a copy of `template`. */
+export async function scratchDatabase(
+  serverUrl = postgresUrl!,
+  template = "template1",
+) {
   const name = `gym_${randomUUID().replaceAll("-", "")}`;
-  await runSql(serverUrl, `create database ${name}`);
+  await runSql(serverUrl, `create database ${name} template ${template}`);
   const url = new URL(serverUrl);
   url.pathname = name;
   return {

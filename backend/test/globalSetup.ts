@@ -1,17 +1,16 @@
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { openFoundation } from "#platform/platform";
 import { readSettings } from "#platform/config/settings";
-import { postgresUrl } from "./database";
+import { scratchStorage } from "./storage";
 
-/** Making an embedded database takes seconds, so it is made once and copied. */
-export default async function makeEmbeddedTemplate() {
-  if (postgresUrl) return;
-  const folder = mkdtempSync(join(tmpdir(), "gym-template-"));
-  await (
-    await openFoundation(readSettings("sandbox", { DATA_DIR: folder }))
-  ).close();
-  process.env.TEST_EMBEDDED_TEMPLATE = folder;
-  return () => rmSync(folder, { recursive: true, force: true });
+/** Making and migrating a database is slow, so it is done once and `scratchStorage` copies it. */
+export default async function makeTemplate() {
+  const { environment, remove } = await scratchStorage({ blank: true });
+  await (await openFoundation(readSettings("sandbox", environment))).close();
+  const { DATABASE_URL, DATA_DIR } = environment;
+  if (DATABASE_URL)
+    process.env.TEST_POSTGRES_TEMPLATE = new URL(DATABASE_URL).pathname.slice(
+      1,
+    );
+  else process.env.TEST_EMBEDDED_TEMPLATE = DATA_DIR;
+  return remove;
 }

@@ -3,6 +3,7 @@ import { once } from "node:events";
 import { packagePath } from "#platform/paths";
 import type { Environment } from "#platform/config/settings";
 import { TestClient } from "./client";
+import { sameTimeFlags } from "./testTime";
 
 const FROM_SOURCE = [
   "--import",
@@ -27,7 +28,7 @@ export async function spawnServer(
     node?: string;
   } = {},
 ) {
-  const child = spawn(node, [...program, command], {
+  const child = spawn(node, [...sameTimeFlags(), ...program, command], {
     env: { PATH: process.env.PATH, ...environment },
     stdio: ["ignore", "pipe", "pipe"],
   });

@@ -10,7 +10,10 @@ export async function scratchStorage({
   blank = false,
 } = {}) {
   const folder = mkdtempSync(join(tmpdir(), "gym-test-"));
-  const database = embedded ? undefined : await scratchDatabase();
+  const template = blank ? undefined : process.env.TEST_POSTGRES_TEMPLATE;
+  const database = embedded
+    ? undefined
+    : await scratchDatabase(postgresUrl, template);
   if (embedded && !blank && process.env.TEST_EMBEDDED_TEMPLATE)
     cpSync(process.env.TEST_EMBEDDED_TEMPLATE, folder, { recursive: true });
   return {

@@ -1,6 +1,7 @@
 import { chromium, type Page } from "@playwright/test";
 import type { TestClient } from "../../backend/test/client";
 import { makeGymWithDoor } from "../../backend/test/door";
+import { sameTimeScript } from "../../backend/test/testTime";
 import { chromiumOptions } from "../../scripts/lib/chromium";
 import {
   desktop,
@@ -48,6 +49,7 @@ test("acceptance check 2: after 31 s there is a new code, and the kiosk's camera
   try {
     const kiosk = await browser.newPage(desktop);
     problems.watch(kiosk.context());
+    await kiosk.addInitScript(sameTimeScript());
     await filmScreen(film, oldScreen);
     await kiosk.goto(server.url + kioskLink(door));
     await expect(verdictOf(kiosk)).toHaveText("Code expired, refresh");

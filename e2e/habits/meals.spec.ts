@@ -1,7 +1,6 @@
 import { mealRoutes } from "@gym/contract/habits/meals/meal";
 import type { Page } from "@playwright/test";
-import { existsSync, readFileSync } from "node:fs";
-import { packagePath } from "../../backend/src/platform/paths";
+import { readFileSync } from "node:fs";
 import { emptyTablePicture, orangesPicture } from "../../backend/test/photos";
 import { expect, expectAccessible, signIn, snap, test } from "../support";
 import { button } from "../support/controls";
@@ -82,7 +81,6 @@ test("recognised items are reviewed and added to from the food table, and the me
   page,
   api,
 }) => {
-  test.skip(!existsSync(packagePath("backend/dist/detector/model.json")));
   const as = await api.makeMember();
   await signIn(page, as, MEALS);
   await pick(page, await orangesPicture());

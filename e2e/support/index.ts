@@ -7,6 +7,7 @@ import {
 } from "@playwright/test";
 import type { Environment } from "../../backend/src/platform/config/settings";
 import type { TestClient } from "../../backend/test/client";
+import { sameTimeScript, startTestTime } from "../../backend/test/testTime";
 import { PageProblems } from "./pageProblems";
 import { startSandboxServer, type SandboxServer } from "./sandboxServer";
 
@@ -16,6 +17,8 @@ export { expectAccessible } from "./accessibility";
 export { readQrCode, visibleQrCode } from "./qrCode";
 export { signIn } from "./signIn";
 export { snap } from "./snap";
+
+startTestTime();
 
 export const desktop = {
   viewport: { width: 1280, height: 800 },
@@ -73,6 +76,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   },
   async context({ context, problems }, provide) {
     problems.watch(context);
+    await context.addInitScript(sameTimeScript());
     await provide(context);
   },
   async newDevice({ browser, problems }, provide) {
@@ -80,6 +84,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     await provide(async (options) => {
       const context = await browser.newContext(options);
       problems.watch(context);
+      await context.addInitScript(sameTimeScript());
       const page = await context.newPage();
       pages.push(page);
       return page;

@@ -27,7 +27,7 @@ function hashInputs(step: BuildStep): string {
 }
 
 // Progress goes to stderr, which leaves stdout to `npm pack` and to the benchmark's JSON.
-async function buildIfStale(step: BuildStep) {
+async function buildIfStale(step: BuildStep, allowMissing: boolean) {
   const output = inProject(step.output);
   const stamp = inProject(step.output, ".build-hash");
   const hash = hashInputs(step);
@@ -48,7 +48,7 @@ async function buildIfStale(step: BuildStep) {
     console.error(`✓ Built ${step.title} in ${secondsSince(start)}`);
   } catch (error) {
     const failure = `✗ Could not build ${step.title}: ${messageOf(error)}`;
-    if (!step.withoutIt) throw new Error(failure);
+    if (!allowMissing || !step.withoutIt) throw new Error(failure);
     console.error(`${failure}\n${step.withoutIt}`);
   } finally {
     clearInterval(progress);
@@ -56,9 +56,14 @@ async function buildIfStale(step: BuildStep) {
 }
 
 /** Builds the named steps, or all, side by side, skipping those whose inputs have not changed. */
-export async function buildStale(names: string[] = []) {
+export async function buildStale(
+  names: string[] = [],
+  { allowMissing = false } = {},
+) {
   const results = await Promise.allSettled(
-    chooseByName(buildSteps, names).map(buildIfStale),
+    chooseByName(buildSteps, names).map((step) =>
+      buildIfStale(step, allowMissing),
+    ),
   );
   const failures = results.flatMap((result) =>
     result.status === "rejected" ? [messageOf(result.reason)] : [],

@@ -13,7 +13,7 @@ export interface BuildStep {
   /** A folder that this step alone fills. It is emptied first. */
   output: string;
   build(output: string): Promise<unknown>;
-  /** Makes a failure a warning that says this. The next build tries again. */
+  /** Lets `npm start` carry on after a failure, with this warning. Tests and packing never do. */
   withoutIt?: string;
 }
 

@@ -69,7 +69,7 @@ export function chooseByName<T extends { name: string }>(
   items: T[],
   names: string[],
 ): T[] {
-  const known = items.map((item) => item.name);
+  const known = [...new Set(items.map((item) => item.name))];
   const unknown = names.find((name) => !known.includes(name));
   if (unknown !== undefined) {
     console.error(`There is no "${unknown}". Choose from: ${known.join(", ")}`);

@@ -6,7 +6,7 @@ import { postgresUrl } from "../database";
 import { scratchStorage } from "../storage";
 
 async function newSettings() {
-  const { environment, remove } = await scratchStorage();
+  const { environment, remove } = await scratchStorage({ blank: true });
   onTestFinished(remove);
   return readSettings("sandbox", environment);
 }

@@ -5,10 +5,8 @@ import {
   MOST_IMPORT_BYTES,
 } from "@gym/contract/office/gymImport";
 import iconv from "iconv-lite";
-import { existsSync, readFileSync } from "node:fs";
 import { expect, test } from "vitest";
 import { useTestServer } from "#test/server";
-import { packagePath } from "#platform/paths";
 import { addDays, localDayAt } from "#platform/time/localDay";
 
 const { client, server } = await useTestServer();
@@ -226,16 +224,33 @@ test("an import that would cancel bookings gives their total and waits for confi
   expect(gymWith("D2").closedDates).toEqual([date]);
 });
 
-const BERLIN = packagePath("../shared/data/locations-berlin.csv");
-
-test.runIf(existsSync(BERLIN))(
-  "hours as people typed them on OpenStreetMap import, with what was left out",
-  async () => {
-    const { status, body } = await upload(readFileSync(BERLIN));
-    expect([status, body.created]).toEqual([200, 101]);
-    expect(body.rows[0].notes).toEqual([expect.stringContaining("PH")]);
-  },
-);
+test("hours in the ways that people type them on OpenStreetMap import, with what was left out", async () => {
+  const typed = [
+    "Mo-Fr 06:30-21:00; Sa-Su,PH 10:00-17:00",
+    "PH,Mo-Su 05:00-22:00",
+    "Mo-Fr 09:00-21:00; Su,PH off",
+    "Mo-Sa 09:00-21:00; PH unknown",
+    "Mo-Su 07:00 - 23:59",
+    "05:30-23:00",
+    "Mo-Fr 07:00-21:00, Sa, Su 10:00-15:00",
+    "Tu 08:00-12:10, 16:00-20:30; Th 09:00-12:00,14:00-19:00",
+    "Mo-Fr 15:00-21:00, We 09:00-17:00+",
+    "Mo-Su,PH 00:00-24:00,00:00-24:00+",
+    'Mo-Fr 09:00-19:00; Sa "nach Absprache"',
+    '"Nur mit Termin"',
+    "Di 09:00-10:30; Di 18:00-19:30, Do 18:00-19:30",
+    "täglich",
+  ];
+  const rows = typed.map((hours, index) =>
+    plainRow(`node/${index}`, {
+      zone: "Europe/Berlin",
+      hours: `"${hours.replaceAll('"', '""')}"`,
+    }),
+  );
+  const { status, body } = await upload(file(...rows));
+  expect([status, body.created]).toEqual([200, typed.length]);
+  expect(body.rows[0].notes).toEqual([expect.stringContaining("PH")]);
+});
 
 test("an export runs no formula and imports again unchanged", async () => {
   for (const name of [

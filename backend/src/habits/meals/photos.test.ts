@@ -3,14 +3,13 @@ import { DAY } from "@gym/contract/platform/durations";
 import { mealRoutes } from "@gym/contract/habits/meals/meal";
 import { photoRoutes as routes } from "@gym/contract/habits/meals/photos";
 import { randomUUID } from "node:crypto";
-import { existsSync, readdirSync } from "node:fs";
+import { readdirSync } from "node:fs";
 import { join } from "node:path";
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import type { Bearer } from "#test/client";
 import { emptyTablePicture, orangesPicture, photoForm } from "#test/photos";
 import { useTestServer } from "#test/server";
-import { packagePath } from "#platform/paths";
 import { Detector } from "#platform/providers/detector";
 import { PhotoStore } from "#platform/providers/photoStore";
 
@@ -145,24 +144,21 @@ test("uploading needs a membership that gives access", async () => {
   expect(answer.body.code).toBe("membership_inactive");
 });
 
-test.runIf(existsSync(packagePath("backend/dist/detector/model.json")))(
-  "the built-in detector names a food that it knows, and gives up on an empty table",
-  async () => {
-    const as = await client.makeMember();
-    const read = async (picture: Buffer) =>
-      client.send(routes.recognize, {
-        as,
-        body: { photoRef: await upload(as, picture) },
-      });
-    expect((await read(await orangesPicture())).body.items).toMatchObject([
-      { name: "Orange", grams: 130, kcal: 60 },
-    ]);
-    expect(await read(await emptyTablePicture())).toMatchObject({
-      status: 422,
-      body: { message: "We couldn't read this photo" },
+test("the built-in detector names a food that it knows, and gives up on an empty table", async () => {
+  const as = await client.makeMember();
+  const read = async (picture: Buffer) =>
+    client.send(routes.recognize, {
+      as,
+      body: { photoRef: await upload(as, picture) },
     });
-  },
-);
+  expect((await read(await orangesPicture())).body.items).toMatchObject([
+    { name: "Orange", grams: 130, kcal: 60 },
+  ]);
+  expect(await read(await emptyTablePicture())).toMatchObject({
+    status: 422,
+    body: { message: "We couldn't read this photo" },
+  });
+});
 
 test("a detector without its weights rejects, and leaves the process standing", async () => {
   const detector = new Detector(async () => [], environment.DATA_DIR);

@@ -1,0 +1,3 @@
+import { startTestTime } from "./testTime";
+
+startTestTime();
