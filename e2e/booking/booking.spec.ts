@@ -72,11 +72,7 @@ test("four presses lead from Home to a booking, which can be saved, cancelled an
     window.presses = 0;
     addEventListener("click", () => window.presses++, true);
   });
-  await press(page, "Golf");
-  await page
-    .getByRole("button", { name: /:\d\d, Free$/ })
-    .last()
-    .click();
+  await press(page, "Golf", "23:30, Free");
   await snap(page, "picker");
   await press(page, "Book", "Confirm booking");
   await expect(card(page, "23:30")).toBeVisible();

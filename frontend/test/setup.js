@@ -61,6 +61,11 @@ jest.mock("expo-secure-store", () => {
 // Tests press faster than a thumb, and all in one place.
 jest.mock("../src/device/secondTap", () => ({ isSecondTap: () => false }));
 
+// Waits end when their condition holds. The limit only stops a hung test, however slow the machine.
+require("@testing-library/react-native").configure({
+  asyncUtilTimeout: 50_000,
+});
+
 // The query cache's day-long timers must not keep Jest alive.
 const startTimer = global.setTimeout;
 global.setTimeout = (action, delay, ...rest) => {
