@@ -1,6 +1,6 @@
 const { TEST_START } = require("tsx/cjs/api").require(
   "../backend/test/testTime.ts",
-  __filename,
+  require.resolve("./package.json"),
 );
 
 const UNCOMPILED_PACKAGES = [

@@ -16,7 +16,7 @@ const SECRET = "a server secret of 32 characters or more";
 describe.runIf(postgresUrl)("two production processes under load", () => {
   let postgres, gateway, mail, storage, links, environment, servers, traffic;
   const started = [];
-  const sql = (text) => runSql(postgres.url, text);
+  const sql = (text, values) => runSql(postgres.url, text, values);
   const healthOf = async ({ client }) =>
     (await client.send(serviceRoutes.health)).status;
   const healths = () => Promise.all(servers.map(healthOf));
@@ -155,7 +155,7 @@ describe.runIf(postgresUrl)("two production processes under load", () => {
         async () => {
           // The next try would otherwise come five minutes later.
           await sql(
-            "update notice set deliver_at = now() where deliver_at > now()",
+            "update notice set deliver_at = $1 where deliver_at > $1", [new Date()],
           );
           return notices.filter(
             ({ email, subject }) =>
