@@ -154,9 +154,9 @@ describe.runIf(postgresUrl)("two production processes under load", () => {
       .poll(
         async () => {
           // The next try would otherwise come five minutes later.
-          await sql(
-            "update notice set deliver_at = $1 where deliver_at > $1", [new Date()],
-          );
+          await sql("update notice set deliver_at = $1 where deliver_at > $1", [
+            new Date(),
+          ]);
           return notices.filter(
             ({ email, subject }) =>
               !mail.received.some(

@@ -12,7 +12,7 @@ import { scratchStorage } from "../storage";
 test.runIf(postgresUrl)(
   "SIGTERM finishes a payment under way, and turns a late request away in the usual shape",
   async () => {
-    const { environment, remove } = await scratchStorage();
+    const { environment, remove } = await scratchStorage({ blank: true });
     onTestFinished(remove);
     const gateway = await startGatewayServer();
     onTestFinished(gateway.stop);

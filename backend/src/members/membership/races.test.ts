@@ -109,10 +109,10 @@ describe.runIf(postgresUrl)("on two servers at once", () => {
 
 describe.runIf(postgresUrl)("as real processes", () => {
   async function storageAndSpawner(settings, command) {
-    const { environment, remove } = await scratchStorage();
+    const { environment, remove } = await scratchStorage({ blank: true });
     onTestFinished(remove);
     return {
-      sql: (text) => runSql(environment.DATABASE_URL, text),
+      sql: (text, values) => runSql(environment.DATABASE_URL, text, values),
       async start() {
         const server = await spawnServer(
           { ...environment, ...settings },
@@ -141,7 +141,8 @@ describe.runIf(postgresUrl)("as real processes", () => {
 
     const held = [1, 2].map(() => gateway.hold("charge", "after"));
     await sql(
-      "update membership set charge_at = now(), due_at = now() where state = 'active'",
+      "update membership set charge_at = $1, due_at = $1 where state = 'active'",
+      [new Date()],
     );
     const lost = billingOf(doomed.client, joining)
       .join(gateway.tokenFor())
@@ -153,7 +154,9 @@ describe.runIf(postgresUrl)("as real processes", () => {
     const { client } = await start();
     const again = await billingOf(client, joining).join(gateway.tokenFor());
     expect(again.body.state).toBe("active");
-    await sql("update payment set check_at = now() where state = 'pending'");
+    await sql("update payment set check_at = $1 where state = 'pending'", [
+      new Date(),
+    ]);
     await expect
       .poll(billingOf(client, renewing).payments, { timeout: 30_000 })
       .toMatchObject([{ state: "paid" }, { state: "paid" }]);
