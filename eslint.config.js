@@ -3,6 +3,7 @@ import reactHooks from "eslint-plugin-react-hooks";
 import { defineConfig, globalIgnores } from "eslint/config";
 import { require as requireTypeScript } from "tsx/cjs/api";
 import typescript from "typescript-eslint";
+import { stateNamesRule } from "./scripts/stateNamesRule.js";
 
 const { noRawText } = requireTypeScript(
   "./scripts/lint/noRawText.ts",
@@ -225,6 +226,12 @@ export default defineConfig(
     ignores: TESTS,
     plugins: { app: { rules: { "no-raw-text": noRawText } } },
     rules: { "app/no-raw-text": "error" },
+  },
+  {
+    files: ["*/src/**/*.{ts,tsx}"],
+    ignores: TESTS,
+    plugins: { membership: { rules: { "no-state-names": stateNamesRule } } },
+    rules: { "membership/no-state-names": "error" },
   },
   importDirections,
   banSyntax(

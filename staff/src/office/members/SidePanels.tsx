@@ -1,3 +1,4 @@
+import { STATE_RULES } from "@gym/contract/members/membership/state";
 import { cardName } from "@gym/contract/members/membership/card";
 import { type MemberFile } from "@gym/contract/office/members";
 import { useChainZone } from "../api/queries";
@@ -39,7 +40,7 @@ export function MembershipPanel({ member }: { member: MemberFile }) {
                 `${money(nextCharge.amount, currency)} on ${dateInWords(nextCharge.at, zone)}`,
                 `${dateInWords(nextCharge.at, zone)}に${money(nextCharge.amount, currency)}`,
               ),
-            [state === "ended"
+            [STATE_RULES[state].isOver
               ? t("Ended", "退会日")
               : t("Ends", "退会予定日")]: endsAt && timeInWords(endsAt, zone),
             [t("Credit", "割引残高")]: credit > 0 && money(credit, currency),
