@@ -8,7 +8,7 @@ import { MembershipAccount, type News, type Plan } from "./membershipAccount";
 import { findPayments } from "./paymentRepository";
 import * as repository from "./repository";
 import { dueTime } from "./schedule";
-import type { MembershipRow } from "./tables";
+import type { MembershipRow, PaymentRow } from "./tables";
 import { noticeOf } from "./wording";
 
 /** Locks memberships, lets their `MembershipAccount`s decide, and writes all that follows in the same transaction. */
@@ -81,29 +81,32 @@ export class LedgerService {
       (row) =>
         new MembershipAccount(
           row,
-          pendingOf.get(row.memberId) ?? null,
+          structuredClone(pendingOf.get(row.memberId) ?? null),
           this.plan,
           now,
         ),
     );
     const results = accounts.map(decide);
-    await this.write(tx, accounts);
+    await this.write(tx, accounts, pending);
     const heard = accounts.filter(({ isQuiet }) => !isQuiet);
     await this.tell(tx, heard);
     await this.runHooks(tx, heard);
     return results;
   }
 
-  private async write(tx: Db, accounts: MembershipAccount[]): Promise<void> {
+  private async write(
+    tx: Db,
+    accounts: MembershipAccount[],
+    pending: PaymentRow[],
+  ): Promise<void> {
     for (const { row } of accounts) row.dueAt = dueTime(row);
     const changed = accounts
       .filter(({ row, before }) => !isDeepStrictEqual(row, before))
       .map(({ row }) => ({ ...row, version: row.version + 1 }));
-    await repository.saveMemberships(tx, changed);
-    await repository.savePayments(
-      tx,
-      accounts.flatMap(({ payments }) => [...payments]),
-    );
+    const stored = accounts.map(({ before }) => before);
+    const payments = accounts.flatMap((account) => [...account.payments]);
+    await repository.saveRows(tx, "membership", changed, stored);
+    await repository.saveRows(tx, "payment", payments, pending);
     await repository.insertEvents(
       tx,
       accounts.flatMap(({ events }) => events),

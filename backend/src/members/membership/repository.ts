@@ -1,37 +1,42 @@
+import { isDeepStrictEqual } from "node:util";
 import { sql } from "kysely";
 import type { Db } from "#platform/db/tables";
 import type { MembershipEvent, MembershipRow, PaymentRow } from "./tables";
 
-const IDENTITY = ["id", "member_id", "attempt"];
-
 const snakeCase = (name: string) =>
   name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
-/** Writes whole rows in one statement with one parameter, which keeps a batch of renewals cheap. */
-async function saveRows(db: Db, table: string, rows: object[]): Promise<void> {
-  if (!rows[0]) return;
-  const fields = Object.keys(rows[0]);
-  const changes = fields
-    .map(snakeCase)
-    .filter((column) => !IDENTITY.includes(column))
-    .map((column) => `${column} = excluded.${column}`);
-  const columns = new Map(fields.map((field) => [field, snakeCase(field)]));
-  const records = rows.map((row) =>
-    Object.fromEntries(
-      Object.entries(row).map(([field, value]) => [columns.get(field), value]),
-    ),
-  );
+/**
+ * Writes rows in one statement, which keeps a batch of renewals cheap. It names only the columns that differ
+ * from `stored`, so those that a later version adds keep their values and defaults.
+ */
+export async function saveRows<Row extends MembershipRow | PaymentRow>(
+  db: Db,
+  table: "membership" | "payment",
+  rows: Row[],
+  stored: Row[],
+): Promise<void> {
+  const before = new Map(stored.map((row) => [row.id, row]));
+  const changedIn = (row: Row) =>
+    (Object.keys(row) as (keyof Row & string)[]).filter(
+      (field) => !isDeepStrictEqual(row[field], before.get(row.id)?.[field]),
+    );
+  const fields = [...new Set(rows.flatMap(changedIn))];
+  if (fields.length === 0) return;
+  const names = fields.map(snakeCase);
+  const records = rows.map((row) => ({
+    id: row.id,
+    ...Object.fromEntries(fields.map((field, n) => [names[n]!, row[field]])),
+  }));
+  const columns = sql.raw(names.join());
+  const values = sql.raw(names.map((name) => `given.${name}`).join());
+  // Listing the ids keeps the planner on the index.
   await sql`
-    insert into ${sql.raw(table)}
-    select * from json_populate_recordset(null::${sql.raw(table)}, ${JSON.stringify(records)})
-    on conflict (id) do update set ${sql.raw(changes.join(", "))}`.execute(db);
+    merge into ${sql.raw(table)} t using json_populate_recordset(null::${sql.raw(table)}, ${JSON.stringify(records)}) given
+    on t.id = given.id and t.id = any(${rows.map(({ id }) => id)})
+    when matched then update set (${columns}) = row(${values})
+    when not matched then insert (${columns}) values (${values})`.execute(db);
 }
-
-export const saveMemberships = (db: Db, rows: MembershipRow[]) =>
-  saveRows(db, "membership", rows);
-
-export const savePayments = (db: Db, rows: PaymentRow[]) =>
-  saveRows(db, "payment", rows);
 
 export async function insertPending(
   db: Db,
