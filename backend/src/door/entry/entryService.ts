@@ -7,9 +7,8 @@ import {
 } from "@gym/contract/door/entry/scan";
 import { CODE_LIFE, type EntryCode } from "@gym/contract/door/entry/visit";
 import {
-  grantsAccess,
+  rulesAt,
   standingErrors,
-  stateAt,
 } from "@gym/contract/members/membership/state";
 import { randomBytes } from "node:crypto";
 import type { Platform } from "#platform/platform";
@@ -43,7 +42,7 @@ function refusalOf(
   attempt: Attempt,
   facts: repository.ScanFacts,
 ): ScanReason | null {
-  if (!grantsAccess(stateAt(facts, attempt.now))) return "membership_inactive";
+  if (!rulesAt(facts, attempt.now).mayEnter) return "membership_inactive";
   if (hasExpired(attempt)) return "code_expired";
   if (facts.nonce !== attempt.nonce) return "code_replaced";
   if (facts.used) return "code_used";
@@ -74,7 +73,7 @@ export class EntryService {
     const now = clock.now();
     const nonce = randomBytes(8).toString("hex");
     const [standing] = await repository.replaceCode(db, memberId, nonce, now);
-    if (!standing || !grantsAccess(stateAt(standing, now)))
+    if (!standing || !rulesAt(standing, now).mayEnter)
       throw new ApiError(standingErrors.membership_inactive);
     // A code never outlives the membership, so an unchanged version is all that the scan has to check.
     const expiresAt = Math.min(

@@ -114,9 +114,6 @@ export function stateAt(
 export const rulesAt = (standing: Standing, now: Date): StateRules =>
   STATE_RULES[stateAt(standing, now)];
 
-export const grantsAccess = (state: MembershipState): boolean =>
-  STATE_RULES[state].mayEnter;
-
 export const standingErrors = defineErrors({
   membership_inactive: {
     status: 403,
