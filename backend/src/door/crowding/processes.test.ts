@@ -102,7 +102,7 @@ test.runIf(postgresUrl)(
     const b = await start();
     const startAt = gym.at(2, "12:00");
     const seenByB = async () => ({
-      key: (await b.client.send(gateRoutes.heartbeat, { as: stolen })).status,
+      key: (await b.client.send(gateRoutes.identity, { as: stolen })).status,
       token: (await b.client.send(entryRoutes.issueCode, { as: leaver }))
         .status,
       count: (
