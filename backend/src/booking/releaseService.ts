@@ -3,6 +3,7 @@ import { outlastsMembership } from "@gym/contract/booking/limits";
 import { STATE_RULES } from "@gym/contract/members/membership/state";
 import type { Platform } from "#platform/platform";
 import type { Db } from "#platform/db/tables";
+import { rowSweep } from "#platform/jobs/rowSweep";
 import type { Sweep } from "#platform/jobs/sweeper";
 import type { MembershipChange } from "#events";
 import type { NoticeService } from "#members";
@@ -10,7 +11,6 @@ import { releaseTime, type BookingRow } from "./bookingState";
 import { toBooking } from "./grid";
 import { lockBookings, lockGyms } from "./locks";
 import * as repository from "./repository";
-import { transactRetrying } from "./retrying";
 import type { SlotService } from "./slotService";
 import { deleteWaitsFrom } from "./waitRepository";
 import type { WaitService } from "./waitService";
@@ -20,13 +20,7 @@ const EVER = new Date(0);
 
 /** Frees slots and hands them on, and keeps a member's bookings within their membership. */
 export class ReleaseService {
-  readonly sweeps: Sweep[] = [
-    {
-      name: "suspended members' bookings",
-      nextDue: () => repository.earliestBooked(this.platform.db, "releaseAt"),
-      run: (now) => this.releaseSuspended(now),
-    },
-  ];
+  readonly sweeps: Sweep[];
 
   constructor(
     private readonly platform: Platform,
@@ -34,6 +28,18 @@ export class ReleaseService {
     private readonly waits: WaitService,
     private readonly notices: NoticeService,
   ) {
+    this.sweeps = [
+      rowSweep(platform, {
+        name: "suspended members' bookings",
+        table: "booking",
+        key: "id",
+        dueAt: "releaseAt",
+        where: repository.IS_UNSETTLED,
+        batch: 1,
+        locksItself: true,
+        work: (tx, ids, now) => this.releaseSuspended(tx, ids, now),
+      }),
+    ];
     platform.events.membershipChanged.listen(
       "booking/releaseService",
       (tx, change) => this.follow(tx, [change]),
@@ -86,17 +92,14 @@ export class ReleaseService {
     }
   }
 
-  private async releaseSuspended(now: Date): Promise<number> {
-    const due = await repository.dueForRelease(this.platform.db, now);
-    for (const booking of due)
-      await transactRetrying(this.platform.db, async (tx) => {
-        await lockGyms(tx, [booking.locationId], [booking.memberId]);
-        const released = await this.release(tx, [booking], "membership");
-        await this.notices.send(
-          tx,
-          released.map((row) => noticeAbout("booking_released", row, now)),
-        );
-      });
-    return due.length;
+  private async releaseSuspended(tx: Db, ids: string[], now: Date) {
+    for (const booking of await repository.findBookings(tx, now, ids)) {
+      await lockGyms(tx, [booking.locationId], [booking.memberId]);
+      const released = await this.release(tx, [booking], "membership");
+      await this.notices.send(
+        tx,
+        released.map((row) => noticeAbout("booking_released", row, now)),
+      );
+    }
   }
 }

@@ -2,6 +2,7 @@ import type { Booking, CancelCause } from "@gym/contract/booking/bookings";
 import { ARRIVAL_GRACE } from "@gym/contract/booking/limits";
 import { LONGEST_VISIT } from "@gym/contract/door/entry/visit";
 import { HOUR } from "@gym/contract/platform/durations";
+import { sql } from "kysely";
 import { prepared } from "#platform/db/prepared";
 import type { Db } from "#platform/db/tables";
 import { bookingAt, type StoredBooking } from "./bookingState";
@@ -97,9 +98,9 @@ export const upcomingAtGym = bookingsWhere<[locationId: string]>(
   `l.id = $2 and ${UPCOMING} order by b.start_at`,
 );
 
-export const dueForRelease = bookingsWhere<[]>(
-  "bookings due for release",
-  `b.state = 'booked' and b.release_at <= ${NOW} order by b.release_at limit 50`,
+export const findBookings = bookingsWhere<[ids: string[]]>(
+  "bookings by id",
+  "b.id = any($2)",
 );
 
 /** Returns those that were still booked, as they now are. */
@@ -116,30 +117,13 @@ export const saveReleaseTime = prepared<[id: string, releaseAt: Date | null]>(
   "update booking set release_at = $2 where id = $1",
 );
 
-export const lockUnsettled = bookingsWhere<[startedBy: Date]>(
-  "unsettled bookings",
-  `b.id = any(array(
-    select id from booking where state = 'booked' and start_at <= $2 order by start_at limit 500 for update skip locked
-  ))`,
-);
+export const IS_UNSETTLED = sql`state = 'booked'`;
 
 export const saveStates = prepared<[bookingsAsJson: string]>(
   "save booking states",
   `update booking set state = given.state, cancelled_for = "cancelledFor"
   from json_to_recordset($1) as given(id uuid, state text, "cancelledFor" text) where booking.id = given.id`,
 );
-
-export async function earliestBooked(
-  db: Db,
-  column: "startAt" | "releaseAt",
-): Promise<Date | null> {
-  const row = await db
-    .selectFrom("booking")
-    .select(({ fn }) => fn.min(column).as("at"))
-    .where("state", "=", "booked")
-    .executeTakeFirst();
-  return row?.at ?? null;
-}
 
 export const timesMoved = prepared<[id: string], { moves: number }>(
   "times moved",

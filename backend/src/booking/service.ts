@@ -13,12 +13,11 @@ import type { DaySheetLine } from "@gym/contract/office/bookings";
 import { z } from "zod";
 import type { Platform } from "#platform/platform";
 import type { Db } from "#platform/db/tables";
-import { transact } from "#platform/db/transaction";
 import { ApiError, found } from "#platform/http/apiError";
 import { readCursor, toPage } from "#platform/http/paging";
+import { rowSweep } from "#platform/jobs/rowSweep";
 import type { Sweep } from "#platform/jobs/sweeper";
 import type { LocationDirectory } from "#gyms";
-import { after } from "#platform/time/clock";
 import { isoOrNull } from "#platform/time/iso";
 import { localDay } from "#platform/time/localDay";
 import { calendarFile } from "./calendarFile";
@@ -36,23 +35,7 @@ import type { WaitService } from "./waitService";
 const cursorKey = z.tuple([instant, idField]);
 
 export class BookingService {
-  // The overlap constraint covers unsettled rows alone, so a row is settled only once no slot can still be running.
-  readonly sweeps: Sweep[] = [
-    {
-      name: "attendance",
-      nextDue: async () => {
-        const at = await repository.earliestBooked(this.platform.db, "startAt");
-        return at && after(at, LONGEST_SLOT);
-      },
-      run: (now) =>
-        transact(this.platform.db, async (tx) => {
-          const startedBy = after(now, -LONGEST_SLOT);
-          const settled = await repository.lockUnsettled(tx, now, startedBy);
-          await repository.saveStates(tx, JSON.stringify(settled));
-          return settled.length;
-        }),
-    },
-  ];
+  readonly sweeps: Sweep[];
 
   constructor(
     private readonly platform: Platform,
@@ -61,6 +44,22 @@ export class BookingService {
     private readonly releases: ReleaseService,
     private readonly waits: WaitService,
   ) {
+    this.sweeps = [
+      rowSweep(platform, {
+        name: "attendance",
+        table: "booking",
+        key: "id",
+        dueAt: "startAt",
+        // The overlap constraint covers unsettled rows alone, so a row is settled only once no slot can still be running.
+        delay: LONGEST_SLOT,
+        where: repository.IS_UNSETTLED,
+        batch: 500,
+        async work(tx, ids, now) {
+          const settled = await repository.findBookings(tx, now, ids);
+          await repository.saveStates(tx, JSON.stringify(settled));
+        },
+      }),
+    ];
     platform.events.membersCreated.listen("booking/service", insertGuards);
     platform.events.memberExporting.listen("booking/service", (memberId) =>
       this.export(memberId),

@@ -76,25 +76,6 @@ export const deleteWaitsFrom = prepared<[memberId: string, from: Date]>(
   "delete from booking_wait where member_id = $1 and start_at >= $2",
 );
 
-export async function earliestLapse(db: Db): Promise<Date | null> {
-  const row = await db
-    .selectFrom("bookingWait")
-    .select(({ fn }) => fn.min<Date | null>("lapsesAt").as("at"))
-    .executeTakeFirst();
-  return row?.at ?? null;
-}
-
-export async function deleteLapsed(db: Db, now: Date): Promise<number> {
-  const lapsed = db
-    .selectFrom("bookingWait")
-    .select("id")
-    .where("lapsesAt", "<=", now)
-    .limit(500)
-    .forUpdate()
-    .skipLocked();
-  const { numDeletedRows } = await db
-    .deleteFrom("bookingWait")
-    .where("id", "in", lapsed)
-    .executeTakeFirstOrThrow();
-  return Number(numDeletedRows);
+export async function deleteWaits(db: Db, ids: string[]): Promise<void> {
+  await db.deleteFrom("bookingWait").where("id", "in", ids).execute();
 }

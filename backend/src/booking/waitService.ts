@@ -11,6 +11,7 @@ import type { Platform } from "#platform/platform";
 import type { Db } from "#platform/db/tables";
 import { transact } from "#platform/db/transaction";
 import { ApiError, found } from "#platform/http/apiError";
+import { rowSweep } from "#platform/jobs/rowSweep";
 import type { Sweep } from "#platform/jobs/sweeper";
 import type { LocationDirectory } from "#gyms";
 import type { NoticeService } from "#members";
@@ -54,20 +55,25 @@ function takenSlot(wish: Wish, situation: Situation) {
 }
 
 export class WaitService {
-  readonly sweeps: Sweep[] = [
-    {
-      name: "lapsed waits",
-      nextDue: () => repository.earliestLapse(this.platform.db),
-      run: (now) => repository.deleteLapsed(this.platform.db, now),
-    },
-  ];
+  readonly sweeps: Sweep[];
 
   constructor(
     private readonly platform: Platform,
     private readonly directory: LocationDirectory,
     private readonly placement: PlacementService,
     private readonly notices: NoticeService,
-  ) {}
+  ) {
+    this.sweeps = [
+      rowSweep(platform, {
+        name: "lapsed waits",
+        table: "bookingWait",
+        key: "id",
+        dueAt: "lapsesAt",
+        batch: 500,
+        work: repository.deleteWaits,
+      }),
+    ];
+  }
 
   async list(memberId: string, db = this.platform.db): Promise<Wait[]> {
     const now = this.platform.clock.now();

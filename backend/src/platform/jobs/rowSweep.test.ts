@@ -18,7 +18,7 @@ const rowsOf = async (text) => (await sql.raw(text).execute(db)).rows;
 const pass = (time, ...members) =>
   client.moveClock(after(clock.now(), time), ...members);
 const setAside = (sweep) =>
-  rowsOf(`select key, failures from set_aside where sweep = '${sweep}'`);
+  rowsOf(`select key, failures from set_aside where sweep = $$${sweep}$$`);
 
 await rowsOf(
   `create function refuse() returns trigger language plpgsql as $$ begin raise 'Refused'; end $$`,
@@ -132,7 +132,34 @@ test.each([
         )
         .execute(),
   },
-  //BOOKING
+  {
+    sweep: "attendance",
+    table: "booking",
+    waiting: "state = 'booked'",
+    make: twoBookings,
+  },
+  {
+    sweep: "suspended members' bookings",
+    table: "booking",
+    waiting: "state = 'booked'",
+    async make(members) {
+      await twoBookings(members);
+      await db
+        .updateTable("booking")
+        .set({ releaseAt: clock.now() })
+        .where("state", "=", "booked")
+        .execute();
+    },
+  },
+  {
+    sweep: "lapsed waits",
+    table: "booking_wait",
+    waiting: "true",
+    async make(members) {
+      const gym = await twoBookings(await client.makeMembers(2));
+      for (const member of members) await gym.wait(member, gym.at(1, "10:00"));
+    },
+  },
 ])(
   "$sweep: one row's failure leaves the other done",
   async ({ sweep, table, waiting, make }) => {

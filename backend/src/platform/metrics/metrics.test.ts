@@ -22,6 +22,7 @@ test("metrics are on loopback, on their own port, and name routes without ids", 
       "gym_database_up 1",
       'gym_database_waiting{lane="urgent"} 0',
       'gym_sweep_failures{sweep="renewals"} 0',
+      'gym_sweep_set_aside{sweep="renewals"} 0',
     ]),
   );
   expect(metrics).toContain("process_resident_memory_bytes");

@@ -115,6 +115,13 @@ function reportState(registry: Registry, sources: Sources): void {
     "Failures in a row",
     ({ failures }) => failures,
   );
+  gaugeBy(
+    "sweep",
+    () => sweeper.health,
+    "gym_sweep_set_aside",
+    "Rows whose work failed and will be tried again",
+    ({ setAside }) => setAside,
+  );
 }
 
 /** A server of its own, so that no mistake in a proxy's paths can make the metrics public. */
