@@ -34,7 +34,7 @@ export class SlotService {
     private readonly platform: Platform,
     private readonly directory: LocationDirectory,
   ) {
-    this.topic = platform.bus.topic("slots");
+    this.topic = platform.memory.topic("slots");
     this.busyAt = this.topic.cache<Busy[]>(MOST_KEPT);
   }
 

@@ -63,7 +63,7 @@ export async function assembleServer(
   await serveReference(http);
   await servePages(http, platform.settings);
   addRoutes(api, platform, services);
-  await platform.bus.start();
+  await platform.memory.start();
   for (const service of lifecycles) await service.start?.();
 
   function url(): string {
@@ -86,7 +86,7 @@ export async function assembleServer(
     await Promise.all([drain(http), sweeper.stop(), metrics?.close()]);
     overload.stop();
     for (const service of lifecycles) await service.stop?.();
-    await platform.bus.stop();
+    await platform.memory.stop();
     await platform.close();
   }
 

@@ -2,11 +2,11 @@ import { pino, type Logger } from "pino";
 import type { Events } from "#events";
 import type { Settings } from "./config/settings";
 import { StartupError } from "./config/startupError";
-import { Bus } from "./db/bus";
 import { openDatabase, type Database } from "./db/database";
 import { isPassingFailure } from "./db/failures";
 import { migrate } from "./db/migrate";
 import { stateOrInitial } from "./db/serverState";
+import { Memory } from "./memory/memory";
 import type { Providers } from "./providers/providers";
 import { randomSecret } from "./security/secrets";
 import type { Clock } from "./time/clock";
@@ -15,7 +15,7 @@ import type { Clock } from "./time/clock";
 export interface Foundation extends Database {
   settings: Settings;
   log: Logger;
-  bus: Bus;
+  memory: Memory;
   secret: string;
 }
 
@@ -63,7 +63,7 @@ export async function openFoundation(settings: Settings): Promise<Foundation> {
       settings,
       log,
       secret,
-      bus: new Bus(database.watchdog?.connection, log),
+      memory: new Memory(database.watchdog?.connection, log),
     };
   } catch (error) {
     await database.close();

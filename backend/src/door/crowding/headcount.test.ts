@@ -163,6 +163,6 @@ test("a visit that no process announced is counted by itself", async () => {
     .insertInto("visit")
     .values({ memberId: members[0]!, locationId, entryAt: clock.now() })
     .execute();
-  for (let second = 0; second < 60; second++) server.platform.bus.tick();
+  for (let second = 0; second < 60; second++) server.platform.memory.tick();
   await vi.waitFor(() => expect(counts()).toEqual([1, 0]), { timeout: 20_000 });
 });

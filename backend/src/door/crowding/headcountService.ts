@@ -22,7 +22,7 @@ export class HeadcountService {
     private readonly platform: Platform,
     private readonly directory: LocationDirectory,
   ) {
-    this.topic = platform.bus.topic("headcount", {
+    this.topic = platform.memory.topic("headcount", {
       load: (ids) => this.reload(ids),
       recheckEvery: MINUTE,
     });

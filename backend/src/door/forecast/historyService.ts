@@ -27,7 +27,7 @@ export class CrowdHistoryService {
     private readonly directory: LocationDirectory,
     private readonly crowding: CrowdingService,
   ) {
-    this.topic = platform.bus.topic("crowd history", { recheckEvery: HOUR });
+    this.topic = platform.memory.topic("crowd history", { recheckEvery: HOUR });
     this.sweeps = [
       // Due only while some gym is live, so a clock jump steps through ten minutes of it at most.
       {

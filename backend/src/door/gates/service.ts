@@ -44,7 +44,7 @@ export class GateService {
     private readonly platform: Platform,
     private readonly directory: LocationDirectory,
   ) {
-    this.topic = platform.bus.topic("gate", {
+    this.topic = platform.memory.topic("gate", {
       load: (ids) => this.load(ids && ["id", ids]),
     });
   }

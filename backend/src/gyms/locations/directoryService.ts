@@ -12,7 +12,7 @@ export class LocationDirectory {
   private list: GymLocation[] | null = null;
 
   constructor(private readonly platform: Platform) {
-    this.topic = platform.bus.topic("location", {
+    this.topic = platform.memory.topic("location", {
       load: (ids) => this.reload(ids),
     });
   }

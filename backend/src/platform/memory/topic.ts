@@ -12,7 +12,7 @@ export interface TopicOptions {
   recheckEvery: number;
 }
 
-/** One kind of thing that every process keeps in memory. Make one with `platform.bus.topic`. */
+/** One kind of thing that every process keeps in memory. Make one with `platform.memory.topic`. */
 export class Topic {
   private readonly listeners: ((keys: Keys) => void)[] = [];
 

@@ -54,7 +54,7 @@ export class SignInService {
       algorithms: ["HS256"],
       ignoreExpiration: true,
     });
-    this.topic = platform.bus.topic("sign_in_revoked", {
+    this.topic = platform.memory.topic("sign_in_revoked", {
       load: async (ids) => {
         const since = after(platform.clock.now(), -ACCESS_LIFE);
         this.remember(

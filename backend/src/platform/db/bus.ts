@@ -1,1 +1,0 @@
-export { Memory as Bus } from "../memory/memory";
