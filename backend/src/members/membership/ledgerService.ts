@@ -19,12 +19,8 @@ export class LedgerService {
     private readonly platform: Platform,
     private readonly notices: NoticeService,
   ) {
-    const { MONTHLY_FEE, CURRENCY, CHAIN_TIME_ZONE } = platform.settings;
-    this.plan = {
-      price: MONTHLY_FEE,
-      currency: CURRENCY,
-      zone: CHAIN_TIME_ZONE,
-    };
+    const { MONTHLY_FEE: price, CURRENCY: currency } = platform.settings;
+    this.plan = { price, currency, zone: platform.settings.CHAIN_TIME_ZONE };
   }
 
   async change<Result>(

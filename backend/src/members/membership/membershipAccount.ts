@@ -79,13 +79,9 @@ export class MembershipAccount {
 
   /** Warns of an expiring card and opens the renewal or retry, whichever is due. */
   doDueWork(): PaymentRow | null {
-    const { state, card, cardWarningAt, chargeAt } = this.row;
-    const { autoCharge } = STATE_RULES[state];
-    if (
-      autoCharge === "renewal" &&
-      cardWarningAt &&
-      cardWarningAt <= this.now
-    ) {
+    const { card, cardWarningAt: warnAt, chargeAt } = this.row;
+    const { autoCharge } = STATE_RULES[this.row.state];
+    if (autoCharge === "renewal" && warnAt && warnAt <= this.now) {
       this.row.cardWarningAt = null;
       if (card) this.news.push({ kind: "card_expiring", card, at: this.now });
     }
@@ -95,11 +91,8 @@ export class MembershipAccount {
 
   openByMember(card: SavedCard): PaymentRow {
     const { paysTo } = STATE_RULES[this.row.state];
-    return this.open(
-      paysTo === "recover" ? "recovery" : "join",
-      card,
-      this.now,
-    );
+    const kind = paysTo === "recover" ? "recovery" : "join";
+    return this.open(kind, card, this.now);
   }
 
   /** Only the attempt in flight can be settled, so a repeated or late answer changes nothing. */
@@ -210,14 +203,10 @@ export class MembershipAccount {
     if (isJoin) this.agreeTo(payment);
     if (isByMember(payment) && payment.card) this.setCard(payment.card);
     this.startPeriod(payment);
+    const kind = isJoin ? "joined" : "recovered";
     if (payment.kind === "renewal")
       this.news.push({ kind: "paid", payment, at: payment.createdAt });
-    else
-      this.news.push({
-        kind: isJoin ? "joined" : "recovered",
-        payment,
-        at: now,
-      });
+    else this.news.push({ kind, payment, at: now });
   }
 
   private agreeTo({ price, currency, termsVersion, createdAt }: PaymentRow) {

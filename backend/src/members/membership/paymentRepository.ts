@@ -53,11 +53,7 @@ export async function putOffChecks(db: Db, ids: string[], now: Date) {
   return rows;
 }
 
-export async function requestRefund(
-  db: Db,
-  id: string,
-  now: Date,
-): Promise<void> {
+export async function requestRefund(db: Db, id: string, now: Date) {
   await db
     .updateTable("payment")
     .set({ refundRequestedAt: now, checkAt: now })
@@ -78,7 +74,7 @@ export function markRefunded(db: Db, id: string, now: Date) {
     .executeTakeFirst();
 }
 
-export async function eraseCards(db: Db, memberId: string): Promise<void> {
+export async function eraseCards(db: Db, memberId: string) {
   await db
     .updateTable("payment")
     .set({ card: null })

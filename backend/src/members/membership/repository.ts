@@ -15,7 +15,7 @@ export async function saveRows<Row extends MembershipRow | PaymentRow>(
   table: "membership" | "payment",
   rows: Row[],
   stored: Row[],
-): Promise<void> {
+) {
   const before = new Map(stored.map((row) => [row.id, row]));
   const changedIn = (row: Row) =>
     (Object.keys(row) as (keyof Row & string)[]).filter(
@@ -38,10 +38,7 @@ export async function saveRows<Row extends MembershipRow | PaymentRow>(
     when not matched then insert (${columns}) values (${values})`.execute(db);
 }
 
-export async function insertPending(
-  db: Db,
-  memberIds: string[],
-): Promise<void> {
+export async function insertPending(db: Db, memberIds: string[]) {
   await db
     .insertInto("membership")
     .values(
@@ -69,11 +66,7 @@ export function lockMemberships(tx: Db, memberIds: string[]) {
     .execute();
 }
 
-export async function addCredit(
-  db: Db,
-  memberId: string,
-  amount: number,
-): Promise<void> {
+export async function addCredit(db: Db, memberId: string, amount: number) {
   await db
     .updateTable("membership")
     .set((row) => ({ credit: row("credit", "+", amount) }))
@@ -82,22 +75,15 @@ export async function addCredit(
     .execute();
 }
 
-export async function activateUnbilled(
-  db: Db,
-  memberIds: string[],
-  startedAt: Date,
-): Promise<void> {
+export async function activateUnbilled(db: Db, memberIds: string[], at: Date) {
   await db
     .updateTable("membership")
-    .set({ state: "active", startedAt })
+    .set({ state: "active", startedAt: at })
     .where("memberId", "=", sql<string>`any(${memberIds})`)
     .execute();
 }
 
-export async function insertEvents(
-  db: Db,
-  events: MembershipEvent[],
-): Promise<void> {
+export async function insertEvents(db: Db, events: MembershipEvent[]) {
   if (events.length > 0)
     await db.insertInto("membershipEvent").values(events).execute();
 }
@@ -111,7 +97,7 @@ export function listEvents(db: Db, memberId: string) {
     .execute();
 }
 
-export async function eraseNotes(db: Db, memberId: string): Promise<void> {
+export async function eraseNotes(db: Db, memberId: string) {
   await db
     .updateTable("membershipEvent")
     .set({ note: null })
