@@ -35,7 +35,7 @@ export const createEvents = () => ({
   >().heardBy("members/referrals/service"),
 
   /** A membership's state or end has changed: it began, was suspended, cancelled or resumed, or it ended. */
-  membershipChanged: event<[tx: Db, change: MembershipChange]>().heardBy(
+  membershipChanged: event<[tx: Db, changes: MembershipChange[]]>().heardBy(
     "booking/releaseService", // releases the bookings and waits that the member can no longer use
   ),
 
@@ -63,11 +63,11 @@ export const createEvents = () => ({
 
   /** An account is being deleted. Each listener removes what it holds on the member. */
   memberErasing: event<[tx: Db, memberId: string, now: Date]>().heardBy(
-    "members/inbox/service",
     "members/membership/service", // ends the membership
     "door/entry/entryService",
     "door/entry/visitService", // closes an open visit
     "booking/service",
+    "members/inbox/service", // after booking, whose locks come before notices
     "members/referrals/service",
     "habits/logs/service",
     "habits/body/stepService",

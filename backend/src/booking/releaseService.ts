@@ -42,7 +42,7 @@ export class ReleaseService {
     ];
     platform.events.membershipChanged.listen(
       "booking/releaseService",
-      (tx, change) => this.follow(tx, [change]),
+      (tx, changes) => this.follow(tx, changes),
     );
   }
 

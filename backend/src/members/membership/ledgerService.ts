@@ -110,22 +110,16 @@ export class LedgerService {
   }
 
   private async runHooks(tx: Db, accounts: MembershipAccount[]): Promise<void> {
+    const { firstPaymentMade, membershipChanged } = this.platform.events;
+    const changes = [];
     for (const { row, events } of accounts) {
-      const latest = events.at(-1);
-      if (!latest) continue;
       const { memberId, state, endsAt } = row;
-      await this.platform.events.membershipChanged.emit(tx, {
-        memberId,
-        state,
-        endsAt,
-        at: latest.at,
-      });
-      if (latest.event === "joined")
-        await this.platform.events.firstPaymentMade.emit(
-          tx,
-          memberId,
-          latest.at,
-        );
+      const latest = events.at(-1);
+      if (latest) changes.push({ memberId, state, endsAt, at: latest.at });
+      if (latest?.event === "joined")
+        await firstPaymentMade.emit(tx, memberId, latest.at);
     }
+    // Last and all at once, so that gyms are locked together and after every membership.
+    if (changes.length > 0) await membershipChanged.emit(tx, changes);
   }
 }

@@ -22,7 +22,7 @@ server.platform.events.firstPaymentMade.listen(
 const changes = [];
 server.platform.events.membershipChanged.listen(
   "booking/releaseService",
-  (_, change) => void changes.push(change),
+  (_, batch) => void changes.push(...batch),
 );
 
 const withBilling = (member) => ({ member, ...billingOf(client, member) });
