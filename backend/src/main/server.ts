@@ -1,6 +1,7 @@
 import type { FastifyInstance } from "fastify";
 import type { AddressInfo } from "node:net";
 import { createEvents } from "#events";
+import { Chain } from "#platform/chain";
 import { StartupError } from "#platform/config/startupError";
 import { Api } from "#platform/http/api";
 import { Overload } from "#platform/http/overload";
@@ -37,6 +38,7 @@ export async function assembleServer(
   const platform: Platform = {
     ...parts,
     events: createEvents(),
+    chain: new Chain(parts),
     publicUrl: () => PUBLIC_URL ?? url(),
   };
   const services = createServices(platform);

@@ -6,7 +6,7 @@ import type { Platform } from "#platform/platform";
 
 export function statusController(
   api: Api,
-  { urgentDb, watchdog, settings, clock, providers }: Platform,
+  { urgentDb, watchdog, settings, clock, providers, chain }: Platform,
 ): void {
   api.handle(serviceRoutes.health, async () => {
     // The watchdog's connection has no queue. The embedded database has no watchdog, and no locks to wait on.
@@ -22,7 +22,9 @@ export function statusController(
       "/sandbox/card-tokens",
     timeZone: settings.CHAIN_TIME_ZONE,
     utcOffsetMinutes: utcOffsetMinutes(settings.CHAIN_TIME_ZONE, clock.now()),
-    helpPhone: settings.HELP_PHONE ?? null,
+    chainName: chain.profile.name,
+    helpPhone: chain.profile.helpPhone || null,
+    emergencyNumber: chain.profile.emergencyNumber,
     sendsMail: providers.mailer !== null,
     sendsTexts: providers.texts !== null,
   }));

@@ -1,5 +1,6 @@
 import { pino, type Logger } from "pino";
 import type { Events } from "#events";
+import type { Chain } from "./chain";
 import type { Settings } from "./config/settings";
 import { StartupError } from "./config/startupError";
 import { openDatabase, type Database } from "./db/database";
@@ -24,6 +25,7 @@ export interface Platform extends Foundation {
   clock: Clock;
   providers: Providers;
   events: Events;
+  chain: Chain;
   /** Where members reach the server, with no final slash, for links in messages. */
   publicUrl(): string;
 }

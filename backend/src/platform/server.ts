@@ -3,7 +3,7 @@ import type { Sweeper } from "./jobs/sweeper";
 import type { Platform } from "./platform";
 
 /** What a mode brings to a server. */
-export type ServerParts = Omit<Platform, "publicUrl" | "events">;
+export type ServerParts = Omit<Platform, "publicUrl" | "events" | "chain">;
 
 export interface Server<Services = object> {
   platform: Platform;

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { says } from "../platform/fieldMessages";
-import { calendarDate, id, text } from "../platform/fields";
+import { calendarDate, id, optionalText, text } from "../platform/fields";
 import { openHoursSchema } from "./openHours";
 
 export const BOOKABLE_TYPES = [
@@ -50,6 +50,7 @@ export const locationFieldsSchema = z.object({
   code: text(64),
   name: text(120),
   area: text(120),
+  address: optionalText(300),
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
   timeZone: timeZoneName,

@@ -16,6 +16,7 @@ export const seenVersion = { version: z.int32().optional() };
 
 const newLocationSchema = locationFieldsSchema.extend({
   code: locationFieldsSchema.shape.code.optional(),
+  address: locationFieldsSchema.shape.address.optional(),
   closedDates: locationFieldsSchema.shape.closedDates.default([]),
 });
 export type NewLocation = z.infer<typeof newLocationSchema>;

@@ -12,7 +12,9 @@ const configSchema = z.object({
     .string()
     .describe("The chain's zone, for age, billing dates and games"),
   utcOffsetMinutes: z.int(),
+  chainName: z.string(),
   helpPhone: z.string().nullable(),
+  emergencyNumber: z.string(),
   sendsMail: z.boolean(),
   sendsTexts: z.boolean(),
 });

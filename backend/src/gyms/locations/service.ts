@@ -61,7 +61,7 @@ export class LocationService {
     return transact(db, async (tx) => {
       const code = fields.code ?? `GYM-${readableCode(8)}`;
       const locationId = await repository
-        .insertLocation(tx, { ...fields, code }, simulated)
+        .insertLocation(tx, { address: "", ...fields, code }, simulated)
         .catch(refuseTakenCode);
       await repository.insertFacility(tx, {
         locationId,

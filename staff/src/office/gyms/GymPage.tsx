@@ -23,6 +23,7 @@ import { t } from "../language/text";
 import { AdminOnly } from "../components/AdminOnly";
 
 const detailsSchema = locationFieldsSchema.omit({
+  address: true,
   openHours: true,
   closedDates: true,
 });
