@@ -12,7 +12,7 @@ import { rewardRoutes } from "@gym/contract/habits/rewards/rewards";
 import { workoutRoutes } from "@gym/contract/habits/workout";
 import { randomUUID } from "node:crypto";
 import { signUpByEmail } from "./accounts";
-import { billingOf, testCardToken } from "./membership";
+import { membershipOf, testCardToken } from "./membership";
 import { bookingGym } from "./booking";
 import type { TestClient } from "./client";
 import { makeDoor } from "./door";
@@ -36,7 +36,7 @@ export async function memberWithEverything(
       referredByCode: referralCode,
     },
   });
-  await billingOf(client, as).join(await testCardToken(client));
+  await membershipOf(client, as).join(await testCardToken(client));
   await client.call(membershipRoutes.cancel, { as, body: { note: secret } });
   await client.call(membershipRoutes.resume, { as });
   await door.enter(as);

@@ -25,9 +25,9 @@ export async function testCardToken(
   return cardToken;
 }
 
-/** One member's billing, as the app and the sandbox's controls see it. */
-export function billingOf(client: TestClient, as: Payer) {
-  const billing = {
+/** One membership, as the app and the sandbox's controls see it. */
+export function membershipOf(client: TestClient, as: Payer) {
+  const payer = {
     membership: () => client.call(membershipRoutes.membership, { as }),
     join: (cardToken?: string) =>
       client.send(membershipRoutes.join, { as, body: { cardToken } }),
@@ -53,16 +53,16 @@ export function billingOf(client: TestClient, as: Payer) {
       }),
     /** Moves the clock to just after the period's end. */
     async passPeriodEnd() {
-      const { currentPeriodEnd } = await billing.membership();
+      const { currentPeriodEnd } = await payer.membership();
       const end = Date.parse(currentPeriodEnd!);
       await client.moveClock(new Date(end + MINUTE), as);
     },
     /** Declines the next renewal, moving the clock to it. Charges then work again. */
     async suspend() {
-      await billing.setOutcome("decline");
-      await billing.passPeriodEnd();
-      await billing.setOutcome("succeed");
+      await payer.setOutcome("decline");
+      await payer.passPeriodEnd();
+      await payer.setOutcome("succeed");
     },
   };
-  return billing;
+  return payer;
 }

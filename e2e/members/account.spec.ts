@@ -7,7 +7,7 @@ import {
   freshPhone,
   signUpByEmail,
 } from "../../backend/test/accounts";
-import { billingOf, testCardToken } from "../../backend/test/membership";
+import { membershipOf, testCardToken } from "../../backend/test/membership";
 import { expect, expectAccessible, signIn, snap, test } from "../support";
 import { field, heading, press } from "../support/controls";
 
@@ -50,7 +50,7 @@ test("a new member confirms their e-mail address from Home", async ({
   api,
 }) => {
   const member = await signUpByEmail(api);
-  await billingOf(api, member).join(await testCardToken(api));
+  await membershipOf(api, member).join(await testCardToken(api));
   await signIn(page, member);
   const card = page.getByRole("button", {
     name: /Confirm your e-mail address/,

@@ -1,4 +1,4 @@
-import { billingOf } from "../../backend/test/membership";
+import { membershipOf } from "../../backend/test/membership";
 import { expect, expectAccessible, signIn, snap, test } from "../support";
 
 test("a notice waits in the inbox until it is read, and opens its subject", async ({
@@ -6,7 +6,7 @@ test("a notice waits in the inbox until it is read, and opens its subject", asyn
   api,
 }) => {
   const member = await api.makeMember();
-  await billingOf(api, member).cancel();
+  await membershipOf(api, member).cancel();
   await signIn(page, member);
   await page.getByRole("button", { name: "Inbox, 1 unread" }).click();
   const notice = page.getByRole("button", { name: /cancelled/i });

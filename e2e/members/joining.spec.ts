@@ -5,7 +5,7 @@ import {
   freshPhone,
   signUpByEmail,
 } from "../../backend/test/accounts";
-import { billingOf } from "../../backend/test/membership";
+import { membershipOf } from "../../backend/test/membership";
 import { bookingGym, bookingsOf } from "../../backend/test/booking";
 import { expect, expectAccessible, signIn, snap, test } from "../support";
 import { field, heading, press } from "../support/controls";
@@ -56,7 +56,7 @@ test("acceptance check 1: three steps with the test card lead to Home as an acti
     homeLocationId: gym.id,
   });
   expect(
-    (await billingOf(api, { ...member, ...tokens }).membership()).state,
+    (await membershipOf(api, { ...member, ...tokens }).membership()).state,
   ).toBe("active");
 });
 

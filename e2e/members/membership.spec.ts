@@ -3,7 +3,7 @@ import { DAY } from "@gym/contract/platform/durations";
 import { TEST_CARDS } from "@gym/contract/members/membership/card";
 import type { Page } from "@playwright/test";
 import { signUpByEmail } from "../../backend/test/accounts";
-import { billingOf } from "../../backend/test/membership";
+import { membershipOf } from "../../backend/test/membership";
 import { bookingGym, bookingsOf } from "../../backend/test/booking";
 import type { TestClient } from "../../backend/test/client";
 import { makeGymWithDoor } from "../../backend/test/door";
@@ -40,14 +40,14 @@ async function openPaymentStep(page: Page, api: TestClient) {
   });
   await signIn(page, prospect);
   await expect(payButton(page)).toBeVisible();
-  return billingOf(api, prospect);
+  return membershipOf(api, prospect);
 }
 
 test("step 3 says what is charged, checks the card, and keeps it after a decline", async ({
   page,
   api,
 }) => {
-  const billing = await openPaymentStep(page, api);
+  const payer = await openPaymentStep(page, api);
   await expect(page.getByRole("listitem")).toHaveText([
     /Today: ¥3,278/,
     /\w+ \d+, \d{4}: ¥3,278/,
@@ -74,14 +74,14 @@ test("step 3 says what is charged, checks the card, and keeps it after a decline
 
   await payWithTestCard(page);
   await expect(button(page, "Entry QR")).toBeVisible();
-  expect(await billing.charges()).toHaveLength(1);
+  expect(await payer.charges()).toHaveLength(1);
 });
 
 test("a payment whose reply is lost opens Home and is charged once", async ({
   page,
   api,
 }) => {
-  const billing = await openPaymentStep(page, api);
+  const payer = await openPaymentStep(page, api);
   await page.route("**/membership", async (route) => {
     if (route.request().method() === "POST") await route.fetch();
     await route.abort();
@@ -92,14 +92,14 @@ test("a payment whose reply is lost opens Home and is charged once", async ({
   await page.unrouteAll({ behavior: "wait" });
   await page.reload();
   await expect(button(page, "Entry QR")).toBeVisible();
-  expect(await billing.charges()).toHaveLength(1);
+  expect(await payer.charges()).toHaveLength(1);
 });
 
 test("3-D Secure: a refusal keeps the form, and an approval opens Home", async ({
   page,
   api,
 }) => {
-  const billing = await openPaymentStep(page, api);
+  const payer = await openPaymentStep(page, api);
   async function answerBank(answer: string) {
     await payButton(page).click();
     await expect(page.getByText("One more check")).toBeVisible();
@@ -117,7 +117,7 @@ test("3-D Secure: a refusal keeps the form, and an approval opens Home", async (
   await expect(page.getByRole("alert")).toContainText("couldn't confirm");
   await answerBank("Approve");
   await expect(button(page, "Entry QR")).toBeVisible();
-  expect(await billing.charges()).toHaveLength(1);
+  expect(await payer.charges()).toHaveLength(1);
 });
 
 test("acceptance check 10: four presses from Home cancel, entry still works, and it can be undone", async ({
@@ -126,7 +126,7 @@ test("acceptance check 10: four presses from Home cancel, entry still works, and
 }) => {
   const door = await makeGymWithDoor(api, { name: "Leaving Gym" });
   const member = await api.makeMember(door.locationId);
-  const billing = billingOf(api, member);
+  const payer = membershipOf(api, member);
   await signIn(page, member);
   await expect(button(page, "Entry QR")).toBeVisible();
   let presses = 0;
@@ -136,7 +136,7 @@ test("acceptance check 10: four presses from Home cancel, entry still works, and
   );
   await cancelMembership(page);
   expect(presses).toBe(4);
-  expect((await billing.membership()).state).toBe("cancel_scheduled");
+  expect((await payer.membership()).state).toBe("cancel_scheduled");
   await expectAccessible(page);
   await snap(page, "cancel-done");
 
@@ -150,7 +150,7 @@ test("acceptance check 10: four presses from Home cancel, entry still works, and
   await page.goto("/app/membership");
   await button(page, "Undo cancellation").click();
   await expect(page.getByText("Next charge")).toBeVisible();
-  expect((await billing.membership()).state).toBe("active");
+  expect((await payer.membership()).state).toBe("active");
 });
 
 test("the card can be changed, and each payment has a receipt", async ({
@@ -222,7 +222,7 @@ test.describe("as time passes", () => {
     api,
   }) => {
     const member = await api.makeMember();
-    await billingOf(api, member).suspend();
+    await membershipOf(api, member).suspend();
     await signIn(page, member);
     await expect(button(page, "Update card")).toBeVisible();
     await snap(page, "home-suspended");
@@ -245,8 +245,8 @@ test.describe("as time passes", () => {
     api,
   }) => {
     const member = await api.makeMember();
-    const billing = billingOf(api, member);
-    const end = Date.parse((await billing.membership()).currentPeriodEnd!);
+    const payer = membershipOf(api, member);
+    const end = Date.parse((await payer.membership()).currentPeriodEnd!);
     await api.moveClock(new Date(end - 4 * DAY), member);
     const gym = await bookingGym(api, ["golf", "nail"]);
     await gym.book(member, gym.at(1, "10:00"), "nail");
@@ -269,7 +269,7 @@ test.describe("as time passes", () => {
       { type: "nail" },
     ]);
 
-    await billing.passPeriodEnd();
+    await payer.passPeriodEnd();
     await page.reload();
     await button(page, "Rejoin").click();
     await expect(payButton(page)).toBeVisible();
@@ -277,6 +277,6 @@ test.describe("as time passes", () => {
     await payButton(page).click();
     await button(page, "Entry QR").click();
     await readQrCode(page);
-    expect(await billing.charges()).toHaveLength(2);
+    expect(await payer.charges()).toHaveLength(2);
   });
 });

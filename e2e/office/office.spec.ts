@@ -3,7 +3,7 @@ import { bookingAdminRoutes } from "@gym/contract/office/bookings";
 import { locationAdminRoutes } from "@gym/contract/office/locations";
 import { overviewRoutes } from "@gym/contract/office/overview";
 import { addDays, localDayAt } from "../../backend/src/platform/time/localDay";
-import { billingOf } from "../../backend/test/membership";
+import { membershipOf } from "../../backend/test/membership";
 import { bookingGym, bookingsOf } from "../../backend/test/booking";
 import { makeDoor } from "../../backend/test/door";
 import { makeStaff } from "../../backend/test/staff";
@@ -209,7 +209,7 @@ test("staff find a member who may be sharing a code, cancel for them and refund"
   await press(page, "Refund");
   await press(page.getByRole("alertdialog"), "Refund");
   await expect(panel(page, "Payments")).toContainText("Refunded");
-  expect((await billingOf(api, member).membership()).state).toBe(
+  expect((await membershipOf(api, member).membership()).state).toBe(
     "cancel_scheduled",
   );
   await snap(page, "office-member");

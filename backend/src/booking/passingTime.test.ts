@@ -1,7 +1,7 @@
 import { privacyRoutes } from "@gym/contract/members/accounts/privacy";
 import { DAY, HOUR, MINUTE } from "@gym/contract/platform/durations";
 import { describe, expect, it } from "vitest";
-import { billingOf } from "#test/membership";
+import { membershipOf } from "#test/membership";
 import {
   bookingGym,
   bookingNotices,
@@ -75,8 +75,8 @@ describe("attendance", () => {
 describe("the membership", () => {
   it("releases what lies past a cancelled member's end, for good", async () => {
     const member = await client.makeMember();
-    const billing = billingOf(client, member);
-    const end = Date.parse((await billing.membership()).currentPeriodEnd);
+    const payer = membershipOf(client, member);
+    const end = Date.parse((await payer.membership()).currentPeriodEnd);
     await client.moveClock(new Date(end - 3 * DAY), member);
     const gym = await bookingGym(client);
     const [within, past] = [gym.at(1, "10:00"), gym.at(5, "10:00")];
@@ -85,13 +85,13 @@ describe("the membership", () => {
     const waiter = await client.makeMember();
     await gym.wait(waiter, past);
 
-    await billing.cancel();
+    await payer.cancel();
     expect(outcomeOf(await gym.book(member, gym.at(6, "10:00")))).toBe(
       "past_membership_end",
     );
     expect(outcomeOf(await gym.wait(member, past))).toBe("past_membership_end");
     expect(await stateOf(waiter)).toBe("booked");
-    await billing.resume();
+    await payer.resume();
     const bookings = await bookingsOf(client, member);
     expect(bookings).toMatchObject([
       { startAt: past, state: "cancelled", cancelledFor: "membership" },
@@ -105,21 +105,21 @@ describe("the membership", () => {
   it("releases a suspended member's booking 2 hours before it starts, unless they pay", async () => {
     const members = await client.makeMembers(3);
     const [unpaid, payer, quitter] = members;
-    const billings = members.map((member) => billingOf(client, member));
-    const end = Date.parse((await billings[0].membership()).currentPeriodEnd);
+    const payers = members.map((member) => membershipOf(client, member));
+    const end = Date.parse((await payers[0].membership()).currentPeriodEnd);
     await client.moveClock(new Date(end - HOUR), ...members);
     const gym = await bookingGym(client, ["golf", "golf", "golf"]);
     const startAt = gym.at(2, "10:00");
     const release = Date.parse(startAt) - 2 * HOUR;
     for (const member of members) await gym.book(member, startAt);
-    for (const billing of billings) await billing.setOutcome("decline");
+    for (const payer of payers) await payer.setOutcome("decline");
     await client.moveClock(new Date(end + MINUTE), ...members);
     expect(outcomeOf(await gym.book(unpaid, gym.at(3, "10:00")))).toBe(
       "membership_inactive",
     );
-    await billings[1].setOutcome("succeed");
-    await billings[1].recover();
-    await billings[2].cancel();
+    await payers[1].setOutcome("succeed");
+    await payers[1].recover();
+    await payers[2].cancel();
     expect(await stateOf(quitter)).toBe("cancelled");
     await gym.book(await client.makeMember(), startAt);
     const waiter = await client.makeMember();

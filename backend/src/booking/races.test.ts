@@ -4,7 +4,7 @@ import { locationAdminRoutes } from "@gym/contract/office/locations";
 import { privacyRoutes } from "@gym/contract/members/accounts/privacy";
 import { sql } from "kysely";
 import { afterAll, describe, expect, it, onTestFinished } from "vitest";
-import { billingOf } from "#test/membership";
+import { membershipOf } from "#test/membership";
 import { bookingGym, bookingsOf, cancelBooking, tally } from "#test/booking";
 import { postgresUrl, runSql } from "#test/database";
 import { startTestServer } from "#test/server";
@@ -112,7 +112,7 @@ describe.runIf(postgresUrl)("races between two server processes", async () => {
       await atTheWrite(
         1,
         () => [gym.book(member, gym.at(5, "10:00"), "golf", second.client)],
-        () => billingOf(client, member).cancel(),
+        () => membershipOf(client, member).cancel(),
       ),
     );
   }
@@ -232,7 +232,7 @@ describe.runIf(postgresUrl)("races between two server processes", async () => {
     onTestFinished(() => racer.stop());
     const via = racer.client;
     const ways = [
-      (as) => billingOf(via, as).cancel(),
+      (as) => membershipOf(via, as).cancel(),
       (as) =>
         via.send(privacyRoutes.deleteAccount, {
           as,

@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { statementNames } from "#platform/db/prepared";
 import { signUpByEmail } from "#test/accounts";
-import { billingOf, testCardToken } from "#test/membership";
+import { membershipOf, testCardToken } from "#test/membership";
 import { memberWithEverything } from "#test/memberWithEverything";
 import { useTestServer } from "#test/server";
 
@@ -27,13 +27,13 @@ test("members join, renew, recover and use every feature after each table gains 
   await run("update membership set line_1 = 'from the next version'");
 
   const joiner = await signUpByEmail(client);
-  const joined = await billingOf(client, joiner).join(
+  const joined = await membershipOf(client, joiner).join(
     await testCardToken(client),
   );
   expect(joined.body).toMatchObject({ state: "active" });
   await memberWithEverything(client);
 
-  const payer = billingOf(client, earlier);
+  const payer = membershipOf(client, earlier);
   await payer.passPeriodEnd();
   await payer.suspend();
   expect((await payer.recover()).body).toMatchObject({ state: "active" });

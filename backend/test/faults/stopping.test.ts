@@ -3,7 +3,7 @@ import { connect } from "node:net";
 import { text } from "node:stream/consumers";
 import { expect, onTestFinished, test } from "vitest";
 import { signUpByEmail } from "../accounts";
-import { billingOf } from "../membership";
+import { membershipOf } from "../membership";
 import { postgresUrl } from "../database";
 import { startGatewayServer } from "../gatewayServer";
 import { spawnServer } from "../serverProcess";
@@ -29,7 +29,7 @@ test.runIf(postgresUrl)(
     await once(late, "connect");
     late.write("GET /config HTTP/1.1\r\nHost: gym\r\n");
     const charge = gateway.hold("charge", "after");
-    const joining = billingOf(
+    const joining = membershipOf(
       server.client,
       await signUpByEmail(server.client),
     ).join(gateway.tokenFor());

@@ -14,7 +14,7 @@ import { workoutRoutes } from "@gym/contract/habits/workout";
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { freshPhone, signUpByEmail } from "../accounts";
-import { billingOf, testCardToken } from "../membership";
+import { membershipOf, testCardToken } from "../membership";
 import { bookingGym } from "../booking";
 import type { TestClient } from "../client";
 import { codeOf, makeDoor } from "../door";
@@ -85,8 +85,8 @@ export async function populate(client: TestClient) {
       referredByCode: referralCode,
     },
   });
-  await billingOf(client, as).join(await testCardToken(client));
-  await billingOf(client, friend).setOutcome("decline");
+  await membershipOf(client, as).join(await testCardToken(client));
+  await membershipOf(client, friend).setOutcome("decline");
   await client.call(privacyRoutes.deleteAccount, {
     as: leaver,
     body: { password: leaver.password },
@@ -112,7 +112,7 @@ export async function populate(client: TestClient) {
   await client.call(rewardRoutes.challenges, { as });
   await client.call(rewardRoutes.draw, { as });
   await client.call(rewardRoutes.roll, { as });
-  await billingOf(client, as).cancel("moving");
+  await membershipOf(client, as).cancel("moving");
   await client.call(authRoutes.sendPhoneCode, {
     body: { phone: freshPhone() },
   });

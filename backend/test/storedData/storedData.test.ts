@@ -7,7 +7,7 @@ import { openFoundation } from "#platform/platform";
 import { restore } from "#platform/backup/commands";
 import { readSettings } from "#platform/config/settings";
 import { saveState } from "#platform/db/serverState";
-import { billingOf } from "../membership";
+import { membershipOf } from "../membership";
 import { codeOf } from "../door";
 import { startTestServer } from "../server";
 import { scratchStorage } from "../storage";
@@ -47,10 +47,10 @@ test.each(versions)(
       body: { token: await codeOf(client, member), direction: "in" },
     });
     expect(scan.reason).toBe("entered");
-    const billing = billingOf(client, member);
-    await billing.resume();
-    await billing.passPeriodEnd();
-    expect(await billing.payments()).toMatchObject([
+    const payer = membershipOf(client, member);
+    await payer.resume();
+    await payer.passPeriodEnd();
+    expect(await payer.payments()).toMatchObject([
       { state: "paid" },
       { state: "paid" },
     ]);

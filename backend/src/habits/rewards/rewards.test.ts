@@ -13,7 +13,7 @@ import { workoutRoutes } from "@gym/contract/habits/workout";
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 import { signUpByEmail } from "#test/accounts";
-import { billingOf, testCardToken } from "#test/membership";
+import { membershipOf, testCardToken } from "#test/membership";
 import { postgresUrl } from "#test/database";
 import { makeGymWithDoor } from "#test/door";
 import { useTestServer } from "#test/server";
@@ -151,7 +151,9 @@ test("nothing is earned, drawn or rolled without a running membership", async ()
   expect((await client.send(rewardRoutes.roll, { as: prospect })).status).toBe(
     403,
   );
-  await billingOf(client, prospect).join(await testCardToken(client, "good"));
+  await membershipOf(client, prospect).join(
+    await testCardToken(client, "good"),
+  );
   expect((await draw(prospect)).body.code).toBe("no_ticket");
 });
 

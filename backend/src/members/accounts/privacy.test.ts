@@ -6,7 +6,7 @@ import { DAY, HOUR, MINUTE } from "@gym/contract/platform/durations";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { codeSentTo, signUpByEmail, signUpByPhone } from "#test/accounts";
-import { billingOf } from "#test/membership";
+import { membershipOf } from "#test/membership";
 import { memberWithEverything } from "#test/memberWithEverything";
 import { useTestServer } from "#test/server";
 import { after } from "#platform/time/clock";
@@ -106,7 +106,7 @@ test("deletion leaves nothing personal in any table, keeps payments and visits, 
   ).toBe(401);
 
   await client.moveClock(after(await client.now(), 40 * DAY));
-  expect(await billingOf(client, member).charges()).toHaveLength(1);
+  expect(await membershipOf(client, member).charges()).toHaveLength(1);
   expect((await signUpByEmail(client, member.email)).id).not.toBe(member.id);
 });
 
@@ -124,13 +124,13 @@ test("a member with no password deletes by code", async () => {
 test("the paid days given up count the day that has begun", async () => {
   expect(await paidDays(await signUpByEmail(client))).toBe(0);
   const member = await client.makeMember();
-  const billing = billingOf(client, member);
-  const { currentPeriodEnd } = (await billing.cancel()).body;
+  const payer = membershipOf(client, member);
+  const { currentPeriodEnd } = (await payer.cancel()).body;
   await client.moveClock(
     after(new Date(currentPeriodEnd), -2 * DAY - HOUR),
     member,
   );
   expect(await paidDays(member)).toBe(3);
-  await billing.passPeriodEnd();
+  await payer.passPeriodEnd();
   expect(await paidDays(member)).toBe(0);
 });

@@ -1,7 +1,7 @@
 import { DAY, HOUR } from "@gym/contract/platform/durations";
 import { afterAll, afterEach, describe, expect, test } from "vitest";
 import { signUpByEmail } from "#test/accounts";
-import { billingOf } from "#test/membership";
+import { membershipOf } from "#test/membership";
 import { startGatewayServer } from "#test/gatewayServer";
 import { useTestServer } from "#test/server";
 import { HttpGateway } from "#platform/providers/httpGateway";
@@ -30,7 +30,7 @@ async function prospect() {
   const member = (current = await signUpByEmail(client));
   return {
     member,
-    ...billingOf(client, member),
+    ...membershipOf(client, member),
     taken: () => gateway.taken(member.id),
     kept: () => gateway.taken(member.id).filter(({ refunded }) => !refunded),
     pass: async (time) =>

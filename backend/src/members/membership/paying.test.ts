@@ -5,7 +5,7 @@ import { sandboxBillingRoutes } from "@gym/contract/sandbox/gateway";
 import { sandboxRoutes } from "@gym/contract/sandbox/controls";
 import { describe, expect, test } from "vitest";
 import { signUpByEmail } from "#test/accounts";
-import { billingOf, testCardToken } from "#test/membership";
+import { membershipOf, testCardToken } from "#test/membership";
 import { useTestServer } from "#test/server";
 import { periodEnd } from "./schedule";
 
@@ -25,9 +25,12 @@ server.platform.events.membershipChanged.listen(
   (_, batch) => void changes.push(...batch),
 );
 
-const withBilling = (member) => ({ member, ...billingOf(client, member) });
-const prospect = async () => withBilling(await signUpByEmail(client));
-const activeMember = async () => withBilling(await client.makeMember());
+const withMembership = (member) => ({
+  member,
+  ...membershipOf(client, member),
+});
+const prospect = async () => withMembership(await signUpByEmail(client));
+const activeMember = async () => withMembership(await client.makeMember());
 
 const noticesOf = ({ member }) =>
   db

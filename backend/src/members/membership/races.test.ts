@@ -2,7 +2,7 @@ import { TEST_CARDS } from "@gym/contract/members/membership/card";
 import { sandboxBillingRoutes } from "@gym/contract/sandbox/gateway";
 import { describe, expect, onTestFinished, test } from "vitest";
 import { signUpByEmail } from "#test/accounts";
-import { billingOf, testCardToken } from "#test/membership";
+import { membershipOf, testCardToken } from "#test/membership";
 import { TestClient } from "#test/client";
 import { postgresUrl, runSql } from "#test/database";
 import { startGatewayServer } from "#test/gatewayServer";
@@ -43,7 +43,7 @@ describe.runIf(postgresUrl)("on two servers at once", () => {
     const member = await signUpByEmail(client);
     const answers = await Promise.all(
       Array.from({ length: 20 }, async (_, index) =>
-        billingOf(index % 2 ? client : otherClient, member).join(
+        membershipOf(index % 2 ? client : otherClient, member).join(
           await testCardToken(client),
         ),
       ),
@@ -51,7 +51,7 @@ describe.runIf(postgresUrl)("on two servers at once", () => {
     expect(answers.map(({ body }) => body.state)).toEqual(
       Array(20).fill("active"),
     );
-    expect(await billingOf(client, member).charges()).toHaveLength(1);
+    expect(await membershipOf(client, member).charges()).toHaveLength(1);
   });
 
   test("a cancellation that races the renewal is never charged and ended", async () => {
@@ -69,7 +69,7 @@ describe.runIf(postgresUrl)("on two servers at once", () => {
     await jobs;
     await client.moveClock(await client.now());
     for (const [index, member] of members.entries()) {
-      const charges = await billingOf(client, member).charges();
+      const charges = await membershipOf(client, member).charges();
       expect([
         ["ended", 1],
         ["cancel_scheduled", 2],
@@ -81,7 +81,7 @@ describe.runIf(postgresUrl)("on two servers at once", () => {
   test("paying while two workers retry makes one charge, notice and period", async () => {
     const { client, db, reach, runJobs } = await twoServers();
     const members = await client.makeMembers(20);
-    const payers = members.map((member) => billingOf(client, member));
+    const payers = members.map((member) => membershipOf(client, member));
     await Promise.all(payers.map((payer) => payer.setOutcome("decline")));
     await payers[0].passPeriodEnd();
     await Promise.all(payers.map((payer) => payer.setOutcome("succeed")));
@@ -137,14 +137,14 @@ describe.runIf(postgresUrl)("as real processes", () => {
     const doomed = await start();
     const renewing = await signUpByEmail(doomed.client);
     const joining = await signUpByEmail(doomed.client);
-    await billingOf(doomed.client, renewing).join(gateway.tokenFor());
+    await membershipOf(doomed.client, renewing).join(gateway.tokenFor());
 
     const held = [1, 2].map(() => gateway.hold("charge", "after"));
     await sql(
       "update membership set charge_at = $1, due_at = $1 where state = 'active'",
       [new Date()],
     );
-    const lost = billingOf(doomed.client, joining)
+    const lost = membershipOf(doomed.client, joining)
       .join(gateway.tokenFor())
       .catch(() => "lost");
     await Promise.all(held.map(({ arrived }) => arrived));
@@ -152,13 +152,13 @@ describe.runIf(postgresUrl)("as real processes", () => {
     expect(await lost).toBe("lost");
 
     const { client } = await start();
-    const again = await billingOf(client, joining).join(gateway.tokenFor());
+    const again = await membershipOf(client, joining).join(gateway.tokenFor());
     expect(again.body.state).toBe("active");
     await sql("update payment set check_at = $1 where state = 'pending'", [
       new Date(),
     ]);
     await expect
-      .poll(billingOf(client, renewing).payments, { timeout: 30_000 })
+      .poll(membershipOf(client, renewing).payments, { timeout: 30_000 })
       .toMatchObject([{ state: "paid" }, { state: "paid" }]);
     expect(gateway.taken(joining.id)).toHaveLength(1);
     expect(gateway.taken(renewing.id)).toHaveLength(2);
@@ -170,7 +170,7 @@ describe.runIf(postgresUrl)("as real processes", () => {
       "sandbox",
     );
     const { client, output, stop } = await start();
-    const payer = billingOf(client, await signUpByEmail(client));
+    const payer = membershipOf(client, await signUpByEmail(client));
     const refused = "4111111111111111";
     await client.send(sandboxBillingRoutes.cardTokens, {
       body: { number: refused, expMonth: 1, expYear: 2099, cvc: "123" },

@@ -4,7 +4,7 @@ import { DAY, HOUR } from "@gym/contract/platform/durations";
 import { referralRoutes } from "@gym/contract/members/referral";
 import { describe, expect, test } from "vitest";
 import { signUpByEmail } from "#test/accounts";
-import { billingOf, testCardToken } from "#test/membership";
+import { membershipOf, testCardToken } from "#test/membership";
 import { postgresUrl } from "#test/database";
 import { useTestServer } from "#test/server";
 import { after } from "#platform/time/clock";
@@ -15,9 +15,9 @@ const give = (as, referredByCode) =>
 const check = (as, code) =>
   client.send(referralRoutes.checkCode, { as, query: { code } });
 const pay = async (member, card = "good") =>
-  billingOf(client, member).join(await testCardToken(client, card));
+  membershipOf(client, member).join(await testCardToken(client, card));
 const creditOf = async (member) =>
-  (await billingOf(client, member).membership()).credit;
+  (await membershipOf(client, member).membership()).credit;
 const statesOf = async (as) =>
   (await client.call(referralRoutes.referrals, { as })).items.map(
     ({ state }) => state,
@@ -100,10 +100,10 @@ test("both sides earn a credit at the first successful payment, which comes off 
   expect(await statesOf(referrer)).toEqual(["pending"]);
   await pay(friend);
   expect(await statesOf(referrer)).toEqual(["rewarded"]);
-  await billingOf(client, friend).passPeriodEnd();
+  await membershipOf(client, friend).passPeriodEnd();
   await client.refresh(referrer);
   for (const member of [friend, referrer]) {
-    const payments = await billingOf(client, member).payments();
+    const payments = await membershipOf(client, member).payments();
     expect(
       payments
         .filter(({ state }) => state === "paid")
@@ -115,12 +115,12 @@ test("both sides earn a credit at the first successful payment, which comes off 
 test("paying again after a lost reply is one charge and one reward", async () => {
   const referrer = await makeReferrer();
   const friend = await invitedBy(referrer);
-  const billing = billingOf(client, friend);
-  await billing.setOutcome("timeout");
+  const payer = membershipOf(client, friend);
+  await payer.setOutcome("timeout");
   await pay(friend);
   await Promise.all([pay(friend), pay(friend)]);
   await client.moveClock(after(await client.now(), HOUR), friend, referrer);
-  expect(await billing.charges()).toHaveLength(1);
+  expect(await payer.charges()).toHaveLength(1);
   expect([await creditOf(friend), await creditOf(referrer)]).toEqual([
     500, 500,
   ]);
@@ -129,10 +129,10 @@ test("paying again after a lost reply is one charge and one reward", async () =>
 test("rejoining earns nothing more", async () => {
   const referrer = await signUpByEmail(client);
   const friend = await invitedBy({ code: referrer.referralCode });
-  const billing = billingOf(client, friend);
+  const payer = membershipOf(client, friend);
   await pay(friend);
-  await billing.cancel();
-  await billing.passPeriodEnd();
+  await payer.cancel();
+  await payer.passPeriodEnd();
   expect((await pay(friend)).body.state).toBe("active");
   await client.refresh(referrer);
   expect(await creditOf(referrer)).toBe(500);
@@ -195,7 +195,7 @@ describe.runIf(postgresUrl)("races", () => {
     const given = await Promise.all(
       Array.from({ length: 16 }, async (_, index) => {
         const friend = await signUpByEmail(client);
-        const paying = billingOf(client, friend).join(
+        const paying = membershipOf(client, friend).join(
           await testCardToken(client),
         );
         for (let waits = 0; waits < index; waits++) await client.now();

@@ -5,7 +5,7 @@ import {
 } from "@gym/contract/office/members";
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
-import { billingOf } from "#test/membership";
+import { membershipOf } from "#test/membership";
 import { bookingGym } from "#test/booking";
 import { makeDoor, makeGymWithDoor } from "#test/door";
 import { useTestServer } from "#test/server";
@@ -110,18 +110,18 @@ test("staff see a member's payments, bookings and visits, and nothing of their d
 
 test("staff cancel for a member, and an admin refunds once", async () => {
   const member = await client.makeMember();
-  const billing = billingOf(client, member);
+  const payer = membershipOf(client, member);
   await client.call(routes.cancel, {
     params: { id: member.id },
     body: { reason: "moving" },
   });
-  expect((await billing.membership()).state).toBe("cancel_scheduled");
-  const [payment] = await billing.payments();
+  expect((await payer.membership()).state).toBe("cancel_scheduled");
+  const [payment] = await payer.payments();
   for (let round = 0; round < 2; round++)
     expect(
       (await client.call(routes.refund, { params: { id: payment!.id } })).state,
     ).toBe("refunded");
-  expect(await billing.charges()).toMatchObject([
+  expect(await payer.charges()).toMatchObject([
     { refundedAt: expect.any(String) },
   ]);
 });

@@ -7,7 +7,7 @@ import {
 } from "@gym/contract/office/overview";
 import { expect, test } from "vitest";
 import { signUpByEmail } from "#test/accounts";
-import { billingOf, testCardToken } from "#test/membership";
+import { membershipOf, testCardToken } from "#test/membership";
 import { bookingGym } from "#test/booking";
 import { makeDoor, makeGymWithDoor } from "#test/door";
 import { useTestServer } from "#test/server";
@@ -65,15 +65,15 @@ test("today's bookings show no-shows before any sweep has run", async () => {
 test("trends count by the chain's day, without simulated visitors", async () => {
   await client.moveClock(inTokyo("11T00:30"));
   const [mover, quiet, simulated] = await client.makeMembers(3);
-  await billingOf(client, mover!).cancel("moving");
-  await billingOf(client, quiet!).cancel();
-  await billingOf(client, simulated!).cancel("health");
+  await membershipOf(client, mover!).cancel("moving");
+  await membershipOf(client, quiet!).cancel();
+  await membershipOf(client, simulated!).cancel("health");
   await db
     .updateTable("member")
     .set({ simulated: true })
     .where("id", "=", simulated!.id)
     .execute();
-  await billingOf(client, await signUpByEmail(client)).join(
+  await membershipOf(client, await signUpByEmail(client)).join(
     await testCardToken(client, "declined"),
   );
   const { days, cancellationReasons } = await client.call(routes.trends);

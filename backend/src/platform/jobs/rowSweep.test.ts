@@ -4,7 +4,7 @@ import { randomUUID } from "node:crypto";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { bookingGym } from "#test/booking";
 import { makeGymWithDoor } from "#test/door";
-import { billingOf } from "#test/membership";
+import { membershipOf } from "#test/membership";
 import { useTestServer } from "#test/server";
 import { after } from "../time/clock";
 import { rowSweep } from "./rowSweep";
@@ -48,7 +48,7 @@ test("a row that keeps failing waits longer each time, holds up no jump of the c
     "payment",
     `new.member_id = '${bad.id}'`,
   );
-  await billingOf(client, bad).passPeriodEnd();
+  await membershipOf(client, bad).passPeriodEnd();
   const waits = [];
   for (let turn = 0; turn < 8; turn++) {
     const [{ retryAt }] = await rowsOf("select retry_at from set_aside");
@@ -76,8 +76,8 @@ test("a charge whose outcome cannot be recorded holds up no other, and is taken 
     "payment",
     `new.member_id = '${bad.id}' and new.state = 'paid'`,
   );
-  const chargesBefore = (await billingOf(client, bad).charges()).length;
-  await billingOf(client, bad).passPeriodEnd();
+  const chargesBefore = (await membershipOf(client, bad).charges()).length;
+  await membershipOf(client, bad).passPeriodEnd();
   await pass(3 * HOUR);
   expect(await periodsPaid(members)).toEqual([1, 2, 2]);
   expect(await setAside("unsettled payments")).toMatchObject([
@@ -89,7 +89,7 @@ test("a charge whose outcome cannot be recorded holds up no other, and is taken 
   expect(await periodsPaid(members)).toEqual([2, 2, 2]);
   expect(await rowsOf("select from set_aside")).toEqual([]);
   for (const member of members)
-    expect(await billingOf(client, member).charges()).toHaveLength(
+    expect(await membershipOf(client, member).charges()).toHaveLength(
       chargesBefore + 1,
     );
 });
@@ -113,7 +113,9 @@ test.each([
     table: "notice",
     waiting: "deliver_at is not null",
     make: ([first, second]) =>
-      Promise.all([first, second].map((as) => billingOf(client, as).cancel())),
+      Promise.all(
+        [first, second].map((as) => membershipOf(client, as).cancel()),
+      ),
   },
   {
     sweep: "unused photos",
@@ -243,7 +245,7 @@ test("of 505 renewals one throws: the rest renew, and that one is reported until
     "payment",
     `new.member_id = '${bad.id}'`,
   );
-  await billingOf(client, bad).passPeriodEnd();
+  await membershipOf(client, bad).passPeriodEnd();
   expect(await periodsPaid(members)).toEqual([1, ...Array(504).fill(2)]);
   expect(logged).toHaveBeenCalledWith(
     {
