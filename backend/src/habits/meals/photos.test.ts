@@ -11,6 +11,7 @@ import type { Bearer } from "#test/client";
 import { emptyTablePicture, orangesPicture, photoForm } from "#test/photos";
 import { useTestServer } from "#test/server";
 import { Detector } from "#platform/providers/detector";
+import { transact } from "#platform/db/transaction";
 import { PhotoStore } from "#platform/providers/photoStore";
 
 const { client, server, db, environment } = await useTestServer();
@@ -193,7 +194,8 @@ test("a photo goes with its meal, with the account, or after 30 days unused", as
     ...(await memberExporting.emit(as.id, "en")),
   );
   expect(exported.photos).toHaveLength(2);
-  await memberErasing.emit(db, as.id, await client.now());
+  const now = await client.now();
+  await transact(db, (tx) => memberErasing.emit(tx, as.id, now));
   await sweep();
   expect(refs.filter(isOnDisk)).toEqual([]);
 });
