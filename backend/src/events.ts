@@ -43,6 +43,12 @@ export const createEvents = () => ({
     "members/referrals/service", // credits the member and the friend who referred them
   ),
 
+  /** A door that was offline has sent a scan. The member's visits from `at` on already read as if it had been online. */
+  scannedLate:
+    event<
+      [tx: Db, scan: { memberId: string; locationId: string; at: Date }]
+    >().heardBy(),
+
   /** Each listener adds its records of the member to "Export my data", under keys of its own. */
   memberExporting: event<
     [memberId: string, language: Language],
