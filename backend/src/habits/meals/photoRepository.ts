@@ -6,6 +6,10 @@ export async function insertPhoto(db: Db, row: Tables["photo"]): Promise<void> {
   await db.insertInto("photo").values(row).execute();
 }
 
+export async function deletePhoto(db: Db, id: string): Promise<void> {
+  await db.deleteFrom("photo").where("id", "=", id).execute();
+}
+
 const photosOf = (db: Db, memberId: string) =>
   db
     .selectFrom("photo")

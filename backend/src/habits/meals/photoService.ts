@@ -1,9 +1,11 @@
+import { PHOTO_SIDE, photoErrors } from "@gym/contract/habits/meals/photos";
 import { DAY } from "@gym/contract/platform/durations";
 import { makeZip } from "client-zip";
 import { randomUUID } from "node:crypto";
 import type { Platform } from "#platform/platform";
 import type { Db } from "#platform/db/tables";
-import { found } from "#platform/http/apiError";
+import { ApiError, found } from "#platform/http/apiError";
+import { redrawImage } from "#platform/images/redrawImage";
 import { rowSweep } from "#platform/jobs/rowSweep";
 import type { Sweep } from "#platform/jobs/sweeper";
 import type { MembershipService } from "#members";
@@ -11,7 +13,6 @@ import { PhotoStore } from "#platform/providers/photoStore";
 import type { TryService } from "#platform/security/tryService";
 import { after } from "#platform/time/clock";
 import { utcDate } from "#platform/time/iso";
-import { cleanPhoto } from "./cleanPhoto";
 import * as repository from "./photoRepository";
 
 const UPLOADS_A_DAY = 100;
@@ -63,14 +64,23 @@ export class PhotoService {
     await this.tries.spend(db, [
       { key: `photo uploads ${memberId}`, most: UPLOADS_A_DAY, within: DAY },
     ]);
-    const jpeg = await cleanPhoto(await receive());
+    const jpeg = await redrawImage(await receive(), PHOTO_SIDE);
     const id = randomUUID();
     const createdAt = clock.now();
     const reviewAt = after(createdAt, UNUSED_KEPT_FOR);
     // The row comes first, so that a crash leaves no file that the sweep cannot find.
     await repository.insertPhoto(db, { id, memberId, createdAt, reviewAt });
-    await this.store.write(id, jpeg);
+    await this.store.write(id, jpeg).catch((error) => this.abandon(id, error));
     return id;
+  }
+
+  /** As when the disk is full: neither the row nor half a file may stay. */
+  private async abandon(id: string, error: unknown): Promise<never> {
+    const { db, log } = this.platform;
+    log.error({ err: error }, "A meal photo could not be stored");
+    await repository.deletePhoto(db, id);
+    await this.store.remove(id).catch(() => undefined);
+    throw new ApiError(photoErrors.photo_not_stored);
   }
 
   async read(memberId: string, photoRef: string): Promise<Buffer> {
@@ -80,8 +90,18 @@ export class PhotoService {
 
   /** Streamed a file at a time, since years of photos do not fit in memory. */
   async archive(memberId: string) {
-    const photos = await repository.listPhotos(this.platform.db, memberId);
+    const photos = await this.stored(memberId);
+    if (photos.length === 0) throw new ApiError(photoErrors.no_photos);
     return makeZip(this.filesOf(photos));
+  }
+
+  /** A row can outlive its file, after a crash or a restore of the database alone. */
+  private async stored(memberId: string): Promise<Photo[]> {
+    const rows = await repository.listPhotos(this.platform.db, memberId);
+    const photos = [];
+    for (const photo of rows)
+      if (await this.store.has(photo.id)) photos.push(photo);
+    return photos;
   }
 
   private async *filesOf(photos: Photo[]) {
@@ -93,9 +113,8 @@ export class PhotoService {
   }
 
   private async exported(memberId: string) {
-    const rows = await repository.listPhotos(this.platform.db, memberId);
     return {
-      photos: rows.map((photo) => ({
+      photos: (await this.stored(memberId)).map((photo) => ({
         photoRef: photo.id,
         createdAt: photo.createdAt.toISOString(),
         file: fileNameOf(photo),

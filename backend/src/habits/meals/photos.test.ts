@@ -6,7 +6,7 @@ import { randomUUID } from "node:crypto";
 import { readdirSync } from "node:fs";
 import { join } from "node:path";
 import sharp from "sharp";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import type { Bearer } from "#test/client";
 import { emptyTablePicture, orangesPicture, photoForm } from "#test/photos";
 import { useTestServer } from "#test/server";
@@ -80,6 +80,33 @@ test("the archive holds one's own photos under the names that the export gives, 
       zip.includes(part),
     ),
   ).toEqual([true, true, false, false]);
+  expect(photos).toHaveLength(1);
+});
+
+test("a full disk gives a clear error, and leaves no record, no half file and nothing to export", async () => {
+  const as = await client.makeMember();
+  const { write } = PhotoStore.prototype;
+  const writing = vi
+    .spyOn(PhotoStore.prototype, "write")
+    .mockImplementationOnce(async function (id, jpeg) {
+      await write.call(this, id, jpeg.subarray(0, 9));
+      throw Object.assign(new Error("no space left"), { code: "ENOSPC" });
+    });
+  expect(await send(as, photoForm(await emptyTablePicture()))).toMatchObject({
+    status: 507,
+    body: { code: "photo_not_stored" },
+  });
+  expect(isOnDisk(writing.mock.calls[0][0])).toBe(false);
+  expect(
+    await db
+      .selectFrom("photo")
+      .select("id")
+      .where("memberId", "=", as.id)
+      .execute(),
+  ).toEqual([]);
+  expect((await client.send(routes.downloadAll, { as })).body.code).toBe(
+    "no_photos",
+  );
 });
 
 test("a see-through grey WebP is accepted too", async () => {

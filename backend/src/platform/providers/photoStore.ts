@@ -1,5 +1,10 @@
-import { mkdir, readFile, rm, writeFile } from "node:fs/promises";
+import { mkdir, readFile, rm, stat, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
+
+function nullIfMissing(error: NodeJS.ErrnoException): null {
+  if (error.code === "ENOENT") return null;
+  throw error;
+}
 
 /** Photos as files under DATA_DIR/photos, which only the server's user may read. Ids are UUIDs. */
 export class PhotoStore {
@@ -13,10 +18,11 @@ export class PhotoStore {
 
   /** Null when the file is missing, as after restoring the database alone. */
   read(id: string): Promise<Buffer | null> {
-    return readFile(this.pathOf(id)).catch((error: NodeJS.ErrnoException) => {
-      if (error.code === "ENOENT") return null;
-      throw error;
-    });
+    return readFile(this.pathOf(id)).catch(nullIfMissing);
+  }
+
+  async has(id: string): Promise<boolean> {
+    return (await stat(this.pathOf(id)).catch(nullIfMissing)) !== null;
   }
 
   remove(id: string): Promise<void> {

@@ -22,6 +22,16 @@ export const photoErrors = defineErrors({
     en: `A photo may be up to ${MOST_PHOTO_MEGABYTES} MB and ${MOST_PHOTO_MEGAPIXELS} megapixels.`,
     ja: `写真は ${MOST_PHOTO_MEGABYTES} MB、${MOST_PHOTO_MEGAPIXELS} メガピクセルまでです。`,
   },
+  photo_not_stored: {
+    status: 507,
+    en: "We can't store photos just now. Please try again later.",
+    ja: "ただいま写真を保存できません。しばらくしてからお試しください。",
+  },
+  no_photos: {
+    status: 404,
+    en: "You have no meal photos to export.",
+    ja: "書き出せる食事の写真はありません。",
+  },
   recognition_failed: {
     status: 422,
     en: "We couldn't read this photo",
@@ -51,7 +61,8 @@ export const photoRoutes = {
     method: "GET",
     path: "/me/export/photos",
     access: "member",
-    summary: "All one's photos as a ZIP file, named as in the data export",
+    summary:
+      "All one's photos as a ZIP file, named as in the data export; 404 `no_photos` when there are none",
   }),
   recognize: defineRoute({
     method: "POST",
