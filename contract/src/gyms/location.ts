@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { says } from "../platform/fieldMessages";
 import { calendarDate, id, optionalText, text } from "../platform/fields";
-import { openHoursSchema } from "./openHours";
+import { newHoursSchema, openHoursSchema } from "./openHours";
 
 export const BOOKABLE_TYPES = [
   "self_esthetic",
@@ -51,21 +51,27 @@ export const locationFieldsSchema = z.object({
   name: text(120),
   area: text(120),
   address: optionalText(300),
+  doorNote: optionalText(500).describe("How to find the door"),
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
   timeZone: timeZoneName,
   capacity: z.int().min(1).max(10_000),
-  openHours: openHoursSchema,
+  openHours: newHoursSchema,
   closedDates: z.array(calendarDate).max(1000),
 });
 export type LocationFields = z.infer<typeof locationFieldsSchema>;
 
 export const locationSchema = locationFieldsSchema.extend({
   id,
+  openHours: openHoursSchema,
+  photoIds: z.array(id).describe("Each is at /gym-photos/:id"),
+  retired: z
+    .boolean()
+    .describe("Closed for good: never open, and left out of every search"),
   simulated: z
     .boolean()
     .describe("An invented gym of the sandbox's demo chain"),
   version: z.int(),
-  facilities: z.array(facilitySchema),
+  facilities: z.array(facilitySchema).describe("Without the retired ones"),
 });
 export type GymLocation = z.infer<typeof locationSchema>;

@@ -35,6 +35,31 @@ export type DayHours = z.infer<typeof dayHoursSchema>;
 export const openHoursSchema = z.record(z.enum(WEEKDAYS), dayHoursSchema);
 export type OpenHours = z.infer<typeof openHoursSchema>;
 
+const minutesOf = (time: string) =>
+  Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+export function hasOverlap(hours: DayHours): boolean {
+  const spans = spansOf(hours)
+    .filter(({ open, close }) => open && close)
+    .map(({ open, close }) => ({
+      start: minutesOf(open),
+      end: minutesOf(close) + (close <= open ? 24 * 60 : 0),
+    }))
+    .sort((a, b) => a.start - b.start);
+  return spans.slice(1).some(({ start }, before) => start < spans[before]!.end);
+}
+
+export const OVERLAPPING_HOURS = {
+  en: "These spans overlap. Join them into one, or correct their times.",
+  ja: "時間帯が重なっています。1つにまとめるか、時刻を修正してください。",
+};
+
+/** Hours as staff may give them. Stored ones can overlap, and count as their union. */
+export const newHoursSchema = z.record(
+  z.enum(WEEKDAYS),
+  dayHoursSchema.refine((hours) => !hasOverlap(hours), says(OVERLAPPING_HOURS)),
+);
+
 export const everyDay = (hours: DayHours): OpenHours =>
   Object.fromEntries(WEEKDAYS.map((day) => [day, hours])) as OpenHours;
 

@@ -17,6 +17,7 @@ export const seenVersion = { version: z.int32().optional() };
 const newLocationSchema = locationFieldsSchema.extend({
   code: locationFieldsSchema.shape.code.optional(),
   address: locationFieldsSchema.shape.address.optional(),
+  doorNote: locationFieldsSchema.shape.doorNote.optional(),
   closedDates: locationFieldsSchema.shape.closedDates.default([]),
 });
 export type NewLocation = z.infer<typeof newLocationSchema>;
@@ -72,6 +73,15 @@ export const locationAdminRoutes = {
     query: confirmQuery,
     body: facilityChangesSchema.extend(seenVersion),
     response: facilitySchema,
+  }),
+  retireFacility: defineRoute({
+    method: "DELETE",
+    path: "/admin/facilities/:id",
+    access: "staff",
+    summary: "Retire a booth; its past bookings stay",
+    params: idParams,
+    query: confirmQuery,
+    status: 204,
   }),
 };
 

@@ -19,4 +19,7 @@ export function locationAdminController(api: Api, { locations }: Gyms): void {
     ({ params, query, body: { version, ...changes } }) =>
       locations.changeFacility(params.id, changes, { ...query, version }),
   );
+  api.handle(locationAdminRoutes.retireFacility, ({ params, query }) =>
+    locations.retireFacility(params.id, query),
+  );
 }

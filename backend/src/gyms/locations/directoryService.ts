@@ -1,8 +1,13 @@
 import type { Facility, GymLocation } from "@gym/contract/gyms/location";
 import type { Platform } from "#platform/platform";
 import type { Db } from "#platform/db/tables";
-import { found } from "#platform/http/apiError";
+import { found, invalidField } from "#platform/http/apiError";
 import * as repository from "./repository";
+
+const RETIRED = {
+  en: "This gym has closed for good. Choose another.",
+  ja: "この店舗は閉店しました。ほかの店舗を選んでください。",
+};
 
 /** Every gym, in memory. A change replaces the gym's object, so anything derived from one can be cached in a WeakMap. */
 export class LocationDirectory {
@@ -30,6 +35,16 @@ export class LocationDirectory {
   async require(id: string): Promise<GymLocation> {
     if (!this.locations.has(id)) await this.reload([id]);
     return found(this.locations.get(id));
+  }
+
+  /** For choosing a gym: a retired one is refused beside `field`. */
+  async requireInUse(
+    id: string,
+    field = "homeLocationId",
+  ): Promise<GymLocation> {
+    const gym = await this.require(id);
+    if (gym.retired) throw invalidField(field, RETIRED);
+    return gym;
   }
 
   async requireFacility(

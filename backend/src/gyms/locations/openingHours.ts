@@ -10,7 +10,7 @@ import {
 export type Schedule = Pick<
   LocationFields,
   "timeZone" | "openHours" | "closedDates"
->;
+> & { retired?: boolean };
 
 /** From `start` up to but not including `end`, in milliseconds since 1970. */
 export interface Span {
@@ -34,10 +34,10 @@ function merged(spans: Span[]): Span[] {
 
 /** When a gym is open within one local calendar day. The gate, the slots and "open now" all rest on this. */
 export function openSpansOn(
-  { timeZone, openHours, closedDates }: Schedule,
+  { timeZone, openHours, closedDates, retired }: Schedule,
   date: string,
 ): Span[] {
-  if (closedDates.includes(date)) return [];
+  if (retired || closedDates.includes(date)) return [];
   const day = localDay(timeZone, date);
   const dayBefore = localDayAt(timeZone, day.start - 1);
   const carriedOver = closedDates.includes(dayBefore.date)

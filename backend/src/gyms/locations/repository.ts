@@ -10,7 +10,7 @@ const FACILITIES = sql<Facility[]>`(
   select coalesce(json_agg(json_build_object(
     'id', id, 'locationId', location_id, 'type', type, 'name', name, 'bookable', bookable, 'slotMinutes', slot_minutes
   ) order by position), '[]')
-  from facility where location_id = location.id
+  from facility where location_id = location.id and not facility.retired
 )`;
 
 /** In the order they were made. One statement, so that a gym's version and facilities always agree. */
@@ -23,6 +23,9 @@ export function loadLocations(db: Db, ids?: string[]): Promise<GymLocation[]> {
       "name",
       "area",
       "address",
+      "doorNote",
+      "photoIds",
+      "retired",
       "lat",
       "lng",
       "timeZone",
@@ -42,6 +45,7 @@ const toRow = (fields: LocationFields) => ({
   name: fields.name,
   area: fields.area,
   address: fields.address,
+  doorNote: fields.doorNote,
   lat: fields.lat,
   lng: fields.lng,
   timeZone: fields.timeZone,
@@ -75,6 +79,14 @@ export async function updateLocation(
     .execute();
 }
 
+export async function markLocation(
+  db: Db,
+  id: string,
+  marks: Partial<Pick<GymLocation, "photoIds" | "retired">>,
+): Promise<void> {
+  await db.updateTable("location").set(marks).where("id", "=", id).execute();
+}
+
 /** Takes the strongest row lock, which waits for every write that refers to one of the gyms. */
 export async function lockLocations(db: Db, ids: string[]): Promise<void> {
   await sql`select from location where id = any(${ids}) order by id for update`.execute(
@@ -106,7 +118,9 @@ export async function insertFacility(
 export async function updateFacility(
   db: Db,
   id: string,
-  changes: Pick<Facility, "name" | "bookable" | "slotMinutes">,
+  changes:
+    | Pick<Facility, "name" | "bookable" | "slotMinutes">
+    | { bookable: false; retired: true },
 ): Promise<void> {
   await db.updateTable("facility").set(changes).where("id", "=", id).execute();
 }

@@ -33,6 +33,11 @@ const MACHINES_NEED_NO_BOOKING = {
   ja: "マシンは予約の対象にできません。",
 };
 
+const MACHINES_STAY = {
+  en: "Every gym has machines. Retire the gym instead.",
+  ja: "マシンは廃止できません。店舗ごと閉店してください。",
+};
+
 function assertBookableFits({
   type,
   bookable,
@@ -61,7 +66,11 @@ export class LocationService {
     return transact(db, async (tx) => {
       const code = fields.code ?? `GYM-${readableCode(8)}`;
       const locationId = await repository
-        .insertLocation(tx, { address: "", ...fields, code }, simulated)
+        .insertLocation(
+          tx,
+          { address: "", doorNote: "", ...fields, code },
+          simulated,
+        )
         .catch(refuseTakenCode);
       await repository.insertFacility(tx, {
         locationId,
@@ -119,6 +128,33 @@ export class LocationService {
       return repository.updateFacility(tx, id, { name, bookable, slotMinutes });
     });
     return facilityIn(edited);
+  }
+
+  /** Retiring it again changes nothing. */
+  async retireFacility(id: string, options: EditOptions): Promise<void> {
+    const gymId = await repository.locationIdOfFacility(this.platform.db, id);
+    await this.edit(found(gymId), options, (tx, { facilities }) => {
+      if (facilities.find((booth) => booth.id === id)?.type === "machines")
+        throw invalidField("id", MACHINES_STAY);
+      return repository.updateFacility(tx, id, {
+        bookable: false,
+        retired: true,
+      });
+    });
+  }
+
+  /** `alongside` runs in the same transaction, unless the gym already was as asked. */
+  setRetired(
+    id: string,
+    retired: boolean,
+    options: EditOptions = {},
+    alongside?: (tx: Db, gym: GymLocation) => Promise<void>,
+  ): Promise<GymLocation> {
+    return this.edit(id, options, async (tx, gym) => {
+      if (gym.retired === retired) return;
+      await repository.markLocation(tx, id, { retired });
+      await alongside?.(tx, gym);
+    });
   }
 
   /** Every change to a gym goes through here: lock, write, move the version, and let bookings object. */

@@ -10,12 +10,15 @@ declare module "#platform/db/tables" {
       position: Generated<number>;
       openHours: Json<OpenHours>;
       closedDates: Json<string[]>;
+      photoIds: Generated<string[]>;
+      retired: Generated<boolean>;
       simulated: Generated<boolean>;
       version: Generated<number>;
     };
     facility: Omit<Facility, "id"> & {
       id: Generated<string>;
       position: Generated<number>;
+      retired: Generated<boolean>;
     };
   }
 }

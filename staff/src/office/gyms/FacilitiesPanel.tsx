@@ -8,6 +8,7 @@ import {
 import { locationAdminRoutes as routes } from "@gym/contract/office/locations";
 import { BooleanInput, SelectInput, TextInput } from "react-admin";
 import { call } from "../api/client";
+import { ActionButton } from "../components/ActionButton";
 import { FormButton } from "../components/FormButton";
 import { changesTo } from "../components/formValues";
 import { Panel } from "../components/Page";
@@ -64,6 +65,23 @@ const EditButton = ({
   </FormButton>
 );
 
+const RetireButton = ({ facility: { id, name } }: { facility: Facility }) => (
+  <ActionButton
+    label={t("Retire", "廃止")}
+    aria-label={t(`Retire ${name}`, `${name}を廃止`)}
+    question={{
+      title: t(`Retire ${name}?`, `${name}を廃止しますか？`),
+      message: t(
+        "It leaves the app for good, and its past bookings stay. For a repair, take it out of order instead.",
+        "アプリに表示されなくなり、元に戻せません。過去の予約は残ります。修理の場合は「利用停止」を使ってください。",
+      ),
+      yes: t("Retire it", "廃止する"),
+    }}
+    send={(query) => call(routes.retireFacility, { params: { id }, query })}
+    done={t(`${name} is retired`, `${name}を廃止しました`)}
+  />
+);
+
 function bookingInWords({ type, bookable, slotMinutes }: Facility): string {
   if (type === "machines") return t("No booking needed", "予約不要");
   return bookable
@@ -117,7 +135,12 @@ export const FacilitiesPanel = ({ gym }: { gym: GymLocation }) => (
           label: t("Actions", "操作"),
           align: "right",
           render: (facility) => (
-            <EditButton facility={facility} version={gym.version} />
+            <>
+              {facility.type !== "machines" && (
+                <RetireButton facility={facility} />
+              )}
+              <EditButton facility={facility} version={gym.version} />
+            </>
           ),
         },
       ]}

@@ -1,4 +1,5 @@
 import { NumberInput, TextInput } from "react-admin";
+import { OptionalTextInput } from "../components/OptionalTextInput";
 import { Fields } from "../components/Page";
 import { t } from "../language/text";
 
@@ -15,6 +16,16 @@ export const GymInputs = ({ codeHint }: { codeHint: string }) => (
         helperText={codeHint}
       />
     </Fields>
+    <OptionalTextInput source="address" label={t("Address", "住所")} />
+    <OptionalTextInput
+      source="doorNote"
+      label={t("How to find the door", "入口の案内")}
+      helperText={t(
+        "Anyone can read this, so leave out codes and keys.",
+        "どなたでも閲覧できます。暗証番号などは書かないでください。",
+      )}
+      multiline
+    />
     <Fields>
       <NumberInput source="lat" label={t("Latitude", "緯度")} step="any" />
       <NumberInput source="lng" label={t("Longitude", "経度")} step="any" />

@@ -23,7 +23,6 @@ import { t } from "../language/text";
 import { AdminOnly } from "../components/AdminOnly";
 
 const detailsSchema = locationFieldsSchema.omit({
-  address: true,
   openHours: true,
   closedDates: true,
 });

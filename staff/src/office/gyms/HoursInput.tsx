@@ -1,5 +1,7 @@
 import {
   everyDay,
+  hasOverlap,
+  OVERLAPPING_HOURS,
   spansOf,
   WEEKDAYS,
   type DayHours,
@@ -24,7 +26,7 @@ import { Note, Row } from "../components/Page";
 import { TARGET } from "../theme";
 import { shortWeekday, WEEKDAY_WORDS } from "../words";
 import { runsIntoNextDay } from "./hours";
-import { t } from "../language/text";
+import { language, t } from "../language/text";
 
 const USUAL_SPAN = { open: "06:00", close: "23:00" };
 const MOST_SPANS = 6;
@@ -152,10 +154,12 @@ function Day({
       )}
       {isInvalid && (
         <FormHelperText error role="alert" sx={{ width: 1 }}>
-          {t(
-            `Give each of ${day}'s spans an opening and a closing time.`,
-            `${day}の各時間帯に開店時刻と閉店時刻を入力してください。`,
-          )}
+          {hasOverlap(hours)
+            ? OVERLAPPING_HOURS[language]
+            : t(
+                `Give each of ${day}'s spans an opening and a closing time.`,
+                `${day}の各時間帯に開店時刻と閉店時刻を入力してください。`,
+              )}
         </FormHelperText>
       )}
     </Row>

@@ -24,21 +24,30 @@ const LONGEST_CLOSURE_DAYS = 366;
 const lengthOf = ({ first, last = first }: { first: string; last?: string }) =>
   (Date.parse(last) - Date.parse(first)) / DAY + 1;
 
-const closureSchema = z
-  .object({ first: calendarDate, last: calendarDate.optional() })
-  .refine(
-    (closure) =>
-      !(lengthOf(closure) < 1 || lengthOf(closure) > LONGEST_CLOSURE_DAYS),
-    {
-      path: ["last"],
-      ...says({
-        en: "Choose a day within a year after the first.",
-        ja: "初日から1年以内の日付を選んでください。",
-      }),
-    },
-  );
+const ALREADY_PAST = says({
+  en: "This day has passed. Check the year.",
+  ja: "過去の日付です。年をご確認ください。",
+});
 
-const datesOf = (closure: z.infer<typeof closureSchema>) =>
+const closureFrom = (today: string) =>
+  z
+    .object({
+      first: calendarDate.refine((day) => day >= today, ALREADY_PAST),
+      last: calendarDate.optional(),
+    })
+    .refine(
+      (closure) =>
+        !(lengthOf(closure) < 1 || lengthOf(closure) > LONGEST_CLOSURE_DAYS),
+      {
+        path: ["last"],
+        ...says({
+          en: "Choose a day within a year after the first.",
+          ja: "初日から1年以内の日付を選んでください。",
+        }),
+      },
+    );
+
+const datesOf = (closure: z.infer<ReturnType<typeof closureFrom>>) =>
   Array.from({ length: lengthOf(closure) }, (_, index) =>
     new Date(Date.parse(closure.first) + index * DAY)
       .toISOString()
@@ -89,7 +98,7 @@ export function ClosedDatesPanel({ gym }: { gym: GymLocation }) {
             "The gym is shut from midnight to midnight. If that hits any bookings, you will be asked first.",
             "0時から24時まで終日休業になります。予約に影響する場合は、保存の前に確認します。",
           )}
-          schema={closureSchema}
+          schema={closureFrom(today)}
           record={gym}
           send={(closure, context) =>
             changeGym(
