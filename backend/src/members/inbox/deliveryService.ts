@@ -52,6 +52,7 @@ export class DeliveryService {
   private async deliver({
     id,
     texts,
+    calendarFiles,
     language,
     link,
     urgent,
@@ -68,8 +69,10 @@ export class DeliveryService {
     ]
       .filter(Boolean)
       .join("\n\n");
+    // The file names a gym and a time, which a stranger must not learn.
+    const calendarFile = emailVerified ? calendarFiles?.[language] : undefined;
     await Promise.all([
-      email && mailer?.send({ to: email, subject: title, text }),
+      email && mailer?.send({ to: email, subject: title, text, calendarFile }),
       phone &&
         urgent &&
         !(emailVerified && mailer) &&

@@ -73,6 +73,7 @@ export async function claimDeliveries(db: Db, ids: number[], now: Date) {
     .returning([
       "notice.id",
       "texts",
+      "calendarFiles",
       "link",
       "urgent",
       "deliveryTries",

@@ -18,7 +18,14 @@ export interface NewNotice {
   link?: string;
   /** Goes by text message to a member with no verified e-mail address. */
   urgent?: boolean;
+  /** Attached to the e-mail, if the address is verified. */
+  calendarFile?: (language: Language) => string;
+  /** It confirms what the member has just done, so it enters the inbox already read. */
+  isReceipt?: boolean;
 }
+
+const inEachLanguage = (write: (language: Language) => unknown) =>
+  JSON.stringify({ en: write("en"), ja: write("ja") });
 
 const presentIn =
   (language: Language) =>
@@ -79,7 +86,11 @@ export class NoticeService {
       notices.map((notice) => ({
         memberId: notice.memberId,
         kind: notice.kind,
-        texts: JSON.stringify({ en: notice.text("en"), ja: notice.text("ja") }),
+        texts: inEachLanguage((language) => notice.text(language)),
+        calendarFiles: notice.calendarFile
+          ? inEachLanguage(notice.calendarFile)
+          : null,
+        readAt: notice.isReceipt ? notice.at : null,
         link: notice.link ?? null,
         urgent: notice.urgent ?? false,
         createdAt: notice.at,

@@ -14,6 +14,7 @@ declare module "#platform/db/tables" {
       memberId: string;
       kind: string;
       texts: Json<Record<Language, NoticeText>>;
+      calendarFiles: Json<Record<Language, string>> | null;
       link: string | null;
       urgent: boolean;
       createdAt: Date;

@@ -1,5 +1,11 @@
 export interface Mailer {
-  send(mail: { to: string; subject: string; text: string }): Promise<void>;
+  send(mail: {
+    to: string;
+    subject: string;
+    text: string;
+    /** An iCalendar file to attach. */
+    calendarFile?: string;
+  }): Promise<void>;
 }
 
 export interface TextSender {

@@ -37,6 +37,19 @@ test("mail arrives as plain text, and a line break in the subject adds no header
     },
   ]);
 
+  const calendarFile = "BEGIN:VCALENDAR\r\nSUMMARY:ネイル\r\nEND:VCALENDAR\r\n";
+  await mailer.send({
+    to: "a@gym.example",
+    subject: "Booked",
+    text: "",
+    calendarFile,
+  });
+  const [attached] = mailServer.received[1].attachments;
+  expect([attached.contentType, String(attached.content)]).toEqual([
+    "text/calendar",
+    calendarFile,
+  ]);
+
   mailServer.refusing = true;
   await expect(
     mailer.send({ to: "a@gym.example", subject: "Again", text: "" }),

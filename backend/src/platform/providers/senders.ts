@@ -18,12 +18,21 @@ export function smtpMailer({
     socketTimeout: TIMEOUT,
   });
   return {
-    async send({ to, subject, text }) {
+    async send({ to, subject, text, calendarFile }) {
       await transport.sendMail({
         from: MAIL_FROM,
         to: { name: "", address: to },
         subject,
         text,
+        attachments: calendarFile
+          ? [
+              {
+                filename: "booking.ics",
+                contentType: "text/calendar; charset=utf-8; method=PUBLISH",
+                content: calendarFile,
+              },
+            ]
+          : [],
       });
     },
   };
