@@ -19,8 +19,8 @@ jest.mock("../src/hooks/useReduceMotion", () => ({
   useReduceMotion: () => true,
 }));
 // Live counts then come by polling.
-jest.mock("../src/api/crowdingStream", () => ({
-  readCrowdingStream: async () => {},
+jest.mock("../src/api/eventStream", () => ({
+  readEventStream: async () => {},
 }));
 
 let server, tour;

@@ -6,12 +6,17 @@ import { createHabits } from "#habits";
 import { createMembers } from "#members";
 import { createOffice } from "#office";
 import type { Sweep } from "#platform/jobs/sweeper";
+import { ChangeService } from "#platform/memory/changeService";
 import type { Platform } from "#platform/platform";
 import { createSecurity } from "#platform/security/wiring";
 
 /** Builds each area after those that it calls. */
 export function createServices(platform: Platform) {
-  const base = { ...createSecurity(platform), ...createGyms(platform) };
+  const base = {
+    ...createSecurity(platform),
+    ...createGyms(platform),
+    changes: new ChangeService(platform),
+  };
   const members = createMembers(platform, base);
   const door = createDoor(platform, base);
   const below = { ...base, ...members, ...door };

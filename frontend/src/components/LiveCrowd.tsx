@@ -4,7 +4,7 @@ import {
   type Occupancy,
 } from "@gym/contract/door/crowding/occupancy";
 import { useOnline } from "@/api/connection";
-import { streaming } from "@/api/liveCrowding";
+import { streaming } from "@/api/live";
 import { useServerNow } from "@/hooks/useServerNow";
 import { useI18n } from "@/i18n";
 import { useLargeText } from "@/theme";

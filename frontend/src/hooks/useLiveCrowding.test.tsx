@@ -3,7 +3,7 @@ import { fetch } from "expo/fetch";
 import { AppState } from "react-native";
 import { fakeServer } from "@test/fakeServer";
 import { renderScreen } from "@test/render";
-import { readings } from "@/api/liveCrowding";
+import { readings } from "@/api/live";
 import { LiveCrowd } from "@/components";
 import { useLiveCrowding } from "./useLiveCrowding";
 
@@ -79,7 +79,7 @@ test("the gyms on screen share one connection, which is closed in the background
     </>,
   );
   await pass(500);
-  expect(open().map(({ url }) => url)).toEqual(["/occupancy/stream?ids=b,a"]);
+  expect(open().map(({ url }) => url)).toEqual(["/live?ids=b,a"]);
   await open()[0].send(crowd("a", 12), crowd("b", null));
   expect(screen.getByText("12 people")).toBeTruthy();
   expect(screen.getByText("3 or fewer")).toBeTruthy();

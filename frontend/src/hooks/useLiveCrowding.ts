@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from "@gym/contract/platform/durations";
 import { isFresh, type Occupancy } from "@gym/contract/door/crowding/occupancy";
 import { useCallback, useEffect, useSyncExternalStore } from "react";
-import { readings, watchCrowding } from "@/api/liveCrowding";
+import { readings, watchCrowding } from "@/api/live";
 import { useOnScreen } from "./useOnScreen";
 import { useServerNow } from "./useServerNow";
 

@@ -1,21 +1,25 @@
 import { wholePage } from "@gym/contract/platform/paging";
 import {
   crowdingRoutes,
-  type CrowdingEvent,
+  liveRoutes,
+  type LiveEvent,
+  type LiveQuery,
 } from "@gym/contract/door/crowding/live";
 import { gateAdminRoutes } from "@gym/contract/office/gates";
+import type { FastifyReply } from "fastify";
 import type { Gyms } from "#gyms";
 import type { Door } from "../wiring";
 import type { Api } from "#platform/http/api";
+import type { ChangeService } from "#platform/memory/changeService";
 import { EventStreams } from "./eventStreams";
 
-type Services = Door & Gyms;
+type Services = Door & Gyms & { changes: ChangeService };
 
 const NO_HEAD = { exposeHeadRoute: false };
 
 export function crowdingController(
   api: Api,
-  { directory, crowding, watches }: Services,
+  { directory, crowding, watches, changes }: Services,
 ): void {
   const streams = new EventStreams();
   api.http.addHook("preClose", (done) => {
@@ -51,18 +55,37 @@ export function crowdingController(
     },
     NO_HEAD,
   );
-  api.handle(
+
+  /** The watch of the gyms, even of none, sends the first event and the one each minute. */
+  const openLive = (
+    reply: FastifyReply,
+    { ids = [], watch = [] }: LiveQuery,
+    memberId: string | null = null,
+  ) =>
+    streams.open(reply, (send: (event: LiveEvent) => void) => {
+      const stopChanges = changes.watch(watch, memberId, (changed, now) =>
+        send({ now, items: [], changed }),
+      );
+      const stopCrowding = watches.watch(known(ids), (readings, now) => {
+        const items = readings.map(({ locationId, occupancy }) => ({
+          locationId,
+          ...occupancy,
+        }));
+        send({ now, items });
+      });
+      return () => {
+        stopChanges();
+        stopCrowding();
+      };
+    });
+  for (const route of [
     crowdingRoutes.occupanciesStream,
-    ({ query, reply }) =>
-      streams.open(reply, (send) =>
-        watches.watch(known(query.ids), (readings, now) => {
-          const items = readings.map(({ locationId, occupancy }) => ({
-            locationId,
-            ...occupancy,
-          }));
-          send({ now, items } satisfies CrowdingEvent);
-        }),
-      ),
+    liveRoutes.publicStream,
+  ])
+    api.handle(route, ({ query, reply }) => openLive(reply, query), NO_HEAD);
+  api.handle(
+    liveRoutes.memberStream,
+    ({ query, reply, memberId }) => openLive(reply, query, memberId),
     NO_HEAD,
   );
 }

@@ -1,4 +1,9 @@
 import { z } from "zod";
+import {
+  MOST_WATCHED_SUBJECTS,
+  subjectSchema,
+  type Subject,
+} from "../../platform/changes";
 import { SECOND } from "../../platform/durations";
 import { id } from "../../platform/fields";
 import { pageOf } from "../../platform/paging";
@@ -11,13 +16,28 @@ export const STREAM_REPEATS_EVERY = 55 * SECOND;
 
 export const locationParams = z.object({ locationId: id });
 
+const commaList = z.string().transform((list) => list.split(","));
+
 const gymsQuery = z.object({
-  ids: z
-    .string()
-    .transform((list) => list.split(","))
+  ids: commaList
     .pipe(z.array(id).max(MOST_WATCHED_GYMS))
     .describe("Up to 100 gym ids, separated by commas"),
 });
+
+const liveQuery = z.object({
+  ids: gymsQuery.shape.ids.optional(),
+  watch: commaList
+    .pipe(
+      z
+        .array(subjectSchema as z.ZodType<Subject, string>)
+        .max(MOST_WATCHED_SUBJECTS),
+    )
+    .optional()
+    .describe(
+      "Up to 20 subjects, separated by commas: `slots/<gym id>`, and for a member `bookings`",
+    ),
+});
+export type LiveQuery = z.infer<typeof liveQuery>;
 
 const gymOccupancySchema = occupancySchema.extend({ locationId: id });
 export type GymOccupancy = z.infer<typeof gymOccupancySchema>;
@@ -27,6 +47,29 @@ export interface CrowdingEvent {
   now: number;
   items: GymOccupancy[];
 }
+
+/** One event of the app's stream: crowding, and the watched subjects that have changed. */
+export interface LiveEvent extends CrowdingEvent {
+  changed?: Subject[];
+}
+
+export const liveRoutes = {
+  publicStream: defineRoute({
+    method: "GET",
+    path: "/live",
+    access: "public",
+    summary:
+      "Crowding and news of changes as server-sent events, each `{ now, items, changed? }`",
+    query: liveQuery,
+  }),
+  memberStream: defineRoute({
+    method: "GET",
+    path: "/me/live",
+    access: "member",
+    summary: "The same events as `/live`, with the member's own subjects",
+    query: liveQuery,
+  }),
+};
 
 export const crowdingRoutes = {
   occupancy: defineRoute({
