@@ -17,6 +17,5 @@ export type { ForecastService } from "./forecast/forecastService";
 export { openShare, startOfHour } from "./forecast/hours";
 export type { GateService } from "./gates/service";
 export { GymIndex, type NearbyGym } from "./search/gymIndex";
-export { searchText, searchWords } from "./search/searchText";
 export type { GymSearchService } from "./search/service";
 export { createDoor, type Door } from "./wiring";

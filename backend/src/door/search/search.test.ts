@@ -126,6 +126,12 @@ describe("words", () => {
     await client.makeGym({ name: "Café Straße", area: "Neukölln" });
     await client.makeGym({ name: "ｼﾌﾞﾔ２４", area: "渋谷区" });
     await client.makeGym({ name: "100% Joe's_Place", area: "Łódź" });
+    await client.makeGym({
+      name: "市ヶ谷店",
+      address: "東京都千代田区五番町2",
+    });
+    await client.makeGym({ name: "中目黒 駅前店", area: "Meguro" });
+    await client.makeGym({ name: "Kita-Senju Avenue North", area: "Adachi" });
   });
 
   test.each([
@@ -138,7 +144,21 @@ describe("words", () => {
     ["%", ["100% Joe's_Place"]],
     ["_", ["100% Joe's_Place"]],
     ["joe’s lodz", ["100% Joe's_Place"]],
-    ["caf.", []],
+    ["c.fe", []],
+    ["市ケ谷", ["市ヶ谷店"]],
+    ["市が谷駅", ["市ヶ谷店"]],
+    ["五番町", ["市ヶ谷店"]],
+    ["千代田区", ["市ヶ谷店"]],
+    ["中目黒駅前", ["中目黒 駅前店"]],
+    ["駅前中目黒", ["中目黒 駅前店"]],
+    ["東京都目黒区", ["中目黒 駅前店"]],
+    ["Meguro-ku", ["中目黒 駅前店"]],
+    ["meguroku", ["中目黒 駅前店"]],
+    ["Meguro, Tokyo", ["中目黒 駅前店"]],
+    ["kitasenju", ["Kita-Senju Avenue North"]],
+    ["northkitasenjuu station", ["Kita-Senju Avenue North"]],
+    ["ueno", []],
+    ["Meguro Senju", []],
   ])("%s finds %j", async (q, found) => {
     expect(await names({ q })).toEqual(found);
   });

@@ -8,6 +8,7 @@ import type {
   GymStatus,
   GymSummary,
 } from "@gym/contract/door/search";
+import { placeMatcher, placeWords } from "@gym/contract/door/placeSearch";
 import { z } from "zod";
 import type { Platform } from "#platform/platform";
 import type { CrowdingService } from "../crowding/crowdingService";
@@ -22,7 +23,6 @@ import {
   type Position,
 } from "./gymIndex";
 import { outlineOf } from "./outline";
-import { searchText, searchWords } from "./searchText";
 
 /** Further than this, another gym is no alternative. */
 const ALTERNATIVE_WITHIN_KM = 20;
@@ -33,9 +33,7 @@ const indexOf = remembered(
   (locations: readonly GymLocation[]) => new GymIndex(locations),
 );
 
-const textOf = remembered(({ name, area }: GymLocation) =>
-  searchText(`${name} ${area}`),
-);
+const wordsOf = remembered((location: GymLocation) => placeWords(location));
 
 const nextChangeOf = remembered(({ changesAt }: OpenState, zone: string) =>
   changesAt === null
@@ -45,17 +43,6 @@ const nextChangeOf = remembered(({ changesAt }: OpenState, zone: string) =>
         utcOffsetMinutes: utcOffsetMinutes(zone, changesAt),
       },
 );
-
-const hasAll = (text: string, words: string[]) =>
-  words.every((word) => text.includes(word));
-
-function matcher({ q, facility, openNow }: GymFilters, now: number) {
-  const words = q ? searchWords(q) : [];
-  return (location: GymLocation): boolean =>
-    (words.length === 0 || hasAll(textOf(location), words)) &&
-    (!facility || location.facilities.some(({ type }) => type === facility)) &&
-    (!openNow || openStateAt(location, now).open);
-}
 
 /** The public view of the gyms, answered from memory. */
 export class GymSearchService {
@@ -72,7 +59,7 @@ export class GymSearchService {
   search(query: GymSearchQuery) {
     const { lat, lng, limit } = query;
     const now = this.now();
-    const accept = matcher(query, now);
+    const accept = this.matcher(query, now);
     const skipped = readCursor(query.cursor, rowsSkipped) ?? 0;
     const wanted = skipped + limit + 1;
     const matches =
@@ -91,7 +78,7 @@ export class GymSearchService {
     const now = this.now();
     return this.directory
       .all()
-      .filter(matcher(filters, now))
+      .filter(this.matcher(filters, now))
       .map((location) => ({
         id: location.id,
         name: location.name,
@@ -141,6 +128,15 @@ export class GymSearchService {
 
   private now(): number {
     return this.platform.clock.now().getTime();
+  }
+
+  private matcher({ q, facility, openNow }: GymFilters, now: number) {
+    const isNamed = q ? placeMatcher(q, this.directory.all(), wordsOf) : null;
+    return (location: GymLocation): boolean =>
+      (!isNamed || isNamed(location)) &&
+      (!facility ||
+        location.facilities.some(({ type }) => type === facility)) &&
+      (!openNow || openStateAt(location, now).open);
   }
 
   private oldest(limit: number, accept: (location: GymLocation) => boolean) {

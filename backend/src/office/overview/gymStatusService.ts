@@ -1,6 +1,7 @@
 import { DAY, HOUR } from "@gym/contract/platform/durations";
 import type { Page } from "@gym/contract/platform/paging";
 import { isFresh } from "@gym/contract/door/crowding/occupancy";
+import { placeMatcher, placeWords } from "@gym/contract/door/placeSearch";
 import type { GymLocation } from "@gym/contract/gyms/location";
 import {
   isInTrouble,
@@ -14,8 +15,6 @@ import type { Platform } from "#platform/platform";
 import { remembered } from "#platform/remembered";
 import {
   openShare,
-  searchText,
-  searchWords,
   startOfHour,
   type CrowdingService,
   type ForecastService,
@@ -27,9 +26,7 @@ import { numberedPage } from "../numberedPage";
 
 type LiveGate = ReturnType<GateService["liveAt"]>[number];
 
-const wordsOf = remembered(({ name, area, code }: GymLocation) =>
-  searchText(`${name} ${area} ${code}`),
-);
+const wordsOf = remembered((gym: GymLocation) => placeWords(gym, gym.code));
 
 const alphabet = new Intl.Collator("en", { numeric: true });
 
@@ -65,10 +62,8 @@ export class GymStatusService {
     q = "",
     gateTrouble,
   }: GymQuery): Promise<GymLocation[]> {
-    const words = searchWords(q);
-    const gyms = this.directory
-      .all()
-      .filter((gym) => words.every((word) => wordsOf(gym).includes(word)));
+    const all = this.directory.all();
+    const gyms = all.filter(placeMatcher(q, all, wordsOf));
     if (!gateTrouble) return gyms;
     const troubled: GymLocation[] = [];
     for (const gym of gyms)
