@@ -65,6 +65,7 @@ export const createEvents = () => ({
     "habits/meals/photoService",
     "habits/reminders/service",
     "habits/rewards/drawService",
+    "office/alerts/reportService",
   ),
 
   /** An account is being deleted. Each listener removes what it holds on the member. */
@@ -80,6 +81,7 @@ export const createEvents = () => ({
     "habits/meals/photoService",
     "habits/reminders/service",
     "habits/rewards/drawService",
+    "office/alerts/reportService",
     "office/audit/service",
   ),
 });

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from "fastify";
 import type { AddressInfo } from "node:net";
 import { createEvents } from "#events";
+import { reportFailingWork } from "#platform/alerts/failingWork";
 import { Chain } from "#platform/chain";
 import { StartupError } from "#platform/config/startupError";
 import { Api } from "#platform/http/api";
@@ -49,6 +50,7 @@ export async function assembleServer(
     platform.clock,
     platform.log,
     () => overload.isBusy,
+    reportFailingWork(platform),
   );
   const http = createHttpServer(platform);
   const api = new Api(http, authenticators(services), overload);

@@ -1,7 +1,12 @@
+import { alertController } from "./alerts/controller";
 import { officeController } from "./controller";
 import { staffController } from "./staff/controller";
 
-export const officeControllers = [staffController, officeController];
+export const officeControllers = [
+  staffController,
+  alertController,
+  officeController,
+];
 
 export { auditStaffWrites } from "./audit/hook";
 export { createOffice, type Office } from "./wiring";

@@ -3,6 +3,9 @@ import type { Gyms } from "#gyms";
 import type { Members } from "#members";
 import type { Platform } from "#platform/platform";
 import type { Security } from "#platform/security/wiring";
+import { AlertMessageService } from "./alerts/messageService";
+import { ReportService } from "./alerts/reportService";
+import { AlertService } from "./alerts/service";
 import { AuditService } from "./audit/service";
 import { MemberLookupService } from "./lookup/service";
 import { GymStatusService } from "./overview/gymStatusService";
@@ -20,6 +23,9 @@ export function createOffice(
     staff: new StaffService(platform, signIns, tries),
     staffAccounts: new StaffAccountService(platform, signIns, tries),
     memberLookup,
+    alerts: new AlertService(platform, directory),
+    alertMessages: new AlertMessageService(platform, directory),
+    reports: new ReportService(platform, directory),
     audit: new AuditService(platform),
     gymStatus: new GymStatusService(
       platform,

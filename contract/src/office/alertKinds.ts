@@ -1,12 +1,4 @@
-/** What a member can report. Each report is an alert of the same kind. */
-export const REPORT_KINDS = [
-  "emergency",
-  "door",
-  "broken",
-  "occupied",
-  "cleaning",
-  "other",
-] as const;
+import { REPORT_KINDS } from "../door/reports";
 
 export const ALERT_KINDS = [
   ...REPORT_KINDS,

@@ -1,3 +1,4 @@
+import { alertsPage } from "./alerts/AlertList";
 import { gymsPage } from "./gyms/GymList";
 import { challengesPage } from "./habits/ChallengeList";
 import { machinesPage } from "./habits/MachineList";
@@ -11,6 +12,7 @@ import type { OfficePage } from "./layout/officePage";
 
 /** The menu after the overview, in order. Routes and lists follow from it. */
 export const PAGES: OfficePage[] = [
+  alertsPage,
   gymsPage,
   membersPage,
   machinesPage,

@@ -10,6 +10,8 @@ declare module "#platform/db/tables" {
       passwordHash: string;
       role: StaffRole;
       active: Generated<boolean>;
+      alertsByEmail: Generated<boolean>;
+      alertPhone: string | null;
       version: Generated<number>;
       createdAt: Date;
     };

@@ -14,6 +14,10 @@ export interface NewAlert extends AlertCause {
   text: Wording;
   locationId?: string;
   memberId?: string;
+  /** These three are for a member's report. */
+  id?: string;
+  facilityId?: string | null;
+  note?: string | null;
 }
 
 /** Puts an alert on the staff's list, in the caller's transaction. Raising it again before it has cleared does nothing. */

@@ -25,9 +25,13 @@ interface Health {
   setAside: number;
 }
 
+/** Told when a sweep starts or stops failing, as a whole or on some of its rows. */
+export type HealthReport = (name: string, isFailing: boolean) => Promise<void>;
+
 export const POLL_EVERY = SECOND;
 const LONGEST_PAUSE = 15 * SECOND;
 const RETRY_AFTER = SECOND / 20;
+const FAILURES_WORTH_REPORTING = 5;
 const MOST_IDLE_RETRIES = 100;
 
 export class Sweeper {
@@ -42,6 +46,7 @@ export class Sweeper {
     private readonly clock: Clock,
     private readonly log: Logger,
     private readonly isBusy = () => false,
+    private readonly report?: HealthReport,
   ) {}
 
   /** Each sweep has its own loop, so that a slow gateway holds up nothing else. */
@@ -118,6 +123,7 @@ export class Sweeper {
     const { signal } = this.stopping;
     const health = { failures: 0, lateBy: 0, setAside: 0 };
     this.health.set(sweep.name, health);
+    let reported: boolean | undefined;
     while (!signal.aborted) {
       try {
         const due = await sweep.nextDue();
@@ -134,6 +140,14 @@ export class Sweeper {
             "A sweep failed and will be tried again",
           );
       }
+      const isFailing =
+        health.setAside > 0 || health.failures >= FAILURES_WORTH_REPORTING;
+      // If the database is what fails, so does the report, and the next turn tries it again.
+      if (isFailing !== reported)
+        reported = await this.report?.(sweep.name, isFailing).then(
+          () => isFailing,
+          () => undefined,
+        );
       const pause = Math.min(
         POLL_EVERY * 1.5 ** health.failures,
         LONGEST_PAUSE,

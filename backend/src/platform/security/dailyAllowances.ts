@@ -3,6 +3,7 @@ import { privacyRoutes } from "@gym/contract/members/accounts/privacy";
 import { bodyMetricRoutes } from "@gym/contract/habits/body/bodyMetric";
 import { stepRoutes } from "@gym/contract/habits/body/steps";
 import { bookingRoutes } from "@gym/contract/booking/bookings";
+import { reportRoutes } from "@gym/contract/door/reports";
 import { DAY, SECOND } from "@gym/contract/platform/durations";
 import { commonErrors } from "@gym/contract/platform/errors";
 import type { Route } from "@gym/contract/platform/route";
@@ -28,6 +29,7 @@ const ALLOWANCES = new Map<Route, number>([
   // Cancelling is never refused, so the limit on its history and its e-mails is on undoing it.
   [membershipRoutes.resume, 300],
   [membershipRoutes.changeCard, 300],
+  [reportRoutes.create, 300],
   [privacyRoutes.exportData, 300],
 ]);
 const CALLERS_REMEMBERED = 20_000;

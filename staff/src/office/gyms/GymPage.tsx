@@ -16,6 +16,7 @@ import { CrowdBar, CrowdPill } from "../door/Crowding";
 import { DaySheetPanel } from "../booking/DaySheetPanel";
 import { FacilitiesPanel } from "./FacilitiesPanel";
 import { GatesPanel } from "../door/GatesPanel";
+import { VisitorsPanel } from "../door/VisitorsPanel";
 import { GymInputs } from "./GymInputs";
 import { ClosedDatesPanel, HoursPanel } from "./HoursPanels";
 import { OutagesPanel } from "../booking/OutagesPanel";
@@ -119,6 +120,7 @@ export function GymPage() {
             </Stack>
             <Stack spacing={2}>
               <NowPanel gym={gym} />
+              <VisitorsPanel gym={gym} />
               <HoursPanel gym={gym} />
               <ClosedDatesPanel gym={gym} />
             </Stack>

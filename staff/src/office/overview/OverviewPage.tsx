@@ -8,6 +8,7 @@ import { Alert, Box, Button, Card, Typography } from "@mui/material";
 import { lazy, Suspense, type ReactNode } from "react";
 import { ListBase } from "react-admin";
 import { Link } from "react-router-dom";
+import { AlertsPanel } from "../alerts/AlertList";
 import { LIVE, NOW_AND_THEN, useRoute } from "../api/queries";
 import { filteredPath, ListBody, QUIETLY } from "../components/ListPage";
 import { Columns, Page, Panel } from "../components/Page";
@@ -219,6 +220,7 @@ export const OverviewPage = () => (
     <QueryView query={useRoute(routes.overview, {}, NOW_AND_THEN)}>
       {(overview) => (
         <>
+          <AlertsPanel />
           <Tiles {...overview} />
           <GateTroublePanel />
           <SuspectsNotice {...overview} />
