@@ -2,7 +2,7 @@ import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   test: {
-    include: ["{contract,backend,staff,scripts}/**/*.test.ts"],
+    include: ["{contract,backend,door,staff,scripts}/**/*.test.ts"],
     globalSetup: "backend/test/globalSetup.ts",
     setupFiles: "backend/test/setup.ts",
     testTimeout: 120_000,

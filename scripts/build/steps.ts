@@ -32,7 +32,12 @@ export const buildSteps: BuildStep[] = [
   {
     name: "server",
     title: "the server",
-    inputs: [...shared, "scripts/build/bundleServer.ts", "backend/{src,db}/**"],
+    inputs: [
+      ...shared,
+      "scripts/build/bundleServer.ts",
+      "backend/{src,db}/**",
+      "door/src/**",
+    ],
     output: "backend/dist/server",
     build: bundleServer,
   },

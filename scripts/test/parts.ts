@@ -22,7 +22,7 @@ export interface Part {
   run(): Promise<string>;
 }
 
-const WORKSPACES = ["contract", "backend", "frontend", "staff"];
+const WORKSPACES = ["contract", "backend", "door", "frontend", "staff"];
 const SERVER_BUILD = ["server", "detector"];
 const WHOLE_BUILD = [...SERVER_BUILD, "app", "staff", "gate"];
 

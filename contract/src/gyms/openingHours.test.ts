@@ -1,5 +1,5 @@
-import { HOUR } from "@gym/contract/platform/durations";
-import { everyDay } from "@gym/contract/gyms/openHours";
+import { HOUR } from "../platform/durations";
+import { everyDay } from "./openHours";
 import { expect, test } from "vitest";
 import { openSpansOn, openStateAt } from "./openingHours";
 
