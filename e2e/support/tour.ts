@@ -25,6 +25,8 @@ const MEMBER_SCREENS = [
   "Rewards",
   "MyBookings",
   "Visits",
+  "Help",
+  "Report",
   "Inbox",
   "Account",
   "AccountName",

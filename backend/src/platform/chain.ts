@@ -1,4 +1,7 @@
-import type { ChainProfile } from "@gym/contract/platform/chainProfile";
+import {
+  DEFAULT_EMERGENCY_NUMBER,
+  type ChainProfile,
+} from "@gym/contract/platform/chainProfile";
 import { saveState } from "./db/serverState";
 import type { Db } from "./db/tables";
 import { afterCommit } from "./db/transaction";
@@ -17,7 +20,7 @@ export class Chain {
       name: "Convenience Store Gym",
       helpPhone: settings.HELP_PHONE ?? "",
       helpEmail: "",
-      emergencyNumber: "119",
+      emergencyNumber: DEFAULT_EMERGENCY_NUMBER,
       companyName: "",
       companyAddress: "",
       representative: "",

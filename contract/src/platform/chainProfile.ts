@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { optionalText, text } from "./fields";
 
+export const DEFAULT_EMERGENCY_NUMBER = "119";
+
 /** Who runs the gyms, as members, receipts and the legal pages name them. An empty text has not been given yet. */
 export const chainProfileSchema = z.object({
   name: text(60),

@@ -8,6 +8,7 @@ import { accountScreens } from "./screens/members/account/routes";
 import { membershipScreens } from "./screens/members/membership/routes";
 import { bodyScreens } from "./screens/habits/body/routes";
 import { bookingScreens } from "./screens/booking/routes";
+import { helpScreens } from "./screens/door/help/routes";
 import { entryScreens } from "./screens/door/routes";
 import { gymsScreens } from "./screens/gyms/routes";
 import { inboxScreens } from "./screens/members/inbox/routes";
@@ -32,6 +33,7 @@ const screens = {
   ...inboxScreens,
   ...bookingScreens,
   ...entryScreens,
+  ...helpScreens,
   ...gymsScreens,
   ...workoutScreens,
   ...remindersScreens,

@@ -16,7 +16,6 @@ export const entry = defineStrings({
       "It appears as soon as you're back online. You never need a code to get out.",
     passed: { in: "You're in", out: "See you next time" },
     checkedOut: "You're checked out.",
-    help: "Need help? Call %{phone}",
     demoDoor: {
       in: "Try it at the demo door",
       out: "Leave by the demo door",
@@ -62,7 +61,6 @@ export const entry = defineStrings({
       "オンラインに戻るとすぐに表示されます。コードがなくても、いつでも外に出られます。",
     passed: { in: "入館しました", out: "おつかれさまでした" },
     checkedOut: "退館を記録しました。",
-    help: "お困りの際は %{phone}",
     demoDoor: {
       in: "デモ用の入口で試す",
       out: "デモ用の出口から退館する",

@@ -5,6 +5,7 @@ import { common } from "./common";
 import { crowding } from "./crowding";
 import { entry } from "./entry";
 import { gyms } from "./gyms";
+import { help } from "./help";
 import { home } from "./home";
 import { inbox } from "./inbox";
 import { joining } from "./joining";
@@ -24,6 +25,7 @@ export const strings = {
   crowding,
   entry,
   gyms,
+  help,
   home,
   inbox,
   joining,

@@ -6,6 +6,7 @@ import { notificationPermission } from "@/device/notifications";
 import { useOnScreen } from "@/hooks/useOnScreen";
 import { usePermission } from "@/hooks/usePermission";
 import { useI18n } from "@/i18n";
+import { HelpButton } from "./help/HelpButton";
 import { useLengthOfStay } from "./useLengthOfStay";
 import { leave, NUDGE_AFTER, useOpenVisit } from "./useOpenVisit";
 
@@ -61,6 +62,7 @@ export function CurrentVisitCard() {
           onPress={() => void notifications.request()}
         />
       )}
+      <HelpButton />
     </Card>
   );
 }

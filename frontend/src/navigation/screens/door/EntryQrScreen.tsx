@@ -15,7 +15,8 @@ import { MembershipNotice } from "../members/membership/MembershipNotice";
 import { CodeCard, Countdown } from "./components/CodeCard";
 import { DemoDoor } from "./components/DemoDoor";
 import { EntryHeading } from "./components/EntryHeading";
-import { HelpLine } from "./components/HelpLine";
+import { CallChain } from "./help/CallChain";
+import { HelpButton } from "./help/HelpButton";
 import { useEntryCode } from "./useEntryCode";
 import { useOpenVisit } from "./useOpenVisit";
 
@@ -80,7 +81,10 @@ export function EntryQrScreen() {
       ) : (
         <LiveCode />
       )}
-      <HelpLine />
+      <Stack gap="xxs">
+        <HelpButton />
+        <CallChain />
+      </Stack>
     </Screen>
   );
 }

@@ -18,4 +18,5 @@ export const ACCOUNT_LINKS: { label: TextKey; icon: IconName; path: string }[] =
     },
     { label: "account.reminders", icon: "alarm-outline", path: "/reminders" },
     { label: "referral.title", icon: "people-outline", path: "/referral" },
+    { label: "help.title", icon: "help-buoy-outline", path: "/help" },
   ];
