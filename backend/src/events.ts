@@ -70,6 +70,7 @@ export const createEvents = () => ({
 
   /** An account is being deleted. Each listener removes what it holds on the member. */
   memberErasing: event<[tx: Db, memberId: string, now: Date]>().heardBy(
+    "members/cards/service", // first, while the card is still on file
     "members/membership/service", // ends the membership
     "door/entry/entryService",
     "door/entry/visitService", // closes an open visit

@@ -7,7 +7,14 @@ import { signatureOf } from "#platform/providers/signedEndpoint";
 
 const SECRET = "a gateway secret of 32 characters or more";
 
-type Action = "save-card" | "charge" | "look-up" | "cancel" | "refund";
+type Action =
+  | "card-page"
+  | "save-card"
+  | "charge"
+  | "look-up"
+  | "cancel"
+  | "refund"
+  | "forget";
 type Json = Record<string, unknown>;
 
 interface Charge {
@@ -27,10 +34,11 @@ function signal() {
   return { fire, fired };
 }
 
-/** A payment gateway on loopback that speaks the protocol of docs/members/payments.md, and misbehaves on request. */
+/** A payment gateway on loopback that speaks the protocol of docs/members/gateway.md, and misbehaves on request. */
 export async function startGatewayServer() {
   const charges = new Map<string, Charge>();
   const declining = new Set<string>();
+  const forgotten: Json[] = [];
   const faults = new Map<Action, Fault[]>();
   const answerOn = (key: string) => ({
     key,
@@ -38,6 +46,11 @@ export async function startGatewayServer() {
   });
 
   const actions: Record<Action, (request: Record<string, never>) => Json> = {
+    "card-page": ({ key }) => ({ key, url: `${url}/cards/${key}` }),
+    forget({ customer, card }) {
+      forgotten.push({ customer, card });
+      return { customer, status: "forgotten" };
+    },
     "save-card": ({ cardToken }) => ({
       cardToken,
       card: String(cardToken).startsWith("token_")
@@ -87,7 +100,7 @@ export async function startGatewayServer() {
     );
   }).listen(0, "127.0.0.1");
   await once(server, "listening");
-  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const url: string = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 
   /** Applies to the next request of that action, once. */
   const misbehave = (action: Action, fault: Fault) =>
@@ -101,6 +114,7 @@ export async function startGatewayServer() {
     },
     /** Add a member's id to decline their charges. */
     declining,
+    forgotten,
     tokenFor: () => `token_${randomUUID()}`,
     /** The charges that took money, from one member or from all. */
     taken: (customer?: string) =>

@@ -1,4 +1,5 @@
 import { accountController } from "./accounts/controller";
+import { cardController } from "./cards/controller";
 import { inboxController } from "./inbox/controller";
 import { membershipController } from "./membership/controller";
 import { referralController } from "./referrals/controller";
@@ -6,6 +7,7 @@ import { referralController } from "./referrals/controller";
 export const memberControllers = [
   accountController,
   membershipController,
+  cardController,
   referralController,
   inboxController,
 ];

@@ -6,6 +6,7 @@ import { CodeService } from "./accounts/codeService";
 import { CredentialService } from "./accounts/credentialService";
 import { MemberService } from "./accounts/memberService";
 import { PrivacyService } from "./accounts/privacyService";
+import { CardService } from "./cards/service";
 import { DeliveryService } from "./inbox/deliveryService";
 import { NoticeService } from "./inbox/service";
 import { ChargeService } from "./membership/chargeService";
@@ -26,6 +27,12 @@ export function createMembers(
   const ledger = new LedgerService(platform, notices);
   const charges = new ChargeService(platform, ledger);
   const memberships = new MembershipService(platform, ledger, charges);
+  const referrals = new ReferralService(
+    platform,
+    members,
+    memberships,
+    notices,
+  );
   return {
     members,
     codes,
@@ -38,12 +45,19 @@ export function createMembers(
       signIns,
       memberships,
     ),
-    referrals: new ReferralService(platform, members, memberships, notices),
+    referrals,
     notices,
     deliveries: new DeliveryService(platform),
     charges,
     memberships,
-    checkout: new CheckoutService(platform, ledger, charges, memberships),
+    cards: new CardService(platform, memberships),
+    checkout: new CheckoutService(
+      platform,
+      ledger,
+      charges,
+      memberships,
+      referrals,
+    ),
     payments: new PaymentService(platform, charges),
   };
 }

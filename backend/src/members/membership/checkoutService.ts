@@ -3,14 +3,18 @@ import { commonErrors } from "@gym/contract/platform/errors";
 import {
   membershipErrors,
   type Membership,
+  type Offer,
   type PaymentRequest,
 } from "@gym/contract/members/membership/membership";
+import { billAfterCredit } from "@gym/contract/members/membership/money";
+import type { Language } from "@gym/contract/platform/language";
 import { DECLINE_WORDING } from "@gym/contract/members/membership/payments";
 import { STATE_RULES } from "@gym/contract/members/membership/state";
 import type { Platform } from "#platform/platform";
 import { ApiError, found } from "#platform/http/apiError";
 import type { SavedCard } from "#platform/providers/paymentGateway";
 import { after } from "#platform/time/clock";
+import type { ReferralService } from "../referrals/service";
 import {
   isByMember,
   priceFor,
@@ -18,7 +22,11 @@ import {
 } from "./membershipAccount";
 import type { ChargeService } from "./chargeService";
 import type { LedgerService } from "./ledgerService";
-import { countFailuresSince, findPayments } from "./paymentRepository";
+import {
+  countFailuresSince,
+  findPayments,
+  listPayments,
+} from "./paymentRepository";
 import { assertRunning, type MembershipService } from "./service";
 import type { PaymentRow } from "./tables";
 import { TERMS_VERSION } from "./terms";
@@ -40,12 +48,40 @@ export class CheckoutService {
     private readonly ledger: LedgerService,
     private readonly charges: ChargeService,
     private readonly memberships: MembershipService,
+    private readonly referrals: ReferralService,
   ) {}
+
+  /** The membership, once a payment left at the bank's page has been looked up: it may have been approved with the app closed. */
+  async current(memberId: string): Promise<Membership> {
+    const membership = await this.memberships.get(memberId);
+    if (!STATE_RULES[membership.state].paysTo) return membership;
+    const [latest] = await listPayments(this.platform.db, memberId, {
+      limit: 1,
+    });
+    if (!latest?.verificationUrl) return membership;
+    await this.charges.check(latest);
+    return this.memberships.get(memberId);
+  }
+
+  /** The next bill already shows the referral credit that paying today earns. */
+  async offer(memberId: string, language: Language): Promise<Offer> {
+    const offer = await this.memberships.offer(memberId, language);
+    const credit = await this.referrals.comingCredit(memberId);
+    const { amount, creditUsed } = offer.next;
+    const bill = billAfterCredit(amount + creditUsed, creditUsed + credit);
+    return { ...offer, next: { ...offer.next, ...bill } };
+  }
 
   async join(memberId: string, request: PaymentRequest): Promise<Membership> {
     const membership = await this.memberships.get(memberId);
-    if (!STATE_RULES[membership.state].paysTo) return membership;
-    return this.pay(memberId, "join", request);
+    if (STATE_RULES[membership.state].paysTo)
+      return this.pay(memberId, "join", request);
+    if (!request.cardToken) return membership;
+    // An earlier payment got there first. The newer card takes over if it can, and a repeat never fails.
+    return this.changeCard(memberId, request.cardToken).catch((error) => {
+      if (error instanceof ApiError) return membership;
+      throw error;
+    });
   }
 
   recover(memberId: string, request: PaymentRequest): Promise<Membership> {
@@ -59,7 +95,11 @@ export class CheckoutService {
     return this.answerFor(await this.reread(paymentId));
   }
 
+  /** A suspended member's new card pays at once, as there may be no retry left to charge it. */
   async changeCard(memberId: string, cardToken: string): Promise<Membership> {
+    const { state } = await this.memberships.get(memberId);
+    if (STATE_RULES[state].paysTo === "recover")
+      return this.pay(memberId, "recover", { cardToken });
     const card = await this.saveCard(memberId, cardToken);
     await this.ledger.change(memberId, (account) => {
       found(account.row.erased ? null : account);
@@ -96,8 +136,8 @@ export class CheckoutService {
     const { row, pending } = account;
     found(row.erased ? null : row);
     if (!STATE_RULES[row.state].paysTo) {
-      // A retry got there first, but the member still wants the new card.
-      if (purpose === "recover" && card) account.setCard(card);
+      // Another payment got there first, but the member still wants the new card.
+      if (card) account.setCard(card);
       return null;
     }
     if (purpose === "recover") assertRunning(row.state);

@@ -3,28 +3,16 @@ import { paymentRoutes } from "@gym/contract/members/membership/payments";
 import type { Members } from "../wiring";
 import type { Api } from "#platform/http/api";
 import { languageOf } from "#platform/http/language";
-import { sendPlainPage } from "#platform/http/plainPage";
-
-const BACK_TO_APP = {
-  en: {
-    title: "Thank you",
-    text: "You can close this and go back to the app.",
-  },
-  ja: {
-    title: "ありがとうございました",
-    text: "この画面を閉じて、アプリに戻ってください。",
-  },
-};
 
 export function membershipController(
   api: Api,
   { memberships, checkout, payments }: Members,
 ): void {
   api.handle(membershipRoutes.membership, ({ memberId }) =>
-    memberships.get(memberId),
+    checkout.current(memberId),
   );
   api.handle(membershipRoutes.offer, ({ memberId, request }) =>
-    memberships.offer(memberId, languageOf(request)),
+    checkout.offer(memberId, languageOf(request)),
   );
   api.handle(membershipRoutes.join, ({ memberId, body }) =>
     checkout.join(memberId, body),
@@ -44,10 +32,6 @@ export function membershipController(
   api.handle(membershipRoutes.resume, ({ memberId }) =>
     memberships.resume(memberId),
   );
-  api.handle(membershipRoutes.verified, ({ request, reply }) => {
-    const language = languageOf(request);
-    return sendPlainPage(reply, language, BACK_TO_APP[language]);
-  });
   api.handle(paymentRoutes.payments, ({ memberId, query }) =>
     payments.list(memberId, query),
   );

@@ -109,6 +109,14 @@ export class ReferralService {
     };
   }
 
+  /** What the member's first payment will earn them. */
+  async comingCredit(memberId: string): Promise<number> {
+    const { db, settings } = this.platform;
+    const referral = await repository.findPending(db, memberId);
+    const isEarning = referral && !(await this.isReturning(db, referral));
+    return isEarning ? settings.REFERRAL_CREDIT : 0;
+  }
+
   private async redeem(
     tx: Db,
     memberId: string,

@@ -1,18 +1,28 @@
 import type { Language } from "@gym/contract/platform/language";
 import { palettes, type Palette } from "@gym/contract/platform/palette";
 import type { FastifyReply } from "fastify";
+import { createHash } from "node:crypto";
 
-interface PlainPage {
+export interface PlainPage {
   title: string;
   text: string;
   links?: { label: string; href: string }[];
+  /** These three are put in as they are, so whatever varies in them must go through `escapeHtml`. */
+  html?: string;
+  style?: string;
+  script?: string;
 }
 
-const escape = (text: string) =>
+export const escapeHtml = (text: string) =>
   text.replace(/[&<>"]/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
-const colours = ({ page, ink, secondary }: Palette) =>
-  `:root{--page:${page};--ink:${ink};--secondary:${secondary}}`;
+const colours = (palette: Palette) =>
+  `:root{${Object.entries(palette)
+    .map(([name, colour]) => `--${name}:${colour}`)
+    .join(";")}}`;
+
+const scriptSource = (script: string) =>
+  `; script-src 'sha256-${createHash("sha256").update(script).digest("base64")}'`;
 
 const STYLE = `${colours(palettes.light)}
 @media(prefers-color-scheme:dark){${colours(palettes.dark)}}
@@ -27,19 +37,20 @@ a:first-of-type{background:var(--ink);color:var(--page)}`;
 export function sendPlainPage(
   reply: FastifyReply,
   language: Language,
-  { title, text, links = [] }: PlainPage,
+  { title, text, links = [], html = "", style = "", script }: PlainPage,
 ): FastifyReply {
   const anchors = links.map(
-    ({ label, href }) => `<a href="${escape(href)}">${escape(label)}</a>`,
+    ({ label, href }) =>
+      `<a href="${escapeHtml(href)}">${escapeHtml(label)}</a>`,
   );
   return reply
     .type("text/html; charset=utf-8")
     .header("cache-control", "no-store")
     .header(
       "content-security-policy",
-      "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'",
+      `default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'${script ? scriptSource(script) : ""}`,
     )
     .send(
-      `<!doctype html><html lang="${language}"><meta name="viewport" content="width=device-width"><title>${escape(title)}</title><style>${STYLE}</style><main><h1>${escape(title)}</h1><p>${escape(text)}</p>${anchors.join("")}</main></html>`,
+      `<!doctype html><html lang="${language}"><meta name="viewport" content="width=device-width"><title>${escapeHtml(title)}</title><style>${STYLE}${style}</style><main><h1>${escapeHtml(title)}</h1><p>${escapeHtml(text)}</p>${html}${anchors.join("")}</main>${script ? `<script>${script}</script>` : ""}</html>`,
     );
 }

@@ -3,12 +3,16 @@ import { cardSummarySchema } from "@gym/contract/members/membership/card";
 import { DECLINE_REASONS } from "@gym/contract/members/membership/payments";
 import { z } from "zod";
 import type {
+  CardPageRequest,
   ChargeOutcome,
   ChargeRequest,
   PaymentGateway,
   SavedCard,
 } from "./paymentGateway";
 import { EndpointFailure, type SignedEndpoint } from "./signedEndpoint";
+
+const pageUrl = z.url({ protocol: /^https?$/ }).max(4000);
+const pageAnswer = z.object({ url: pageUrl });
 
 const cardAnswer = z.object({
   card: cardSummarySchema.extend({ ref: text(500) }).nullable(),
@@ -22,15 +26,20 @@ const chargeAnswer = z.discriminatedUnion("status", [
   }),
   z.object({
     status: z.literal("verifying"),
-    verificationUrl: z.url({ protocol: /^https?$/ }).max(4000),
+    verificationUrl: pageUrl,
   }),
 ]);
 const notFound = z.object({ status: z.literal("not_found") });
 const refundAnswer = z.object({ status: z.literal("refunded") });
+const forgetAnswer = z.object({ status: z.literal("forgotten") });
 
-/** The operator's gateway, over the signed protocol of docs/members/payments.md. */
+/** The operator's gateway, over the signed protocol of docs/members/gateway.md. */
 export class HttpGateway implements PaymentGateway {
   constructor(private readonly endpoint: SignedEndpoint) {}
+
+  async cardPage(request: CardPageRequest): Promise<string> {
+    return (await this.ask("card-page", request, "key", pageAnswer)).url;
+  }
 
   async saveCard(customer: string, token: string): Promise<SavedCard | null> {
     const request = { customer, cardToken: token };
@@ -55,6 +64,10 @@ export class HttpGateway implements PaymentGateway {
     await this.ask("refund", { key }, "key", refundAnswer);
   }
 
+  async forget(customer: string, card: string | null): Promise<void> {
+    await this.ask("forget", { customer, card }, "customer", forgetAnswer);
+  }
+
   /** An answer must repeat the `echoed` field, so that one meant for another request is never believed. */
   private async ask<Request extends object, Answer>(
     action: string,
@@ -64,10 +77,14 @@ export class HttpGateway implements PaymentGateway {
   ): Promise<Answer> {
     const answer = await this.endpoint.post(action, request);
     const parsed = shape.safeParse(answer);
-    if (parsed.success && (answer as Request)[echoed] === request[echoed])
-      return parsed.data;
-    throw new EndpointFailure(
-      `The answer to ${action} does not fit its request`,
-    );
+    const misfit = (why: string) =>
+      new EndpointFailure(`The answer to ${action} ${why}`);
+    if (!parsed.success) {
+      const field = parsed.error.issues[0]?.path.join(".");
+      throw misfit(`has no valid ${field || "outcome"}`);
+    }
+    if ((answer as Request)[echoed] !== request[echoed])
+      throw misfit(`does not repeat the request's ${echoed}`);
+    return parsed.data;
   }
 }

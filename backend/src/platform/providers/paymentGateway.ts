@@ -1,9 +1,21 @@
 import type { CardSummary } from "@gym/contract/members/membership/card";
 import type { DeclineReason } from "@gym/contract/members/membership/payments";
+import type { Language } from "@gym/contract/platform/language";
 
 export interface SavedCard extends CardSummary {
   /** What the gateway charges. */
   ref: string;
+}
+
+export interface CardPageRequest {
+  key: string;
+  customer: string;
+  /** What the member is about to pay, for the page to show; 0 when the card is only kept. The page charges nothing. */
+  amount: number;
+  currency: string;
+  language: Language;
+  /** Where the page ends, with `cardToken` added to the query unless the member backs out. */
+  returnUrl: string;
 }
 
 export interface ChargeRequest {
@@ -24,8 +36,10 @@ export type ChargeOutcome =
   | { status: "declined"; reason: DeclineReason }
   | { status: "verifying"; verificationUrl: string };
 
-/** docs/members/payments.md has the protocol. A call that throws may or may not have taken effect. */
+/** docs/members/gateway.md has the protocol. A call that throws may or may not have taken effect. */
 export interface PaymentGateway {
+  /** The address of a page on which the member types a card and passes 3-D Secure. */
+  cardPage(request: CardPageRequest): Promise<string>;
   /** Null when the token or its card is refused. The same token gives the same `ref` again. */
   saveCard(customer: string, cardToken: string): Promise<SavedCard | null>;
   charge(request: ChargeRequest): Promise<ChargeOutcome>;
@@ -35,4 +49,6 @@ export interface PaymentGateway {
   cancel(key: string): Promise<ChargeOutcome>;
   /** Gives the whole charge back, at most once. */
   refund(key: string): Promise<void>;
+  /** Deletes every card of a deleted member. Their charges stay, and can still be refunded. */
+  forget(customer: string, cardOnFile: string | null): Promise<void>;
 }

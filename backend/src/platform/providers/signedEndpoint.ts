@@ -2,9 +2,13 @@ import { SECOND } from "@gym/contract/platform/durations";
 import { createHmac } from "node:crypto";
 import { request } from "undici";
 import { systemClock } from "../time/clock";
+import { outside } from "./outside";
 
 /** No usable answer came. The endpoint may or may not have acted. */
-export class EndpointFailure extends Error {}
+export class EndpointFailure extends Error {
+  /** Set when the endpoint answered, but not with a 2xx. */
+  status?: number;
+}
 
 export const signatureOf = (
   secret: string,
@@ -25,9 +29,14 @@ export class SignedEndpoint {
   ) {}
 
   /** Posts JSON to `<url>/<action>` and returns the JSON of a 2xx answer, unchecked. */
-  async post(action: string, payload: unknown): Promise<unknown> {
+  async post(
+    action: string,
+    payload: unknown,
+    signedAt = systemClock.now(),
+  ): Promise<unknown> {
     const body = JSON.stringify(payload);
-    const timestamp = String(Math.floor(systemClock.now().getTime() / SECOND));
+    const timestamp = String(Math.floor(signedAt.getTime() / SECOND));
+    let status: number | undefined;
     try {
       // Much cheaper than `fetch`, and it follows no redirect.
       const response = await request(
@@ -40,15 +49,20 @@ export class SignedEndpoint {
             "x-signature": signatureOf(this.secret, timestamp, action, body),
           },
           body,
+          dispatcher: outside,
           signal: AbortSignal.timeout(this.timeout),
         },
       );
       const answer = await response.body.text();
-      if (response.statusCode >= 300)
-        throw new Error(`status ${response.statusCode}`);
-      return answer ? JSON.parse(answer) : null;
+      if (response.statusCode < 300) return answer ? JSON.parse(answer) : null;
+      status = response.statusCode;
+      throw new Error(`status ${status}`);
     } catch (cause) {
-      throw new EndpointFailure(`No usable answer to ${action}`, { cause });
+      // A parser's message quotes the answer, which does not belong in a log.
+      const why =
+        cause instanceof SyntaxError ? "not JSON" : (cause as Error).message;
+      const message = `No usable answer to ${action} (${why})`;
+      throw Object.assign(new EndpointFailure(message, { cause }), { status });
     }
   }
 }

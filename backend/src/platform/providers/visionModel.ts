@@ -3,7 +3,9 @@ import {
   mealItemSchema,
   MOST_MEAL_ITEMS,
 } from "@gym/contract/habits/meals/meal";
+import { request } from "undici";
 import { z } from "zod";
+import { outside } from "./outside";
 import type { Recogniser } from "./recogniser";
 
 const MOST_AT_ONCE = 16;
@@ -54,7 +56,7 @@ export class VisionModel implements Recogniser {
       { type: "image_url", image_url: { url } },
     ];
     const endpoint = `${this.url.replace(/\/$/, "")}/chat/completions`;
-    const response = await fetch(endpoint, {
+    const response = await request(endpoint, {
       method: "POST",
       headers: {
         "content-type": "application/json",
@@ -70,12 +72,12 @@ export class VisionModel implements Recogniser {
           json_schema: { name: "meal", schema: z.toJSONSchema(itemsSchema) },
         },
       }),
-      redirect: "error",
+      dispatcher: outside,
       signal,
     });
-    const answer = await response.text();
-    if (!response.ok)
-      throw new Error(`The vision model answered ${response.status}`);
+    const answer = await response.body.text();
+    if (response.statusCode >= 300)
+      throw new Error(`The vision model answered ${response.statusCode}`);
     return JSON.parse(answer);
   }
 }

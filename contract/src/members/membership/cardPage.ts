@@ -1,0 +1,48 @@
+import { z } from "zod";
+import { id } from "../../platform/fields";
+import { defineRoute } from "../../platform/route";
+import { cardToken } from "./card";
+
+/** The phone's browser sheet closes when it is sent to this address. */
+export const returnToApp = (appScheme: string) => `${appScheme}://card-return`;
+
+const cardPageSchema = z.object({ id, url: z.string() });
+export type CardPage = z.infer<typeof cardPageSchema>;
+
+const cardPageResult = z.object({
+  isOpen: z.boolean().describe("The member has not come back from it yet"),
+  cardToken: z.string().nullable().describe("Null until a card is given"),
+});
+export type CardPageResult = z.infer<typeof cardPageResult>;
+
+export const cardPageRoutes = {
+  open: defineRoute({
+    method: "POST",
+    path: "/membership/card-page",
+    access: "member",
+    summary: "The address of the gateway's page, where a card is typed",
+    body: z.object({
+      appScheme: z
+        .string()
+        .regex(/^[a-z][a-z\d.+-]{0,99}$/)
+        .optional()
+        .describe("The phone app's URL scheme, to which the page returns"),
+    }),
+    response: cardPageSchema,
+  }),
+  result: defineRoute({
+    method: "GET",
+    path: "/membership/card-page",
+    access: "member",
+    summary: "The cardToken with which a card page ended",
+    query: z.object({ id }),
+    response: cardPageResult,
+  }),
+  comeBack: defineRoute({
+    method: "GET",
+    path: "/membership/card-return",
+    access: "public",
+    summary: "Where the gateway's page ends; the page's id is its secret",
+    query: z.object({ id, cardToken: cardToken.optional() }),
+  }),
+};
