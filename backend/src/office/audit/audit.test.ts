@@ -4,11 +4,13 @@ import { auditRoutes, type AuditQuery } from "@gym/contract/office/audit";
 import { gateAdminRoutes } from "@gym/contract/office/gates";
 import { locationAdminRoutes } from "@gym/contract/office/locations";
 import { memberAdminRoutes } from "@gym/contract/office/members";
-import { expect, test } from "vitest";
+import { membershipRoutes } from "@gym/contract/members/membership/membership";
+import { sql } from "kysely";
+import { expect, test, vi } from "vitest";
 import { useTestServer } from "#test/server";
 import { makeStaff } from "#test/staff";
 
-const { client, db } = await useTestServer();
+const { client, server, db } = await useTestServer();
 
 const entries = async (query: Partial<AuditQuery>) =>
   (await client.call(auditRoutes.list, { query })).items;
@@ -102,4 +104,98 @@ test("what staff wrote about a member goes when the account is deleted", async (
     body: { password: member.password },
   });
   expect((await entries({ recordId: member.id }))[0]!.change).toEqual({});
+});
+
+test("an entry says which record and member changed, from what to what", async () => {
+  const gym = await client.makeGym({ name: "Before", capacity: 40 });
+  await client.call(locationAdminRoutes.changeLocation, {
+    params: gym,
+    body: { capacity: 55, area: gym.area },
+  });
+  expect((await entries({ locationId: gym.id }))[0]!.edits).toEqual([
+    {
+      kind: "location",
+      name: "Before",
+      memberId: null,
+      memberName: null,
+      fields: [{ field: "capacity", from: 40, to: 55 }],
+    },
+  ]);
+
+  const member = await client.makeMember();
+  await client.call(memberAdminRoutes.cancel, { params: member, body: {} });
+  const [entry] = await entries({ recordId: member.id });
+  expect(entry!.recordName).toMatch(/^Test Member/);
+  expect(
+    entry!.edits.find(({ kind }) => kind === "membership")!.fields,
+  ).toContainEqual({ field: "state", from: "active", to: "cancel_scheduled" });
+  await client.call(privacyRoutes.deleteAccount, {
+    as: member,
+    body: { password: member.password },
+  });
+  expect(await entries({ recordId: member.id })).toMatchObject([{ edits: [] }]);
+});
+
+test("a change and its entry commit together or not at all", async () => {
+  const gym = await client.makeGym({ capacity: 40 });
+  const edit = (capacity) =>
+    client.send(locationAdminRoutes.changeLocation, {
+      params: gym,
+      body: { capacity },
+    });
+  await sql`alter table audit_entry add constraint no_more check (false) not valid`.execute(
+    db,
+  );
+  expect((await edit(41)).status).toBe(500);
+  await sql`alter table audit_entry drop constraint no_more`.execute(db);
+
+  // As if the process died between the commit and the answer.
+  vi.spyOn(server.services.audit, "complete").mockResolvedValueOnce();
+  await edit(42);
+  expect(await entries({ locationId: gym.id })).toMatchObject([
+    { edits: [{ fields: [{ field: "capacity", from: 40, to: 42 }] }] },
+    { action: "POST /admin/locations" },
+  ]);
+});
+
+test("what members do meanwhile is not put down to staff", async () => {
+  const gym = await client.makeGym();
+  const members = await client.makeMembers(15);
+  await Promise.all(
+    members.flatMap((as, index) => [
+      client.call(locationAdminRoutes.changeLocation, {
+        params: gym,
+        body: { capacity: 100 + index },
+      }),
+      client.call(membershipRoutes.cancel, { as, body: {} }),
+    ]),
+  );
+  const kinds = (await entries({ locationId: gym.id })).flatMap(({ edits }) =>
+    edits.map(({ kind }) => kind),
+  );
+  expect(kinds).toEqual(Array(15).fill("location"));
+});
+
+test("a request repeated under one Idempotency-Key is done once, even while the first is under way", async () => {
+  const { id, code, facilities, ...fields } = await client.makeGym();
+  const create = (name) =>
+    client.send(locationAdminRoutes.createLocation, {
+      body: { ...fields, name },
+      headers: { "idempotency-key": "one press" },
+    });
+  expect((await create("")).status).toBe(422);
+  const answers = await Promise.all([1, 2, 3].map(() => create("Once")));
+  answers.push(await create("Once"));
+  expect(
+    answers
+      .map(({ status, body }) => (status === 201 ? "made" : body.code))
+      .sort(),
+  ).toEqual([...Array(3).fill("already_saved"), "made"]);
+  expect(
+    await db
+      .selectFrom("location")
+      .select("id")
+      .where("name", "=", "Once")
+      .execute(),
+  ).toHaveLength(1);
 });

@@ -1,38 +1,61 @@
+import { auditErrors } from "@gym/contract/office/audit";
 import type { Route } from "@gym/contract/platform/route";
-import type { FastifyReply, FastifyRequest } from "fastify";
-import type { Office } from "../wiring";
+import type { FastifyRequest, RouteHandlerMethod } from "fastify";
+import { z } from "zod";
+import { violates } from "#platform/db/failures";
+import { asStaffWrite } from "#platform/db/staffWrite";
 import type { Api, Callers } from "#platform/http/api";
-import type { Fields } from "./service";
+import { ApiError } from "#platform/http/apiError";
+import type { Office } from "../wiring";
+import type { AuditService, Fields, StaffRequest } from "./service";
 
-const isStaffWrite = ({ method, access }: Route) =>
+const headersSchema = z.object({
+  "idempotency-key": z.string().min(1).max(100).optional(),
+});
+
+export const isStaffWrite = ({ method, access }: Route): boolean =>
   method !== "GET" && (access === "staff" || access === "admin");
 
-/** Logs every successful staff write before it is answered. It covers the routes added after this call. */
+const describe = (route: Route, request: FastifyRequest): StaffRequest => ({
+  route,
+  staffId: (request.caller as Callers["staff"]).staffId,
+  key: headersSchema.parse(request.headers)["idempotency-key"],
+  params: request.params as Fields,
+  // Only what has passed a schema, which leaves files out.
+  sent: {
+    ...(route.query && (request.query as Fields)),
+    ...(route.body && (request.body as Fields)),
+  },
+});
+
+const audited = (
+  audit: AuditService,
+  route: Route,
+  handler: RouteHandlerMethod,
+): RouteHandlerMethod =>
+  async function (request, reply) {
+    const handle = () => handler.call(this, request, reply);
+    if ((request.query as Fields).dryRun === true) return handle();
+    const described = describe(route, request);
+    const entry = await audit.begin(described);
+    // A jump of the sandbox's clock runs everyone's due work, which is not the admin's doing.
+    const isOwnWork = !route.path.startsWith("/sandbox/");
+    try {
+      const answer = await (isOwnWork ? asStaffWrite(entry, handle) : handle());
+      await audit.complete(entry, described, (answer ?? {}) as Fields);
+      return answer;
+    } catch (error) {
+      throw violates(error, "uq_audit_entry_request")
+        ? new ApiError(auditErrors.already_saved)
+        : error;
+    }
+  };
+
+/** Logs every staff write, and refuses one that repeats an Idempotency-Key. It covers the routes added after this call. */
 export function auditStaffWrites({ http }: Api, { audit }: Office): void {
-  const recorder =
-    (route: Route) =>
-    async (request: FastifyRequest, reply: FastifyReply, payload: unknown) => {
-      const query = request.query as Fields;
-      if (reply.statusCode >= 300 || query.dryRun === true) return payload;
-      await audit.record({
-        staffId: (request.caller as Callers["staff"]).staffId,
-        route,
-        params: request.params as Fields,
-        // Only what has passed a schema, which leaves files out.
-        sent: {
-          ...(route.query && query),
-          ...(route.body && (request.body as Fields)),
-        },
-        answer:
-          route.response && typeof payload === "string"
-            ? (JSON.parse(payload) as Fields)
-            : {},
-      });
-      return payload;
-    };
   http.addHook("onRoute", (options) => {
     const route = options.config?.route;
     if (route && isStaffWrite(route))
-      options.onSend = [options.onSend ?? [], recorder(route)].flat();
+      options.handler = audited(audit, route, options.handler);
   });
 }

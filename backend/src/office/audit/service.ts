@@ -1,19 +1,28 @@
 import type { Page } from "@gym/contract/platform/paging";
 import type { Route } from "@gym/contract/platform/route";
-import type { AuditEntry, AuditQuery } from "@gym/contract/office/audit";
+import {
+  auditErrors,
+  type AuditEdit,
+  type AuditEntry,
+  type AuditQuery,
+} from "@gym/contract/office/audit";
+import { randomUUID } from "node:crypto";
+import { isDeepStrictEqual } from "node:util";
 import { z } from "zod";
+import { ApiError } from "#platform/http/apiError";
 import type { Platform } from "#platform/platform";
 import * as repository from "./repository";
 import { numberedPage } from "../numberedPage";
 
 export type Fields = Record<string, unknown>;
 
-export interface StaffWrite {
+export interface StaffRequest {
   staffId: string;
+  /** The Idempotency-Key header. */
+  key?: string;
   route: Route;
   params: Fields;
   sent: Fields;
-  answer: Fields;
 }
 
 const SECRET_FIELD = /password|token|secret|^key$/i;
@@ -25,14 +34,13 @@ const firstId = (...values: unknown[]) =>
   values.find((value): value is string => z.guid().safeParse(value).success) ??
   null;
 
-function nameIn({ name, title }: Fields): string | null {
-  const label = name ?? title;
+function nameOf(label: unknown): string | null {
   if (typeof label === "string") return label;
-  return (label as { en?: string } | undefined)?.en ?? null;
+  return (label as { en?: string } | null | undefined)?.en ?? null;
 }
 
 /** With no body to tell what changed, the answer's figures do: gyms imported, visits closed, money refunded. */
-function changeOf({ route, sent, answer }: StaffWrite): Fields {
+function changeOf({ route, sent }: StaffRequest, answer: Fields): Fields {
   const { version, ...change } = sent;
   if (route.body) return change;
   const { version: newVersion, utcOffsetMinutes, ...outcome } = answer;
@@ -42,6 +50,49 @@ function changeOf({ route, sent, answer }: StaffWrite): Fields {
   return { ...change, ...Object.fromEntries(figures) };
 }
 
+function subjectOf(request: StaffRequest, answer: Fields = {}) {
+  const { params, sent } = request;
+  const { name, title } = { ...sent, ...answer };
+  return {
+    recordId: firstId(...Object.values(params), answer.id, sent.memberId),
+    recordName: nameOf(name ?? title),
+    locationId: firstId(answer.locationId, sent.locationId),
+    change: JSON.stringify(changeOf(request, answer), withoutSecrets),
+  };
+}
+
+const camelCase = (column: string) =>
+  column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
+
+/** A setting holds a whole JSON object as its one value, so its keys are compared in its place. */
+function fieldsOf({
+  recordKind,
+  fields,
+}: repository.EditRow): AuditEdit["fields"] {
+  const texts = recordKind === "server_state" ? fields.value : undefined;
+  if (!texts?.every((text) => String(text).startsWith("{")))
+    return Object.entries(fields).map(([column, [from, to]]) => ({
+      field: camelCase(column),
+      from,
+      to,
+    }));
+  const [before, after] = texts.map(
+    (text) => JSON.parse(String(text)) as Fields,
+  );
+  return Object.entries(after!)
+    .map(([field, to]) => ({ field, from: before![field] ?? null, to }))
+    .filter(({ from, to }) => !isDeepStrictEqual(from, to));
+}
+
+const presentEdit = (row: repository.EditRow): AuditEdit => ({
+  kind: row.recordKind,
+  name: nameOf(row.recordName),
+  memberId: row.memberId,
+  memberName: row.memberName,
+  fields: fieldsOf(row),
+});
+
+/** A trigger writes each entry, and each row's old and new values, in the transaction that makes the change. */
 export class AuditService {
   constructor(private readonly platform: Platform) {
     platform.events.memberErasing.listen(
@@ -50,36 +101,62 @@ export class AuditService {
     );
   }
 
-  /** Never fails: the change has been made, and whoever made it must be told so. */
-  async record(write: StaffWrite): Promise<void> {
-    const { db, clock, log } = this.platform;
-    const { staffId, route, params, sent, answer } = write;
-    const entry = {
+  start(): Promise<void> {
+    return repository.attachTriggers(this.platform.db);
+  }
+
+  /** The entry for the trigger to write. Refuses a request whose key has already changed something. */
+  async begin(request: StaffRequest): Promise<repository.NewEntry> {
+    const { db, clock } = this.platform;
+    const { staffId, route, key } = request;
+    const requestKey = key ? `${staffId} ${key}` : null;
+    if (requestKey && (await repository.entryWithKey(db, requestKey)))
+      throw new ApiError(auditErrors.already_saved);
+    return {
+      ...subjectOf(request),
+      writeId: randomUUID(),
+      requestKey,
       staffId,
       at: clock.now(),
       action: `${route.method} ${route.path}`,
       summary: route.summary,
-      recordId: firstId(...Object.values(params), answer.id, sent.memberId),
-      locationId: firstId(answer.locationId, sent.locationId),
     };
-    try {
-      await repository.insertEntry(db, {
-        ...entry,
-        recordName: nameIn({ ...sent, ...answer }),
-        change: JSON.stringify(changeOf(write), withoutSecrets),
-      });
-    } catch (error) {
-      log.error(
-        { err: error, entry },
-        "A staff change is missing from the audit log",
+  }
+
+  /** Adds what only the answer tells, such as a new record's id, and logs a request that wrote no row. The change stands even if this fails. */
+  async complete(
+    entry: repository.NewEntry,
+    request: StaffRequest,
+    answer: Fields,
+  ): Promise<void> {
+    const { db, log } = this.platform;
+    await repository
+      .saveEntry(db, { ...entry, ...subjectOf(request, answer) })
+      .catch((err: unknown) =>
+        log.error(
+          { err, action: entry.action },
+          "An audit entry is incomplete",
+        ),
       );
-    }
   }
 
   async list(query: AuditQuery): Promise<Page<AuditEntry>> {
-    const rows = await repository.listEntries(this.platform.db, query);
+    const { db } = this.platform;
+    const rows = await repository.listEntries(db, query);
+    const edits = await repository.listEdits(
+      db,
+      rows.flatMap(({ writeId }) => writeId ?? []),
+      query.recordId ?? query.locationId,
+    );
     return numberedPage(
-      rows.map((row) => ({ ...row, at: row.at.toISOString() })),
+      rows.map(({ writeId, requestKey, memberName, ...row }) => ({
+        ...row,
+        at: row.at.toISOString(),
+        recordName: memberName ?? row.recordName,
+        edits: edits
+          .filter((edit) => edit.writeId === writeId)
+          .map(presentEdit),
+      })),
       query,
     );
   }

@@ -13,6 +13,17 @@ declare module "#platform/db/tables" {
       recordName: string | null;
       locationId: string | null;
       change: Json<Record<string, unknown>>;
+      writeId: string | null;
+      requestKey: string | null;
+    };
+    auditEdit: {
+      id: Generated<number>;
+      writeId: string;
+      recordKind: string;
+      recordId: string | null;
+      recordName: unknown;
+      memberId: string | null;
+      fields: Record<string, [from: unknown, to: unknown]>;
     };
   }
 }

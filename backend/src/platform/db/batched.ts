@@ -1,5 +1,6 @@
 import { isSqlError } from "./failures";
 import { prepared } from "./prepared";
+import { staffWrite } from "./staffWrite";
 import type { Db } from "./tables";
 
 const MOST_IN_FLIGHT = 2;
@@ -62,7 +63,7 @@ class Batches<Input, Row> {
 /**
  * A statement for the hottest paths, where requests that arrive together share one trip and one commit.
  * `rest` continues a WITH list whose table `given` has the inputs in `columns`, numbered by `n`.
- * It selects at most one row for each `n`. In a transaction, an input is sent alone.
+ * It selects at most one row for each `n`. In a transaction, or for staff, whose writes are audited, an input is sent alone.
  */
 export function batched<Input extends object, Row>(
   name: string,
@@ -89,7 +90,7 @@ export function batched<Input extends object, Row>(
 
   const queues = new WeakMap<Db, Batches<Input, Row>>();
   function send(db: Db, input: Input): Promise<Row | undefined> {
-    if (db.isTransaction) return batchesFor(db).alone(input);
+    if (db.isTransaction || staffWrite()) return batchesFor(db).alone(input);
     const batches = queues.get(db) ?? batchesFor(db);
     queues.set(db, batches);
     return batches.add(input);

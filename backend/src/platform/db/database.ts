@@ -10,6 +10,7 @@ import type { Logger } from "pino";
 import type { Settings } from "../config/settings";
 import { DatabaseSilent } from "./failures";
 import { statementName } from "./prepared";
+import { staffWrite } from "./staffWrite";
 import type { Db, Tables } from "./tables";
 import { takingTurns, type Turns } from "./turns";
 import { Watchdog } from "./watchdog";
@@ -57,7 +58,12 @@ async function openEngine(settings: Settings, log: Logger): Promise<Engine> {
 }
 
 /** The turn lasts until the connection is released. */
-const connect = (pool: pg.Pool, engine: Engine, lane: keyof Turns) =>
+const connect = (
+  pool: pg.Pool,
+  engine: Engine,
+  lane: keyof Turns,
+  auditEntry?: string,
+) =>
   new Promise<PostgresPoolClient>((resolve, reject) => {
     engine.turns[lane]
       .run(async () => {
@@ -70,10 +76,21 @@ const connect = (pool: pg.Pool, engine: Engine, lane: keyof Turns) =>
             text,
             values,
           })) as unknown as PostgresPoolClient["query"];
-        const isBroken = await new Promise<boolean | void>((release) =>
-          resolve({ query, release }),
-        );
-        client.release(isBroken === true);
+        const actFor = (entry: string) =>
+          client.query("select set_config('gym.staff_write', $1, false)", [
+            entry,
+          ]);
+        let isBroken = true;
+        try {
+          if (auditEntry) await actFor(auditEntry);
+          const failed = await new Promise<boolean | void>((release) =>
+            resolve({ query, release }),
+          );
+          if (auditEntry) await actFor("");
+          isBroken = failed === true;
+        } finally {
+          client.release(isBroken);
+        }
       })
       .catch(reject);
   });
@@ -93,7 +110,7 @@ export async function openDatabase(
     new Kysely<Tables>({
       dialect: new PostgresDialect({
         pool: {
-          connect: () => connect(pool, engine, lane),
+          connect: () => connect(pool, engine, lane, staffWrite()),
           end: () => pool.end(),
         },
       }),

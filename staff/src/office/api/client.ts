@@ -46,6 +46,9 @@ let clockOffset = 0;
 /** The sandbox's clock may be years ahead of this computer's. */
 export const serverNow = () => Date.now() + clockOffset;
 
+/** The Idempotency-Key of each write that got no clear answer, so that trying it again cannot do it twice. */
+const unanswered = new Map<string, string>();
+
 async function send(
   route: Route,
   { params, query = {}, body, file }: Parts,
@@ -54,11 +57,23 @@ async function send(
   const url = new URL(routeUrl(route, params), location.origin);
   for (const [name, value] of Object.entries(query))
     if (value !== undefined) url.searchParams.set(name, String(value));
+  const attempt =
+    route.method === "POST" &&
+    token &&
+    !file &&
+    `${url.href} ${JSON.stringify(body)}`;
+  // randomUUID is missing on a plain http address other than localhost.
+  if (attempt && !unanswered.has(attempt))
+    unanswered.set(
+      attempt,
+      crypto.getRandomValues(new Uint32Array(4)).join("-"),
+    );
   const response = await fetch(url, {
     method: route.method,
     headers: {
       "accept-language": language,
       ...(token && { authorization: `Bearer ${token}` }),
+      ...(attempt && { "idempotency-key": unanswered.get(attempt)! }),
       ...(body !== undefined && { "content-type": "application/json" }),
     },
     body: file ?? JSON.stringify(body),
@@ -70,6 +85,8 @@ async function send(
   });
   const serverTime = response.headers.get(SERVER_TIME_HEADER);
   if (serverTime) clockOffset = Number(serverTime) - Date.now();
+  if (attempt && response.status < 500 && response.status !== 401)
+    unanswered.delete(attempt);
   if (response.ok) return response;
   // A proxy's error page is not JSON.
   const refusal = await response.json().catch(() => ({

@@ -1,3 +1,4 @@
+import { auditErrors } from "@gym/contract/office/audit";
 import { commonErrors } from "@gym/contract/platform/errors";
 import {
   Alert,
@@ -9,6 +10,7 @@ import {
   DialogTitle,
   type ButtonProps,
 } from "@mui/material";
+import { useIsMutating } from "@tanstack/react-query";
 import {
   useImperativeHandle,
   useRef,
@@ -65,6 +67,8 @@ function Actions({
   const ask = useAsk();
   const isDirty = useFormIsDirty();
   const { isSubmitting } = useFormState();
+  // Saving while a file uploads would keep the old one.
+  const isUploading = useIsMutating() > 0;
   async function leave() {
     if (!isSubmitting && (!isDirty || (await ask(DISCARD)))) onClose();
   }
@@ -72,7 +76,11 @@ function Actions({
   return (
     <DialogActions>
       <Button onClick={leave}>{t("Close", "閉じる")}</Button>
-      <Button type="submit" variant="contained" loading={isSubmitting}>
+      <Button
+        type="submit"
+        variant="contained"
+        loading={isSubmitting || isUploading}
+      >
         {label}
       </Button>
     </DialogActions>
@@ -129,6 +137,10 @@ function FormDialog<Values extends FieldValues, Seen extends object, Result>({
       if (props.done) notify(props.done);
       props.onDone?.(sent.result);
     } catch (failure) {
+      if (isRefusal(failure, auditErrors.already_saved.code)) {
+        flushSync(onClose);
+        return notify(failure.message);
+      }
       const fields = (failure instanceof Refusal && failure.body.fields) || {};
       // What stands beside an input is not said again under the form.
       if (!Object.keys(fields).some(hasInput)) setError(failure as Error);

@@ -47,6 +47,9 @@ const STATUSES: Record<Status, [word: string, tone: Tone]> = {
   refunded: [t("Refunded", "返金済み"), "secondary"],
 };
 
+export const statusInWords = (status: string): string | undefined =>
+  STATUSES[status as Status]?.[0];
+
 export const Pill = ({ label, tone }: { label: string; tone: Tone }) => (
   <Box
     component="span"

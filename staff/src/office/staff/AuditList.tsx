@@ -7,10 +7,11 @@ import { Note } from "../components/Page";
 import { gymPath, memberPath, Named } from "../components/Table";
 import { timeInWords } from "../time";
 import { actionInWords } from "./auditActions";
+import { fieldInWords, recordInWords, valueInWords } from "./auditWords";
 import { t } from "../language/text";
 import type { OfficePage } from "../layout/officePage";
 
-const FIELDS_SHOWN = 2;
+const FIELDS_SHOWN = 4;
 
 function Subject({
   action,
@@ -20,7 +21,12 @@ function Subject({
   locationName,
 }: AuditEntry) {
   if (recordId && action.includes("/members/"))
-    return <Named name={t("Member", "会員")} to={memberPath(recordId)} />;
+    return (
+      <Named
+        name={recordName || t("Member", "会員")}
+        to={memberPath(recordId)}
+      />
+    );
   if (locationId && locationName)
     return (
       <Named
@@ -39,18 +45,39 @@ function Subject({
   );
 }
 
-function Change({ change }: AuditEntry) {
-  // The record's column already names the gym.
-  const { locationId, ...fields } = change;
-  const lines = Object.entries(fields).map(([field, value]) => (
-    <Note key={field}>
-      {field}: {typeof value === "string" ? value : JSON.stringify(value)}
-    </Note>
+/** Each changed field from what to what, and then what else was sent, such as a reason or a new record's details. */
+function linesOf({ change, edits, editCount }: AuditEntry, zone: string) {
+  const said = (field: string, ...values: unknown[]) =>
+    `${fieldInWords(field)}: ${values.map((value) => valueInWords(field, value, zone)).join(" → ")}`;
+  const edited = edits.flatMap(({ fields }) =>
+    fields.map(({ field }) => field),
+  );
+  const unlisted = editCount - edits.length;
+  return [
+    ...edits.flatMap((edit) =>
+      edit.fields.map(
+        ({ field, from, to }) =>
+          `${recordInWords(edit)} · ${said(field, from, to)}`,
+      ),
+    ),
+    ...(unlisted > 0
+      ? [t(`And ${unlisted} more records`, `ほか${unlisted}件`)]
+      : []),
+    ...Object.entries(change)
+      // The record's column already names the gym.
+      .filter(([field]) => field !== "locationId" && !edited.includes(field))
+      .map(([field, value]) => said(field, value)),
+  ];
+}
+
+function Change(entry: AuditEntry) {
+  const lines = linesOf(entry, useChainZone()).map((line, index) => (
+    <Note key={index}>{line}</Note>
   ));
   return (
     <Box
       sx={{
-        maxWidth: 320,
+        maxWidth: 440,
         py: 0.5,
         overflowWrap: "anywhere",
         "& summary": { cursor: "pointer", py: 1 },
