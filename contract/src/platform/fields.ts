@@ -22,12 +22,25 @@ export const instant = z.iso
 const isStorable = (value: string) =>
   !value.includes("\0") && !/\p{Surrogate}/u.test(value);
 
-/** Free text from a user, trimmed; it may be empty. */
+const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\p{Cf}]/gu;
+// The last is the blank of Braille, which is used to fake an empty name.
+const BLANK = /^[\s\p{Cc}\u2800]*$/u;
+
+/** Full-width letters and digits become plain ones, and the invisible marks that come with a paste go. */
+export const plainCharacters = (typed: string) =>
+  typed.normalize("NFKC").replace(INVISIBLE, "");
+
+/** Free text from a user, trimmed; it may be empty, and is when nothing in it can be seen. */
 export const optionalText = (maxLength: number) =>
   z
     .string()
     .trim()
     .max(maxLength)
+    .overwrite((value) =>
+      isStorable(value) && BLANK.test(value.replace(INVISIBLE, ""))
+        ? ""
+        : value,
+    )
     .refine(
       isStorable,
       says({
@@ -43,8 +56,14 @@ const EMAIL_MESSAGE = says({
   ja: "メールアドレスを name@example.com の形式で入力してください。",
 });
 
+/** A Japanese keyboard types 。 for a dot and ー for a hyphen. */
 export const email = z
   .string()
+  .overwrite((typed) =>
+    plainCharacters(typed)
+      .replace(/。/g, ".")
+      .replace(/[\p{Dash}ー]/gu, "-"),
+  )
   .trim()
   .toLowerCase()
   .max(254)

@@ -14,6 +14,7 @@ import type { preHandlerHookHandler } from "fastify";
 import { LRUCache } from "lru-cache";
 import type { Api, Callers } from "../http/api";
 import { ApiError } from "../http/apiError";
+import { networkOf } from "../http/client";
 import type { Clock } from "../time/clock";
 
 /** Routes that would let one caller add rows or work without end. Each figure is far above a person's use. */
@@ -41,7 +42,7 @@ function allowing(most: number, clock: Clock): preHandlerHookHandler {
   });
   return (request, reply, done) => {
     const member = request.caller as Callers["member"] | null;
-    const caller = member?.memberId ?? request.ip;
+    const caller = member?.memberId ?? networkOf(request.ip);
     const now = clock.now().getTime();
     let day = days.get(caller);
     if (!day || day.endsAt <= now) {

@@ -18,6 +18,12 @@ export interface Limit {
   refusal?: ErrorKind;
 }
 
+export class LimitReached extends ApiError {
+  constructor(readonly limit: Limit) {
+    super(limit.refusal ?? commonErrors.too_many_tries);
+  }
+}
+
 export const accountLimit = (account: string): Limit => ({
   key: `sign-in account ${account}`,
   most: 10,
@@ -52,8 +58,7 @@ export class TryService {
         now,
         after(now, limit.within),
       );
-      if (count > limit.most)
-        throw new ApiError(limit.refusal ?? commonErrors.too_many_tries);
+      if (count > limit.most) throw new LimitReached(limit);
     }
   }
 
