@@ -53,7 +53,7 @@ export function cardController(api: Api, { cards }: Members): void {
   );
   api.handle(cardPageRoutes.comeBack, async ({ query, request, reply }) => {
     const page = await cards.closePage(query.id, query.cardToken ?? null);
-    if (!page) return sendEnding(request, reply.code(410), "tooOld");
+    if (!page) return sendEnding(request, reply, "tooOld");
     return page.appScheme
       ? reply.redirect(returnToApp(page.appScheme), 303)
       : sendEnding(request, reply, "done");
