@@ -1,7 +1,12 @@
 import { gymFileController } from "./files/controller";
 import { locationAdminController } from "./locations/adminController";
+import { gymPhotoController } from "./photos/controller";
 
-export const gymControllers = [locationAdminController, gymFileController];
+export const gymControllers = [
+  locationAdminController,
+  gymFileController,
+  gymPhotoController,
+];
 
 export type { LocationDirectory } from "./locations/directoryService";
 export {

@@ -14,7 +14,8 @@ const USAGE = `Usage: convenience-store-gym <command>
   restore FILE      Load such a file into an empty database and DATA_DIR.
 
 Settings come from the environment; see docs/settings.md. backup and restore use
-DATABASE_URL (the embedded database when it is not set) and DATA_DIR.`;
+DATABASE_URL (the embedded database when it is not set) and DATA_DIR. backup
+encrypts to the age keys in BACKUP_RECIPIENTS, and restore decrypts with BACKUP_KEY_FILE.`;
 
 const STOP_LIMIT = 25 * SECOND;
 

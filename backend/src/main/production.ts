@@ -8,6 +8,7 @@ import { systemClock } from "#platform/time/clock";
 import { openFoundation } from "#platform/platform";
 import type { Server } from "#platform/server";
 import { assembleServer } from "./server";
+import type { Services } from "./services";
 
 export async function startProduction(settings: Settings): Promise<Server> {
   const providers: Providers = {
@@ -17,10 +18,10 @@ export async function startProduction(settings: Settings): Promise<Server> {
         settings.PAYMENT_GATEWAY_SECRET!,
       ),
     ),
-    mailer: smtpMailer(settings),
+    mailer: smtpMailer(settings, () => server.platform.chain.profile),
     texts: signedTextSender(settings),
   };
-  const server = await assembleServer({
+  const server: Server<Services> = await assembleServer({
     ...(await openFoundation(settings)),
     clock: systemClock,
     providers,

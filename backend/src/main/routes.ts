@@ -33,7 +33,7 @@ export function addRoutes(
 ): void {
   auditStaffWrites(api, services);
   limitDailyUse(api, platform.clock);
-  statusController(api, platform);
+  statusController(api, platform, services);
   for (const addTo of [
     ...memberControllers,
     ...gymControllers,

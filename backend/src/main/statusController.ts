@@ -1,12 +1,25 @@
+import { BOOKABLE_TYPES, type GymLocation } from "@gym/contract/gyms/location";
 import { serviceRoutes } from "@gym/contract/platform/service";
 import { sql } from "kysely";
+import type { Gyms } from "#gyms";
+import { remembered } from "#platform/remembered";
 import type { Api } from "#platform/http/api";
 import { utcOffsetMinutes } from "#platform/time/localDay";
 import type { Platform } from "#platform/platform";
 
+const boothTypesAt = remembered((gyms: readonly GymLocation[]) =>
+  BOOKABLE_TYPES.filter((type) =>
+    gyms.some(
+      ({ retired, facilities }) =>
+        !retired && facilities.some((booth) => booth.type === type),
+    ),
+  ),
+);
+
 export function statusController(
   api: Api,
   { urgentDb, watchdog, settings, clock, providers, chain }: Platform,
+  { directory }: Gyms,
 ): void {
   api.handle(serviceRoutes.health, async () => {
     // The watchdog's connection has no queue. The embedded database has no watchdog, and no locks to wait on.
@@ -23,6 +36,9 @@ export function statusController(
     timeZone: settings.CHAIN_TIME_ZONE,
     utcOffsetMinutes: utcOffsetMinutes(settings.CHAIN_TIME_ZONE, clock.now()),
     chainName: chain.profile.name,
+    logoUrl: chain.logo?.url ?? null,
+    boothTypes: boothTypesAt(directory.all()),
+    helpEmail: chain.profile.helpEmail || null,
     helpPhone: chain.profile.helpPhone || null,
     emergencyNumber: chain.profile.emergencyNumber,
     sendsMail: providers.mailer !== null,

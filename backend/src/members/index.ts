@@ -1,6 +1,8 @@
 import { accountController } from "./accounts/controller";
+import { announcementController } from "./announcements/controller";
 import { cardController } from "./cards/controller";
 import { inboxController } from "./inbox/controller";
+import { legalController } from "./legal/controller";
 import { membershipController } from "./membership/controller";
 import { referralController } from "./referrals/controller";
 
@@ -10,9 +12,13 @@ export const memberControllers = [
   cardController,
   referralController,
   inboxController,
+  announcementController,
+  legalController,
 ];
 
 export type { MemberService } from "./accounts/memberService";
 export type { NewNotice, NoticeService } from "./inbox/service";
+export type { BroadcastService } from "./inbox/broadcastService";
+export type { LegalService } from "./legal/service";
 export type { MembershipService } from "./membership/service";
 export { createMembers, type Members } from "./wiring";

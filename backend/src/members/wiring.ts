@@ -6,9 +6,12 @@ import { CodeService } from "./accounts/codeService";
 import { CredentialService } from "./accounts/credentialService";
 import { MemberService } from "./accounts/memberService";
 import { PrivacyService } from "./accounts/privacyService";
+import { AnnouncementService } from "./announcements/service";
 import { CardService } from "./cards/service";
+import { BroadcastService } from "./inbox/broadcastService";
 import { DeliveryService } from "./inbox/deliveryService";
 import { NoticeService } from "./inbox/service";
+import { LegalService } from "./legal/service";
 import { ChargeService } from "./membership/chargeService";
 import { CheckoutService } from "./membership/checkoutService";
 import { LedgerService } from "./membership/ledgerService";
@@ -24,7 +27,9 @@ export function createMembers(
   const codes = new CodeService(platform, tries);
   const credentials = new CredentialService(platform, signIns, tries, codes);
   const notices = new NoticeService(platform);
-  const ledger = new LedgerService(platform, notices);
+  const broadcasts = new BroadcastService(platform);
+  const legal = new LegalService(platform, broadcasts);
+  const ledger = new LedgerService(platform, notices, legal);
   const charges = new ChargeService(platform, ledger);
   const memberships = new MembershipService(platform, ledger, charges);
   const referrals = new ReferralService(
@@ -47,6 +52,9 @@ export function createMembers(
     ),
     referrals,
     notices,
+    broadcasts,
+    announcements: new AnnouncementService(platform, directory, broadcasts),
+    legal,
     deliveries: new DeliveryService(platform),
     charges,
     memberships,

@@ -1,4 +1,5 @@
 import { alertController } from "./alerts/controller";
+import { chainController } from "./chain/controller";
 import { officeController } from "./controller";
 import { staffController } from "./staff/controller";
 
@@ -6,6 +7,7 @@ export const officeControllers = [
   staffController,
   alertController,
   officeController,
+  chainController,
 ];
 
 export { auditStaffWrites } from "./audit/hook";

@@ -7,6 +7,9 @@ import { AlertMessageService } from "./alerts/messageService";
 import { ReportService } from "./alerts/reportService";
 import { AlertService } from "./alerts/service";
 import { AuditService } from "./audit/service";
+import { IdentityService } from "./chain/identityService";
+import { OpeningService } from "./chain/openingService";
+import { RetirementService } from "./chain/retirementService";
 import { MemberLookupService } from "./lookup/service";
 import { GymStatusService } from "./overview/gymStatusService";
 import { OverviewService } from "./overview/service";
@@ -26,6 +29,9 @@ export function createOffice(
     alerts: new AlertService(platform, directory),
     alertMessages: new AlertMessageService(platform, directory),
     reports: new ReportService(platform, directory),
+    identity: new IdentityService(platform),
+    opening: new OpeningService(platform, directory, gates, below.legal),
+    retirement: new RetirementService(below.locations, gates, below.broadcasts),
     audit: new AuditService(platform),
     gymStatus: new GymStatusService(
       platform,

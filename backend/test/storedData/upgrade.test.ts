@@ -1,9 +1,10 @@
 import { sql } from "kysely";
 import { createHash } from "node:crypto";
-import { readFileSync } from "node:fs";
+import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { globSync } from "tinyglobby";
 import { expect, onTestFinished, test } from "vitest";
+import { generateIdentity, identityToRecipient } from "age-encryption";
 import { checkArchive } from "#platform/backup/archive";
 import { backup, restore } from "#platform/backup/commands";
 import { tableNames } from "#platform/backup/repository";
@@ -51,10 +52,16 @@ const start = async (settings) => (await openFoundation(settings)).close();
 
 async function restoredCopy(settings) {
   const file = join(settings.DATA_DIR, "copy.backup");
-  await backup(settings, file);
+  const key = await generateIdentity();
+  const BACKUP_KEY_FILE = join(settings.DATA_DIR, "key.txt");
+  writeFileSync(BACKUP_KEY_FILE, key);
+  await backup(
+    { ...settings, BACKUP_RECIPIENTS: [await identityToRecipient(key)] },
+    file,
+  );
   // The command line restores with a sandbox's settings, whatever the backup's mode.
   const target = await blank("sandbox");
-  await restore(target, file);
+  await restore({ ...target, BACKUP_KEY_FILE }, file);
   return target;
 }
 

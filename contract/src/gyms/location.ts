@@ -64,7 +64,7 @@ export type LocationFields = z.infer<typeof locationFieldsSchema>;
 export const locationSchema = locationFieldsSchema.extend({
   id,
   openHours: openHoursSchema,
-  photoIds: z.array(id).describe("Each is at /gym-photos/:id"),
+  photoIds: z.array(id).describe("Each is at /locations/:id/photos/:photoId"),
   retired: z
     .boolean()
     .describe("Closed for good: never open, and left out of every search"),

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { BOOKABLE_TYPES } from "../gyms/location";
 import { defineRoute } from "./route";
 
 const configSchema = z.object({
@@ -13,6 +14,11 @@ const configSchema = z.object({
     .describe("The chain's zone, for age, billing dates and games"),
   utcOffsetMinutes: z.int(),
   chainName: z.string(),
+  logoUrl: z.string().nullable(),
+  boothTypes: z
+    .array(z.enum(BOOKABLE_TYPES))
+    .describe("The kinds of booth that the chain has"),
+  helpEmail: z.string().nullable(),
   helpPhone: z.string().nullable(),
   emergencyNumber: z.string(),
   sendsMail: z.boolean(),

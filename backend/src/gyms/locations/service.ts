@@ -143,6 +143,15 @@ export class LocationService {
     });
   }
 
+  changePhotos(
+    id: string,
+    change: (photoIds: string[]) => string[],
+  ): Promise<GymLocation> {
+    return this.edit(id, {}, (tx, { photoIds }) =>
+      repository.markLocation(tx, id, { photoIds: change(photoIds) }),
+    );
+  }
+
   /** `alongside` runs in the same transaction, unless the gym already was as asked. */
   setRetired(
     id: string,

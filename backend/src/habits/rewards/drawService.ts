@@ -46,6 +46,15 @@ const presentTicket = (row: tickets.TicketRow, language: Language): Ticket => ({
   },
 });
 
+/** None while nothing can be won, so that no ticket is spent on a certain loss. */
+async function runningOutcomes(db: Db) {
+  const outcomes = await listPrizes(db);
+  const canWin = withChances(outcomes).some(
+    ({ isPrize, chance }) => isPrize && chance > 0,
+  );
+  return canWin ? outcomes : [];
+}
+
 /** The lottery, and the dice board whose laps draw from it. */
 export class DrawService {
   constructor(
@@ -69,7 +78,7 @@ export class DrawService {
   }
 
   async odds(language: Language): Promise<Odds[]> {
-    return withChances(await listPrizes(this.platform.db))
+    return withChances(await runningOutcomes(this.platform.db))
       .filter(({ chance }) => chance > 0)
       .map(({ id, name, isPrize, chance }) => ({
         id,
@@ -110,10 +119,9 @@ export class DrawService {
       const id = ticketId ?? (await tickets.unusedTickets(tx, memberId))[0]?.id;
       if (!id) throw new ApiError(rewardErrors.no_ticket);
       const ticket = found(await tickets.findTicket(tx, memberId, id));
-      return presentTicket(
-        ticket.drawnAt ? ticket : await this.drawFor(tx, id),
-        language,
-      );
+      const drawn = ticket.drawnAt ? ticket : await this.drawFor(tx, id);
+      if (!drawn) throw new ApiError(rewardErrors.no_draw);
+      return presentTicket(drawn, language);
     });
   }
 
@@ -145,21 +153,26 @@ export class DrawService {
                 earnedAt: clock.now(),
               },
             ]);
-      if (lapTicket) await this.drawFor(tx, lapTicket.id);
+      const drawn = lapTicket && (await this.drawFor(tx, lapTicket.id));
       return updatePlayer(tx, memberId, {
         position: (position + dice) % BOARD_SQUARES,
         lastRollDate: date,
         lastDice: dice,
-        lapTicketId: lapTicket?.id ?? null,
+        lapTicketId: drawn?.id ?? null,
       });
     });
     return this.presentBoard(player, language);
   }
 
-  private async drawFor(tx: Db, ticketId: string): Promise<tickets.TicketRow> {
+  /** Null, with the ticket kept, when no draw is running. */
+  private async drawFor(
+    tx: Db,
+    ticketId: string,
+  ): Promise<tickets.TicketRow | null> {
     const drawnAt = this.platform.clock.now();
-    const outcome = pickOutcome(await listPrizes(tx), randomInt);
-    if (!outcome?.isPrize)
+    const outcome = pickOutcome(await runningOutcomes(tx), randomInt);
+    if (!outcome) return null;
+    if (!outcome.isPrize)
       return tickets.updateTicket(tx, ticketId, { drawnAt });
     // Someone else took the last one, so the draw is made again among what is left.
     if (!(await takeFromStock(tx, outcome.id)))

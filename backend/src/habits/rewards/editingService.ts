@@ -11,6 +11,7 @@ import { assertRoom, changeRow, removeRow, type Changes } from "../editedRows";
 import { seedOnce } from "#platform/db/serverState";
 import { found } from "#platform/http/apiError";
 import { readCursor, toPage } from "#platform/http/paging";
+import { noteMilestone } from "#platform/milestones";
 import { isoOrNull } from "#platform/time/iso";
 import * as content from "./contentRepository";
 import { listWins, markHandedOver } from "./ticketRepository";
@@ -32,10 +33,15 @@ export class RewardEditingService {
   constructor(private readonly platform: Platform) {}
 
   start(): Promise<void> {
-    return seedOnce(this.platform.db, "rewards catalogue", async (tx) => {
+    const { db, settings, clock } = this.platform;
+    // A real chain owns none of the sample prizes, so it starts with "No prize" alone.
+    const isReal = settings.mode === "production";
+    const prizes = PRIZE_SEEDS.filter(({ isPrize }) => !(isReal && isPrize));
+    return seedOnce(db, "rewards catalogue", async (tx) => {
       for (const challenge of CHALLENGE_SEEDS)
         await content.insertChallenge(tx, challenge);
-      for (const prize of PRIZE_SEEDS) await content.insertPrize(tx, prize);
+      for (const prize of prizes) await content.insertPrize(tx, prize);
+      if (isReal) await noteMilestone(tx, "prizes reviewed", clock.now());
     });
   }
 

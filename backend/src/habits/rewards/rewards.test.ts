@@ -236,7 +236,7 @@ test("one roll a day in the chain's zone, and a finished lap draws on the spot",
 });
 
 describe.runIf(postgresUrl)("on PostgreSQL", () => {
-  test("100 parallel draws for the last prize give it once", async () => {
+  test("100 parallel draws for the last prize give it once, and the others keep their tickets", async () => {
     await offerOnly("workout");
     await stockOnly(1);
     const members = await client.makeMembers(100);
@@ -244,9 +244,21 @@ describe.runIf(postgresUrl)("on PostgreSQL", () => {
       members.map((member) => train(member).then(() => ticketsOf(member))),
     );
     const draws = await Promise.all(members.map((member) => draw(member)));
-    expect(draws.map(({ body }) => body.state)).toEqual(
-      Array(100).fill("drawn"),
-    );
+    expect(draws.map(({ body }) => body.state ?? body.code).sort()).toEqual([
+      "drawn",
+      ...Array(99).fill("no_draw"),
+    ]);
+    const unused = await db
+      .selectFrom("ticket")
+      .select("id")
+      .where(
+        "memberId",
+        "in",
+        members.map(({ id }) => id),
+      )
+      .where("drawnAt", "is", null)
+      .execute();
+    expect(unused).toHaveLength(99);
     expect(draws.filter(({ body }) => body.prize)).toHaveLength(1);
     expect((await client.call(prizeAdminRoutes.list)).items).toMatchObject([
       { stock: 0 },

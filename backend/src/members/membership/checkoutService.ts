@@ -29,7 +29,6 @@ import {
 } from "./paymentRepository";
 import { assertRunning, type MembershipService } from "./service";
 import type { PaymentRow } from "./tables";
-import { TERMS_VERSION } from "./terms";
 
 // Keeps a sign-up from being used to try out stolen cards.
 const MOST_FAILURES_AN_HOUR = 10;
@@ -148,7 +147,8 @@ export class CheckoutService {
     const { price } = priceFor(row, this.ledger.plan);
     if (
       shown &&
-      (shown.price !== price || shown.termsVersion !== TERMS_VERSION)
+      (shown.price !== price ||
+        shown.termsVersion !== this.ledger.plan.legal.termsVersion)
     )
       throw new ApiError(membershipErrors.offer_changed);
     const payment = account.openByMember(paidWith);

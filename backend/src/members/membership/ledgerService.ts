@@ -18,9 +18,15 @@ export class LedgerService {
   constructor(
     private readonly platform: Platform,
     private readonly notices: NoticeService,
+    legal: Plan["legal"],
   ) {
     const { MONTHLY_FEE: price, CURRENCY: currency } = platform.settings;
-    this.plan = { price, currency, zone: platform.settings.CHAIN_TIME_ZONE };
+    this.plan = {
+      price,
+      currency,
+      zone: platform.settings.CHAIN_TIME_ZONE,
+      legal,
+    };
   }
 
   async change<Result>(

@@ -19,11 +19,12 @@ import {
   SUSPENSION_DAYS,
 } from "./schedule";
 import type { MembershipEvent, MembershipRow, PaymentRow } from "./tables";
-import { TERMS_VERSION } from "./terms";
+import type { LegalService } from "../legal/service";
 
 const FIRST_CHECK_AFTER = 30 * SECOND;
 
 export interface Plan {
+  legal: Pick<LegalService, "termsVersion" | "termsIn">;
   price: number;
   currency: string;
   zone: string;
@@ -173,7 +174,7 @@ export class MembershipAccount {
       currency,
       ...billAfterCredit(price, row.credit),
       card,
-      termsVersion: kind === "join" ? TERMS_VERSION : null,
+      termsVersion: kind === "join" ? this.plan.legal.termsVersion : null,
       verificationUrl: null,
       unwanted: false,
       failure: null,

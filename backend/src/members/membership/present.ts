@@ -12,7 +12,6 @@ import { utcOffsetMinutes } from "#platform/time/localDay";
 import { priceFor, type Plan } from "./membershipAccount";
 import { cardWarningTime, periodEnd } from "./schedule";
 import type { MembershipRow, PaymentRow } from "./tables";
-import { termsIn } from "./terms";
 
 // Leaves out the gateway's reference.
 const summarise = ({ brand, last4, expMonth, expYear }: CardSummary) => ({
@@ -77,7 +76,7 @@ export function presentOffer(
     today,
     next: charge(renewal, price, row.credit - today.creditUsed),
     utcOffsetMinutes: utcOffsetMinutes(plan.zone, renewal),
-    terms: termsIn(language),
+    terms: plan.legal.termsIn(language),
   };
 }
 

@@ -1,9 +1,10 @@
-import { createReadStream, createWriteStream } from "node:fs";
+import { createWriteStream } from "node:fs";
 import { rename, rm } from "node:fs/promises";
 import { pipeline } from "node:stream/promises";
 import { createGunzip, createGzip } from "node:zlib";
 import { z } from "zod";
 import { StartupError } from "../config/startupError";
+import { encryptingTo, plainBytes } from "./encryption";
 
 export const FORMAT = "convenience-store-gym backup 1";
 /** The folders of DATA_DIR that hold files. */
@@ -40,7 +41,7 @@ const entrySchema = z.discriminatedUnion("kind", [
   z.object({ kind: z.literal("end") }),
 ]);
 
-/** An archive is gzipped lines of JSON, one entry each. The gzip checksum and the last entry show that it is whole. */
+/** An archive is gzipped lines of JSON, one entry each, which age may encrypt. The gzip checksum and the last entry show that it is whole. */
 export type Entry = z.infer<typeof entrySchema>;
 export type EntryOf<Kind extends Entry["kind"]> = Extract<
   Entry,
@@ -55,12 +56,14 @@ async function* linesOf(entries: AsyncIterable<Entry>) {
 export async function writeArchive(
   file: string,
   entries: AsyncIterable<Entry>,
+  recipients: string[],
 ): Promise<void> {
   const draft = `${file}.${process.pid}.partial`;
   try {
     await pipeline(
       linesOf(entries),
       createGzip({ level: 3 }),
+      encryptingTo(recipients),
       createWriteStream(draft, { mode: 0o600, flush: true }),
     );
     await rename(draft, file);
@@ -69,10 +72,10 @@ export async function writeArchive(
   }
 }
 
-async function* readLines(file: string) {
+async function* readLines(file: string, keyFile?: string) {
   const text = createGunzip({ chunkSize: 256 * 1024 }).setEncoding("utf8");
   // A failure of either stream also ends the loop below.
-  pipeline(createReadStream(file), text).catch(() => undefined);
+  pipeline(plainBytes(file, keyFile), text).catch(() => undefined);
   let unfinished = "";
   for await (const chunk of text as AsyncIterable<string>) {
     const lines = chunk.split("\n");
@@ -82,19 +85,29 @@ async function* readLines(file: string) {
   }
 }
 
-export async function* readArchive(file: string): AsyncGenerator<Entry> {
-  for await (const line of readLines(file))
+export async function* readArchive(
+  file: string,
+  keyFile?: string,
+): AsyncGenerator<Entry> {
+  for await (const line of readLines(file, keyFile))
     yield entrySchema.parse(JSON.parse(line));
 }
 
 /** Reads the whole archive, and returns the migrations that its database had. */
-export async function checkArchive(file: string): Promise<string[]> {
+export async function checkArchive(
+  file: string,
+  keyFile?: string,
+): Promise<string[]> {
   let first: Entry | undefined;
   let last: Entry | undefined;
   try {
-    for await (last of readArchive(file)) first ??= last;
+    for await (last of readArchive(file, keyFile)) first ??= last;
   } catch (error) {
-    if ((error as NodeJS.ErrnoException).syscall) throw error;
+    if (
+      error instanceof StartupError ||
+      (error as NodeJS.ErrnoException).syscall
+    )
+      throw error;
     last = undefined;
   }
   if (first?.kind === "start" && last?.kind === "end") return first.migrations;

@@ -1,3 +1,4 @@
+import { generateIdentity, identityToRecipient } from "age-encryption";
 import { randomBytes, randomUUID } from "node:crypto";
 import {
   existsSync,
@@ -101,6 +102,38 @@ test("a backup replaces no file, and makes no database where there is none", asy
     false,
     [],
   ]);
+});
+
+test("an encrypted backup opens only with its key, and only whole", async () => {
+  const [key, otherKey] = [await generateIdentity(), await generateIdentity()];
+  const recipient = await identityToRecipient(key);
+  const file = newFile();
+  await expect(
+    backup({ ...source, BACKUP_RECIPIENTS: [key] }, file),
+  ).rejects.toThrow("must hold public keys");
+  await backup({ ...source, BACKUP_RECIPIENTS: [recipient] }, file);
+  const bytes = readFileSync(file);
+  expect(bytes.toString("latin1", 0, 21)).toBe("age-encryption.org/v1");
+
+  const { settings } = await blankTarget();
+  const holding = (key) => ({
+    ...settings,
+    BACKUP_KEY_FILE: fileWith(`# public key: ${recipient}\r\n${key}\r\n`),
+  });
+  await expect(restore(settings, file)).rejects.toThrow("BACKUP_KEY_FILE");
+  await expect(restore(holding(otherKey), file)).rejects.toThrow("No key in");
+  await expect(
+    restore(holding(key), fileWith(bytes.subarray(0, -5))),
+  ).rejects.toThrow("damaged");
+  expect(await restore(holding(key), file)).toMatch(/rows and 3 files/);
+});
+
+test("a production database is never backed up unencrypted", async () => {
+  const { settings } = await blankTarget();
+  await using(settings, (db) => migrate(db, "production"));
+  const file = newFile();
+  await expect(backup(settings, file)).rejects.toThrow("must be encrypted");
+  expect(existsSync(file)).toBe(false);
 });
 
 describe("restoring changes nothing when", () => {

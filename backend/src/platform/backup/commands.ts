@@ -12,7 +12,10 @@ import {
   migrate,
   refuseNewer,
 } from "../db/migrate";
+import { readState } from "../db/serverState";
 import type { Db } from "../db/tables";
+import { noteMilestone } from "../milestones";
+import { systemClock } from "../time/clock";
 import {
   checkArchive,
   FORMAT,
@@ -30,6 +33,9 @@ import * as repository from "./repository";
 
 const NO_DATABASE =
   "There is no database to back up. Check DATABASE_URL and DATA_DIR.";
+
+const NO_RECIPIENT =
+  "A production backup must be encrypted. Make a key with age-keygen on another computer, and set BACKUP_RECIPIENTS to its public key.";
 
 /** What a full disk, a wrong path or a refusing database says is all that the operator needs. */
 function explained(error: unknown): never {
@@ -80,15 +86,21 @@ class Tally {
 }
 
 /** The files are read last, so they include every one whose upload was confirmed before the snapshot. */
-async function* everything(tx: Db, dataDir: string): AsyncGenerator<Entry> {
+async function* everything(
+  tx: Db,
+  { DATA_DIR, BACKUP_RECIPIENTS }: Settings,
+): AsyncGenerator<Entry> {
   const tables = await repository.tableNames(tx);
   if (!tables.includes("migration")) throw new StartupError(NO_DATABASE);
+  const isProduction = (await readState(tx, "mode")) === "production";
+  if (isProduction && BACKUP_RECIPIENTS.length === 0)
+    throw new StartupError(NO_RECIPIENT);
   await repository.holdTables(tx, tables);
   const migrations = await appliedMigrations(tx);
   yield { kind: "start", format: FORMAT, migrations };
   for (const table of tables) yield* repository.rowEntries(tx, table);
   yield* await repository.sequenceEntries(tx);
-  yield* fileEntries(dataDir);
+  yield* fileEntries(DATA_DIR);
   yield { kind: "end" };
 }
 
@@ -101,8 +113,20 @@ export async function backup(settings: Settings, file: string) {
     throw new StartupError(NO_DATABASE);
   const tally = new Tally();
   await inOneTransaction(settings, "repeatable read", (tx) =>
-    writeArchive(file, tally.counting(everything(tx, DATA_DIR))),
+    writeArchive(
+      file,
+      tally.counting(everything(tx, settings)),
+      settings.BACKUP_RECIPIENTS,
+    ),
   ).catch(explained);
+  // The file is good even where the database is a replica that takes no writes.
+  await inOneTransaction(settings, "read committed", (tx) =>
+    noteMilestone(tx, "last backup", systemClock.now()),
+  ).catch((error: unknown) =>
+    console.error(
+      `The back office will not know of this backup. ${String(error)}`,
+    ),
+  );
   return `Backed up ${tally} to ${file}.`;
 }
 
@@ -127,8 +151,8 @@ async function load(
 }
 
 export async function restore(settings: Settings, file: string) {
-  const { DATA_DIR } = settings;
-  const migrations = await checkArchive(file).catch(explained);
+  const { DATA_DIR, BACKUP_KEY_FILE } = settings;
+  const migrations = await checkArchive(file, BACKUP_KEY_FILE).catch(explained);
   refuseNewer("backup", migrations);
   for await (const path of storedFiles(DATA_DIR))
     throw new StartupError(
@@ -142,7 +166,12 @@ export async function restore(settings: Settings, file: string) {
         "The database is not empty. Restore into a new one, before any server has started on it. Nothing was changed.",
       );
     try {
-      await load(tx, settings, migrations, tally.counting(readArchive(file)));
+      await load(
+        tx,
+        settings,
+        migrations,
+        tally.counting(readArchive(file, BACKUP_KEY_FILE)),
+      );
     } catch (error) {
       await removeStoredFiles(DATA_DIR);
       throw error;

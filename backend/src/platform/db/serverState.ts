@@ -12,12 +12,19 @@ export async function stateOrInitial(
     .values({ name, value: initial })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+  return (await readState(db, name)) ?? initial;
+}
+
+export async function readState(
+  db: Db,
+  name: string,
+): Promise<string | undefined> {
   const row = await db
     .selectFrom("serverState")
     .select("value")
     .where("name", "=", name)
-    .executeTakeFirstOrThrow();
-  return row.value;
+    .executeTakeFirst();
+  return row?.value;
 }
 
 export async function saveState(

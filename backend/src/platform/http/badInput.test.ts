@@ -25,6 +25,7 @@ import { useTestServer } from "#test/server";
 const SEED = 9;
 // Values that a schema lets through reach the services, so all of them are sent; of the rest, this many for each field.
 const REFUSED_SAMPLES = 2;
+const NAMED_PARAMS = { file: "squat.mp4", kind: "terms" };
 const FRESH_EMAIL = "new-each-time@gym.example";
 
 const { client, server } = await useTestServer();
@@ -95,6 +96,7 @@ async function recordFor(route) {
     ...records,
   };
   if (kind in made) return made[kind];
+  if (kind === "legal") return undefined;
   if (!isStaff(route) || !kind) return NOBODYS_ID;
   const path =
     kind === "outages"
@@ -132,6 +134,7 @@ async function validRequests(route) {
     timeZone: "Asia/Tokyo",
     openHours: everyDay([{ open: "06:00", close: "24:00" }]),
     videoUrl: "/videos/squat.mp4",
+    helpEmail: "help@gym.example",
     birthDate: "1990-01-01",
     email: FRESH_EMAIL,
     referredByCode: undefined,
@@ -151,7 +154,7 @@ async function validRequests(route) {
   };
   const names = [...route.path.matchAll(/:(\w+)/g)].map(([, name]) => name);
   const params = Object.fromEntries(
-    names.map((name) => [name, name === "file" ? "squat.mp4" : record]),
+    names.map((name) => [name, NAMED_PARAMS[name] ?? record]),
   );
   const [query] = samplesOf(route.query, known);
   return samplesOf(route.body, known).map((body) => ({ params, query, body }));
@@ -272,11 +275,12 @@ test("a broken file is refused on every route that takes one", async () => {
     '--b\r\nContent-Disposition: form-data; name="photo"; filename="a"\r\n\r\n';
   const uploads = routes
     .filter(({ method, body }) => method === "POST" && !body)
-    .filter(({ path }) => /(media|videos|import)$/.test(path))
+    .filter(({ path }) => /(media|videos|import|photos)$/.test(path))
     .flatMap((route) =>
       [
         "text/csv",
         "video/mp4",
+        "image/png",
         "multipart/form-data",
         "multipart/form-data; boundary=b",
       ].flatMap((type) =>
@@ -293,7 +297,12 @@ test("a broken file is refused on every route that takes one", async () => {
     );
     const fault = faultIn(
       route,
-      await send(route, { body, type, query: { dryRun: true } }),
+      await send(route, {
+        body,
+        type,
+        params: { id: member.gym.id },
+        query: { dryRun: true },
+      }),
     );
     if (fault) faults.push([nameOf(route), type, content.slice(0, 200), fault]);
   }

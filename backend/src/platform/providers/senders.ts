@@ -1,3 +1,4 @@
+import type { ChainProfile } from "@gym/contract/platform/chainProfile";
 import { SECOND } from "@gym/contract/platform/durations";
 import { createTransport } from "nodemailer";
 import type { Settings } from "../config/settings";
@@ -6,10 +7,16 @@ import { SignedEndpoint } from "./signedEndpoint";
 
 const TIMEOUT = 10 * SECOND;
 
-export function smtpMailer({
-  SMTP_URL,
-  MAIL_FROM,
-}: Pick<Settings, "SMTP_URL" | "MAIL_FROM">): Mailer | null {
+const signatureOf = (chain: ChainProfile) =>
+  ["\n\n-- ", chain.name, chain.companyName, chain.helpPhone, chain.helpEmail]
+    .filter(Boolean)
+    .join("\n");
+
+/** With a `sender`, each mail goes under the chain's name, ends with its contact, and is answered to its help address. */
+export function smtpMailer(
+  { SMTP_URL, MAIL_FROM = "" }: Pick<Settings, "SMTP_URL" | "MAIL_FROM">,
+  sender?: () => ChainProfile,
+): Mailer | null {
   if (!SMTP_URL) return null;
   const transport = createTransport({
     url: SMTP_URL,
@@ -19,11 +26,17 @@ export function smtpMailer({
   });
   return {
     async send({ to, subject, text, calendarFile }) {
+      const chain = sender?.();
+      const isBareAddress = !MAIL_FROM.includes("<");
       await transport.sendMail({
-        from: MAIL_FROM,
+        from:
+          chain && isBareAddress
+            ? { name: chain.name, address: MAIL_FROM }
+            : MAIL_FROM,
+        replyTo: chain?.helpEmail || undefined,
         to: { name: "", address: to },
         subject,
-        text,
+        text: chain ? text + signatureOf(chain) : text,
         attachments: calendarFile
           ? [
               {

@@ -120,6 +120,11 @@ export const rewardErrors = defineErrors({
     en: "You have no ticket yet. Finish a challenge to earn one.",
     ja: "チケットがありません。チャレンジを達成すると獲得できます。",
   },
+  no_draw: {
+    status: 409,
+    en: "No draw is running just now. Your tickets are kept.",
+    ja: "現在、抽選は行っていません。チケットはそのまま残ります。",
+  },
   already_rolled: {
     status: 409,
     en: "You have rolled today. Come back tomorrow.",
