@@ -6,7 +6,7 @@ import {
 } from "@gym/contract/office/rewards";
 import { makeGymWithDoor } from "../../backend/test/door";
 import { desktop, expect, expectAccessible, snap, test } from "../support";
-import { press } from "../support/controls";
+import { button, press } from "../support/controls";
 import { choose, fillIn, openOffice, panel } from "../support/office";
 
 // The catalogue is the whole chain's, so other tests must not see these changes.
@@ -36,9 +36,16 @@ test("staff add a machine with its video and use it in a program", async ({
   await expect(
     page.getByText("This is not a complete MP4 video."),
   ).toBeVisible();
+  let finishUpload;
+  const upload = new Promise((resolve) => (finishUpload = resolve));
+  await page.route("**/admin/videos", (route) =>
+    upload.then(() => route.continue()),
+  );
   await picker.setInputFiles(
     new URL("../../backend/assets/clips/bike.mp4", import.meta.url).pathname,
   );
+  await expect(button(page, "Save")).toBeDisabled();
+  finishUpload();
   await page.getByLabel("How-to video").waitFor();
   await snap(page, "office-machine");
   await expectAccessible(page);

@@ -6,6 +6,7 @@ import {
   optionalText,
   queryFlag,
 } from "../platform/fields";
+import { defineErrors } from "../platform/errors";
 import { pageOf, pageQuery } from "../platform/paging";
 import { defineRoute } from "../platform/route";
 import { CHALLENGE_KINDS, wonPrizeSchema } from "../habits/rewards/rewards";
@@ -35,7 +36,7 @@ export const challengeAdminRoutes = editingRoutes(
   challengeFieldsSchema,
 );
 
-/** A win moves a prize's version, so a form opened before it cannot put the stock back. `withChances` gives the odds. */
+/** A win moves a prize's version, and comes off a stock that is sent with an earlier one. `withChances` gives the odds. */
 export const prizeAdminRoutes = editingRoutes("prize", prizeFieldsSchema);
 
 const winSchema = wonPrizeSchema
@@ -65,3 +66,11 @@ export const winAdminRoutes = {
     response: winSchema,
   }),
 };
+
+export const winErrors = defineErrors({
+  already_handed_over: {
+    status: 409,
+    en: "This prize has already been handed over. Don't give it again.",
+    ja: "この景品はすでに引き渡し済みです。重ねて渡さないでください。",
+  },
+});

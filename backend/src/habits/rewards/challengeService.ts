@@ -5,7 +5,7 @@ import type { Platform } from "#platform/platform";
 import type { Db } from "#platform/db/tables";
 import { transact } from "#platform/db/transaction";
 import { addDays, localDayAt } from "#platform/time/localDay";
-import { listChallenges } from "./contentRepository";
+import { lineupsSince, listChallenges } from "./contentRepository";
 import { challengesOn, progressOn, ticketsOwed, type Records } from "./judging";
 import {
   deedsOf,
@@ -35,24 +35,22 @@ export class ChallengeService {
     const date = this.today();
     const records = await this.award(memberId, date);
     const unused = await unusedTickets(this.platform.db, memberId);
-    const challenges = challengesOn(records.challenges, date).map(
-      (challenge) => {
-        const { id, kind, title, target } = challenge;
-        const done = records.tickets.some(
-          (ticket) => ticket.date === date && ticket.challengeId === id,
-        );
-        return {
-          id,
-          kind,
-          title: title[language],
-          target,
-          done,
-          progress: done
-            ? target
-            : Math.min(target, progressOn(records, challenge, date).amount),
-        };
-      },
-    );
+    const challenges = challengesOn(records, date).map((challenge) => {
+      const { id, kind, title, target } = challenge;
+      const done = records.tickets.some(
+        (ticket) => ticket.date === date && ticket.challengeId === id,
+      );
+      return {
+        id,
+        kind,
+        title: title[language],
+        target,
+        done,
+        progress: done
+          ? target
+          : Math.min(target, progressOn(records, challenge, date).amount),
+      };
+    });
     return {
       ...wholePage(challenges),
       date,
@@ -101,6 +99,7 @@ export class ChallengeService {
       : addDays(today, -MOST_DAYS_BACK);
     return {
       challenges: await listChallenges(db),
+      lineups: await lineupsSince(db, from),
       deeds: await deedsOf(
         db,
         memberId,

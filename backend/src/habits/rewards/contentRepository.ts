@@ -25,7 +25,25 @@ const PRIZE = [
 
 export const listChallenges = (db: Db) =>
   db.selectFrom("challenge").select(CHALLENGE).orderBy("position").execute();
-export type ChallengeRow = Awaited<ReturnType<typeof listChallenges>>[number];
+
+/** Keeps the challenges as they stand for every day through `lastDate`. Until the first member joins, no day needs keeping. */
+export async function keepLineup(tx: Db, lastDate: string): Promise<void> {
+  const anyone = await tx.selectFrom("member").select("id").limit(1).execute();
+  if (anyone.length === 0) return;
+  await tx
+    .insertInto("challengeLineup")
+    .values({ lastDate, challenges: JSON.stringify(await listChallenges(tx)) })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export const lineupsSince = (db: Db, date: string) =>
+  db
+    .selectFrom("challengeLineup")
+    .select(["lastDate", "challenges"])
+    .where("lastDate", ">=", date)
+    .orderBy("lastDate")
+    .execute();
 
 export const insertChallenge = (db: Db, fields: ChallengeFields) =>
   db
@@ -56,6 +74,14 @@ export const insertPrize = (db: Db, fields: PrizeFields) =>
     .returning(PRIZE)
     .executeTakeFirstOrThrow();
 
+export const lockPrize = (tx: Db, id: string) =>
+  tx
+    .selectFrom("prize")
+    .select(["version", "winsSinceEdit"])
+    .where("id", "=", id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+
 export const updatePrize = (
   db: Db,
   id: string,
@@ -63,7 +89,7 @@ export const updatePrize = (
 ) =>
   db
     .updateTable("prize")
-    .set({ ...changes, id })
+    .set({ ...changes, winsSinceEdit: 0 })
     .where("id", "=", id)
     .returning(PRIZE)
     .executeTakeFirstOrThrow();
@@ -72,7 +98,11 @@ export const updatePrize = (
 export async function takeFromStock(db: Db, id: string): Promise<boolean> {
   const taken = await db
     .updateTable("prize")
-    .set({ stock: sql`stock - 1`, version: sql`version + 1` })
+    .set({
+      stock: sql`stock - 1`,
+      version: sql`version + 1`,
+      winsSinceEdit: sql`wins_since_edit + 1`,
+    })
     .where("id", "=", id)
     .where("stock", ">", 0)
     .returning("id")

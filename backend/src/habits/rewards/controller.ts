@@ -47,7 +47,7 @@ export function rewardAdminController(
     editing.changeChallenge(params.id, body),
   );
   api.handle(challengeAdminRoutes.remove, ({ params }) =>
-    editing.remove("challenge", params.id),
+    editing.removeChallenge(params.id),
   );
   api.handle(prizeAdminRoutes.list, async () =>
     wholePage(await editing.prizes()),
@@ -57,7 +57,7 @@ export function rewardAdminController(
     editing.changePrize(params.id, body),
   );
   api.handle(prizeAdminRoutes.remove, ({ params }) =>
-    editing.remove("prize", params.id),
+    editing.removePrize(params.id),
   );
   api.handle(winAdminRoutes.list, ({ query }) => editing.wins(query));
   api.handle(winAdminRoutes.handOver, ({ params }) =>

@@ -1,18 +1,23 @@
 import type { Page, PageRequest } from "@gym/contract/platform/paging";
-import type {
-  ChallengeFields,
-  PrizeFields,
-  Win,
+import { commonErrors } from "@gym/contract/platform/errors";
+import {
+  winErrors,
+  type ChallengeFields,
+  type PrizeFields,
+  type Win,
 } from "@gym/contract/office/rewards";
 import { z } from "zod";
 import { CHALLENGE_SEEDS, PRIZE_SEEDS } from "#seed/rewards";
 import type { Platform } from "#platform/platform";
 import { assertRoom, changeRow, removeRow, type Changes } from "../editedRows";
 import { seedOnce } from "#platform/db/serverState";
-import { found } from "#platform/http/apiError";
+import type { Db } from "#platform/db/tables";
+import { transact } from "#platform/db/transaction";
+import { ApiError, found } from "#platform/http/apiError";
 import { readCursor, toPage } from "#platform/http/paging";
 import { noteMilestone } from "#platform/milestones";
 import { isoOrNull } from "#platform/time/iso";
+import { localDayAt } from "#platform/time/localDay";
 import * as content from "./contentRepository";
 import { listWins, markHandedOver } from "./ticketRepository";
 
@@ -53,9 +58,26 @@ export class RewardEditingService {
     return content.listPrizes(this.platform.db);
   }
 
-  async addChallenge(fields: ChallengeFields) {
-    await assertRoom(this.platform.db, "challenge");
-    return content.insertChallenge(this.platform.db, fields);
+  addChallenge(fields: ChallengeFields) {
+    return this.fromTomorrow(async (tx) => {
+      await assertRoom(tx, "challenge");
+      return content.insertChallenge(tx, fields);
+    });
+  }
+
+  changeChallenge(
+    id: string,
+    { version, ...changes }: Changes<ChallengeFields>,
+  ) {
+    return this.fromTomorrow((tx) =>
+      changeRow(tx, "challenge", id, version, () =>
+        content.updateChallenge(tx, id, changes),
+      ),
+    );
+  }
+
+  removeChallenge(id: string): Promise<void> {
+    return this.fromTomorrow((tx) => removeRow(tx, "challenge", id));
   }
 
   async addPrize(fields: PrizeFields) {
@@ -63,23 +85,22 @@ export class RewardEditingService {
     return content.insertPrize(this.platform.db, fields);
   }
 
-  changeChallenge(
-    id: string,
-    { version, ...changes }: Changes<ChallengeFields>,
-  ) {
-    return changeRow(this.platform.db, "challenge", id, version, (tx) =>
-      content.updateChallenge(tx, id, changes),
-    );
-  }
-
+  /** Wins since the editor's `version` are no conflict. They come off the stock that the editor gives. */
   changePrize(id: string, { version, ...changes }: Changes<PrizeFields>) {
-    return changeRow(this.platform.db, "prize", id, version, (tx) =>
-      content.updatePrize(tx, id, changes),
-    );
+    return transact(this.platform.db, async (tx) => {
+      const prize = found(await content.lockPrize(tx, id));
+      const wins = prize.version - (version ?? prize.version);
+      if (wins < 0 || wins > prize.winsSinceEdit)
+        throw new ApiError(commonErrors.edit_conflict);
+      const stock = changes.stock && Math.max(0, changes.stock - wins);
+      return changeRow(tx, "prize", id, undefined, () =>
+        content.updatePrize(tx, id, { ...changes, stock }),
+      );
+    });
   }
 
-  remove(table: "challenge" | "prize", id: string): Promise<void> {
-    return removeRow(this.platform.db, table, id);
+  removePrize(id: string): Promise<void> {
+    return removeRow(this.platform.db, "prize", id);
   }
 
   async wins({
@@ -99,7 +120,21 @@ export class RewardEditingService {
 
   async handOver(id: string): Promise<Win> {
     const { db, clock } = this.platform;
-    await markHandedOver(db, id, clock.now());
-    return presentWin(found((await listWins(db, { id, limit: 1 }))[0]));
+    const isFirst = await markHandedOver(db, id, clock.now());
+    const win = found((await listWins(db, { id, limit: 1 }))[0]);
+    if (!isFirst) throw new ApiError(winErrors.already_handed_over);
+    return presentWin(win);
+  }
+
+  /** Today and the days before keep their challenges, so that nobody loses a ticket that they were working for. */
+  private fromTomorrow<Result>(change: (tx: Db) => Promise<Result>) {
+    const { db, clock, settings } = this.platform;
+    return transact(db, async (tx) => {
+      await content.keepLineup(
+        tx,
+        localDayAt(settings.CHAIN_TIME_ZONE, clock.now()).date,
+      );
+      return change(tx);
+    });
   }
 }

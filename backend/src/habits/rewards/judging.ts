@@ -1,20 +1,21 @@
 import { DAY } from "@gym/contract/platform/durations";
 import { CHALLENGES_A_DAY } from "@gym/contract/habits/rewards/rewards";
-import type { ChallengeRow } from "./contentRepository";
 import type { Deed } from "./playerRepository";
+import type { ChallengeRow } from "./tables";
 import type { NewTicket, TicketRow } from "./ticketRepository";
 
 export interface Records {
   challenges: ChallengeRow[];
+  /** What the challenges were before each change, oldest first. */
+  lineups: { lastDate: string; challenges: ChallengeRow[] }[];
   deeds: Deed[];
   tickets: Pick<TicketRow, "date" | "challengeId" | "logIds">[];
 }
 
-/** The active challenges take turns, three a day. */
-export function challengesOn(
-  challenges: ChallengeRow[],
-  date: string,
-): ChallengeRow[] {
+/** The active challenges take turns, three a day. A change to them counts from the next day. */
+export function challengesOn(records: Records, date: string): ChallengeRow[] {
+  const { challenges } =
+    records.lineups.find(({ lastDate }) => date <= lastDate) ?? records;
   const active = challenges.filter((challenge) => challenge.active);
   const first = Date.parse(date) / DAY;
   return active.filter(
@@ -50,7 +51,7 @@ export function ticketsOwed(
       const held = records.tickets.filter(
         (ticket) => ticket.date === date && ticket.challengeId,
       );
-      return challengesOn(records.challenges, date)
+      return challengesOn(records, date)
         .filter(({ id }) => !held.some((ticket) => ticket.challengeId === id))
         .map((challenge) => ({
           challenge,

@@ -43,7 +43,7 @@ const ticketsOf = async (as) =>
   (await client.call(rewardRoutes.challenges, { as })).unusedTickets;
 const draw = (as, body = {}) => client.send(rewardRoutes.draw, { as, body });
 
-async function offerOnly(...kinds) {
+async function changeOffer(...kinds) {
   for (const { id, kind } of (await client.call(challengeAdminRoutes.list))
     .items) {
     await client.call(challengeAdminRoutes.change, {
@@ -51,6 +51,11 @@ async function offerOnly(...kinds) {
       body: { active: kinds.includes(kind) },
     });
   }
+}
+
+async function offerOnly(...kinds) {
+  await changeOffer(...kinds);
+  await passDays(1);
 }
 
 async function stockOnly(stock) {
@@ -92,12 +97,38 @@ test("doing everything earns three tickets a day, even when staff change the cha
     ]),
   ).toEqual(Array(5).fill([[true, true, true], 3]));
 
-  await offerOnly(
+  await changeOffer(
     ...["visit", "workout", "meal", "steps"].filter(
       (kind) => !days[0].items.some((item) => item.kind === kind),
     ),
   );
   expect(await ticketsOf(member)).toBe(3);
+});
+
+test("a change to the challenges leaves today's and earlier days' as they were", async () => {
+  await offerOnly("workout");
+  const member = await client.makeMember();
+  const kindsToday = async () =>
+    (await client.call(rewardRoutes.challenges, { as: member })).items.map(
+      ({ kind }) => kind,
+    );
+  await train(member);
+  await passDays(4, member);
+  await changeOffer("meal");
+  const added = await client.call(challengeAdminRoutes.create, {
+    body: {
+      kind: "visit",
+      title: { en: "Come", ja: "来館" },
+      target: 1,
+      active: true,
+    },
+  });
+  expect(await kindsToday()).toEqual(["workout"]);
+  expect(await ticketsOf(member)).toBe(1);
+  await passDays(1, member);
+  expect(await kindsToday()).toEqual(["meal", "visit"]);
+  await client.call(challengeAdminRoutes.remove, { params: added });
+  expect(await kindsToday()).toEqual(["meal", "visit"]);
 });
 
 test("minutes add up, and repeating, deleting or re-dating a log earns nothing more", async () => {
@@ -179,21 +210,26 @@ test("a repeated draw gives the same result and costs no second ticket; staff ha
   });
   expect(second.body).toEqual(first.body);
   expect(await ticketsOf(member)).toBe(1);
-  expect(
-    (
-      await client.send(prizeAdminRoutes.change, {
-        params: prize,
-        body: { stock: 5, version: prize.version },
-      })
-    ).status,
-  ).toBe(409);
+  const saveOpenForm = () =>
+    client.send(prizeAdminRoutes.change, {
+      params: prize,
+      body: { stock: 5, weight: 2, version: prize.version },
+    });
+  // The win is no conflict and is not put back; another's edit is one.
+  expect((await saveOpenForm()).body).toMatchObject({ stock: 4, weight: 2 });
+  expect((await saveOpenForm()).status).toBe(409);
 
   const query = {
     waiting: true,
     claimCode: first.body.prize.claimCode.toLowerCase(),
   };
   const { items } = await client.call(winAdminRoutes.list, { query });
-  await client.call(winAdminRoutes.handOver, { params: items[0] });
+  const handOvers = await Promise.all(
+    [1, 2].map(() =>
+      client.send(winAdminRoutes.handOver, { params: items[0] }),
+    ),
+  );
+  expect(handOvers.map(({ status }) => status).sort()).toEqual([200, 409]);
   expect((await client.call(winAdminRoutes.list, { query })).items).toEqual([]);
   expect(
     (

@@ -3,8 +3,12 @@ import type {
   ChallengeKind,
   Ticket,
 } from "@gym/contract/habits/rewards/rewards";
+import type { ChallengeFields } from "@gym/contract/office/rewards";
 import type { Generated } from "kysely";
+import type { Json } from "#platform/db/tables";
 import type { EditedColumns } from "../editedRows";
+
+export type ChallengeRow = ChallengeFields & { id: string; version: number };
 
 declare module "#platform/db/tables" {
   interface Tables {
@@ -20,7 +24,9 @@ declare module "#platform/db/tables" {
       isPrize: boolean;
       stock: number;
       weight: number;
+      winsSinceEdit: Generated<number>;
     };
+    challengeLineup: { lastDate: string; challenges: Json<ChallengeRow[]> };
     ticket: {
       id: Generated<string>;
       position: Generated<number>;

@@ -81,16 +81,19 @@ export function listWins(
   return query.execute();
 }
 
+/** False when it is no win, or has been handed over already. */
 export async function markHandedOver(
   db: Db,
   id: string,
   now: Date,
-): Promise<void> {
-  await db
+): Promise<boolean> {
+  const marked = await db
     .updateTable("ticket")
     .set({ handedOverAt: now })
     .where("id", "=", id)
     .where("prizeId", "is not", null)
     .where("handedOverAt", "is", null)
+    .returning("id")
     .execute();
+  return marked.length > 0;
 }

@@ -5,6 +5,7 @@ import {
   overviewRoutes as routes,
   type GymQuery,
 } from "@gym/contract/office/overview";
+import { membershipRoutes } from "@gym/contract/members/membership/membership";
 import { expect, test } from "vitest";
 import { signUpByEmail } from "#test/accounts";
 import { membershipOf, testCardToken } from "#test/membership";
@@ -66,6 +67,8 @@ test("trends count by the chain's day, without simulated visitors", async () => 
   await client.moveClock(inTokyo("11T00:30"));
   const [mover, quiet, simulated] = await client.makeMembers(3);
   await membershipOf(client, mover!).cancel("moving");
+  await membershipOf(client, quiet!).cancel("health");
+  await client.call(membershipRoutes.resume, { as: quiet });
   await membershipOf(client, quiet!).cancel();
   await membershipOf(client, simulated!).cancel("health");
   await db

@@ -48,6 +48,10 @@ const { addButton, actionsColumn } = editorsOf<Challenge>({
       <BooleanInput
         source="active"
         label={t("Offered to members", "会員に配信する")}
+        helperText={t(
+          "Members see any change to the challenges from tomorrow.",
+          "チャレンジの変更は、翌日から会員に反映されます。",
+        )}
       />
     </>
   ),

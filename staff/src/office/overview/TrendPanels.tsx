@@ -13,7 +13,7 @@ import {
   XAxis,
   YAxis,
 } from "recharts";
-import { useRoute } from "../api/queries";
+import { NOW_AND_THEN, useRoute } from "../api/queries";
 import { Columns, Padded, Panel } from "../components/Page";
 import { QueryView } from "../components/QueryView";
 import { shortDay } from "../time";
@@ -121,7 +121,7 @@ const byReason = ({ cancellationReasons }: Trends) =>
 
 export default function TrendPanels() {
   return (
-    <QueryView query={useRoute(overviewRoutes.trends)}>
+    <QueryView query={useRoute(overviewRoutes.trends, {}, NOW_AND_THEN)}>
       {(trends) => (
         <Columns shares={[1, 1]}>
           <ChartPanel
