@@ -67,6 +67,7 @@ const axios = {
 /** The server's areas, and those below each that it may import. docs/architecture.md draws them. */
 const AREAS_BELOW = {
   platform: [],
+  gateway: [],
   gyms: [],
   members: ["gyms"],
   door: ["members", "gyms"],
@@ -74,7 +75,16 @@ const AREAS_BELOW = {
   booking: ["door", "members", "gyms"],
   office: ["booking", "habits", "door", "members", "gyms"],
   sandbox: ["office", "booking", "habits", "door", "members", "gyms"],
-  main: ["sandbox", "office", "booking", "habits", "door", "members", "gyms"],
+  main: [
+    "gateway",
+    "sandbox",
+    "office",
+    "booking",
+    "habits",
+    "door",
+    "members",
+    "gyms",
+  ],
 };
 
 const layer = (name, Name) => `{${name},*${Name}}.ts`;
@@ -248,7 +258,7 @@ export default defineConfig(
   ),
   banSyntax(
     ["backend/src/**"],
-    ["backend/src/{platform/time,sandbox}/**"],
+    ["backend/src/{platform/time,sandbox,gateway/example}/**"],
     "Time is an argument: ask the injected clock.",
     [
       "MemberExpression[object.name=/^Date(Time)?$/][property.name='now']",

@@ -12,6 +12,8 @@ const USAGE = `Usage: convenience-store-gym <command>
   serve             Run in production.
   backup FILE       Write the database, photos and videos to one new file.
   restore FILE      Load such a file into an empty database and DATA_DIR.
+  check-gateway     Try the payment gateway at PAYMENT_GATEWAY_URL against the protocol.
+  example-gateway   Run a payment gateway there that moves no money.
 
 Settings come from the environment; see docs/settings.md. backup and restore use
 DATABASE_URL (the embedded database when it is not set) and DATA_DIR. backup
@@ -68,6 +70,12 @@ async function run(): Promise<void> {
       const commands = await import("#platform/backup/commands");
       const settings = readSettings("sandbox", process.env);
       return console.log(await commands[command](settings, file));
+    }
+    case "check-gateway":
+    case "example-gateway": {
+      const commands = await import("#gateway");
+      const start = command === "check-gateway" ? "runCheck" : "runExample";
+      return commands[start](readSettings("sandbox", process.env));
     }
     default:
       throw new StartupError(USAGE);
