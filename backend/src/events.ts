@@ -44,10 +44,11 @@ export const createEvents = () => ({
   ),
 
   /** A door that was offline has sent a scan. The member's visits from `at` on already read as if it had been online. */
-  scannedLate:
-    event<
-      [tx: Db, scan: { memberId: string; locationId: string; at: Date }]
-    >().heardBy(),
+  scannedLate: event<
+    [tx: Db, scan: { memberId: string; locationId: string; at: Date }]
+  >().heardBy(
+    "door/forecast/historyService", // counts the hours since then again
+  ),
 
   /** Each listener adds its records of the member to "Export my data", under keys of its own. */
   memberExporting: event<

@@ -23,6 +23,8 @@ export async function makeDoor(client: TestClient, locationId: string) {
         scan(await codeOf(client, member), direction),
       ),
     );
+  const exactOccupancy = () =>
+    client.call(gateAdminRoutes.exactOccupancy, { params });
   return {
     ...gate,
     locationId,
@@ -31,8 +33,8 @@ export async function makeDoor(client: TestClient, locationId: string) {
     exit: (...members: Bearer[]) => pass("out", members),
     heartbeat: () => client.call(gateRoutes.heartbeat, { as: gate }),
     occupancy: () => client.call(crowdingRoutes.occupancy, { params }),
-    count: async () =>
-      (await client.call(gateAdminRoutes.exactOccupancy, { params })).count,
+    exactOccupancy,
+    count: async () => (await exactOccupancy()).count,
   };
 }
 

@@ -13,6 +13,7 @@ export const doorControllers = [
 ];
 
 export type { CrowdingService } from "./crowding/crowdingService";
+export { tallyOf, type Tally } from "./crowding/stayPattern";
 export type { ForecastService } from "./forecast/forecastService";
 export { openShare, startOfHour } from "./forecast/hours";
 export type { GateService } from "./gates/service";

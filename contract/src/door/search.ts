@@ -18,7 +18,7 @@ const degrees = (most: number) =>
 const filtersSchema = z.object({
   q: optionalText(LONGEST_SEARCH)
     .optional()
-    .describe("Words of the name or the area"),
+    .describe("Words of the name, the area or the address"),
   facility: unlessBlank(z.enum(FACILITY_TYPES)),
   openNow: unlessBlank(queryFlag),
 });
@@ -46,7 +46,7 @@ const gymStatusSchema = z.object({
 export type GymStatus = z.infer<typeof gymStatusSchema>;
 
 const pinSchema = locationSchema
-  .pick({ id: true, name: true, lat: true, lng: true })
+  .pick({ id: true, name: true, area: true, lat: true, lng: true })
   .extend({ openNow: z.boolean() });
 export type GymPin = z.infer<typeof pinSchema>;
 
@@ -55,11 +55,13 @@ const gymSummarySchema = locationSchema
     id: true,
     name: true,
     area: true,
+    address: true,
     lat: true,
     lng: true,
     simulated: true,
   })
   .extend({
+    facilityTypes: z.array(z.enum(FACILITY_TYPES)),
     distanceKm: z.number().nullable().describe("Null without a position"),
     ...gymStatusSchema.shape,
   });
@@ -100,7 +102,8 @@ export const locationRoutes = {
     method: "GET",
     path: "/locations/:id/quieter",
     access: "public",
-    summary: "The nearest quieter open gym, when this one is busy or closed",
+    summary:
+      "The nearest gym that will be open and quieter on arrival, when this one is busy or closed",
     params: idParams,
     response: z.object({ gym: gymSummarySchema.nullable() }),
   }),

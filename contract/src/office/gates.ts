@@ -18,7 +18,11 @@ const gateSchema = z.object({
 });
 export type Gate = z.infer<typeof gateSchema>;
 
-export const exactOccupancySchema = occupancySchema.extend({ count: z.int() });
+export const exactOccupancySchema = occupancySchema.extend({
+  count: z.int().describe("The open visits"),
+  estimate: z.int().describe("The people inside, from which the level comes"),
+  missedExitShare: z.number().describe("Of visits, those not scanned out"),
+});
 export type ExactOccupancy = z.infer<typeof exactOccupancySchema>;
 
 export const gateAdminRoutes = {
@@ -51,7 +55,8 @@ export const gateAdminRoutes = {
     method: "GET",
     path: "/admin/occupancy/:locationId",
     access: "staff",
-    summary: "A gym's crowding, always with the exact count",
+    summary:
+      "A gym's crowding, with its open visits and the estimate of the people inside",
     params: locationParams,
     response: exactOccupancySchema,
   }),

@@ -7,9 +7,12 @@ export const OWN_SUBJECTS = ["bookings"] as const;
 export type OwnSubject = (typeof OWN_SUBJECTS)[number];
 
 /** Something of which the app's stream says only that it has changed, so that the app reads it again. */
-export type Subject = OwnSubject | `slots/${string}`;
+export type Subject = OwnSubject | `slots/${string}` | "gyms" | `gym/${string}`;
 
 export const slotsAt = (locationId: string): Subject => `slots/${locationId}`;
+
+/** The gym was edited, or it opened or closed. "gyms" says the same of any gym. */
+export const gymSubject = (locationId: string): Subject => `gym/${locationId}`;
 
 export const isOwnSubject = (subject: string): subject is OwnSubject =>
   OWN_SUBJECTS.some((own) => own === subject);
@@ -17,4 +20,6 @@ export const isOwnSubject = (subject: string): subject is OwnSubject =>
 export const subjectSchema = z.union([
   z.enum(OWN_SUBJECTS),
   z.templateLiteral(["slots/", z.guid()]),
+  z.literal("gyms"),
+  z.templateLiteral(["gym/", z.guid()]),
 ]);

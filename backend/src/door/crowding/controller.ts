@@ -11,7 +11,6 @@ import type { Gyms } from "#gyms";
 import type { Door } from "../wiring";
 import type { Api } from "#platform/http/api";
 import type { ChangeService } from "#platform/memory/changeService";
-import { EventStreams } from "./eventStreams";
 
 type Services = Door & Gyms & { changes: ChangeService };
 
@@ -19,9 +18,8 @@ const NO_HEAD = { exposeHeadRoute: false };
 
 export function crowdingController(
   api: Api,
-  { directory, crowding, watches, changes }: Services,
+  { directory, crowding, watches, changes, streams }: Services,
 ): void {
-  const streams = new EventStreams();
   api.http.addHook("preClose", (done) => {
     streams.closeAll();
     done();
@@ -62,22 +60,26 @@ export function crowdingController(
     { ids = [], watch = [] }: LiveQuery,
     memberId: string | null = null,
   ) =>
-    streams.open(reply, (send: (event: LiveEvent) => void) => {
-      const stopChanges = changes.watch(watch, memberId, (changed, now) =>
-        send({ now, items: [], changed }),
-      );
-      const stopCrowding = watches.watch(known(ids), (readings, now) => {
-        const items = readings.map(({ locationId, occupancy }) => ({
-          locationId,
-          ...occupancy,
-        }));
-        send({ now, items });
-      });
-      return () => {
-        stopChanges();
-        stopCrowding();
-      };
-    });
+    streams.open(
+      reply,
+      (send: (event: LiveEvent) => void) => {
+        const stopChanges = changes.watch(watch, memberId, (changed, now) =>
+          send({ now, items: [], changed }),
+        );
+        const stopCrowding = watches.watch(known(ids), (readings, now) => {
+          const items = readings.map(({ locationId, occupancy }) => ({
+            locationId,
+            ...occupancy,
+          }));
+          send({ now, items });
+        });
+        return () => {
+          stopChanges();
+          stopCrowding();
+        };
+      },
+      memberId,
+    );
   for (const route of [
     crowdingRoutes.occupanciesStream,
     liveRoutes.publicStream,

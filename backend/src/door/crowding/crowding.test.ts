@@ -7,12 +7,14 @@ import type { Occupancy } from "@gym/contract/door/crowding/occupancy";
 import { entryRoutes } from "@gym/contract/door/entry/visit";
 import { gateAdminRoutes } from "@gym/contract/office/gates";
 import { locationAdminRoutes } from "@gym/contract/office/locations";
+import fc from "fast-check";
 import { randomUUID } from "node:crypto";
 import { Writable } from "node:stream";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { makeDoor, makeGymWithDoor } from "#test/door";
 import { openEventStream } from "#test/eventStream";
 import { startTestServer, useTestServer } from "#test/server";
+import { localDayAt } from "#platform/time/localDay";
 import { MOST_UNSENT_BYTES, sendEvent } from "./eventStreams";
 
 const { client, server, wait } = await useTestServer();
@@ -104,6 +106,43 @@ describe("below four, a stranger", () => {
     },
   );
 
+  test("reads the same at a gym that nobody visits, whichever gates send heartbeats", async () => {
+    const members = await client.makeMembers(3);
+    const step = fc.record({
+      gate: fc.nat(1),
+      does: fc.constantFrom("heartbeat", "enter", "enter", "exit", "refuse"),
+      who: fc.constantFrom(...members),
+      minutes: fc.constantFrom(0, 3, 7, 14),
+    });
+    const { entry } = server.services;
+    async function twoDoors() {
+      const front = await makeGymWithDoor(client, { capacity: 4 });
+      return [front, await makeDoor(client, front.locationId)];
+    }
+    const runs = fc.asyncProperty(
+      fc.array(step, { minLength: 6, maxLength: 12 }),
+      async (steps) => {
+        const [used, unvisited] = [await twoDoors(), await twoDoors()];
+        for (const { gate, does, who, minutes } of steps) {
+          // On a whole minute, so that the two gyms' heartbeats fall in the same one.
+          await wait((minutes + 1) * MINUTE - (server.clock.now() % MINUTE));
+          if (does === "heartbeat")
+            for (const doors of [used, unvisited])
+              await doors[gate].heartbeat();
+          else if (does === "refuse") await used[gate].scan("not a code");
+          else {
+            const { token } = await entry.issue(who.id);
+            await used[gate].scan(token, does === "enter" ? "in" : "out");
+          }
+          expect(await used[0].occupancy()).toEqual(
+            await unvisited[0].occupancy(),
+          );
+        }
+      },
+    );
+    await fc.assert(runs, { seed: 2, numRuns: 15 });
+  });
+
   test("is not told the time of the last scan once the gate has died", async () => {
     const door = await makeGymWithDoor(client);
     await door.heartbeat();
@@ -171,6 +210,23 @@ describe("a stream", () => {
     );
   });
 
+  test("says when a gym is edited, and when it opens or closes by the clock", async () => {
+    const { id } = await client.makeGym();
+    const { events } = await watch(`/live?watch=gyms,gym/${id}`);
+    const told = () =>
+      events.filter(({ changed }) => changed?.includes(`gym/${id}`));
+    const tomorrow = localDayAt("Asia/Tokyo", +server.clock.now() + 24 * HOUR);
+    await client.call(locationAdminRoutes.changeLocation, {
+      params: { id },
+      body: { closedDates: [tomorrow.date] },
+    });
+    await soon(() => expect(told()[0].changed).toContain("gyms"));
+    await server.clock.moveTo(new Date(tomorrow.start));
+    await soon(() =>
+      expect(told().at(-1).now).toBeGreaterThanOrEqual(tomorrow.start),
+    );
+  });
+
   test("is refused for an unknown gym, or for too many", async () => {
     const params = { locationId: randomUUID() };
     const ids = Array.from({ length: 101 }, () => randomUUID()).join();
@@ -202,12 +258,25 @@ describe("a stream", () => {
     expect(most).toBeLessThan(MOST_UNSENT_BYTES + 100);
   });
 
-  test("does not hold up a shutdown", async () => {
-    const other = await startTestServer();
+  test("is limited for each address, and does not hold up a shutdown", async () => {
+    const other = await startTestServer({ STREAMS_PER_ADDRESS: "1" });
     const { id } = await other.client.makeGym();
     const stream = await openEventStream(
       `${other.client.url}/occupancy/${id}/stream`,
     );
+    const second = await other.client.send(crowdingRoutes.occupancyStream, {
+      params: { locationId: id },
+    });
+    expect(second).toMatchObject({
+      status: 429,
+      body: { code: "too_many_streams" },
+    });
+    const { accessToken } = await other.client.makeMember();
+    const own = await fetch(`${other.client.url}/me/live`, {
+      headers: { authorization: `Bearer ${accessToken}` },
+    });
+    expect(own.status).toBe(200);
+    await own.body.cancel();
     await other.stop();
     await soon(() => expect(stream.ended).toBe(true));
   });

@@ -2,7 +2,7 @@ import { MINUTE } from "@gym/contract/platform/durations";
 import {
   crowdLevel,
   isFresh,
-  publicCrowd,
+  SMALLEST_PUBLIC_COUNT,
   type Occupancy,
 } from "@gym/contract/door/crowding/occupancy";
 import type { ExactOccupancy } from "@gym/contract/office/gates";
@@ -12,6 +12,7 @@ import type { GateService } from "../gates/service";
 import { found } from "#platform/http/apiError";
 import type { LocationDirectory } from "#gyms";
 import type { HeadcountService } from "./headcountService";
+import type { StayService } from "./stayService";
 
 // A page of search results writes the same few minutes many times over.
 const minuteTexts = new LRUCache<number, string>({
@@ -27,6 +28,9 @@ function earliest(times: (Date | null)[]): number | null {
   return known.length > 0 ? Math.min(...known) : null;
 }
 
+const isLive = (heardAt: number | null, now: number) =>
+  heardAt !== null && isFresh(heardAt, now);
+
 /** How crowded each gym is, from memory. An unknown gym is 404. */
 export class CrowdingService {
   constructor(
@@ -34,6 +38,7 @@ export class CrowdingService {
     private readonly directory: LocationDirectory,
     private readonly gates: GateService,
     private readonly headcount: HeadcountService,
+    private readonly stays: StayService,
   ) {}
 
   /** Tells of each gym whose count or gates change. Time alone changes crowding too, unannounced. */
@@ -44,43 +49,49 @@ export class CrowdingService {
     this.gates.topic.onChange((ids) => tell(ids && this.gates.gymsOf(ids)));
   }
 
-  /** For staff and for the server's own records. */
+  /** For staff. */
   exactOccupancy(locationId: string): ExactOccupancy {
-    const { count, capacity, fresh, heardAt } = this.read(locationId);
-    const level = fresh ? crowdLevel(count, capacity) : null;
-    return { count, capacity, level, updatedAt: toMinute(heardAt) };
-  }
-
-  /** While the count is hidden, the time comes from heartbeats alone: a scan would move it. */
-  publicOccupancy(locationId: string): Occupancy {
-    const { now, gates, count, capacity, fresh, heardAt } =
-      this.read(locationId);
-    const heartbeats = gates.map((gate) => gate.lastHeartbeatAt);
-    if (!fresh) {
-      const updatedAt = toMinute(earliest(heartbeats));
-      return { count: null, capacity, level: null, updatedAt };
-    }
-    const crowd = publicCrowd(count, capacity);
-    const shownAt =
-      crowd.count === null
-        ? earliest(heartbeats.filter((at) => isFresh(Number(at), now)))
-        : heardAt;
+    const { now, gates, estimate, capacity } = this.read(locationId);
+    const heardAt = earliest(gates.map((gate) => gate.lastHeardAt));
+    const { missedShare } = this.stays.patternAt(locationId);
     return {
-      count: crowd.count,
+      count: this.headcount.count(locationId, now),
+      estimate,
+      missedExitShare: Math.round(missedShare * 100) / 100,
       capacity,
-      level: crowd.level,
-      updatedAt: toMinute(shownAt ?? now),
+      level: isLive(heardAt, now) ? crowdLevel(estimate, capacity) : null,
+      updatedAt: toMinute(heardAt),
     };
   }
 
-  /** The count is only as fresh as the quietest gate in use. */
+  /**
+   * The count is only as fresh as the quietest gate in use. While it is hidden, gates are known by their
+   * heartbeats alone, since anything that a scan moved would show that someone is there.
+   */
+  publicOccupancy(locationId: string): Occupancy {
+    const { now, gates, estimate, capacity } = this.read(locationId);
+    const beatAt = earliest(gates.map((gate) => gate.lastHeartbeatAt));
+    if (estimate < SMALLEST_PUBLIC_COUNT) {
+      const level = isLive(beatAt, now) ? "low" : null;
+      return { count: null, capacity, level, updatedAt: toMinute(beatAt) };
+    }
+    const heardAt = earliest(gates.map((gate) => gate.lastHeardAt));
+    if (!isLive(heardAt, now))
+      return {
+        count: null,
+        capacity,
+        level: null,
+        updatedAt: toMinute(beatAt),
+      };
+    const level = crowdLevel(estimate, capacity);
+    return { count: estimate, capacity, level, updatedAt: toMinute(heardAt) };
+  }
+
   private read(locationId: string) {
     const { capacity } = found(this.directory.get(locationId));
     const now = this.platform.clock.now().getTime();
     const gates = this.gates.liveAt(locationId);
-    const heardAt = earliest(gates.map((gate) => gate.lastHeardAt));
-    const fresh = heardAt !== null && isFresh(heardAt, now);
-    const count = this.headcount.count(locationId, now);
-    return { now, gates, count, capacity, fresh, heardAt };
+    const estimate = this.headcount.estimate(locationId, now);
+    return { now, gates, estimate, capacity };
   }
 }

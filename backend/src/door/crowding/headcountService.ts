@@ -3,8 +3,12 @@ import type { Platform } from "#platform/platform";
 import type { LocationDirectory } from "#gyms";
 import { readOpenVisits } from "./headcountRepository";
 import { Roster } from "./roster";
+import { readHabits } from "./stayRepository";
+import type { StayService } from "./stayService";
 
 const GYMS_PER_READ = 100;
+/** A new visit counts in full for its first minutes, so the door need not wait for its member's habit. */
+const HABITS_AFTER_MILLISECONDS = 100;
 
 type Change = [locationId: string, apply: (roster: Roster) => void];
 
@@ -17,17 +21,32 @@ export class HeadcountService {
   private reading: Promise<void> = Promise.resolve();
   /** What changed here during the read in flight, which may be too early to have seen it. */
   private changesDuringRead: Change[] | null = null;
+  private habitsTimer?: NodeJS.Timeout;
 
   constructor(
     private readonly platform: Platform,
     private readonly directory: LocationDirectory,
+    private readonly stays: StayService,
   ) {
     this.topic = platform.memory.topic("headcount", {
       load: (ids) => this.reload(ids),
       recheckEvery: MINUTE,
     });
+    stays.topic.onChange(() => this.readHabitsSoon([...this.rosters.keys()]));
   }
 
+  stop(): Promise<void> {
+    clearTimeout(this.habitsTimer);
+    return this.reading;
+  }
+
+  /** The people inside, as well as it can be known. */
+  estimate(locationId: string, now: number): number {
+    const pattern = this.stays.patternAt(locationId);
+    return this.rosters.get(locationId)?.estimate(now, pattern) ?? 0;
+  }
+
+  /** The open visits. */
   count(locationId: string, now: number): number {
     return this.rosters.get(locationId)?.count(now) ?? 0;
   }
@@ -35,6 +54,7 @@ export class HeadcountService {
   /** Call once the visit has committed. */
   opened(locationId: string, visitId: string, entryAt: Date): void {
     this.change(locationId, (roster) => roster.add(visitId, Number(entryAt)));
+    this.readHabitsSoon([locationId]);
   }
 
   closed(locationId: string, visitId: string): void {
@@ -58,6 +78,23 @@ export class HeadcountService {
     this.topic.changed(locationId);
   }
 
+  private readonly heedsHabits = (locationId: string) => {
+    const { missedShare, habitStrength } = this.stays.patternAt(locationId);
+    return missedShare > 0 && habitStrength > 0;
+  };
+
+  private readHabitsSoon(locationIds: string[]): void {
+    for (const id of locationIds.filter(this.heedsHabits)) {
+      this.outdated.add(id);
+      this.habitsTimer ??= setTimeout(() => {
+        this.habitsTimer = undefined;
+        this.reload([]).catch((err: unknown) =>
+          this.platform.log.warn({ err }, "Members' habits were not read"),
+        );
+      }, HABITS_AFTER_MILLISECONDS).unref();
+    }
+  }
+
   private async readOutdated(): Promise<void> {
     const ids = [...this.outdated];
     this.outdated.clear();
@@ -69,11 +106,17 @@ export class HeadcountService {
     try {
       const rows = await readOpenVisits(this.platform.db, ids);
       const entries = new Map(rows.map((row) => [row.locationId, row.entries]));
-      for (const id of ids) this.rosters.set(id, new Roster(entries.get(id)));
+      for (const id of ids)
+        this.rosters.set(id, new Roster(entries.get(id), this.rosters.get(id)));
       for (const [id, apply] of changes)
         if (ids.includes(id)) apply(this.rosters.get(id)!);
     } finally {
       this.changesDuringRead = null;
     }
+    const unknown = ids
+      .filter(this.heedsHabits)
+      .flatMap((id) => this.rosters.get(id)!.withoutHabit());
+    for (const visit of await readHabits(this.platform.db, unknown))
+      this.rosters.get(visit.locationId)!.setHabit(visit.id, visit);
   }
 }

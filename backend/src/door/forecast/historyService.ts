@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE } from "@gym/contract/platform/durations";
 import { FRESH_FOR } from "@gym/contract/door/crowding/occupancy";
+import { LONGEST_VISIT } from "@gym/contract/door/entry/visit";
 import type { GymLocation } from "@gym/contract/gyms/location";
 import type { Platform } from "#platform/platform";
 import type { CrowdingService } from "../crowding/crowdingService";
@@ -10,12 +11,29 @@ import { rowSweep } from "#platform/jobs/rowSweep";
 import type { Sweep } from "#platform/jobs/sweeper";
 import type { LocationDirectory } from "#gyms";
 import { after } from "#platform/time/clock";
-import { openShare, startOfHour } from "./hours";
+import { chanceInside, type StayPattern } from "../crowding/stayPattern";
+import type { StayService } from "../crowding/stayService";
+import { hoursFrom, openShare, startOfHour } from "./hours";
 import * as repository from "./repository";
-import type { HourlyCount, Reading } from "./repository";
+import type { HourlyCount, Reading, VisitSpan } from "./repository";
 
 export const HISTORY_KEPT_FOR = 26 * 7 * DAY;
 const CHECK_EVERY = 5 * MINUTE;
+const SAMPLE_EVERY = 3 * MINUTE;
+
+/** The mean of the live count over the hour from `start`. */
+function meanCount(spans: VisitSpan[], pattern: StayPattern, start: number) {
+  let total = 0;
+  for (const [entryAt, exitAt, visits, missed] of spans) {
+    const end = Math.min(exitAt, entryAt + LONGEST_VISIT, start + HOUR);
+    for (let at = Math.max(entryAt, start); at < end; at += SAMPLE_EVERY) {
+      const length = Math.min(SAMPLE_EVERY, end - at);
+      const age = at + length / 2 - entryAt;
+      total += length * chanceInside(pattern, age, { visits, missed });
+    }
+  }
+  return total / HOUR;
+}
 
 /** Each gym's hourly mean count, for the open hours throughout which its gates were live. */
 export class CrowdHistoryService {
@@ -26,6 +44,7 @@ export class CrowdHistoryService {
     private readonly platform: Platform,
     private readonly directory: LocationDirectory,
     private readonly crowding: CrowdingService,
+    private readonly stays: StayService,
   ) {
     this.topic = platform.memory.topic("crowd history", { recheckEvery: HOUR });
     this.sweeps = [
@@ -44,7 +63,18 @@ export class CrowdHistoryService {
         batch: 5000,
         work: (tx, ids) => this.record(tx, ids),
       }),
+      this.reworkSweep(),
     ];
+    platform.events.scannedLate.listen(
+      "door/forecast/historyService",
+      (tx, { at }) => {
+        const now = platform.clock.now();
+        const hours = hoursFrom(startOfHour(at), LONGEST_VISIT / HOUR + 1)
+          .filter((hour) => hour < startOfHour(now))
+          .map((hour) => new Date(hour));
+        return repository.addRework(tx, hours, after(now, MINUTE));
+      },
+    );
   }
 
   /** The finished hours of about the last `span` milliseconds, oldest first. */
@@ -66,8 +96,9 @@ export class CrowdHistoryService {
     this.topic.changed(undefined, db);
   }
 
+  /** As the public sees it, or an hour that appeared in the chart would betray a scan. */
   private readonly isLive = ({ id }: GymLocation) =>
-    this.crowding.exactOccupancy(id).level !== null;
+    this.crowding.publicOccupancy(id).level !== null;
 
   private async nextCheck(): Promise<Date | null> {
     const last = await repository.lastCheck(this.platform.db);
@@ -100,11 +131,40 @@ export class CrowdHistoryService {
     const ids = gymIds.filter(
       (id) => openShare(found(this.directory.get(id)), Number(at)) > 0,
     );
-    const means = await repository.meanCounts(tx, ids, at);
+    await this.count(tx, ids, at);
+    await repository.deleteDaysBefore(tx, ids, after(at, -HISTORY_KEPT_FOR));
+  }
+
+  private async count(tx: Db, gymIds: string[], at: Date): Promise<void> {
+    if (gymIds.length === 0) return;
+    const visits = await repository.visitsDuring(tx, gymIds, at);
+    const countOf = (id: string) =>
+      meanCount(visits.get(id) ?? [], this.stays.patternAt(id), Number(at));
     await this.store(
-      ids.map((id) => ({ locationId: id, at, count: means.get(id) ?? 0 })),
+      gymIds.map((id) => ({ locationId: id, at, count: countOf(id) })),
       tx,
     );
-    await repository.deleteDaysBefore(tx, ids, after(at, -HISTORY_KEPT_FOR));
+  }
+
+  /** Counts stored hours again. After an upgrade it waits until the stays have been learnt. */
+  private reworkSweep(): Sweep {
+    const sweep = rowSweep(this.platform, {
+      name: "crowd rework",
+      table: "crowdRework",
+      key: "id",
+      dueAt: "dueAt",
+      batch: 6,
+      gentleBatch: 1,
+      work: async (tx, ids) => {
+        for (const hour of await repository.takeRework(tx, ids))
+          await this.count(tx, await repository.gymsRecordedAt(tx, hour), hour);
+      },
+    });
+    const firstDue = sweep.nextDue.bind(sweep);
+    sweep.nextDue = async () => {
+      const due = await firstDue();
+      return due && !(await this.stays.isBehind()) ? due : null;
+    };
+    return sweep;
   }
 }

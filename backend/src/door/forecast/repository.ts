@@ -3,6 +3,8 @@ import { LONGEST_VISIT } from "@gym/contract/door/entry/visit";
 import { sql } from "kysely";
 import type { Db } from "#platform/db/tables";
 import { utcDate } from "#platform/time/iso";
+import { after } from "#platform/time/clock";
+import { WITH_HABIT } from "../crowding/stayRepository";
 import type { Coverage } from "./tables";
 
 export interface HourlyCount {
@@ -74,21 +76,57 @@ export async function deleteDaysBefore(
     .execute();
 }
 
-/** The mean number inside during one hour, for each gym that had anyone. */
-export async function meanCounts(
+export type VisitSpan = [
+  entryAt: number,
+  exitAt: number,
+  visits: number,
+  missed: number,
+];
+
+/** By gym, the visits that were open at some time in one hour, each with its member's habit. */
+export async function visitsDuring(
   db: Db,
   locationIds: string[],
   start: Date,
-): Promise<Map<string, number>> {
-  const end = new Date(start.getTime() + HOUR);
-  const { rows } = await sql<{ locationId: string; mean: number }>`
-    select location_id, sum(greatest(0, extract(epoch from
-      least(exit_at, entry_at + ${LONGEST_VISIT} * interval '1 millisecond', ${end}) - greatest(entry_at, ${start})
-    ))) / 3600 as mean
-    from visit
-    where (exit_at > ${start} or exit_at is null) and entry_at < ${end} and location_id = any(${locationIds})
+): Promise<Map<string, VisitSpan[]>> {
+  const end = after(start, HOUR);
+  const { rows } = await sql<{ locationId: string; spans: VisitSpan[] }>`
+    select location_id, json_agg(array[
+      extract(epoch from entry_at) * 1000, extract(epoch from coalesce(exit_at, ${end})) * 1000, visits, missed
+    ]::bigint[]) as spans
+    from visit ${WITH_HABIT}
+    where (exit_at > ${start} and exit_at <= ${after(end, LONGEST_VISIT)} or exit_at is null)
+      and entry_at < ${end} and location_id = any(${locationIds})
     group by location_id`.execute(db);
-  return new Map(rows.map(({ locationId, mean }) => [locationId, mean]));
+  return new Map(rows.map(({ locationId, spans }) => [locationId, spans]));
+}
+
+export async function gymsRecordedAt(db: Db, hour: Date): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select id from location
+    where not simulated and exists (
+      select from crowd_day where location_id = location.id and day = ${utcDate(hour)}
+        and counts[${hour.getUTCHours() + 1}] is not null
+    )`.execute(db);
+  return rows.map(({ id }) => id);
+}
+
+export async function addRework(db: Db, hours: Date[], dueAt: Date) {
+  if (hours.length === 0) return;
+  await db
+    .insertInto("crowdRework")
+    .values(hours.map((hour) => ({ hour, dueAt })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function takeRework(tx: Db, ids: number[]): Promise<Date[]> {
+  const rows = await tx
+    .deleteFrom("crowdRework")
+    .where("id", "in", ids)
+    .returning("hour")
+    .execute();
+  return rows.map(({ hour }) => hour);
 }
 
 export async function lastCheck(db: Db): Promise<Date | null> {

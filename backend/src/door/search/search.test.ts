@@ -11,7 +11,7 @@ import { makeDoor } from "#test/door";
 import { useTestServer } from "#test/server";
 import { GymIndex } from "./gymIndex";
 
-const { client } = await useTestServer();
+const { client, server } = await useTestServer();
 
 const search = (query) => client.call(locationRoutes.search, { query });
 const names = async (query) =>
@@ -287,8 +287,22 @@ test("a busy or closed gym points to the nearest quieter open one", async () => 
   expect(await instead(busy)).toBeUndefined();
 
   await gymWith("Unknown", 3, null);
+  const now = await client.now();
+  const inTokyo = (minutes) =>
+    new Date(+now + (540 + minutes) * MINUTE).toISOString().slice(11, 16);
+  await gymWith("Closing", 3.6, 0, {
+    openHours: everyDay({ open: inTokyo(-60), close: inTokyo(40) }),
+  });
+  const filling = await gymWith("Usually full", 3.8, 0);
+  await server.services.crowdHistory.store(
+    Array.from({ length: 21 * 24 }, (_, hours) => ({
+      locationId: filling.id,
+      at: new Date(now - (hours + 1) * 60 * MINUTE),
+      count: 5,
+    })),
+  );
   const quiet = await gymWith("Quiet", 4, 0);
   expect(await instead(busy)).toBe("Quiet");
-  expect(await instead(closed)).toBe("Unknown");
+  expect(await instead(closed)).toBe("Quiet");
   expect(await instead(quiet)).toBeUndefined();
 });

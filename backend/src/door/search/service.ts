@@ -1,4 +1,7 @@
-import { CROWD_LEVELS } from "@gym/contract/door/crowding/occupancy";
+import {
+  CROWD_LEVELS,
+  type CrowdLevel,
+} from "@gym/contract/door/crowding/occupancy";
 import type { GymLocation } from "@gym/contract/gyms/location";
 import type {
   GymDetail,
@@ -9,9 +12,12 @@ import type {
   GymSummary,
 } from "@gym/contract/door/search";
 import { placeMatcher, placeWords } from "@gym/contract/door/placeSearch";
+import { MINUTE } from "@gym/contract/platform/durations";
+import { distance } from "geokdbush";
 import { z } from "zod";
 import type { Platform } from "#platform/platform";
 import type { CrowdingService } from "../crowding/crowdingService";
+import type { ForecastService } from "../forecast/forecastService";
 import { remembered } from "#platform/remembered";
 import { readCursor, toPage } from "#platform/http/paging";
 import { openStateAt, type LocationDirectory, type OpenState } from "#gyms";
@@ -26,6 +32,11 @@ import { outlineOf } from "./outline";
 
 /** Further than this, another gym is no alternative. */
 const ALTERNATIVE_WITHIN_KM = 20;
+const ALTERNATIVES_WEIGHED = 8;
+
+/** On foot or by train, door to door. */
+const travelTime = (km: number) => (10 + 4 * km) * MINUTE;
+const SHORTEST_WORKOUT = 30 * MINUTE;
 
 const rowsSkipped = z.int32().min(0);
 
@@ -34,6 +45,10 @@ const indexOf = remembered(
 );
 
 const wordsOf = remembered((location: GymLocation) => placeWords(location));
+
+const facilityTypesOf = remembered(({ facilities }: GymLocation) => [
+  ...new Set(facilities.map(({ type }) => type)),
+]);
 
 const nextChangeOf = remembered(({ changesAt }: OpenState, zone: string) =>
   changesAt === null
@@ -50,6 +65,7 @@ export class GymSearchService {
     private readonly platform: Platform,
     private readonly directory: LocationDirectory,
     private readonly crowding: CrowdingService,
+    private readonly forecast: ForecastService,
   ) {}
 
   nearest(position: Position, options: NearbyOptions): NearbyGym[] {
@@ -82,6 +98,7 @@ export class GymSearchService {
       .map((location) => ({
         id: location.id,
         name: location.name,
+        area: location.area,
         lat: location.lat,
         lng: location.lng,
         openNow: openStateAt(location, now).open,
@@ -102,28 +119,40 @@ export class GymSearchService {
     };
   }
 
-  /** In place of a closed gym, any open one will do that is not known to be busy. */
+  /** The nearest gym that is quieter now, usually is when the member would get there, and stays open for a workout. */
   async quieterThan(id: string): Promise<GymSummary | null> {
     const location = await this.directory.require(id);
     const now = this.now();
     const { openNow, occupancy } = this.status(location, now);
-    const quieter = CROWD_LEVELS.slice(
-      0,
-      CROWD_LEVELS.indexOf(occupancy.level ?? "low"),
-    );
-    if (openNow && quieter.length === 0) return null;
-    const [nearby] = this.nearest(location, {
-      limit: 1,
+    // In place of a closed gym, any level but the highest will do.
+    const toBeat = openNow ? (occupancy.level ?? "low") : "high";
+    if (toBeat === "low") return null;
+    const isQuieter = (level: CrowdLevel | null) =>
+      level !== null &&
+      CROWD_LEVELS.indexOf(level) < CROWD_LEVELS.indexOf(toBeat);
+    const arrivalAt = ({ lng, lat }: GymLocation) =>
+      now + travelTime(distance(location.lng, location.lat, lng, lat));
+    const nearby = this.nearest(location, {
+      limit: ALTERNATIVES_WEIGHED,
       withinKm: ALTERNATIVE_WITHIN_KM,
       accept: (other) => {
-        if (!openStateAt(other, now).open) return false;
-        const { level } = this.crowding.publicOccupancy(other.id);
-        return openNow ? !!level && quieter.includes(level) : level !== "high";
+        const { open, changesAt } = openStateAt(other, now);
+        return (
+          open &&
+          (changesAt ?? Infinity) >= arrivalAt(other) + SHORTEST_WORKOUT &&
+          isQuieter(this.crowding.publicOccupancy(other.id).level)
+        );
       },
     });
-    return nearby
-      ? this.summary(nearby.location, nearby.distanceKm, now)
-      : null;
+    for (const { location: other, distanceKm } of nearby) {
+      const usual = await this.forecast.expectedLevel(
+        other.id,
+        arrivalAt(other),
+      );
+      if (!usual || isQuieter(usual))
+        return this.summary(other, distanceKm, now);
+    }
+    return null;
   }
 
   private now(): number {
@@ -162,11 +191,13 @@ export class GymSearchService {
     distanceKm: number | null,
     now: number,
   ): GymSummary {
-    const { id, name, area, lat, lng, simulated } = location;
+    const { id, name, area, address, lat, lng, simulated } = location;
     return {
       id,
       name,
       area,
+      address,
+      facilityTypes: facilityTypesOf(location),
       lat,
       lng,
       simulated,

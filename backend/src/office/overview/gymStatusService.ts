@@ -80,8 +80,10 @@ export class GymStatusService {
       return gyms.sort((a, b) => sign * alphabet.compare(a[sort], b[sort]));
     return gyms
       .map((gym) => {
-        const { count, capacity, level } = this.crowding.exactOccupancy(gym.id);
-        return { gym, fill: level ? count / capacity : -1 };
+        const { estimate, capacity, level } = this.crowding.exactOccupancy(
+          gym.id,
+        );
+        return { gym, fill: level ? estimate / capacity : -1 };
       })
       .sort((a, b) => sign * (a.fill - b.fill))
       .map(({ gym }) => gym);

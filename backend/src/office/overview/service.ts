@@ -27,8 +27,8 @@ export class OverviewService {
     const gyms = { low: 0, medium: 0, high: 0, unavailable: 0, closed: 0 };
     let peopleInside = 0;
     for (const gym of this.directory.all()) {
-      const { count, level } = this.crowding.exactOccupancy(gym.id);
-      peopleInside += count;
+      const { estimate, level } = this.crowding.exactOccupancy(gym.id);
+      peopleInside += estimate;
       gyms[openStateAt(gym, now).open ? (level ?? "unavailable") : "closed"]++;
     }
     const [bookingsToday, suspects] = await Promise.all([

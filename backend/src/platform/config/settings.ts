@@ -18,6 +18,7 @@ const settingsSchema = z.object({
   PORT: whole(0, 65_535).default(3000),
   PUBLIC_URL: webUrl.transform((url) => url.replace(/\/$/, "")).optional(),
   TRUST_PROXY: z.string().optional(),
+  STREAMS_PER_ADDRESS: whole(1, 50_000).default(500),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).optional(),
   METRICS_HOST: z.string().default("127.0.0.1"),
   METRICS_PORT: whole(0, 65_535).optional(),

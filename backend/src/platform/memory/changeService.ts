@@ -67,7 +67,8 @@ export class ChangeService {
     };
   }
 
-  private pass(keys: Keys): void {
+  /** Tells this process's watchers alone, of something that every process notices for itself. */
+  pass(keys: Keys): void {
     for (const key of keys ?? this.watchers.keys())
       for (const watcher of this.watchers.get(key) ?? []) {
         watcher.unsent.add(watcher.subjects.get(key)!);

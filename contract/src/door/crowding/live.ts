@@ -5,6 +5,7 @@ import {
   type Subject,
 } from "../../platform/changes";
 import { SECOND } from "../../platform/durations";
+import { defineErrors } from "../../platform/errors";
 import { id } from "../../platform/fields";
 import { pageOf } from "../../platform/paging";
 import { defineRoute } from "../../platform/route";
@@ -13,6 +14,14 @@ import { occupancySchema } from "./occupancy";
 export const MOST_WATCHED_GYMS = 100;
 /** A stream is never silent for longer. It is just under the minute after which proxies usually hang up. */
 export const STREAM_REPEATS_EVERY = 55 * SECOND;
+
+export const crowdingErrors = defineErrors({
+  too_many_streams: {
+    status: 429,
+    en: "Too many live connections are open from here. Close some and try again.",
+    ja: "同時接続が多すぎます。いくつか閉じてからお試しください。",
+  },
+});
 
 export const locationParams = z.object({ locationId: id });
 

@@ -10,7 +10,10 @@ export const SMALLEST_PUBLIC_COUNT = 4;
 export const FRESH_FOR = 10 * MINUTE;
 
 export const occupancySchema = z.object({
-  count: z.int().nullable().describe("Null when stale or below 4"),
+  count: z
+    .int()
+    .nullable()
+    .describe("The people inside, estimated. Null when stale or below 4"),
   capacity: z.int(),
   level: z.enum(CROWD_LEVELS).nullable().describe("Null when stale"),
   updatedAt: instant.nullable(),

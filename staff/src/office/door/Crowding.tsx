@@ -22,10 +22,22 @@ export const CrowdBar = ({
   <LinearProgress
     aria-hidden
     variant="determinate"
-    value={Math.min(100, (100 * occupancy.count) / occupancy.capacity)}
+    value={Math.min(100, (100 * occupancy.estimate) / occupancy.capacity)}
     sx={{ width, height: 6, borderRadius: radius.round, bgcolor: "app.track" }}
   />
 );
+
+export function EstimateNote({ gym: { occupancy } }: { gym: GymLine }) {
+  const missed = Math.round(occupancy.missedExitShare * 100);
+  return (
+    <Note>
+      {t(
+        `An estimate. Open visits: ${occupancy.count}. Exits not scanned here: ${missed}%.`,
+        `推定値です。未退館の記録は${occupancy.count}件、この店舗で退館スキャンがない割合は${missed}%です。`,
+      )}
+    </Note>
+  );
+}
 
 export function GatesPill({ gym: { gates } }: { gym: GymLine }) {
   const worst =
@@ -62,7 +74,7 @@ export const GYM_COLUMNS = {
       <Row sx={{ flexWrap: "nowrap", whiteSpace: "nowrap" }}>
         <CrowdBar gym={gym} width={56} />
         <Note>
-          {gym.occupancy.count} / {gym.capacity}
+          {gym.occupancy.estimate} / {gym.capacity}
         </Note>
       </Row>
     ),

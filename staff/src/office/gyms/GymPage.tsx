@@ -12,7 +12,7 @@ import { Columns, Note, Padded, Page, Panel, Row } from "../components/Page";
 import { QueryView } from "../components/QueryView";
 import { counted } from "../words";
 import { changeGym } from "./changeGym";
-import { CrowdBar, CrowdPill } from "../door/Crowding";
+import { CrowdBar, CrowdPill, EstimateNote } from "../door/Crowding";
 import { DaySheetPanel } from "../booking/DaySheetPanel";
 import { FacilitiesPanel } from "./FacilitiesPanel";
 import { GatesPanel } from "../door/GatesPanel";
@@ -33,11 +33,12 @@ const NowPanel = ({ gym }: { gym: GymFile }) => (
     <Padded>
       <Row sx={{ justifyContent: "space-between" }}>
         <Typography variant="h1" component="p">
-          {gym.occupancy.count} / {gym.capacity}
+          {gym.occupancy.estimate} / {gym.capacity}
         </Typography>
         <CrowdPill gym={gym} />
       </Row>
       <CrowdBar gym={gym} />
+      <EstimateNote gym={gym} />
       {!gym.occupancy.level && (
         <Note>
           {t(

@@ -13,8 +13,10 @@ export function useOpenGym() {
     navigation.dispatch(StackActions.push("GymDetail", { id }));
 }
 
+export type ListedGym = Omit<GymSummary, "facilityTypes">;
+
 interface GymRowProps {
-  gym: GymSummary;
+  gym: ListedGym;
   occupancy: Occupancy | undefined;
   now: number;
   overline?: string;

@@ -1,7 +1,8 @@
-import type { GymFilters, GymSummary } from "@gym/contract/door/search";
+import type { GymFilters } from "@gym/contract/door/search";
 import { itemsOf } from "@/api/defineService";
 import { locationService, useGymsInfiniteQuery } from "@/api/locationService";
 import { usePosition } from "@/hooks/usePosition";
+import type { ListedGym } from "./GymRow";
 import { useHomeGym } from "./useHomeGym";
 
 export const isFiltered = ({ q, facility, openNow }: GymFilters) =>
@@ -22,7 +23,7 @@ export function useGymResults(filters: GymFilters) {
     unsorted ??
     (query.isFetching ? query.data : undefined);
 
-  const pinned: GymSummary[] =
+  const pinned: ListedGym[] =
     pages && home.query.currentData && !position && !isFiltered(filters)
       ? [{ ...home.query.currentData, distanceKm: null }]
       : [];
