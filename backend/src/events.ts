@@ -16,11 +16,16 @@ export interface MembershipChange {
  * An event with a `tx` runs inside the transaction that causes it.
  */
 export const createEvents = () => ({
-  /** Staff are saving a gym, which is locked and given as it will be. A listener may refuse the edit by throwing. */
+  /** Staff are saving a gym, which is locked and given as it will be and as it was. A listener may refuse the edit by throwing. */
   gymEditing: event<
-    [tx: Db, gym: GymLocation, options: { confirm?: boolean }]
+    [
+      tx: Db,
+      gym: GymLocation,
+      options: { confirm?: boolean; seen?: string },
+      before: GymLocation,
+    ]
   >().heardBy(
-    "booking/closureService", // cancels the bookings that the edit hits
+    "booking/closureService", // moves or cancels the bookings that the edit hits
   ),
 
   membersCreated: event<[tx: Db, memberIds: string[]]>().heardBy(
@@ -47,6 +52,7 @@ export const createEvents = () => ({
   scannedLate: event<
     [tx: Db, scan: { memberId: string; locationId: string; at: Date }]
   >().heardBy(
+    "booking/attendanceService", // decides again who attended
     "door/forecast/historyService", // counts the hours since then again
   ),
 

@@ -1,5 +1,7 @@
 import { bookingRoutes } from "@gym/contract/booking/bookings";
 import { slotRoutes } from "@gym/contract/booking/slots";
+import { walkInRoutes } from "@gym/contract/booking/walkIns";
+import { bookingAdminRoutes } from "@gym/contract/office/bookings";
 import type { BookableType } from "@gym/contract/gyms/location";
 import { inboxRoutes } from "@gym/contract/members/inbox";
 import type { NewLocation } from "@gym/contract/office/locations";
@@ -14,7 +16,11 @@ export async function bookingGym(
 ) {
   const gym = await client.makeGym(fields);
   const booths = [];
-  for (const type of types) booths.push(await client.makeBooth(gym.id, type));
+  for (const [n, type] of types.entries()) {
+    const twins = types.slice(0, n).filter((other) => other === type).length;
+    const name = `Booth ${String.fromCharCode("A".charCodeAt(0) + twins)}`;
+    booths.push(await client.makeBooth(gym.id, type, { name }));
+  }
   const today = localDayAt("Asia/Tokyo", await client.now()).date;
   const usual = types[0]!;
   const day = (offset: number) => addDays(today, offset);
@@ -41,6 +47,17 @@ export async function bookingGym(
         as,
         body: { locationId: gym.id, type, startAt },
       }),
+    takeNow: (as: Bearer, type = usual, via = client) =>
+      via.send(walkInRoutes.takeNow, {
+        as,
+        body: { locationId: gym.id, type },
+      }),
+    breakBooth: (id: string, startAt: string, endAt: string, query = {}) =>
+      client.send(bookingAdminRoutes.addOutage, {
+        params: { id },
+        query,
+        body: { startAt, endAt },
+      }),
     wait: (as: Bearer, startAt: string, noticeMinutes?: number) =>
       client.send(bookingRoutes.wait, {
         as,
@@ -55,6 +72,9 @@ export const bookingsOf = async (
   scope: "upcoming" | "history" | "all" = "all",
 ) =>
   (await client.call(bookingRoutes.bookings, { as, query: { scope } })).items;
+
+export const waitsOf = async (client: TestClient, as: Bearer) =>
+  (await client.call(bookingRoutes.holdings, { as })).waits;
 
 export const cancelBooking = (client: TestClient, as: Bearer, id: string) =>
   client.send(bookingRoutes.cancel, { as, params: { id } });

@@ -59,6 +59,8 @@ it("has queries that agree with the rules, at every edge", async () => {
     ),
     releaseAt: fc.option(moment, { freq: 2 }),
     now: moment,
+    lostBooth: fc.boolean(),
+    excused: fc.boolean(),
     visit: fc.record({
       entry: moment,
       exit: fc.option(moment, { freq: 2 }),
@@ -68,7 +70,14 @@ it("has queries that agree with the rules, at every edge", async () => {
   const date = (time: number | null) => (time === null ? null : new Date(time));
   const seen = new Set();
 
-  const agree = async ({ state, releaseAt, now, visit }) => {
+  const agree = async ({
+    state,
+    releaseAt,
+    now,
+    visit,
+    lostBooth,
+    excused,
+  }) => {
     await db.deleteFrom("booking").where("memberId", "=", memberId).execute();
     await db.deleteFrom("visit").where("memberId", "=", memberId).execute();
     await db
@@ -79,6 +88,8 @@ it("has queries that agree with the rules, at every edge", async () => {
         startAt: date(START),
         endAt: date(END),
         state,
+        excused,
+        plannedEndAt: lostBooth ? date(END) : null,
         releaseAt: date(releaseAt),
         createdAt: date(0),
       })
@@ -94,7 +105,7 @@ it("has queries that agree with the rules, at every edge", async () => {
       .execute();
     const stays = visit.isHere ? [visit] : [];
     const expected = bookingAt(
-      { state, releaseAt, stays, start: START, end: END },
+      { state, releaseAt, stays, lostBooth, excused, start: START, end: END },
       now,
     );
     seen.add(`${state} ${expected.state}`);

@@ -1,34 +1,45 @@
-import type { Booking } from "@gym/contract/booking/bookings";
-import type { Language } from "@gym/contract/platform/language";
 import { FACILITY_NAMES } from "@gym/contract/gyms/facilityNames";
 import type { GymLocation } from "@gym/contract/gyms/location";
-import ical, { ICalEventStatus } from "ical-generator";
+import type { Language } from "@gym/contract/platform/language";
+import ical, { ICalCalendarMethod, ICalEventStatus } from "ical-generator";
+import type { BookingRow } from "./bookingState";
+import { howToPrepare } from "./wording";
 
 // The library escapes line feeds, but a lone carriage return also ends a line for some readers.
 const oneLine = (text: string) => text.replace(/\p{Cc}+/gu, " ");
 
 /** The event keeps the booking's id and counts its changes, so adding it again updates the calendar's copy. */
 export function calendarFile(
-  booking: Booking,
+  booking: BookingRow,
   gym: GymLocation,
-  { moves, language, now }: { moves: number; language: Language; now: Date },
+  {
+    chainName,
+    language,
+    now,
+  }: { chainName: string; language: Language; now: Date },
 ): string {
   const cancelled = booking.state === "cancelled";
   const event = {
     id: booking.id,
-    sequence: moves + Number(cancelled),
+    sequence: booking.moves + Number(cancelled),
     stamp: now,
-    start: new Date(booking.startAt),
-    end: new Date(booking.endAt),
+    start: new Date(booking.start),
+    end: new Date(booking.end),
     summary: oneLine(
       `${FACILITY_NAMES[language][booking.type]} · ${booking.facilityName}`,
     ),
+    description: howToPrepare(booking.type, language),
     location: {
-      title: oneLine(`${gym.name}, ${gym.area}`),
+      title: oneLine(`${gym.name}, ${gym.address || gym.area}`),
       geo: { lat: gym.lat, lon: gym.lng },
     },
     status: cancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
   };
-  const prodId = { company: "Convenience Store Gym", product: "Bookings" };
-  return ical({ prodId, events: [event] }).toString();
+  const calendar = ical({
+    prodId: { company: oneLine(chainName), product: "Bookings" },
+    method: ICalCalendarMethod.PUBLISH,
+    events: [event],
+  });
+  // RFC 5545 ends every line so, and the library leaves the last one open.
+  return `${calendar.toString()}\r\n`;
 }

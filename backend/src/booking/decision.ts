@@ -25,6 +25,8 @@ import {
   type Timetable,
 } from "./grid";
 
+export type Actor = "member" | "staff";
+
 /** The slot that a member asks for. */
 export interface Wish {
   memberId: string;
@@ -35,6 +37,8 @@ export interface Wish {
   facilityId?: string;
   /** The booking that is to move there. */
   movingId?: string;
+  /** Who asks. The member is sent a confirmation unless it is their wait. */
+  by: Actor | "wait";
 }
 
 export interface Seat {

@@ -61,7 +61,7 @@ export function slotTime(zone: string, { start, end }: Span): SlotTime {
 }
 
 export function toBooking(row: BookingRow): Booking {
-  const { start, end, timeZone, ...rest } = row;
+  const { start, end, timeZone, moves, ...rest } = row;
   return { ...rest, ...slotTime(timeZone, { start, end }) };
 }
 

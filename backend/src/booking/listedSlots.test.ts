@@ -1,5 +1,8 @@
 import { DAY, MINUTE } from "@gym/contract/platform/durations";
-import { SLOT_MINUTES } from "@gym/contract/gyms/location";
+import {
+  locationFieldsSchema,
+  SLOT_MINUTES,
+} from "@gym/contract/gyms/location";
 import { WEEKDAYS } from "@gym/contract/gyms/openHours";
 import fc from "fast-check";
 import { expect, it } from "vitest";
@@ -118,7 +121,14 @@ it("grants exactly the slots that it lists as free", () => {
 
 it("does the same through the database, and a booked slot is then listed as taken", async () => {
   const { bookings, slots } = server.services;
-  const samples = fc.sample(scenes, { seed: 19, numRuns: PLACES.length });
+  const staffCanSave = (scene) =>
+    locationFieldsSchema.shape.openHours.safeParse(
+      scheduleOf(PLACES[0], scene).openHours,
+    ).success;
+  const samples = fc.sample(scenes.filter(staffCanSave), {
+    seed: 19,
+    numRuns: PLACES.length,
+  });
   let booked = 0;
   for (const [index, place] of PLACES.entries()) {
     await client.moveClock(

@@ -74,6 +74,8 @@ export interface GuardedWrite extends Wanted {
   facilityId: string;
   endAt: string;
   movingId?: string;
+  /** Null when the caller tells the member in its own words. */
+  byStaff: boolean | null;
 }
 
 // An edit holds the gym's row FOR UPDATE, so it either sees this booking or makes this statement write nothing.
@@ -88,6 +90,7 @@ const guarded = (name: string, write: string) =>
       facilityId: "uuid",
       endAt: "timestamptz",
       movingId: "uuid",
+      byStaff: "boolean",
     },
     `, unedited as (
       select * from given where exists (select from location where id = "locationId" and version = "gymVersion" for key share)
@@ -99,7 +102,9 @@ const guarded = (name: string, write: string) =>
       select unedited.* from unedited join guard on member_id = "memberId" and version = "memberVersion" + 1
     ), written as (${write} returning booking.id, booking.member_id),
     placed as (select admitted.*, id from admitted join written on member_id = "memberId"),
-    wait as (
+    confirmation as (
+      insert into booking_confirmation (booking_id, by_staff, due_at) select id, "byStaff", at from placed where "byStaff" is not null
+    ), wait as (
       delete from booking_wait using placed
       where member_id = "memberId" and location_id = "locationId" and type = kind and start_at = "startAt"
     )

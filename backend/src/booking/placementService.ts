@@ -4,6 +4,7 @@ import type { BookableType } from "@gym/contract/gyms/location";
 import type { Platform } from "#platform/platform";
 import type { Db } from "#platform/db/tables";
 import { ApiError, found } from "#platform/http/apiError";
+import type { ChangeService } from "#platform/memory/changeService";
 import type { LocationDirectory } from "#gyms";
 import {
   countedAt,
@@ -27,6 +28,7 @@ export class PlacementService {
     private readonly platform: Platform,
     private readonly directory: LocationDirectory,
     private readonly slots: SlotService,
+    private readonly changes: ChangeService,
   ) {}
 
   async place(db: Db, wish: Wish): Promise<Placement> {
@@ -51,9 +53,11 @@ export class PlacementService {
         endAt: cell.time.endAt,
         at: new Date(now).toISOString(),
         movingId: wish.movingId,
+        byStaff: wish.by === "wait" ? null : wish.by === "staff",
       });
       if (!placed) continue;
       this.slots.changed(db, gym.id, wish.type);
+      this.changes.tellMember(db, wish.memberId, "bookings");
       const booking: Booking = {
         id: placed.id,
         memberId: wish.memberId,
@@ -73,7 +77,14 @@ export class PlacementService {
 
   async read(
     db: Db,
-    { memberId, locationId, type, start, facilityId, movingId }: Wish,
+    {
+      memberId,
+      locationId,
+      type,
+      start,
+      facilityId,
+      movingId,
+    }: Omit<Wish, "by">,
   ): Promise<Situation & { memberVersion: number }> {
     const now = this.platform.clock.now();
     for (;;) {

@@ -305,6 +305,36 @@ describe.runIf(postgresUrl)("races between two server processes", async () => {
     expect(await deadlocks()).toEqual(before);
   });
 
+  it("keeps a suspended member's booking when their payment commits as the sweep reaches it", async () => {
+    const gym = await bookingGym(client);
+    const member = await client.makeMember();
+    const { id } = (await gym.book(member, gym.at(1, "10:00"))).body;
+    const payment = new pg.Client(environment.DATABASE_URL);
+    await payment.connect();
+    onTestFinished(() => payment.end());
+    // What a payment holds and writes; the release falls due, for both processes' sweeps, before it commits.
+    await payment.query("begin");
+    await payment.query(
+      "select from location where id = $1 for no key update",
+      [gym.id],
+    );
+    await db
+      .updateTable("booking")
+      .set({ releaseAt: await client.now() })
+      .where("id", "=", id)
+      .execute();
+    const sweep = server.sweeper.drain(server.services.releases.sweeps);
+    await untilBlocked(1);
+    await payment.query("update booking set release_at = null where id = $1", [
+      id,
+    ]);
+    await payment.query("commit");
+    await sweep;
+    expect(await bookingsOf(client, member)).toMatchObject([
+      { state: "booked" },
+    ]);
+  });
+
   it("shows one process's booking in the other's slots", async () => {
     const gym = await bookingGym(client);
     const first = async () =>

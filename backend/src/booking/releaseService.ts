@@ -6,15 +6,13 @@ import type { Db } from "#platform/db/tables";
 import { rowSweep } from "#platform/jobs/rowSweep";
 import type { Sweep } from "#platform/jobs/sweeper";
 import type { MembershipChange } from "#events";
-import type { NoticeService } from "#members";
 import { releaseTime, type BookingRow } from "./bookingState";
 import { toBooking } from "./grid";
-import { lockBookings, lockGyms } from "./locks";
+import { lockBookings } from "./locks";
 import * as repository from "./repository";
 import type { SlotService } from "./slotService";
-import { deleteWaitsFrom } from "./waitRepository";
 import type { WaitService } from "./waitService";
-import { noticeAbout } from "./wording";
+import type { NewsService } from "./newsService";
 
 const EVER = new Date(0);
 
@@ -26,7 +24,7 @@ export class ReleaseService {
     private readonly platform: Platform,
     private readonly slots: SlotService,
     private readonly waits: WaitService,
-    private readonly notices: NoticeService,
+    private readonly news: NewsService,
   ) {
     this.sweeps = [
       rowSweep(platform, {
@@ -46,7 +44,7 @@ export class ReleaseService {
     );
   }
 
-  /** Cancels those that are still booked and returns them. The caller has locked their gyms. */
+  /** Cancels those that are still booked and returns them. The caller has locked their gyms and members. */
   async release(
     tx: Db,
     bookings: BookingRow[],
@@ -61,9 +59,11 @@ export class ReleaseService {
   }
 
   /** Call in the transaction that takes a booking off its slot. */
-  handOn(tx: Db, former: BookingRow): Promise<void> {
+  async handOn(tx: Db, former: BookingRow): Promise<void> {
     this.slots.changed(tx, former.locationId, former.type);
-    return this.waits.serveLine(tx, former.locationId, former);
+    this.news.refresh(tx, former.memberId);
+    await this.waits.limitsChanged(tx, [former.memberId]);
+    await this.waits.serveLine(tx, former.locationId, former);
   }
 
   /** Releases the bookings and waits that these members can no longer use, or plans when to. */
@@ -73,14 +73,16 @@ export class ReleaseService {
     const upcoming = await lockBookings(tx, [], memberIds, () =>
       repository.upcomingOfMembers(tx, clock.now(), memberIds),
     );
+    await this.waits.limitsChanged(tx, memberIds);
     for (const { memberId, state, endsAt } of changes) {
       const own = upcoming.filter((row) => row.memberId === memberId);
       const keeps = STATE_RULES[state].keepsBookings;
       const end = keeps === "none" ? EVER : keeps === "untilEnd" && endsAt;
       if (end) {
-        await deleteWaitsFrom(tx, memberId, end);
+        await this.waits.endFrom(tx, memberId, end);
         const lost = own.filter((b) => outlastsMembership(toBooking(b), end));
-        await this.release(tx, lost, "membership");
+        const released = await this.release(tx, lost, "membership");
+        await this.news.confirmLater(tx, released, "member");
         continue;
       }
       // A release that has fallen due stands, even if the sweep has not reached it.
@@ -93,13 +95,20 @@ export class ReleaseService {
   }
 
   private async releaseSuspended(tx: Db, ids: string[], now: Date) {
-    for (const booking of await repository.findBookings(tx, now, ids)) {
-      await lockGyms(tx, [booking.locationId], [booking.memberId]);
-      const released = await this.release(tx, [booking], "membership");
-      await this.notices.send(
-        tx,
-        released.map((row) => noticeAbout("booking_released", row, now)),
-      );
-    }
+    const read = () => repository.findBookings(tx, now, ids);
+    const due = await read();
+    // The member may have paid since the sweep chose these, so only what is read under the locks counts.
+    const locked = await lockBookings(
+      tx,
+      due.map(({ locationId }) => locationId),
+      due.map(({ memberId }) => memberId),
+      read,
+    );
+    const unpaid = locked.filter(({ state }) => state === "cancelled");
+    const released = await this.release(tx, unpaid, "membership");
+    await this.news.aboutBookings(
+      tx,
+      released.map((booking) => ({ kind: "booking_released", booking })),
+    );
   }
 }

@@ -6,6 +6,7 @@ import { sql } from "kysely";
 import { prepared } from "#platform/db/prepared";
 import type { Db } from "#platform/db/tables";
 import { bookingAt, type StoredBooking } from "./bookingState";
+import { LONGEST_SLOT } from "./grid";
 
 // The same calendar day can have begun this long ago in another zone.
 const DAY_ANYWHERE = 51 * HOUR;
@@ -26,7 +27,8 @@ const VISITS_AROUND = `visit v where v.member_id = b.member_id and v.location_id
 const stored = (now: string) => `json_build_object(
   'id', b.id, 'memberId', b.member_id, 'facilityId', f.id, 'facilityName', f.name, 'type', f.type,
   'locationId', l.id, 'locationName', l.name, 'timeZone', l.time_zone,
-  'start', ${millisecondsOf("b.start_at")}, 'end', ${millisecondsOf("b.end_at")},
+  'start', ${millisecondsOf("b.start_at")}, 'end', ${millisecondsOf("coalesce(b.planned_end_at, b.end_at)")},
+  'moves', b.moves, 'lostBooth', b.planned_end_at is not null, 'excused', b.excused,
   'state', b.state, 'cancelledFor', b.cancelled_for, 'releaseAt', ${millisecondsOf("b.release_at")},
   'stays', case when b.state = 'booked' and b.start_at <= ${now} then (
     select json_agg(json_build_object('entry', ${millisecondsOf("v.entry_at")}, 'exit', ${millisecondsOf("v.exit_at")}))
@@ -93,10 +95,51 @@ export const upcomingOfMembers = bookingsWhere<[memberIds: string[]]>(
   `b.member_id = any($2) and ${UPCOMING}`,
 );
 
-export const upcomingAtGym = bookingsWhere<[locationId: string]>(
-  "gym's upcoming bookings",
-  `l.id = $2 and ${UPCOMING} order by b.start_at`,
+const UNFINISHED = `b.state = 'booked' and b.end_at > ${NOW} and b.start_at > ${NOW} - ${interval(LONGEST_SLOT)}`;
+
+/** Those that have their booth now or later, earliest first. */
+export const unfinishedAtGym = bookingsWhere<[locationId: string]>(
+  "gym's unfinished bookings",
+  `l.id = $2 and ${UNFINISHED} order by b.start_at, b.created_at`,
 );
+
+export const runningAtGym = bookingsWhere<[locationId: string]>(
+  "gym's running bookings",
+  `l.id = $2 and ${UNFINISHED} and b.start_at <= ${NOW}`,
+);
+
+/** Leaves out those that are being deleted, and keeps the rest from it until the commit. */
+export const findKeptBookings = bookingsWhere<[ids: string[]]>(
+  "kept bookings",
+  "b.id = any($2) for key share of b skip locked",
+);
+
+/** Puts a booking, even one that this transaction has cancelled, in another booth or at another time. */
+export const reseat = bookingsFrom<
+  [id: string, facilityId: string, start: Date, end: Date]
+>(
+  "reseat booking",
+  `update booking b set facility_id = f.id, start_at = $4, end_at = $5, release_at = b.release_at + ($4::timestamptz - b.start_at),
+    state = 'booked', cancelled_for = null, moves = b.moves + 1, excused = $4 <= ${NOW}
+  from facility f join location l on l.id = f.location_id
+  where b.id = $2 and f.id = $3
+  returning ${stored(NOW)} as booking`,
+);
+
+/** Opens the attendance of a member's bookings that a scan at this time bears on. It waits for a sweep that is settling one. */
+export const reopenAround = bookingsFrom<[memberId: string, scannedAt: Date]>(
+  "reopen attendance",
+  `update booking b set state = 'booked'
+  from facility f join location l on l.id = f.location_id
+  where f.id = b.facility_id and b.member_id = $2 and b.state <> 'cancelled' and b.start_at <= ${NOW}
+    and b.start_at between $3::timestamptz - ${interval(ARRIVAL_GRACE)} and $3::timestamptz + ${interval(LONGEST_VISIT)}
+  returning ${stored(NOW)} as booking`,
+);
+
+export const namesOf = prepared<
+  [memberIds: string[]],
+  { id: string; name: string }
+>("names of members", "select id, name from member where id = any($1)");
 
 export const findBookings = bookingsWhere<[ids: string[]]>(
   "bookings by id",
@@ -125,9 +168,20 @@ export const saveStates = prepared<[bookingsAsJson: string]>(
   from json_to_recordset($1) as given(id uuid, state text, "cancelledFor" text) where booking.id = given.id`,
 );
 
-export const timesMoved = prepared<[id: string], { moves: number }>(
-  "times moved",
-  "select moves from booking where id = $1",
+/** One for each, which a sweep writes and sends. */
+export const queueConfirmations = prepared<
+  [bookingIds: string[], byStaff: boolean, now: Date]
+>(
+  "queue confirmations",
+  "insert into booking_confirmation (booking_id, by_staff, due_at) select unnest($1::uuid[]), $2, $3",
+);
+
+export const takeConfirmations = prepared<
+  [ids: number[]],
+  { bookingId: string; byStaff: boolean }
+>(
+  "take confirmations",
+  "delete from booking_confirmation where id = any($1) returning booking_id, by_staff",
 );
 
 export async function deleteBookingsOf(db: Db, memberId: string) {
@@ -172,8 +226,8 @@ export const countBookings = prepared<
        when exists (
          select from ${VISITS_AROUND}
          and v.entry_at <= b.start_at + ${interval(ARRIVAL_GRACE)} and (v.exit_at is null or v.exit_at > b.start_at)
-       ) then 'attended'
-       when b.start_at + ${interval(ARRIVAL_GRACE)} < ${NOW} then 'no_show'
+       ) then case when b.planned_end_at is null then 'attended' else 'cancelled' end
+       when b.start_at + ${interval(ARRIVAL_GRACE)} < ${NOW} then case when b.excused then 'cancelled' else 'no_show' end
        else 'booked'
      end as state from booking b
      where b.facility_id = f.id and b.state <> 'cancelled' and b.start_at >= day.start_at and b.start_at < day.end_at

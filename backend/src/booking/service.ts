@@ -4,6 +4,7 @@ import type {
   BookingQuery,
   Holdings,
   NewBooking,
+  UsualTimes,
 } from "@gym/contract/booking/bookings";
 import { bookingErrors } from "@gym/contract/booking/errors";
 import { id as idField, instant } from "@gym/contract/platform/fields";
@@ -15,51 +16,35 @@ import type { Platform } from "#platform/platform";
 import type { Db } from "#platform/db/tables";
 import { ApiError, found } from "#platform/http/apiError";
 import { readCursor, toPage } from "#platform/http/paging";
-import { rowSweep } from "#platform/jobs/rowSweep";
-import type { Sweep } from "#platform/jobs/sweeper";
 import type { LocationDirectory } from "#gyms";
 import { isoOrNull } from "#platform/time/iso";
 import { localDay } from "#platform/time/localDay";
-import { calendarFile } from "./calendarFile";
+import type { CautionService } from "./cautions/service";
+import type { NewsService } from "./newsService";
 import { bookingAt, isListedIn, type BookingRow } from "./bookingState";
-import { countedAt, type Wish } from "./decision";
-import { LONGEST_SLOT, toBooking } from "./grid";
+import { countedAt, type Actor, type Wish } from "./decision";
+import { toBooking } from "./grid";
 import { lockBookings } from "./locks";
 import { insertGuards } from "./placementRepository";
 import type { PlacementService } from "./placementService";
 import type { ReleaseService } from "./releaseService";
 import * as repository from "./repository";
 import { transactRetrying } from "./retrying";
+import { usualTimesOf } from "./usualTimes";
 import type { WaitService } from "./waitService";
 
 const cursorKey = z.tuple([instant, idField]);
 
 export class BookingService {
-  readonly sweeps: Sweep[];
-
   constructor(
     private readonly platform: Platform,
     private readonly directory: LocationDirectory,
     private readonly placement: PlacementService,
     private readonly releases: ReleaseService,
     private readonly waits: WaitService,
+    private readonly news: NewsService,
+    private readonly cautions: CautionService,
   ) {
-    this.sweeps = [
-      rowSweep(platform, {
-        name: "attendance",
-        table: "booking",
-        key: "id",
-        dueAt: "startAt",
-        // The overlap constraint covers unsettled rows alone, so a row is settled only once no slot can still be running.
-        delay: LONGEST_SLOT,
-        where: repository.IS_UNSETTLED,
-        batch: 500,
-        async work(tx, ids, now) {
-          const settled = await repository.findBookings(tx, now, ids);
-          await repository.saveStates(tx, JSON.stringify(settled));
-        },
-      }),
-    ];
     platform.events.membersCreated.listen("booking/service", insertGuards);
     platform.events.memberExporting.listen("booking/service", (memberId) =>
       this.export(memberId),
@@ -69,11 +54,12 @@ export class BookingService {
       async (tx, memberId) => {
         await releases.follow(tx, [{ memberId, state: "ended", endsAt: null }]);
         await repository.deleteBookingsOf(tx, memberId);
+        await cautions.erase(tx, memberId);
       },
     );
   }
 
-  async book(memberId: string, request: NewBooking) {
+  async book(memberId: string, request: NewBooking, by: Actor = "member") {
     const { facilityId } = request;
     const { locationId, type } = facilityId
       ? (await this.directory.requireFacility(facilityId)).facility
@@ -84,6 +70,7 @@ export class BookingService {
       type: found(type),
       start: Date.parse(request.startAt),
       facilityId,
+      by,
     });
   }
 
@@ -124,20 +111,30 @@ export class BookingService {
     };
   }
 
+  usualTimes(memberId: string): Promise<UsualTimes> {
+    return usualTimesOf(this.platform.db, memberId);
+  }
+
   /** Cancelling twice answers the same. */
-  cancel(memberId: string, id: string): Promise<Booking> {
-    return transactRetrying(this.platform.db, async (tx) => {
+  cancel(memberId: string, id: string, by: Actor = "member"): Promise<Booking> {
+    return this.change(memberId, async (tx) => {
       const booking = await this.lock(tx, memberId, id);
       if (booking.state === "cancelled") return toBooking(booking);
       this.assertNotStarted(booking);
-      const [cancelled] = await this.releases.release(tx, [booking], "member");
-      return toBooking(found(cancelled));
+      const cancelled = await this.releases.release(tx, [booking], "member");
+      await this.news.confirmLater(tx, cancelled, by);
+      return toBooking(found(cancelled[0]));
     });
   }
 
   /** Moving a booking to where it already is changes nothing, so a retry is safe. */
-  move(memberId: string, id: string, to: BookingMove): Promise<Booking> {
-    return transactRetrying(this.platform.db, async (tx) => {
+  move(
+    memberId: string,
+    id: string,
+    to: BookingMove,
+    by: Actor = "member",
+  ): Promise<Booking> {
+    return this.change(memberId, async (tx) => {
       const former = await this.lock(tx, memberId, id, to.locationId);
       if (former.state === "cancelled")
         throw new ApiError(bookingErrors.booking_cancelled);
@@ -148,6 +145,7 @@ export class BookingService {
         type: former.type,
         start: Date.parse(to.startAt),
         movingId: id,
+        by,
       });
       if (isNew) await this.releases.handOn(tx, former);
       return booking;
@@ -155,11 +153,12 @@ export class BookingService {
   }
 
   async calendarFile(memberId: string, id: string, language: Language) {
-    const { db, clock } = this.platform;
-    const booking = toBooking(await this.find(db, memberId, id));
-    const gym = await this.directory.require(booking.locationId);
-    const { moves } = found((await repository.timesMoved(db, id))[0]);
-    return calendarFile(booking, gym, { moves, language, now: clock.now() });
+    const { db } = this.platform;
+    const write = await this.news.calendarOf(
+      db,
+      await this.find(db, memberId, id),
+    );
+    return write(language);
   }
 
   async daySheet(locationId: string, date: string): Promise<DaySheetLine[]> {
@@ -177,6 +176,13 @@ export class BookingService {
       ...toBooking(bookingAt(booking, +now)),
       memberName,
     }));
+  }
+
+  /** A change may clear a limit for which the member was passed over. */
+  private async change(memberId: string, work: (tx: Db) => Promise<Booking>) {
+    const booking = await transactRetrying(this.platform.db, work);
+    await this.waits.retryNow(memberId);
+    return booking;
   }
 
   private async place(db: Db, wish: Wish) {
@@ -208,6 +214,7 @@ export class BookingService {
     return {
       bookings: rows.map(toBooking),
       waits: await this.waits.list(memberId),
+      cautionsRead: await this.cautions.readings(memberId),
     };
   }
 }

@@ -5,6 +5,8 @@ import {
   type FacilityType,
   type GymLocation,
 } from "@gym/contract/gyms/location";
+import { slotsAt } from "@gym/contract/platform/changes";
+import type { ChangeService } from "#platform/memory/changeService";
 import type { Platform } from "#platform/platform";
 import type { Db } from "#platform/db/tables";
 import type { LocationDirectory } from "#gyms";
@@ -33,6 +35,7 @@ export class SlotService {
   constructor(
     private readonly platform: Platform,
     private readonly directory: LocationDirectory,
+    private readonly changes: ChangeService,
   ) {
     this.topic = platform.memory.topic("slots");
     this.busyAt = this.topic.cache<Busy[]>(MOST_KEPT);
@@ -93,6 +96,7 @@ export class SlotService {
   /** Call with the write that takes or frees a slot. An edit of the gym needs no call, since it moves the gym's version. */
   changed(db: Db, locationId: string, type: FacilityType): void {
     this.topic.changed(keyOf(locationId, type), db);
+    this.changes.announce(db, slotsAt(locationId));
   }
 
   private async read(db: Db, gym: GymLocation, type: FacilityType) {

@@ -1,6 +1,12 @@
-import type { Booking, CancelCause } from "@gym/contract/booking/bookings";
+import type {
+  Booking,
+  CancelCause,
+  PassingRefusal,
+} from "@gym/contract/booking/bookings";
+import type { Caution, CautionedType } from "@gym/contract/booking/cautions";
 import type { BookableType } from "@gym/contract/gyms/location";
 import type { Generated } from "kysely";
+import type { Json } from "#platform/db/tables";
 
 declare module "#platform/db/tables" {
   interface Tables {
@@ -13,6 +19,8 @@ declare module "#platform/db/tables" {
       state: Booking["state"];
       cancelledFor: CancelCause | null;
       releaseAt: Date | null;
+      plannedEndAt: Date | null;
+      excused: Generated<boolean>;
       moves: Generated<number>;
       createdAt: Date;
     };
@@ -26,6 +34,25 @@ declare module "#platform/db/tables" {
       startAt: Date;
       endAt: Date;
       lapsesAt: Date;
+      passedOver: PassingRefusal | null;
+      retryAt: Date | null;
+    };
+    bookingConfirmation: {
+      id: Generated<number>;
+      bookingId: string;
+      byStaff: boolean;
+      dueAt: Date;
+    };
+    boothCaution: {
+      type: CautionedType;
+      texts: Json<Caution["texts"]>;
+      version: number;
+    };
+    cautionReading: {
+      memberId: string;
+      type: CautionedType;
+      version: number;
+      readAt: Date;
     };
     facilityOutage: {
       id: Generated<string>;
@@ -33,6 +60,7 @@ declare module "#platform/db/tables" {
       startAt: Date;
       endAt: Date;
       note: string;
+      label: string;
     };
   }
 }

@@ -1,13 +1,16 @@
 import type { BookableType } from "@gym/contract/gyms/location";
-import { sql, type Insertable } from "kysely";
+import { sql, type Insertable, type Updateable } from "kysely";
 import { prepared } from "#platform/db/prepared";
 import type { Db, Tables } from "#platform/db/tables";
 import type { Span } from "#gyms";
 import { LONGEST_SLOT } from "./grid";
+import { millisecondsOf } from "./repository";
+import type { Subject } from "./wording";
 
-const PLACE = sql<number>`(
+const placeAt = (now: Date) => sql<number>`(
   select count(*) from booking_wait ahead
   where (ahead.location_id, ahead.type, ahead.start_at) = (w.location_id, w.type, w.start_at) and ahead.position <= w.position
+    and ahead.lapses_at > ${now}
 )`;
 
 export function liveWaitsOf(db: Db, memberId: string, now: Date) {
@@ -15,7 +18,11 @@ export function liveWaitsOf(db: Db, memberId: string, now: Date) {
     .selectFrom("bookingWait as w")
     .innerJoin("location", "location.id", "w.locationId")
     .selectAll("w")
-    .select(["location.name as locationName", "timeZone", PLACE.as("place")])
+    .select([
+      "location.name as locationName",
+      "timeZone",
+      placeAt(now).as("place"),
+    ])
     .where("memberId", "=", memberId)
     .where("lapsesAt", ">", now)
     .orderBy("startAt")
@@ -34,7 +41,7 @@ export async function saveWait(
     .onConflict((conflict) =>
       conflict
         .constraint("uq_booking_wait")
-        .doUpdateSet({ lapsesAt: wait.lapsesAt }),
+        .doUpdateSet({ lapsesAt: wait.lapsesAt, passedOver: null }),
     )
     .returning("id")
     .executeTakeFirstOrThrow();
@@ -66,16 +73,48 @@ export function lineAt(
     .execute();
 }
 
-export const deleteWait = prepared<[memberId: string, id: string], object>(
+const deleting = <Params extends unknown[]>(name: string, where: string) =>
+  prepared<Params, Subject>(
+    name,
+    `delete from booking_wait w using location l where l.id = w.location_id and ${where}
+    returning member_id, location_id, l.name as location_name, time_zone, type, ${millisecondsOf("start_at")} as start`,
+  );
+
+export const deleteWait = deleting<[memberId: string, id: string]>(
   "delete wait",
-  "delete from booking_wait where member_id = $1 and id = $2 returning id",
+  "member_id = $1 and w.id = $2",
 );
 
-export const deleteWaitsFrom = prepared<[memberId: string, from: Date]>(
+export const deleteWaitsFrom = deleting<[memberId: string, from: Date]>(
   "delete later waits",
-  "delete from booking_wait where member_id = $1 and start_at >= $2",
+  "member_id = $1 and start_at >= $2",
 );
 
-export async function deleteWaits(db: Db, ids: string[]): Promise<void> {
-  await db.deleteFrom("bookingWait").where("id", "in", ids).execute();
+export const deleteWaits = deleting<[ids: string[]]>(
+  "delete waits",
+  "w.id = any($1)",
+);
+
+export async function savePassing(
+  db: Db,
+  id: string,
+  passing: Pick<Updateable<Tables["bookingWait"]>, "passedOver" | "retryAt">,
+): Promise<void> {
+  await db
+    .updateTable("bookingWait")
+    .set(passing)
+    .where("id", "=", id)
+    .execute();
 }
+
+/** The caller holds these members' guards. */
+export const retryPassedOver = prepared<
+  [memberIds: string[], now: Date],
+  { id: string }
+>(
+  "retry passed-over waits",
+  "update booking_wait set retry_at = $2 where member_id = any($1) and passed_over is not null returning id",
+);
+
+export const findWaits = (db: Db, ids: string[]) =>
+  db.selectFrom("bookingWait").selectAll().where("id", "in", ids).execute();

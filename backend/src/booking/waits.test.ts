@@ -52,6 +52,63 @@ describe("waiting for a slot", () => {
     expect(await waitsOf(last)).toMatchObject([{ place: 2 }]);
   });
 
+  /** A waiter at the limit of two, beside the slot that has just freed. */
+  async function passedOver() {
+    const { gym, startAt, holder, line, id } = await lineOf(1);
+    const [waiter] = line;
+    await gym.book(waiter, gym.at(0, "23:30"));
+    const later = (await gym.book(waiter, gym.at(3, "10:00"))).body;
+    await cancelBooking(client, holder, id);
+    return { gym, startAt, waiter, later };
+  }
+
+  it("tells a member why they were passed over, and books them as soon as they cancel another", async () => {
+    const { gym, startAt, waiter, later } = await passedOver();
+    expect(await gym.stateAt(startAt)).toBe("free");
+    expect(await waitsOf(waiter)).toMatchObject([
+      { passedOver: "booking_limit" },
+    ]);
+    await client.makeBooth(gym.id, "nail");
+    expect(await bookingNotices(client, waiter)).toMatchObject([
+      {
+        kind: "wait_passed_over",
+        body: expect.stringContaining("You can hold 2 upcoming bookings"),
+      },
+    ]);
+    await cancelBooking(client, waiter, later.id);
+    expect(await startsOf(waiter)).toContain(startAt);
+    expect(await waitsOf(waiter)).toEqual([]);
+  });
+
+  it("books a passed-over member when their limit clears by time alone, unless the slot has gone", async () => {
+    const [lucky, unlucky] = [await passedOver(), await passedOver()];
+    await unlucky.gym.book(await client.makeMember(), unlucky.startAt);
+    await client.moveClock(
+      lucky.gym.at(0, "23:31"),
+      lucky.waiter,
+      unlucky.waiter,
+    );
+    expect(await startsOf(lucky.waiter)).toContain(lucky.startAt);
+    expect((await bookingNotices(client, lucky.waiter))[0].kind).toBe(
+      "slot_won",
+    );
+    expect(await waitsOf(unlucky.waiter)).toMatchObject([
+      { passedOver: null, place: 1 },
+    ]);
+  });
+
+  it("shows when a wait ends, and says so when it does", async () => {
+    const { gym, line } = await lineOf(1);
+    expect(await waitsOf(line[0])).toMatchObject([
+      { endsAt: gym.at(1, "07:00") },
+    ]);
+    await client.moveClock(gym.at(1, "07:00"), ...line);
+    expect(await waitsOf(line[0])).toEqual([]);
+    expect(await bookingNotices(client, line[0])).toMatchObject([
+      { kind: "wait_lapsed" },
+    ]);
+  });
+
   it.each([
     [
       "a move",
@@ -167,7 +224,9 @@ describe("staff's changes", () => {
       expect(await bookingNotices(client, holder)).toMatchObject([
         {
           kind: `booking_${cause}`,
-          body: expect.stringMatching(/Free at the same gym: .*\d\d:\d\d/),
+          body: expect.stringMatching(
+            /nearest free slots:(\n.* \d\d:\d\d · .*){3}$/,
+          ),
           link: `/find-slot?type=golf&locationId=${gym.id}`,
         },
       ]);
@@ -272,5 +331,58 @@ describe("finding a slot", () => {
     ]);
     expect(body.items[0].distanceKm).toBeCloseTo(111.2, 0);
     expect((await find({ lat: 41 })).status).toBe(422);
+  });
+
+  it("runs a day's window on past its midnight, and gives as many as are asked for", async () => {
+    const home = await at(42);
+    const { body } = await find({
+      locationId: home.id,
+      date: home.day(12),
+      from: "23:00",
+      to: "01:00",
+      perGym: 5,
+    });
+    expect(body.items.map(({ startAt }) => startAt)).toEqual([
+      home.at(12, "23:00"),
+      home.at(12, "23:30"),
+      home.at(13, "00:00"),
+      home.at(13, "00:30"),
+    ]);
+  });
+
+  it("suggests the same hour nearby or on the next day when a day is shut, and not the midnight after it", async () => {
+    const [home, near] = [await at(44), await at(44.01)];
+    const shut = (gym, days) =>
+      client.call(locationAdminRoutes.changeLocation, {
+        params: { id: gym.id },
+        body: { closedDates: days.map(gym.day) },
+      });
+    const best = async () => {
+      const query = { type: "golf", startAt: home.at(2, "19:00") };
+      const [{ locationId, startAt }] = (
+        await client.call(slotRoutes.nearestSlots, {
+          params: { id: home.id },
+          query,
+        })
+      ).items;
+      return [locationId, startAt];
+    };
+    await shut(home, [1, 2]);
+    expect(await best()).toEqual([near.id, home.at(2, "19:00")]);
+    await shut(near, [2]);
+    expect(await best()).toEqual([home.id, home.at(3, "19:00")]);
+  });
+
+  it("learns a member's usual time from their bookings", async () => {
+    const gym = await at(46, ["golf", "nail"]);
+    const as = await client.makeMember();
+    const usual = () => client.call(bookingRoutes.usualTimes, { as });
+    expect(await usual()).toEqual({ byType: {}, overall: null });
+    await gym.book(as, gym.at(1, "19:30"));
+    await gym.book(as, gym.at(2, "07:00"), "nail");
+    expect(await usual()).toEqual({
+      byType: { golf: "19:30", nail: "07:00" },
+      overall: "07:00",
+    });
   });
 });

@@ -1,102 +1,91 @@
-import type { SlotTime } from "@gym/contract/booking/slots";
-import { phrase, type Language } from "@gym/contract/platform/language";
+import { ARRIVAL_GRACE } from "@gym/contract/booking/limits";
+import type { NearSlot } from "@gym/contract/booking/slots";
+import { WHAT_TO_BRING } from "@gym/contract/booking/whatToBring";
 import { FACILITY_NAMES } from "@gym/contract/gyms/facilityNames";
 import type { BookableType } from "@gym/contract/gyms/location";
+import { MINUTE } from "@gym/contract/platform/durations";
+import {
+  phrase,
+  type Language,
+  type Wording,
+} from "@gym/contract/platform/language";
+import { FixedOffsetZone } from "luxon";
 import type { NewNotice } from "#members";
 import { dateTimeInWords } from "#platform/time/wording";
+import { MESSAGES, type MessageKind } from "./messages";
 
-const CANCELLED = {
-  en: "Your booking was cancelled",
-  ja: "予約がキャンセルされました",
+const ARRIVE = {
+  en: "Arrive within {minutes} minutes of the start, or the booth goes to someone else.",
+  ja: "開始から{minutes}分以内に入館してください。過ぎるとほかの方が利用できるようになります。",
 };
-
-const MESSAGES = {
-  slot_won: {
-    title: { en: "You got your slot", ja: "キャンセル待ちの予約が取れました" },
-    body: {
-      en: "{kind} at {gym} on {when} came free and is now booked for you. If you can't come, please cancel it.",
-      ja: "{gym}の{kind}（{when}）に空きが出たため、予約しました。ご都合が悪い場合はキャンセルしてください。",
-    },
-  },
-  booking_closure: {
-    title: CANCELLED,
-    body: {
-      en: "Sorry: {gym} will be closed on {when}, so your booking ({kind}) is cancelled.",
-      ja: "申し訳ありません。{gym}は{when}に営業しないため、{kind}の予約をキャンセルしました。",
-    },
-  },
-  booking_out_of_order: {
-    title: CANCELLED,
-    body: {
-      en: "Sorry: your booth ({kind}) at {gym} is out of service on {when}, so the booking is cancelled.",
-      ja: "申し訳ありません。{gym}の{kind}は{when}にご利用いただけないため、予約をキャンセルしました。",
-    },
-  },
-  booking_released: {
-    title: CANCELLED,
-    body: {
-      en: "Your payment is overdue, so your booking ({kind}) at {gym} on {when} was released. Update your card to book again.",
-      ja: "お支払いが確認できないため、{gym}の{kind}（{when}）の予約を取り消しました。カードを更新すると再び予約できます。",
-    },
-  },
-  wait_ended: {
-    title: { en: "Your wait has ended", ja: "キャンセル待ちを終了しました" },
-    body: {
-      en: "The slot you were waiting for ({kind}) at {gym} on {when} is no longer offered.",
-      ja: "キャンセル待ちをしていた{gym}の{kind}（{when}）の枠はなくなりました。",
-    },
-  },
-};
-
+const CAUTIONS = { en: "Before you use it:", ja: "ご利用前の注意：" };
 const ALTERNATIVES = {
-  en: "Free at the same gym: {times}.",
-  ja: "同じ店舗の空き：{times}。",
+  en: "The nearest free slots:",
+  ja: "近い時間・場所の空き：",
 };
 const NEARBY = {
   en: "The app can find you a slot at a gym nearby.",
   ja: "アプリで近くの店舗の空きも探せます。",
 };
 
-interface Subject {
+/** A booking or a wait. */
+export interface Subject {
   memberId: string;
   locationId: string;
   locationName: string;
   timeZone: string;
   type: BookableType;
   start: number;
+  facilityName?: string;
 }
 
-/** With `alternatives`, even none, the notice leads to "Find me a slot". */
+export interface Extras {
+  /** With these, even none, the notice leads to "Find me a slot". */
+  alternatives?: NearSlot[];
+  reason?: Wording;
+  /** Adds how to prepare, and the safety notes if the member has yet to read them. */
+  preparation?: { cautions?: Wording };
+}
+
+export const howToPrepare = (type: BookableType, language: Language) =>
+  `${WHAT_TO_BRING[language][type]}\n${phrase(ARRIVE, language, { minutes: ARRIVAL_GRACE / MINUTE })}`;
+
+function alternativeLines(slots: NearSlot[], language: Language): string[] {
+  const lines = slots.map(({ startAt, utcOffsetMinutes, locationName }) => {
+    const zone = FixedOffsetZone.instance(utcOffsetMinutes).name;
+    return `${dateTimeInWords(new Date(startAt), zone, language)} · ${locationName}`;
+  });
+  return lines.length > 0
+    ? [ALTERNATIVES[language], ...lines]
+    : [NEARBY[language]];
+}
+
 export function noticeAbout(
-  kind: keyof typeof MESSAGES,
+  kind: MessageKind,
   subject: Subject,
   at: Date,
-  alternatives?: SlotTime[],
+  { alternatives, reason, preparation }: Extras = {},
 ): NewNotice {
   const { memberId, locationId, timeZone, type } = subject;
+  const message = MESSAGES[kind];
   function text(language: Language) {
-    const inWords = (instant: string | number) =>
-      dateTimeInWords(new Date(instant), timeZone, language);
-    const values = {
-      kind: FACILITY_NAMES[language][type],
-      gym: subject.locationName,
-      when: inWords(subject.start),
-      times: (alternatives ?? [])
-        .map(({ startAt }) => inWords(startAt))
-        .join(language === "ja" ? "、" : ", "),
-    };
-    const sentences = [
-      MESSAGES[kind].body,
-      ...(alternatives?.length ? [ALTERNATIVES] : []),
-      ...(alternatives ? [NEARBY] : []),
+    const lines = [
+      phrase(message.body, language, {
+        kind: FACILITY_NAMES[language][type],
+        gym: subject.locationName,
+        booth: subject.facilityName ?? "",
+        when: dateTimeInWords(new Date(subject.start), timeZone, language),
+        reason: reason?.[language] ?? "",
+      }),
     ];
-    return {
-      title: MESSAGES[kind].title[language],
-      body: sentences.map((each) => phrase(each, language, values)).join("\n"),
-    };
+    if (preparation) lines.push(howToPrepare(type, language));
+    if (preparation?.cautions)
+      lines.push("", CAUTIONS[language], preparation.cautions[language]);
+    if (alternatives) lines.push(...alternativeLines(alternatives, language));
+    return { title: message.title[language], body: lines.join("\n") };
   }
   const link = alternatives
     ? `/find-slot?type=${type}&locationId=${locationId}`
     : "/bookings";
-  return { memberId, kind, at, text, link, urgent: kind !== "wait_ended" };
+  return { memberId, kind, at, text, link, urgent: "urgent" in message };
 }

@@ -8,6 +8,7 @@ export const gymControllers = [
   gymPhotoController,
 ];
 
+export { assertAgreed } from "./locations/affectedBookings";
 export type { LocationDirectory } from "./locations/directoryService";
 export {
   openSpansOn,

@@ -5,35 +5,42 @@ import { pageOf, pageQuery } from "../platform/paging";
 import { defineRoute } from "../platform/route";
 import { FACILITY_TYPES } from "../gyms/location";
 import { USUAL_NOTICE_MINUTES } from "./limits";
-import { bookableType, slotTimeSchema } from "./slots";
-
-const gymSlot = {
-  ...slotTimeSchema.shape,
-  locationId: id,
-  locationName: z.string(),
-  type: bookableType,
-};
+import { bookableType, gymSlotSchema, wallClockTime } from "./slots";
 
 export const bookingSchema = z.object({
   id,
   memberId: id,
   facilityId: id,
   facilityName: z.string(),
-  ...gymSlot,
+  ...gymSlotSchema.shape,
   state: z.enum(["booked", "cancelled", "attended", "no_show"]),
   cancelledFor: z
-    .enum(["member", "closure", "out_of_order", "membership"])
+    .enum(["member", "closure", "out_of_order", "membership", "booth_taken"])
     .nullable()
     .describe("Why it was cancelled"),
 });
 export type Booking = z.infer<typeof bookingSchema>;
 export type CancelCause = NonNullable<Booking["cancelledFor"]>;
 
+/** The refusals that keep a waiting member from a free slot without ending their wait. */
+export const PASSING_REFUSALS = [
+  "daily_limit",
+  "booking_limit",
+  "time_clash",
+  "membership_inactive",
+] as const;
+export type PassingRefusal = (typeof PASSING_REFUSALS)[number];
+
 const waitSchema = z.object({
   id,
-  ...gymSlot,
+  ...gymSlotSchema.shape,
   noticeMinutes: z.int(),
   place: z.int().describe("1 for the first in line"),
+  endsAt: instant.describe("When the wait ends, if the slot has not freed"),
+  passedOver: z
+    .enum(PASSING_REFUSALS)
+    .nullable()
+    .describe("Why the member did not get the slot when it was free"),
 });
 export type Wait = z.infer<typeof waitSchema>;
 
@@ -46,7 +53,7 @@ const holdingsSchema = z.object({
 });
 export type Holdings = z.infer<typeof holdingsSchema>;
 
-const newBookingSchema = z
+export const newBookingSchema = z
   .object({
     startAt: instant,
     facilityId: id.optional(),
@@ -62,7 +69,7 @@ const newBookingSchema = z
   });
 export type NewBooking = z.infer<typeof newBookingSchema>;
 
-const moveSchema = z.object({
+export const moveSchema = z.object({
   startAt: instant,
   locationId: id.optional().describe("The same gym when left out"),
 });
@@ -86,6 +93,14 @@ const bookingQuery = z.object({
   ...pageQuery(),
 });
 export type BookingQuery = z.infer<typeof bookingQuery>;
+
+const usualTimesSchema = z.object({
+  byType: z.partialRecord(bookableType, wallClockTime),
+  overall: wallClockTime
+    .nullable()
+    .describe("From all bookings, or else from visits"),
+});
+export type UsualTimes = z.infer<typeof usualTimesSchema>;
 
 export const bookingRoutes = {
   book: defineRoute({
@@ -111,6 +126,13 @@ export const bookingRoutes = {
     access: "member",
     summary: "The bookings and waits that the member's limits count",
     response: holdingsSchema,
+  }),
+  usualTimes: defineRoute({
+    method: "GET",
+    path: "/bookings/usual-times",
+    access: "member",
+    summary: "The times of day at which the member usually books",
+    response: usualTimesSchema,
   }),
   cancel: defineRoute({
     method: "DELETE",

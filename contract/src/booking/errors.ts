@@ -1,5 +1,6 @@
 import { defineErrors } from "../platform/errors";
-import { MOST_UPCOMING, MOST_WAITS } from "./limits";
+import { MINUTE } from "../platform/durations";
+import { MOST_UPCOMING, MOST_WAITS, SHORTEST_WALK_IN } from "./limits";
 
 const rule = (en: string, ja: string) => ({ status: 422, en, ja });
 
@@ -33,6 +34,14 @@ export const bookingErrors = defineErrors({
   slot_past: rule(
     "This slot has already started.",
     "この枠はすでに始まっています。",
+  ),
+  not_inside: rule(
+    "Scan in at this gym's door first.",
+    "先にこの店舗に入館してください。",
+  ),
+  slot_ending: rule(
+    `Less than ${SHORTEST_WALK_IN / MINUTE} minutes of this slot are left. Book the next one.`,
+    `この枠の残り時間は${SHORTEST_WALK_IN / MINUTE}分未満です。次の枠をご予約ください。`,
   ),
   too_far_ahead: rule(
     "That day isn't open for booking yet.",

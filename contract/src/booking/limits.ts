@@ -9,6 +9,9 @@ export const ARRIVAL_GRACE = 15 * MINUTE;
 /** How long before its start a suspended member's booking is released. */
 export const SUSPENDED_RELEASE = 2 * HOUR;
 
+/** A running slot with less than this left is not handed out. */
+export const SHORTEST_WALK_IN = 5 * MINUTE;
+
 type Claim = Pick<Booking, "type" | "date" | "startAt" | "endAt">;
 
 export type Limit =
@@ -71,7 +74,8 @@ export function limitOn(
   if (sameDay) return { code: "daily_limit", booking: sameDay };
   const upcoming = counted.filter((booking) => isUpcoming(booking, now));
   const [first] = upcoming;
-  if (first && upcoming.length >= MOST_UPCOMING) {
+  // A booth taken for the running slot is never upcoming.
+  if (first && upcoming.length >= MOST_UPCOMING && !hasStarted(wanted, now)) {
     const sameKind = upcoming.find(({ type }) => type === wanted.type);
     return { code: "booking_limit", booking: sameKind ?? first };
   }

@@ -20,6 +20,13 @@ export const slotTimeSchema = z.object({
 });
 export type SlotTime = z.infer<typeof slotTimeSchema>;
 
+export const gymSlotSchema = slotTimeSchema.extend({
+  locationId: id,
+  locationName: z.string(),
+  type: bookableType,
+});
+export type GymSlot = z.infer<typeof gymSlotSchema>;
+
 const slotSchema = slotTimeSchema.extend({
   state: z.enum(["free", "taken", "past"]),
   freeCount: z.int().describe("How many booths are free"),
@@ -40,7 +47,11 @@ const offerSchema = z.object({
 });
 export type FacilityOffer = z.infer<typeof offerSchema>;
 
-const wallClockTime = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
+export const MOST_FOUND_PER_GYM = 96;
+
+export const wallClockTime = z
+  .string()
+  .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
 
 const slotSearchSchema = z
   .object({
@@ -55,6 +66,13 @@ const slotSearchSchema = z
     to: wallClockTime
       .default("24:00")
       .describe("At or before `from`, the window runs over midnight"),
+    perGym: z.coerce
+      .number<number>()
+      .int()
+      .min(1)
+      .max(MOST_FOUND_PER_GYM)
+      .default(3)
+      .describe("The most slots from one gym"),
   })
   .refine(
     ({ locationId, lat, lng }) =>
@@ -69,11 +87,23 @@ const slotSearchSchema = z
   );
 export type SlotSearch = z.infer<typeof slotSearchSchema>;
 
-const foundSlotSchema = slotTimeSchema.extend({
-  type: bookableType,
-  locationId: id,
-  locationName: z.string(),
-  distanceKm: z.number(),
+const nearSlotSchema = gymSlotSchema.extend({ distanceKm: z.number() });
+export type NearSlot = z.infer<typeof nearSlotSchema>;
+
+const gymTimeSchema = z.object({ at: instant, utcOffsetMinutes: z.int() });
+
+const outOfOrderSchema = z.object({
+  id,
+  facilityId: id,
+  facilityName: z.string(),
+  type: z.enum(FACILITY_TYPES),
+  label: z.string().describe("Which machine it is, if staff said"),
+  from: gymTimeSchema,
+  until: gymTimeSchema,
+});
+export type OutOfOrder = z.infer<typeof outOfOrderSchema>;
+
+const foundSlotSchema = nearSlotSchema.extend({
   expectedLevel: z.enum(CROWD_LEVELS).nullable(),
 });
 export type FoundSlot = z.infer<typeof foundSlotSchema>;
@@ -113,6 +143,24 @@ export const slotRoutes = {
     summary: "Each kind that a gym takes bookings for, with its next free slot",
     params: idParams,
     response: pageOf(offerSchema),
+  }),
+  outOfOrder: defineRoute({
+    method: "GET",
+    path: "/locations/:id/out-of-order",
+    access: "public",
+    summary: "The booths and machines that are out of order, or will be",
+    params: idParams,
+    response: pageOf(outOfOrderSchema),
+  }),
+  nearestSlots: defineRoute({
+    method: "GET",
+    path: "/locations/:id/nearest-slots",
+    access: "public",
+    summary:
+      "The free slots nearest in time and place to one that cannot be had, best first",
+    params: idParams,
+    query: z.object({ type: bookableType, startAt: instant }),
+    response: pageOf(nearSlotSchema),
   }),
   findSlots: defineRoute({
     method: "GET",

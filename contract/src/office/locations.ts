@@ -8,8 +8,18 @@ import {
   locationSchema,
 } from "../gyms/location";
 
-/** Without `confirm`, a change that would cancel bookings gets 409 `bookings_affected` and their `count`. */
-export const confirmQuery = z.object({ confirm: queryFlag.optional() });
+/** Without `confirm`, a change that would cancel bookings gets 409 `bookings_affected` with their `count`, the `bookings` and `seen`. */
+export const confirmQuery = z.object({
+  confirm: queryFlag.optional(),
+  seen: z
+    .string()
+    .regex(/^[\w.-]*$/)
+    .max(12_000)
+    .optional()
+    .describe(
+      "From the 409. With it, `confirm` covers only the bookings that were listed",
+    ),
+});
 
 /** The version that the editor last saw. When given, a change made meanwhile gets 409 `edit_conflict`. */
 export const seenVersion = { version: z.int32().optional() };
@@ -93,7 +103,7 @@ export const locationAdminErrors = defineErrors({
   },
   bookings_affected: {
     status: 409,
-    en: "Bookings that this change would cancel: {count}.",
-    ja: "この変更により予約が{count}件キャンセルされます。",
+    en: "Bookings that this change would cancel or retime: {count}.",
+    ja: "この変更により予約が{count}件キャンセルまたは変更されます。",
   },
 });

@@ -9,7 +9,7 @@ export type OwnSubject = (typeof OWN_SUBJECTS)[number];
 /** Something of which the app's stream says only that it has changed, so that the app reads it again. */
 export type Subject = OwnSubject | `slots/${string}` | "gyms" | `gym/${string}`;
 
-export const slotsAt = (locationId: string): Subject => `slots/${locationId}`;
+export const slotsAt = (locationId: string) => `slots/${locationId}` as const;
 
 /** The gym was edited, or it opened or closed. "gyms" says the same of any gym. */
 export const gymSubject = (locationId: string): Subject => `gym/${locationId}`;

@@ -22,6 +22,8 @@ import * as repository from "./repository";
 export interface EditOptions {
   /** Go ahead even though bookings will be cancelled. */
   confirm?: boolean;
+  /** Limits `confirm` to the bookings that an earlier refusal listed. */
+  seen?: string;
   /** The version that the editor saw; the edit is refused if it has moved. */
   version?: number;
   /** A transaction to join. */
@@ -180,7 +182,7 @@ export class LocationService {
       await write(tx, before);
       await repository.advanceVersion(tx, id);
       const location = await this.readBack(tx, id);
-      await this.platform.events.gymEditing.emit(tx, location, options);
+      await this.platform.events.gymEditing.emit(tx, location, options, before);
       return location;
     });
   }

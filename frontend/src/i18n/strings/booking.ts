@@ -129,6 +129,7 @@ export const booking = defineStrings({
       closure: "Cancelled: gym closed",
       out_of_order: "Cancelled: out of order",
       membership: "Released",
+      booth_taken: "Cancelled: booth was taken",
     },
     home: { next: "Next booking", bookAt: "Book at %{gym}" },
     find: {
@@ -286,6 +287,7 @@ export const booking = defineStrings({
       closure: "休業のためキャンセル",
       out_of_order: "設備休止のためキャンセル",
       membership: "自動キャンセル",
+      booth_taken: "ほかの方が利用したためキャンセル",
     },
     home: { next: "次の予約", bookAt: "%{gym}で予約" },
     find: {
