@@ -6,6 +6,8 @@ export interface ScalePacket {
   bodyFatPct?: number;
   /** By the scale's own clock, in milliseconds since 1970. */
   takenAt?: number;
+  /** Its number for the person, on a scale that several share. */
+  user?: number;
 }
 
 const FAILED = 0xffff;
@@ -51,7 +53,8 @@ export function readWeightPacket(bytes: Uint8Array): ScalePacket {
   const next = fieldsOf(bytes);
   const flags = next(1);
   const weightKg = readWeight(next, has(flags, 0));
-  return { weightKg, takenAt: has(flags, 1) ? readTime(next) : undefined };
+  const takenAt = has(flags, 1) ? readTime(next) : undefined;
+  return { weightKg, takenAt, user: has(flags, 2) ? next(1) : undefined };
 }
 
 /** Body Composition Measurement, 0x2A9C. */
@@ -60,11 +63,12 @@ export function readCompositionPacket(bytes: Uint8Array): ScalePacket {
   const flags = next(2);
   const fat = next(2);
   const takenAt = has(flags, 1) ? readTime(next) : undefined;
-  // A user's number and seven figures, from basal metabolism to impedance, may come before the weight.
-  if (has(flags, 2)) next(1);
+  const user = has(flags, 2) ? next(1) : undefined;
+  // Seven figures, from basal metabolism to impedance, may come before the weight.
   for (let bit = 3; bit <= 9; bit++) if (has(flags, bit)) next(2);
   return {
     takenAt,
+    user,
     bodyFatPct: fat === FAILED ? undefined : fat / 10,
     weightKg: has(flags, 10) ? readWeight(next, has(flags, 0)) : undefined,
   };

@@ -48,6 +48,7 @@ test("body composition is read past its optional fields", () => {
   });
   expect(readCompositionPacket(bytes("0c 04 ff ff 01 10 18 84 35"))).toEqual({
     weightKg: 68.5,
+    user: 1,
   });
 });
 
@@ -97,4 +98,25 @@ test("a watch's kinds of steps are added, and another layout is refused", async 
   const summary = `03 0b ${STEP_HEAD} 88 13 00 c8 00 00 10 27 00`;
   expect(await readWatch(replaying([["2b40", summary]]))).toBe(5200);
   expect(() => readStepPacket(bytes("01 00 64 00 00"))).toThrow();
+});
+
+test("a shared scale gives only the weighings of whoever stands on it, or of the user that it knew them as", () => {
+  const hoursAgo = (hours) => NOW - hours * 3_600_000;
+  const stored = [
+    { user: 1, weightKg: 68, takenAt: hoursAgo(30) },
+    { user: 2, weightKg: 52, takenAt: hoursAgo(20) },
+  ];
+  const weights = (packets, known) =>
+    weighingsOf(packets, NOW, known).map(({ weightKg }) => weightKg);
+  expect(weights([...stored, { user: 1, weightKg: 67, takenAt: NOW }])).toEqual(
+    [68, 67],
+  );
+  expect(weights(stored, 1)).toEqual([68]);
+  expect(weights(stored)).toEqual([]);
+});
+
+test("a scale with no clock does not lend a stored weighing's body fat to today's", () => {
+  expect(
+    weighingsOf([{ weightKg: 52 }, { bodyFatPct: 30 }, { weightKg: 68 }], NOW),
+  ).toEqual([{ takenAt: NOW, weightKg: 68, bodyFatPct: null }]);
 });

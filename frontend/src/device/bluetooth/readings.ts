@@ -30,7 +30,12 @@ export const CHANNELS = {
 const WAIT_FOR_FIRST = MINUTE;
 /** Body fat follows the weight by several seconds. */
 const WAIT_FOR_MORE = 15 * SECOND;
-const OLDEST_BELIEVED = 365 * DAY;
+/** An unset clock counts from a factory date, which is rarely this recent. */
+const OLDEST_BELIEVED = 60 * DAY;
+const LIVE_WITHIN = 5 * MINUTE;
+const SETTLING_KG = 1;
+/** The user number of someone whom the scale does not know. */
+const GUEST = 0xff;
 
 export interface Connection {
   transport: BluetoothTransport;
@@ -70,15 +75,20 @@ export interface Weighing {
   takenAt: number;
   weightKg: number;
   bodyFatPct: number | null;
+  user?: number;
 }
 
-const isSameWeighing = (a: ScalePacket, b: ScalePacket) =>
-  a.takenAt === undefined ||
-  b.takenAt === undefined ||
-  Math.abs(a.takenAt - b.takenAt) <= DUPLICATE_WITHIN;
+const isWithin = (most: number, a?: number, b?: number) =>
+  a === undefined || b === undefined || Math.abs(a - b) <= most;
 
-/** Joins the packets of each weighing, or the server would drop its body fat as a duplicate. A scale may also send stored ones. */
-export function weighingsOf(packets: ScalePacket[], now: number): Weighing[] {
+const isSameWeighing = (a: ScalePacket, b: ScalePacket) =>
+  isWithin(0, a.user, b.user) &&
+  isWithin(DUPLICATE_WITHIN, a.takenAt, b.takenAt) &&
+  // A scale with no clock tells its stored weighings apart by nothing else.
+  isWithin(SETTLING_KG, a.weightKg, b.weightKg);
+
+/** Joins the packets of each weighing, or the server would drop its body fat as a duplicate. */
+function joined(packets: ScalePacket[]): ScalePacket[] {
   const merged: ScalePacket[] = [];
   for (const packet of packets) {
     const earlier = merged.findLast((other) => isSameWeighing(other, packet));
@@ -87,25 +97,51 @@ export function weighingsOf(packets: ScalePacket[], now: number): Weighing[] {
       continue;
     }
     earlier.takenAt ??= packet.takenAt;
+    earlier.user ??= packet.user;
     earlier.weightKg = packet.weightKg ?? earlier.weightKg;
     earlier.bodyFatPct = packet.bodyFatPct ?? earlier.bodyFatPct;
   }
-  // Only the last weighing can be taken to have happened now, when the scale's clock is wrong.
-  return merged.flatMap(({ takenAt = now, ...figures }, index) => {
-    const weight = weightKg.safeParse(figures.weightKg);
-    const isBelieved = takenAt <= now && takenAt > now - OLDEST_BELIEVED;
-    if (!weight.success || (!isBelieved && index < merged.length - 1))
-      return [];
-    return {
-      takenAt: isBelieved ? takenAt : now,
-      weightKg: weight.data,
-      bodyFatPct: bodyFatPct.safeParse(figures.bodyFatPct).data ?? null,
-    };
-  });
+  return merged;
 }
 
-export const readScale = async (connection: Connection, now: () => number) =>
-  weighingsOf(await collect(connection, CHANNELS.scale), now());
+/**
+ * The member's weighings among those that a scale sent, stored ones included. The member is whoever has
+ * just stood on it, or else `knownUser`, the number that it gave them before.
+ */
+export function weighingsOf(
+  packets: ScalePacket[],
+  now: number,
+  knownUser?: number,
+): Weighing[] {
+  const all = joined(packets).flatMap(
+    ({ takenAt, user, ...figures }, index, { length }) => {
+      const weight = weightKg.safeParse(figures.weightKg);
+      const isBelieved =
+        takenAt !== undefined &&
+        takenAt <= now &&
+        takenAt > now - OLDEST_BELIEVED;
+      // Only the last weighing can be taken to have happened now, when the scale's clock is wrong.
+      if (!weight.success || (!isBelieved && index < length - 1)) return [];
+      return {
+        takenAt: isBelieved ? takenAt : now,
+        weightKg: weight.data,
+        bodyFatPct: bodyFatPct.safeParse(figures.bodyFatPct).data ?? null,
+        user,
+      };
+    },
+  );
+  const live = all.findLast(({ takenAt }) => now - takenAt <= LIVE_WITHIN);
+  const own = live?.user === GUEST ? knownUser : (live?.user ?? knownUser);
+  return all
+    .filter((one) => one === live || one.user === undefined || one.user === own)
+    .map((one) => ({ ...one, user: one.user === undefined ? undefined : own }));
+}
+
+export const readScale = async (
+  connection: Connection,
+  now: () => number,
+  knownUser?: number,
+) => weighingsOf(await collect(connection, CHANNELS.scale), now(), knownUser);
 
 /** The watch's last summary is taken as today's total. Null when it gave none. */
 export async function readWatch(connection: Connection) {

@@ -5,3 +5,11 @@ import { savedValue } from "@/store/savedValue";
 export const pairedDevices = savedValue<
   Partial<Record<DeviceKind, NearbyDevice>>
 >({ key: "pairedDevices", version: 1, initial: {}, scope: "member" });
+
+/** The member's user number on each shared scale, by the scale's id. */
+export const scaleUsers = savedValue<Record<string, number>>({
+  key: "scaleUsers",
+  version: 1,
+  initial: {},
+  scope: "member",
+});

@@ -17,6 +17,7 @@ import { useI18n } from "@/i18n";
 import { describeReading, describeSteps } from "@/i18n/describeBody";
 import { store } from "@/store/store";
 import { dayOf } from "@/utils/dates";
+import { scaleUsers } from "./pairedDevices";
 
 const SEARCH_FOR = 20 * SECOND;
 
@@ -71,9 +72,14 @@ export function useDevice(kind: DeviceKind) {
 
   // What arrived before the member left the screen is still logged: a scale sends it only once.
   async function logScale(connection: Connection, memberId: unknown) {
-    const weighings = await readScale(connection, serverNow);
+    const { deviceId } = connection;
+    const weighings = await readScale(
+      connection,
+      serverNow,
+      scaleUsers.get()[deviceId],
+    );
     if (memberNow() !== memberId) return undefined;
-    for (const { takenAt, ...figures } of weighings)
+    for (const { takenAt, user: _, ...figures } of weighings)
       await readingLog.create({
         ...figures,
         id: randomUUID(),
@@ -82,6 +88,9 @@ export function useDevice(kind: DeviceKind) {
         source: "scale",
       });
     const last = weighings.at(-1);
+    const user = last?.user;
+    if (user !== undefined)
+      await scaleUsers.update((users) => ({ ...users, [deviceId]: user }));
     return last && describeReading(last, i18n);
   }
 
