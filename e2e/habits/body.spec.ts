@@ -72,13 +72,21 @@ test("history is charted by week, month and year, and a reading is corrected and
   }
   await signIn(page, as, "/app/log");
   const chart = page.getByRole("img", { name: /chart/ });
-  for (const [span, first] of [
-    ["Week", "69.2"],
-    ["Month", "70.6"],
-    ["Year", "75.1"],
+  const topOfAxis = async () =>
+    Math.max(
+      ...(await chart.locator("text").allTextContents())
+        .map(Number)
+        .filter(Boolean),
+    );
+  for (const [span, first, top] of [
+    ["Week", "69.2", 70],
+    ["Month", "70.6", 72],
+    ["Year", "75.1", 76],
+    ["Week", "69.2", 70],
   ]) {
     await page.getByRole("radio", { name: span }).click();
     await expect(chart).toHaveAccessibleName(new RegExp(`from ${first} to`));
+    await expect.poll(topOfAxis).toBe(top);
     await snap(page, `body-${span}`);
   }
   await expectAccessible(page);

@@ -32,10 +32,15 @@ export const stepLog = defineLogKind<StepDay & { id: string }>({
   name: "steps",
   label: "logs.kinds.steps",
   describe: ({ steps }, i18n) => describeSteps(steps, i18n),
-  routes: { create: stepRoutes.create },
+  routes: stepRoutes,
   invalidates: ["Steps"],
 });
 
+/** A day has one value from each source. */
+export const withStepId = (day: StepDay) => ({
+  ...day,
+  id: `${day.date}/${day.source}`,
+});
+
 /** Replaces that source's value for the day. */
-export const logSteps = (day: StepDay) =>
-  stepLog.create({ ...day, id: `${day.date}/${day.source}` });
+export const logSteps = (day: StepDay) => stepLog.create(withStepId(day));

@@ -22,6 +22,11 @@ interface ReadOptions {
   saved?: boolean;
 }
 
+interface Sliding {
+  /** Names a range that moves with the date, such as "week", so that yesterday's answer shows until today's comes. */
+  keptAs?: string;
+}
+
 interface WriteOptions<R extends Route> {
   invalidates?: string[];
   /** For putting the answer straight into another endpoint's cache. */
@@ -67,7 +72,9 @@ const endpointsOn = (build: Builder) => ({
 
   /** A short list, such as a month of logs, with all its pages read at once. */
   wholeList: <R extends Route>(route: R, options: ReadOptions = {}) =>
-    build.query<RouteResponse<R>, CallArgument<R>>({
+    build.query<RouteResponse<R>, CallArgument<R> & Sliding>({
+      serializeQueryArgs: ({ queryArgs }) =>
+        queryArgs.keptAs ? { keptAs: queryArgs.keptAs } : queryArgs,
       async queryFn(input, _api, _extra, fetch) {
         const items: unknown[] = [];
         let cursor: string | null = null;

@@ -191,3 +191,15 @@ test("readings and steps are exported with the account and erased with it", asyn
     expect.arrayContaining([{ bodyMetrics: [] }, { steps: [] }]),
   );
 });
+
+test("a day's typed steps can be deleted, any number of times, and its other sources stay", async () => {
+  const as = await client.makeMember();
+  const days = [
+    { date: "2030-03-02", steps: 900, source: "manual" },
+    { date: "2030-03-01", steps: 800, source: "watch" },
+  ];
+  for (const body of days) await client.call(stepRoutes.create, { as, body });
+  for (const params of [...days, ...days])
+    await client.call(stepRoutes.remove, { as, params });
+  expect((await client.call(stepRoutes.list, { as })).items).toEqual([days[1]]);
+});

@@ -24,4 +24,7 @@ export function bodyController(api: Api, { bodyMetrics, steps }: Habits): void {
   api.handle(stepRoutes.create, ({ memberId, body }) =>
     steps.set(memberId, body),
   );
+  api.handle(stepRoutes.remove, ({ memberId, params }) =>
+    steps.removeTyped(memberId, params.date),
+  );
 }

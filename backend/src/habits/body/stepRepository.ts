@@ -52,6 +52,19 @@ export function listShown(
   return query.execute();
 }
 
+export async function deleteTypedSteps(
+  db: Db,
+  memberId: string,
+  date: string,
+): Promise<void> {
+  await db
+    .deleteFrom("stepDay")
+    .where("memberId", "=", memberId)
+    .where("date", "=", date)
+    .where("source", "=", "manual")
+    .execute();
+}
+
 export async function eraseSteps(db: Db, memberId: string): Promise<void> {
   await db.deleteFrom("stepDay").where("memberId", "=", memberId).execute();
 }

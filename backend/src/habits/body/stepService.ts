@@ -34,6 +34,10 @@ export class StepService {
     return day;
   }
 
+  removeTyped(memberId: string, date: string): Promise<void> {
+    return repository.deleteTypedSteps(this.platform.db, memberId, date);
+  }
+
   async list(
     memberId: string,
     { from, to, cursor, limit }: LogRange,

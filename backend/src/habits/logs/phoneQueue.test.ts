@@ -101,6 +101,7 @@ async function makePhone(
     else await Promise.race([killed.then(launch), Promise.resolve()]);
   };
   return {
+    as,
     queue,
     tryOnce,
     add: (action, log) =>
@@ -182,6 +183,17 @@ test("a refused log is set aside without blocking the next, and goes through onc
   phone.add("correct", workout(8, invalid.id));
   expect(await phone.settle()).toEqual([a, b, workout(8, invalid.id)]);
   expect(phone.queue()).toEqual([]);
+});
+
+test("an edit to a log that another device has deleted is set aside with the reason", async () => {
+  const phone = await makePhone([]);
+  const log = workout(10);
+  phone.add("create", log);
+  await phone.settle();
+  await client.call(workoutRoutes.remove, { as: phone.as, params: log });
+  phone.add("correct", workout(12, log.id));
+  expect(await phone.settle()).toEqual([]);
+  expect(phone.queue()[0].setAside).toMatch("deleted on another device");
 });
 
 test("five server faults set a log aside until Retry, while being offline never does", async () => {

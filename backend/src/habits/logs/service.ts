@@ -1,9 +1,9 @@
 import { calendarDate } from "@gym/contract/platform/fields";
 import type { Page } from "@gym/contract/platform/paging";
-import type { LogRange } from "@gym/contract/habits/logs/logRoutes";
+import { logErrors, type LogRange } from "@gym/contract/habits/logs/logRoutes";
 import { z } from "zod";
 import type { Platform } from "#platform/platform";
-import { found } from "#platform/http/apiError";
+import { ApiError, found } from "#platform/http/apiError";
 import { readCursor, toPage } from "#platform/http/paging";
 import {
   LogRepository,
@@ -76,12 +76,11 @@ export class LogService<
     log: Log,
     db = this.platform.db,
   ): Promise<Log> {
-    const row = await this.repository.update(
-      db,
-      { memberId, id: log.id },
-      this.columnsOf(log),
-    );
-    return this.definition.present(found(row));
+    const key = { memberId, id: log.id };
+    const row = await this.repository.update(db, key, this.columnsOf(log));
+    if (row) return this.definition.present(row);
+    found(await this.repository.find(db, key));
+    throw new ApiError(logErrors.log_deleted);
   }
 
   async remove(key: LogKey, db = this.platform.db): Promise<void> {

@@ -47,4 +47,12 @@ export const stepRoutes = {
     body: stepDaySchema,
     response: stepDaySchema,
   }),
+  remove: defineRoute({
+    method: "DELETE",
+    path: "/steps/:date",
+    access: "member",
+    summary: "Delete a day's typed steps, if it has any",
+    params: z.object({ date: calendarDate }),
+    status: 204,
+  }),
 };

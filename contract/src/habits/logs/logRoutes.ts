@@ -1,7 +1,16 @@
 import { z } from "zod";
+import { defineErrors } from "../../platform/errors";
 import { calendarDate, id, idParams } from "../../platform/fields";
 import { pageOf, pageQuery } from "../../platform/paging";
 import { defineRoute } from "../../platform/route";
+
+export const logErrors = defineErrors({
+  log_deleted: {
+    status: 404,
+    en: "This was deleted on another device, so your change was not saved.",
+    ja: "この記録はほかの端末で削除されたため、変更は保存されませんでした。",
+  },
+});
 
 /** Both ends are days on the phone's calendar, and both are included. */
 export const logRangeQuery = z.object({
@@ -42,7 +51,7 @@ export const defineLogRoutes = <
     method: "PUT",
     path: `${path}/:id`,
     access: "member",
-    summary: `Correct a ${noun}`,
+    summary: `Correct a ${noun}; 404 \`log_deleted\` once it has been deleted`,
     params: idParams,
     body: z.object(fields),
     response: record,

@@ -36,11 +36,12 @@ export const body = defineStrings({
       enter: "Enter steps",
       hint: "A count from your phone or watch is shown instead when the day has one.",
       saved: "Steps saved",
+      delete: "Delete these steps",
+      deleted: "Steps deleted",
     },
     access: {
       askTitle: "Count your steps automatically",
       ask: "We read today and the last 30 days from your phone. Nothing else is read.",
-      allow: "Allow step access",
       deniedTitle: "Enable in Settings",
       healthKit:
         "No steps are coming from Health. In Settings, open Privacy & Security, then Health, and turn on Steps for this app.",
@@ -120,11 +121,12 @@ export const body = defineStrings({
       enter: "歩数を入力",
       hint: "スマートフォンやウォッチの歩数がある日は、そちらが表示されます。",
       saved: "歩数を記録しました",
+      delete: "この歩数を削除",
+      deleted: "歩数を削除しました",
     },
     access: {
       askTitle: "歩数を自動で記録",
       ask: "今日と過去30日分の歩数を読み取ります。歩数以外は読み取りません。",
-      allow: "歩数の読み取りを許可",
       deniedTitle: "設定で有効にする",
       healthKit:
         "ヘルスケアの歩数を読み取れません。設定の「プライバシーとセキュリティ」→「ヘルスケア」で、このアプリの歩数をオンにしてください。",

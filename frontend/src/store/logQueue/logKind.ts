@@ -40,6 +40,9 @@ export function sendChange(
   const route = routes[action === "delete" ? "remove" : action];
   if (!route)
     return Promise.reject(new Error(`This kind of log has no ${action}`));
-  const input = { params: { id }, body: action === "delete" ? undefined : log };
+  const input = {
+    params: { ...log, id },
+    body: action === "delete" ? undefined : log,
+  };
   return callRoute(route, input as object, { asMember });
 }

@@ -78,7 +78,7 @@ export class LogSender {
     await this.ports.send(change).catch(async (error: unknown) => {
       const isMissing = this.ports.toFailure(error).code === "not_found";
       if (!isMissing || change.action === "create") throw error;
-      // Its creation was refused. Had it been deleted instead, the server ignores this as a duplicate.
+      // Its creation was refused. One that was deleted gets another code, and is set aside with that reason.
       if (change.action === "correct")
         await this.ports.send({ ...change, action: "create" });
     });

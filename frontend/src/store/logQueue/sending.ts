@@ -27,6 +27,8 @@ export const retryChange = ({ key }: LogChange) =>
 export async function discardChange(change: LogChange) {
   await writeQueue(without(logQueue.get(), change.key));
   releaseIfLast(change);
+  // The refusal may mean that the list under it is out of date.
+  store.dispatch(api.util.invalidateTags(kindOf(change).invalidates));
 }
 
 function senderFor(memberId: string, retry: Retrier): LogSender {

@@ -1,4 +1,5 @@
 import type { BodyMetric } from "@gym/contract/habits/body/bodyMetric";
+import type { StepDay } from "@gym/contract/habits/body/steps";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Button, OnceWanted, SettingsGroup, ValueRow } from "@/components";
@@ -12,6 +13,8 @@ import { StepsSheet } from "./StepsSheet";
 import type { Measure } from "./trend";
 import { Trends } from "./Trends";
 
+type Edited = { reading?: BodyMetric; day?: StepDay };
+
 export function BodyPanel() {
   const { t } = useI18n();
   const navigation = useNavigation();
@@ -19,18 +22,20 @@ export function BodyPanel() {
   const paired = pairedDevices.useValue();
   const [measure, setMeasure] = useState<Measure>("weight");
   const [sheet, setSheet] = useState<"reading" | "steps">();
-  const [edited, setEdited] = useState<BodyMetric>();
-  // A form starts afresh after each save and each midnight, and otherwise keeps what was typed.
-  const [saves, setSaves] = useState(0);
-  const formKey = `${saves}/${today}`;
+  const [edited, setEdited] = useState<Edited>({});
+  // A new entry keeps what was typed until a save or midnight. A stored one is shown as it is stored each time.
+  const [restarts, setRestarts] = useState(0);
+  const formKey = `${restarts}/${today}`;
 
-  function openReading(reading?: BodyMetric) {
-    setEdited(reading);
-    setSheet("reading");
+  function open(kind: typeof sheet, stored: Edited = {}) {
+    if (Object.keys({ ...edited, ...stored }).length > 0)
+      setRestarts(restarts + 1);
+    setEdited(stored);
+    setSheet(kind);
   }
   function finish(shown: Measure) {
     setSheet(undefined);
-    setSaves(saves + 1);
+    setRestarts(restarts + 1);
     setMeasure(shown);
   }
   const pairing = (device: unknown) =>
@@ -42,14 +47,15 @@ export function BodyPanel() {
       <Button
         icon="add"
         label={t("body.reading.add")}
-        onPress={() => openReading()}
+        onPress={() => open("reading")}
       />
-      <StepAccess onEnter={() => setSheet("steps")} />
+      <StepAccess onEnter={() => open("steps")} />
       <Trends
         today={today}
         measure={measure}
         onMeasure={setMeasure}
-        onEdit={openReading}
+        onEdit={(reading) => open("reading", { reading })}
+        onEditSteps={(day) => open("steps", { day })}
       />
       <SettingsGroup title={t("body.devices.title")}>
         <ValueRow
@@ -67,10 +73,10 @@ export function BodyPanel() {
       </SettingsGroup>
       <OnceWanted wanted={sheet !== undefined}>
         <ReadingSheet
-          key={`reading/${formKey}/${edited?.id}`}
+          key={`reading/${formKey}`}
           visible={sheet === "reading"}
           today={today}
-          reading={edited}
+          reading={edited.reading}
           onClose={() => setSheet(undefined)}
           onDone={() => finish(measure === "steps" ? "weight" : measure)}
         />
@@ -78,6 +84,7 @@ export function BodyPanel() {
           key={`steps/${formKey}`}
           visible={sheet === "steps"}
           today={today}
+          day={edited.day}
           onClose={() => setSheet(undefined)}
           onDone={() => finish("steps")}
         />

@@ -3,7 +3,7 @@ import { Row, StatTile } from "@/components";
 import { useToday } from "@/hooks/useToday";
 import { useI18n } from "@/i18n";
 import { size, useFontScale } from "@/theme";
-import { DECIMALS, MEASURES, rangeOf, type Measure } from "./trend";
+import { DECIMALS, MEASURES, type Measure } from "./trend";
 import { useLatestReadings, useStepDays } from "./useBodyLogs";
 
 const NO_VALUE = "–";
@@ -14,7 +14,7 @@ function useLatestFigures() {
   const today = useToday();
   const readings = useLatestReadings();
   // The week's list is the one that the chart opens with, so they share a request.
-  const { days } = useStepDays(rangeOf("week", today));
+  const { days } = useStepDays("week", today);
   const latest = {
     weight: readings[0]?.weightKg,
     fat: readings.find(({ bodyFatPct }) => bodyFatPct !== null)?.bodyFatPct,

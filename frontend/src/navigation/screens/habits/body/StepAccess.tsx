@@ -34,7 +34,7 @@ export function StepAccess({ onEnter }: { onEnter: () => void }) {
         {state === "askable" && (
           <Button
             small
-            label={t("body.access.allow")}
+            label={t("common.continue")}
             onPress={() => void request()}
           />
         )}

@@ -1,7 +1,7 @@
-import { stepCount } from "@gym/contract/habits/body/steps";
+import { stepCount, type StepDay } from "@gym/contract/habits/body/steps";
 import { typedNumber } from "@gym/contract/habits/logs/typedNumber";
 import { z } from "zod";
-import { logSteps } from "@/api/bodyService";
+import { logSteps, stepLog, withStepId } from "@/api/bodyService";
 import {
   BottomSheet,
   Button,
@@ -19,6 +19,8 @@ const formSchema = z.object({ steps: typedNumber(stepCount), date: pastDay });
 interface StepsSheetProps {
   visible: boolean;
   today: string;
+  /** Typed steps to correct. It is read once, so give each its own `key`. */
+  day?: StepDay;
   onClose: () => void;
   onDone: () => void;
 }
@@ -26,24 +28,44 @@ interface StepsSheetProps {
 export function StepsSheet({
   visible,
   today,
+  day,
   onClose,
   onDone,
 }: StepsSheetProps) {
   const { t } = useI18n();
-  const form = useSchemaForm(formSchema, { steps: "", date: today });
+  const form = useSchemaForm(formSchema, {
+    steps: String(day?.steps ?? ""),
+    date: day?.date ?? today,
+  });
   const save = form.handleSubmit(async (typed) => {
     await logSteps({ ...typed, source: "manual" });
     haptics.success();
     showToast(t("body.steps.saved"));
     onDone();
   });
+  async function remove(typed: StepDay) {
+    await stepLog.remove(withStepId(typed));
+    showToast(t("body.steps.deleted"));
+    onDone();
+  }
 
   return (
     <BottomSheet
       visible={visible}
       title={t("body.steps.enter")}
       onClose={onClose}
-      footer={<Button label={t("common.save")} onPress={() => void save()} />}
+      footer={
+        <>
+          <Button label={t("common.save")} onPress={() => void save()} />
+          {day && (
+            <Button
+              variant="dangerText"
+              label={t("body.steps.delete")}
+              onPress={() => void remove(day)}
+            />
+          )}
+        </>
+      }
     >
       <FormTextField
         control={form.control}
@@ -54,12 +76,14 @@ export function StepsSheet({
         inputMode="numeric"
         onSubmitEditing={() => void save()}
       />
-      <FormDateField
-        control={form.control}
-        name="date"
-        label={t("body.date")}
-        max={today}
-      />
+      {!day && (
+        <FormDateField
+          control={form.control}
+          name="date"
+          label={t("body.date")}
+          max={today}
+        />
+      )}
     </BottomSheet>
   );
 }

@@ -72,7 +72,12 @@ export function TrendChart({ measure, span, points }: TrendChartProps) {
       style={styles.plot}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <View aria-hidden style={StyleSheet.absoluteFill}>
+      {/* The line chart keeps its old axis labels when its scale changes, so each scale gets a new chart. */}
+      <View
+        key={`${measure}/${span}/${min}/${max}`}
+        aria-hidden
+        style={StyleSheet.absoluteFill}
+      >
         {width > 0 &&
           (measure === "steps" ? (
             <BarChart {...chart} barRadius={radius.bar} />

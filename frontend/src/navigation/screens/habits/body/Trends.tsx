@@ -1,4 +1,5 @@
 import type { BodyMetric } from "@gym/contract/habits/body/bodyMetric";
+import type { StepDay } from "@gym/contract/habits/body/steps";
 import { useState, type ReactNode } from "react";
 import {
   Button,
@@ -19,7 +20,6 @@ import { size } from "@/theme";
 import { UnsentMark } from "../logs/UnsentMark";
 import {
   MEASURES,
-  rangeOf,
   SPANS,
   trendOf,
   type Measure,
@@ -37,16 +37,22 @@ interface TrendsProps {
   measure: Measure;
   onMeasure: (measure: Measure) => void;
   onEdit: (reading: BodyMetric) => void;
+  onEditSteps: (day: StepDay) => void;
 }
 
 /** The chart of one measure over one period, and the records behind it. */
-export function Trends({ today, measure, onMeasure, onEdit }: TrendsProps) {
+export function Trends({
+  today,
+  measure,
+  onMeasure,
+  onEdit,
+  onEditSteps,
+}: TrendsProps) {
   const i18n = useI18n();
   const { t, format } = i18n;
   const [span, setSpan] = useState<Span>("week");
-  const range = rangeOf(span, today);
-  const body = useReadings(range);
-  const steps = useStepDays(range);
+  const body = useReadings(span, today);
+  const steps = useStepDays(span, today);
   const isSteps = measure === "steps";
 
   const values: TrendPoint[] = isSteps
@@ -110,6 +116,11 @@ export function Trends({ today, measure, onMeasure, onEdit }: TrendsProps) {
               label={describeSteps(steps, i18n)}
               detail={`${format.day(date)} · ${t(`body.source.${source}`)}`}
               trailing={<UnsentMark state={sync} />}
+              onPress={
+                source === "manual"
+                  ? () => onEditSteps({ date, steps, source })
+                  : undefined
+              }
             />
           )}
         />

@@ -1,9 +1,11 @@
+import { DAY } from "@gym/contract/platform/durations";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
 import { press } from "@test/controls";
 import { health, healthConnect } from "@test/fakeHealth";
 import { fakeServer } from "@test/fakeServer";
 import { renderScreen, signInAs } from "@test/render";
+import { clockOffset } from "@/api/serverClock";
 import { bluetooth } from "@/device/bluetooth";
 import { logQueue } from "@/store/logQueue/queue";
 import { addDays, dayOf } from "@/utils/dates";
@@ -29,7 +31,7 @@ async function openBody() {
 test("acceptance check 7: with step access denied, the Enable card leads to Settings and steps can be typed", async () => {
   Object.assign(health, { isAvailable: true, totals: { [daysAgo(0)]: 5300 } });
   await openBody();
-  await press("Allow step access");
+  await press("Continue");
   expect(await screen.findByText("Enable in Settings")).toBeOnTheScreen();
   await press("Open Settings");
   expect(
@@ -43,6 +45,11 @@ test("acceptance check 7: with step access denied, the Enable card leads to Sett
   await press("Save");
   expect(await screen.findByText("4,200 steps")).toBeOnTheScreen();
   expect(queued()).toMatchObject([{ steps: 4200, source: "manual" }]);
+
+  await press(/^4,200 steps/);
+  await press("Delete these steps");
+  expect(screen.queryByText("4,200 steps")).toBeNull();
+  expect(logQueue.get().at(-1).action).toBe("delete");
 });
 
 test("once allowed, the store's own totals for today and the last 30 days are queued, and later only changes", async () => {
@@ -57,7 +64,7 @@ test("once allowed, the store's own totals for today and the last 30 days are qu
     },
   });
   await openBody();
-  await press("Allow step access");
+  await press("Continue");
   expect(await screen.findByText("5,300")).toBeOnTheScreen();
   expect(screen.queryByText("Enable in Settings")).toBeNull();
   expect(queued()).toMatchObject([
@@ -90,6 +97,33 @@ test("a phone with no health store says so; a weight is read in any notation, an
   await save("68,4");
   expect(screen.getByText(/less than a minute ago/)).toBeOnTheScreen();
   expect(queued()).toMatchObject([{ weightKg: 68.4, date: daysAgo(0) }]);
+});
+
+test("a reading opens as it was saved, and its chart is still there offline the next day", async () => {
+  const reading = {
+    id: "a",
+    date: daysAgo(1),
+    takenAt: new Date().toISOString(),
+    weightKg: 68,
+    bodyFatPct: null,
+    source: "manual",
+  };
+  fakeServer({ "GET /body-metrics": { items: [reading], nextCursor: null } });
+  await signInAs();
+  renderScreen(<BodyPanel />);
+  await press(/^68 kg/);
+  fireEvent.changeText(screen.getByLabelText("Weight"), "99");
+  await press(/^68 kg/);
+  expect(screen.getByLabelText("Weight")).toHaveDisplayValue("68");
+
+  screen.unmount();
+  const requests = fakeServer({});
+  clockOffset.set(DAY);
+  renderScreen(<BodyPanel />);
+  await waitFor(() =>
+    expect(requests.map(({ query }) => query?.to)).toContain(daysAgo(-1)),
+  );
+  expect(await screen.findByLabelText(/^Weight chart/)).toBeOnTheScreen();
 });
 
 test("a chart that could not be loaded does not claim that nothing was recorded", async () => {

@@ -6,17 +6,20 @@ import {
   useLatestReadingsQuery,
   useReadingsQuery,
   useStepDaysQuery,
+  withStepId,
 } from "@/api/bodyService";
 import { useLogs, useUnlistedChanges } from "@/hooks/useLogs";
-import type { DayRange } from "@/store/logQueue/changes";
+import { mergeChanges } from "@/store/logQueue/changes";
+import { rangeOf, type Span } from "./trend";
 
 const latestFirst = <Reading extends { takenAt: string }>(
   readings: Reading[],
 ) =>
   [...readings].sort((a, b) => Date.parse(b.takenAt) - Date.parse(a.takenAt));
 
-export function useReadings(range: DayRange) {
-  const query = useReadingsQuery({ query: range });
+export function useReadings(span: Span, today: string) {
+  const range = rangeOf(span, today);
+  const query = useReadingsQuery({ query: range, keptAs: span });
   const logs = useLogs(readingLog, query, range);
   return { query, readings: useMemo(() => latestFirst(logs), [logs]) };
 }
@@ -28,16 +31,16 @@ export function useLatestReadings() {
 }
 
 /** The value that each day shows, with this phone's unsent ones taken into account. */
-export function useStepDays({ from, to }: Required<DayRange>) {
-  const query = useStepDaysQuery({ query: { from, to } });
+export function useStepDays(span: Span, today: string) {
+  const { from, to } = rangeOf(span, today);
+  const query = useStepDaysQuery({ query: { from, to }, keptAs: span });
   const changes = useUnlistedChanges(stepLog, query);
   const listed = query.currentData?.items;
   const days = useMemo(
     () =>
-      shownSteps([
-        ...(listed ?? []).map((day) => ({ ...day, sync: "sent" as const })),
-        ...changes.map(({ log, sync }) => ({ ...log, sync })),
-      ]).filter(({ date }) => date >= from && date <= to),
+      shownSteps(
+        mergeChanges((listed ?? []).map(withStepId), changes, { from, to }),
+      ),
     [listed, changes, from, to],
   );
   return { query, days };
