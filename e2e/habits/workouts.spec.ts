@@ -95,15 +95,26 @@ test("the quiz leads to a session that survives a restart and extends the streak
   await expectAccessible(page);
 
   await button(page, "Start today's session").click();
-  await expect(figure(page, "kg, Leg press")).toHaveValue("35");
-  await figure(page, "Reps, Squat").fill("20");
-  await snap(page, "workout-editor");
+  await expect(page.getByLabel("How-to video: Hip abduction")).toBeVisible();
+  await snap(page, "session");
   await expectAccessible(page);
+  await button(page, "Done").dblclick();
+  await expect(page.getByText(/· 35 kg/)).toBeVisible();
+  await button(page, "Done").click();
+  await button(page, "Change the numbers").click();
+  await figure(page, "Reps, Squat").fill("20");
+  await snap(page, "session-numbers");
 
   await page.goto("/app/");
   await button(page, /Finish your workout/).click();
-  await expect(figure(page, "Reps, Squat")).toHaveValue("20");
+  await expect(page.getByText(/1 set × 20 reps/)).toBeVisible();
+  await button(page, "See all exercises").click();
+  await expect(figure(page, "kg, Leg press")).toHaveValue("35");
+  await snap(page, "workout-editor");
+  await expectAccessible(page);
   await button(page, "Save workout").click();
+  await expect(button(page, /days? this week/)).toBeVisible();
+  await snap(page, "home-week");
   await page.getByRole("tab", { name: "Train" }).click();
   await expect(page.getByText("Done today")).toBeVisible();
   await expect(button(page, /Finish your workout/)).toBeHidden();

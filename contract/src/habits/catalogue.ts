@@ -31,9 +31,17 @@ export const GOALS = [
 ] as const;
 export type Goal = (typeof GOALS)[number];
 
+const names = z
+  .array(z.string())
+  .describe("Its name in each language, since a log may hold any of them");
+
 const machineSchema = z.object({
   id,
   name: z.string(),
+  names,
+  isTimed: z
+    .boolean()
+    .describe("Done for a time, with no sets, reps or weight"),
   place: z.enum(PLACES),
   muscles: z.array(z.enum(MUSCLES)),
   videoUrl: z.string(),
@@ -50,7 +58,9 @@ const programSchema = z.object({
   title: z.string(),
   summary: z.string(),
   /** `weightKg` is what a beginner starts with. */
-  items: z.array(workoutEntrySchema.extend({ machineId: id.nullable() })),
+  items: z.array(
+    workoutEntrySchema.extend({ machineId: id.nullable(), names }),
+  ),
 });
 export type Program = z.infer<typeof programSchema>;
 

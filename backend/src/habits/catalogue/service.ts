@@ -15,6 +15,8 @@ const STILLS = new Map(
   ]),
 );
 
+const TIMED = ["treadmill", "bike", "march"] as const;
+
 async function seed(tx: Db): Promise<void> {
   const machineIds = new Map<string, string>();
   for (const [clip, { tips, ...fields }] of Object.entries(MACHINE_SEEDS)) {
@@ -53,6 +55,12 @@ export class CatalogueService {
     return rows.map(({ id, name, place, muscles, videoUrl, tips }) => ({
       id,
       name: name[language],
+      names: Object.values(name),
+      isTimed: TIMED.some(
+        (clip) =>
+          videoUrl === videoUrlOf(`${clip}.mp4`) ||
+          name.en === MACHINE_SEEDS[clip].name.en,
+      ),
       place,
       muscles,
       videoUrl,
@@ -71,6 +79,7 @@ export class CatalogueService {
       items: items.map((item) => ({
         ...item,
         exercise: item.exercise[language],
+        names: Object.values(item.exercise),
       })),
     }));
   }

@@ -34,6 +34,19 @@ export const workouts = defineStrings({
       done: "Done today",
       again: "Do it again",
     },
+    week: {
+      title: "This week",
+      days: { one: "%{count} day this week", other: "%{count} days this week" },
+      none: "A visit or a workout ticks the day",
+      active: "%{name}, done",
+    },
+    session: {
+      title: "Today's session",
+      change: "Change the numbers",
+      skip: "Skip this one",
+      all: "See all exercises",
+      over: "This session is over. Start another from the Train tab.",
+    },
     streak: {
       current: "Streak",
       best: "Best streak",
@@ -139,6 +152,19 @@ export const workouts = defineStrings({
       start: "今日のメニューを始める",
       done: "今日は完了",
       again: "もう一度行う",
+    },
+    week: {
+      title: "今週",
+      days: { other: "今週は%{count}日できました" },
+      none: "来店か運動の記録で、印がつきます",
+      active: "%{name}、達成",
+    },
+    session: {
+      title: "今日のメニュー",
+      change: "数値を変更",
+      skip: "この種目をとばす",
+      all: "すべての種目を見る",
+      over: "このメニューは終了しました。トレーニングのタブから始められます。",
     },
     streak: { current: "連続記録", best: "最長記録", days: { other: "日" } },
     unfinished: {

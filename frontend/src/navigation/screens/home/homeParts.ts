@@ -9,6 +9,7 @@ import { HomeGymCard } from "../gyms/HomeGymCard";
 import { StepsAndWeight } from "../habits/body/BodyTiles";
 import { InboxButton } from "../members/inbox/InboxButton";
 import { DailyChallengeCard } from "../habits/rewards/DailyChallengeCard";
+import { ThisWeek } from "../habits/workouts/components/ThisWeek";
 import { UnfinishedWorkouts } from "../habits/workouts/components/UnfinishedWorkouts";
 
 /** Home's round buttons, left to right. */
@@ -22,6 +23,7 @@ export const HOME_CARDS: Record<string, ComponentType> = {
   MembershipAlert,
   EntryButton,
   CurrentVisitCard,
+  ThisWeek,
   HomeGymCard,
   NextBookingCard,
   StepsAndWeight,

@@ -3,7 +3,6 @@ import { MOST_ENTRIES } from "@gym/contract/habits/workout";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
 import { Controller } from "react-hook-form";
-import { useMachines } from "@/api/catalogueService";
 import {
   BottomSheet,
   Button,
@@ -11,15 +10,13 @@ import {
   DateRow,
   EmptyBox,
   Screen,
-  showToast,
 } from "@/components";
-import { haptics } from "@/device/haptics";
-import { useGoBack } from "@/hooks/useGoBack";
 import { useToday } from "@/hooks/useToday";
 import { useI18n } from "@/i18n";
 import { EntryCard } from "./components/EntryCard";
 import { ExerciseChooser } from "./components/ExerciseChooser";
 import { HowTo } from "./components/HowTo";
+import { useExercises } from "./useExercises";
 import { useWorkoutForm } from "./useWorkoutForm";
 
 export function WorkoutEditorScreen({
@@ -27,17 +24,10 @@ export function WorkoutEditorScreen({
 }: StaticScreenProps<{ id?: string } | undefined>) {
   const { t } = useI18n();
   const today = useToday();
-  const goBack = useGoBack();
-  const machines = useMachines().data?.items ?? [];
+  const { machines, machineOf } = useExercises();
   const [isAdding, setIsAdding] = useState(false);
   const [explained, setExplained] = useState<Machine | null>(null);
-  const form = useWorkoutForm(route.params?.id, (outcome) => {
-    if (outcome === "saved") {
-      haptics.success();
-      showToast(t("workouts.editor.saved"));
-    }
-    goBack();
-  });
+  const form = useWorkoutForm(route.params?.id);
   const { control, entries } = form;
   const add = {
     label: t("workouts.editor.add"),
@@ -72,11 +62,12 @@ export function WorkoutEditorScreen({
         )}
       />
       {entries.map(({ id, exercise }, index) => {
-        const machine = machines.find(({ name }) => name === exercise);
+        const machine = machineOf(exercise);
         return (
           <EntryCard
             key={id}
             {...{ control, index, exercise }}
+            isTimed={machine?.isTimed}
             onShowHow={machine && (() => setExplained(machine))}
             onRemove={() => form.remove(index)}
           />

@@ -19,6 +19,7 @@ import { useI18n } from "@/i18n";
 import type { Synced } from "@/store/logQueue/changes";
 import { UnsentMark } from "../logs/UnsentMark";
 import { StreakTiles } from "./components/StreakTiles";
+import { useExercises } from "./useExercises";
 import { useOpenEditor } from "./useOpenEditor";
 import { totalMinutes, useWorkoutWords } from "./useWorkoutWords";
 import { monthOf, useWorkouts } from "./useWorkouts";
@@ -105,6 +106,7 @@ function WorkoutCard({
 }) {
   const { format } = useI18n();
   const words = useWorkoutWords();
+  const { machineOf } = useExercises();
   return (
     <Card onPress={onPress}>
       <Row>
@@ -121,7 +123,7 @@ function WorkoutCard({
         <Row key={index} wrap gap="xs" justify="space-between">
           <Text variant="strong">{entry.exercise}</Text>
           <Text variant="caption" tabular>
-            {words.effort(entry)}
+            {words.effort(entry, machineOf(entry.exercise))}
           </Text>
         </Row>
       ))}

@@ -4,6 +4,7 @@ import { MachineScreen } from "./MachineScreen";
 import { MachinesScreen } from "./MachinesScreen";
 import { ProgramScreen } from "./ProgramScreen";
 import { ProgramsScreen } from "./ProgramsScreen";
+import { SessionScreen } from "./SessionScreen";
 import { WorkoutEditorScreen } from "./WorkoutEditorScreen";
 import { WorkoutHistoryScreen } from "./WorkoutHistoryScreen";
 
@@ -18,6 +19,9 @@ export const workoutScreens = {
     "workouts",
     () => WorkoutHistoryScreen,
   ),
+  Session: defineScreen("members", "session", () => SessionScreen, {
+    modal: true,
+  }),
   WorkoutEditor: defineScreen("members", "workout", () => WorkoutEditorScreen, {
     modal: true,
   }),

@@ -3,12 +3,12 @@ import type { Workout } from "@gym/contract/habits/workout";
 import { useNavigation } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
 import { useToday } from "@/hooks/useToday";
-import { useWorkouts } from "./useWorkouts";
+import { useExercises } from "./useExercises";
 import {
   asTyped,
   followedProgramId,
   keepDraft,
-  latestEntryOf,
+  screenOf,
   workoutDrafts,
   type WorkoutDraft,
 } from "./workoutDrafts";
@@ -17,7 +17,7 @@ import {
 export function useOpenEditor() {
   const navigation = useNavigation();
   const today = useToday();
-  const { workouts } = useWorkouts();
+  const { latestEntryOf } = useExercises();
 
   function open(
     fresh: WorkoutDraft,
@@ -27,7 +27,7 @@ export function useOpenEditor() {
       workoutDrafts.get().find((saved) => saved.isBegun && isSame(saved)) ??
       fresh;
     void keepDraft(draft);
-    navigation.navigate("WorkoutEditor", { id: draft.id });
+    navigation.navigate(screenOf(draft), { id: draft.id });
   }
 
   return {
@@ -39,11 +39,11 @@ export function useOpenEditor() {
       const entries = items.map((item) =>
         asTyped({
           ...item,
-          weightKg: (latestEntryOf(item.exercise, workouts) ?? item).weightKg,
+          weightKg: (latestEntryOf(item.exercise, item.names) ?? item).weightKg,
         }),
       );
       open(
-        { ...blankDraft(today), programId, entries, isBegun: true },
+        { ...blankDraft(today), programId, entries, doneCount: 0 },
         (draft) =>
           !draft.isCorrection &&
           draft.programId === programId &&

@@ -22,9 +22,10 @@ export function useWorkoutWords() {
         minutes(totalMinutes(entries)),
       ].join(SEPARATOR),
     /** One set of one repetition, such as a walk, is shown by its time alone. */
-    effort: (entry: WorkoutEntry) =>
+    effort: (entry: WorkoutEntry, machine?: Machine) =>
       [
-        entry.sets * entry.reps > 1 &&
+        !machine?.isTimed &&
+          entry.sets * entry.reps > 1 &&
           `${t("workouts.sets", { count: entry.sets })} × ${t("workouts.reps", { count: entry.reps })}`,
         entry.weightKg > 0 && `${format.number(entry.weightKg, 2)} kg`,
         minutes(entry.minutes),

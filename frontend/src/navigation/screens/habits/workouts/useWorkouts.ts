@@ -22,7 +22,10 @@ export function useWorkouts(month?: string) {
     month && from < recent
       ? { from, to: addDays(firstOfMonth(addDays(from, 31)), -1) }
       : { from: recent };
-  const query = useWorkoutsQuery({ query: range });
+  const query = useWorkoutsQuery({
+    query: range,
+    keptAs: range.to ? undefined : "recent",
+  });
   return { query, workouts: useLogs(workoutLog, query, range) };
 }
 

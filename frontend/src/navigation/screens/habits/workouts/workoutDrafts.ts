@@ -2,7 +2,6 @@ import { typedNumber } from "@gym/contract/habits/logs/typedNumber";
 import {
   MOST_ENTRIES,
   workoutEntrySchema,
-  type Workout,
   type WorkoutEntry,
 } from "@gym/contract/habits/workout";
 import { z } from "zod";
@@ -10,20 +9,17 @@ import { savedValue } from "@/store/savedValue";
 
 const { exercise, sets, reps, weightKg, minutes } = workoutEntrySchema.shape;
 
+export const typedEntrySchema = z.object({
+  exercise,
+  sets: typedNumber(sets),
+  reps: typedNumber(reps),
+  weightKg: typedNumber(weightKg),
+  minutes: typedNumber(minutes),
+});
+
 export const workoutFormSchema = z.object({
   date: z.string(),
-  entries: z
-    .array(
-      z.object({
-        exercise,
-        sets: typedNumber(sets),
-        reps: typedNumber(reps),
-        weightKg: typedNumber(weightKg),
-        minutes: typedNumber(minutes),
-      }),
-    )
-    .min(1)
-    .max(MOST_ENTRIES),
+  entries: z.array(typedEntrySchema).min(1).max(MOST_ENTRIES),
 });
 export type WorkoutForm = z.input<typeof workoutFormSchema>;
 
@@ -34,7 +30,12 @@ export interface WorkoutDraft extends WorkoutForm {
   isCorrection: boolean;
   /** False while there is nothing in it to lose. */
   isBegun: boolean;
+  /** How far a program's session has got. A workout in the plain editor has none. */
+  doneCount?: number;
 }
+
+export const screenOf = ({ doneCount }: WorkoutDraft) =>
+  doneCount === undefined ? "WorkoutEditor" : "Session";
 
 export const workoutDrafts = savedValue<WorkoutDraft[]>({
   key: "workoutDrafts",
@@ -69,9 +70,3 @@ export const asTyped = (
   weightKg: String(entry.weightKg),
   minutes: String(entry.minutes),
 });
-
-/** `workouts` are latest first. */
-export const latestEntryOf = (exercise: string, workouts: Workout[]) =>
-  workouts
-    .flatMap(({ entries }) => entries)
-    .find((entry) => entry.exercise === exercise);

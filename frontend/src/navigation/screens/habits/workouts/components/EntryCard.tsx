@@ -19,6 +19,9 @@ interface EntryProps<Output> {
   control: Control<WorkoutForm, unknown, Output>;
   index: number;
   exercise: string;
+  /** Only its minutes are asked for. */
+  isTimed?: boolean;
+  onFocus?: () => void;
 }
 
 export function EntryCard<Output>({
@@ -27,8 +30,7 @@ export function EntryCard<Output>({
   ...entry
 }: EntryProps<Output> & { onShowHow?: () => void; onRemove: () => void }) {
   const { t } = useI18n();
-  const { control, index, exercise } = entry;
-  const errors = useFormState({ control }).errors.entries?.[index];
+  const { exercise } = entry;
   return (
     <Card aria-label={exercise} style={styles.card}>
       <Row gap="none">
@@ -50,8 +52,22 @@ export function EntryCard<Output>({
           onPress={onRemove}
         />
       </Row>
+      <EntryFigures {...entry} />
+    </Card>
+  );
+}
+
+export function EntryFigures<Output>(entry: EntryProps<Output>) {
+  const { t } = useI18n();
+  const { control, index, isTimed } = entry;
+  const errors = useFormState({ control }).errors.entries?.[index];
+  const shown = FIGURES.filter(
+    (figure) => !isTimed || figure === "minutes" || errors?.[figure],
+  );
+  return (
+    <>
       <Row wrap gap="xs" align="flex-start">
-        {FIGURES.map((figure) => (
+        {shown.map((figure) => (
           <FigureInput key={figure} figure={figure} {...entry} />
         ))}
       </Row>
@@ -64,7 +80,7 @@ export function EntryCard<Output>({
           />
         ) : null;
       })}
-    </Card>
+    </>
   );
 }
 
@@ -73,6 +89,7 @@ function FigureInput<Output>({
   index,
   exercise,
   figure,
+  onFocus,
 }: EntryProps<Output> & { figure: (typeof FIGURES)[number] }) {
   const { colors } = useTheme();
   const { t } = useI18n();
@@ -102,6 +119,7 @@ function FigureInput<Output>({
         maxLength={6}
         value={value}
         onChangeText={onChange}
+        onFocus={onFocus}
         onBlur={onBlur}
         style={[
           styles.figure,

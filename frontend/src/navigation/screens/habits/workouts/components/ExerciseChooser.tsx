@@ -1,12 +1,13 @@
 import type { Machine } from "@gym/contract/habits/catalogue";
 import { workoutEntrySchema } from "@gym/contract/habits/workout";
+import { holdsAll, searchWords } from "@gym/contract/platform/searchText";
 import { useState } from "react";
 import { EmptyBox, RowCard, SearchField, Stack } from "@/components";
 import { useI18n } from "@/i18n";
 import { useWorkoutWords } from "../useWorkoutWords";
 import { ExerciseRow } from "./ExerciseRow";
 
-const folded = (text: string) => text.normalize("NFKC").trim().toLowerCase();
+const folded = (text: string) => searchWords(text).join(" ");
 
 /** The gym's machines, or any name that the member types. */
 export function ExerciseChooser({
@@ -19,13 +20,13 @@ export function ExerciseChooser({
   const { t } = useI18n();
   const words = useWorkoutWords();
   const [typed, setTyped] = useState("");
-  const matches = machines.filter(({ name }) =>
-    folded(name).includes(folded(typed)),
+  const matches = machines.filter(({ names }) =>
+    holdsAll(names.flatMap(searchWords), searchWords(typed)),
   );
   const ownName = workoutEntrySchema.shape.exercise.safeParse(typed).data;
   const offersOwn =
     ownName !== undefined &&
-    !matches.some(({ name }) => folded(name) === folded(ownName));
+    !matches.some(({ names }) => names.map(folded).includes(folded(ownName)));
 
   return (
     <Stack gap="sm">

@@ -12,7 +12,6 @@ import { NumberBadge } from "./NumberBadge";
 /** A machine's video, target muscles and form tips. */
 export function HowTo({ machine }: { machine: Machine }) {
   const { t } = useI18n();
-  const tips = machine.tips.split("\n").filter((tip) => tip.trim());
   return (
     <>
       <Clip key={machine.videoUrl} machine={machine} />
@@ -27,19 +26,26 @@ export function HowTo({ machine }: { machine: Machine }) {
         ))}
       </Row>
       <SectionHeader title={t("workouts.machines.tips")} />
-      <Card>
-        {tips.map((tip, index) => (
-          <Row key={index} gap="md">
-            <NumberBadge number={index + 1} />
-            <Text style={styles.tip}>{tip}</Text>
-          </Row>
-        ))}
-      </Card>
+      <FormTips machine={machine} />
     </>
   );
 }
 
-function Clip({ machine }: { machine: Machine }) {
+export function FormTips({ machine }: { machine: Machine }) {
+  const tips = machine.tips.split("\n").filter((tip) => tip.trim());
+  return (
+    <Card>
+      {tips.map((tip, index) => (
+        <Row key={index} gap="md">
+          <NumberBadge number={index + 1} />
+          <Text style={styles.tip}>{tip}</Text>
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+export function Clip({ machine }: { machine: Machine }) {
   const { colors } = useTheme();
   const { t } = useI18n();
   const reduceMotion = useReduceMotion();

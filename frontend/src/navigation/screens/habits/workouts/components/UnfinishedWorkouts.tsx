@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { RowCard } from "@/components";
 import { useI18n } from "@/i18n";
 import { useWorkoutWords } from "../useWorkoutWords";
-import { workoutDrafts } from "../workoutDrafts";
+import { screenOf, workoutDrafts } from "../workoutDrafts";
 
 export function UnfinishedWorkouts() {
   const { t, format } = useI18n();
@@ -11,18 +11,18 @@ export function UnfinishedWorkouts() {
   return workoutDrafts
     .useValue()
     .filter(({ isBegun }) => isBegun)
-    .map(({ id, date, entries, isCorrection }) => (
+    .map((draft) => (
       <RowCard
-        key={id}
+        key={draft.id}
         icon="barbell-outline"
-        overline={format.day(date)}
+        overline={format.day(draft.date)}
         title={t(
-          isCorrection
+          draft.isCorrection
             ? "workouts.unfinished.correction"
             : "workouts.unfinished.workout",
         )}
-        detail={words.exercises(entries)}
-        onPress={() => navigation.navigate("WorkoutEditor", { id })}
+        detail={words.exercises(draft.entries)}
+        onPress={() => navigation.navigate(screenOf(draft), { id: draft.id })}
       />
     ));
 }
