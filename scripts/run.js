@@ -99,7 +99,7 @@ const commands = {
   build,
   prepare: () => build([]),
   async start(args) {
-    await build(["--allow-missing"]);
+    await build([]);
     // The server runs in this very process, so there is no child to leave behind.
     const cli = join(root, "backend/dist/server/cli.js");
     process.argv = [process.execPath, cli, "sandbox", ...args];

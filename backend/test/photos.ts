@@ -13,7 +13,7 @@ const drawn = (shapes: string) =>
 
 export const emptyTablePicture = () => drawn("");
 
-/** Drawn well enough for the built-in detector to take them for oranges. */
+/** Drawn well enough for the built-in recogniser to take them for oranges. */
 export const orangesPicture = () =>
   drawn(`
     <filter id="peel">

@@ -3,6 +3,7 @@ import { once } from "node:events";
 import { packagePath } from "#platform/paths";
 import type { Environment } from "#platform/config/settings";
 import { TestClient } from "./client";
+import { MODEL_DIR } from "./mealModel";
 import { sameTimeFlags } from "./testTime";
 
 const FROM_SOURCE = [
@@ -29,7 +30,12 @@ export async function spawnServer(
   } = {},
 ) {
   const child = spawn(node, [...sameTimeFlags(), ...program, command], {
-    env: { PATH: process.env.PATH, ...environment },
+    env: {
+      PATH: process.env.PATH,
+      MODEL_DIR,
+      MODEL_DOWNLOAD: "off",
+      ...environment,
+    },
     stdio: ["ignore", "pipe", "pipe"],
   });
   const exited = once(child, "close").then(([code]) => code as number | null);

@@ -3,6 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { ADMIN } from "./client";
 import { postgresUrl, scratchDatabase } from "./database";
+import { MODEL_DIR } from "./mealModel";
 
 /** Settings for a server with storage of its own: a scratch database on PostgreSQL when there is one, else an embedded one. `blank` leaves out even the tables. */
 export async function scratchStorage({
@@ -21,6 +22,7 @@ export async function scratchStorage({
       PORT: "0",
       DATA_DIR: folder,
       DATABASE_URL: database?.url,
+      MODEL_DIR,
       DEMO_DATA: "off",
       LOG_LEVEL: "error",
       ADMIN_EMAIL: ADMIN.email,

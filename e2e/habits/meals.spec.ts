@@ -1,13 +1,16 @@
 import { mealRoutes } from "@gym/contract/habits/meals/meal";
 import type { Page } from "@playwright/test";
 import { readFileSync } from "node:fs";
+import { needMealModel } from "../../backend/test/mealModel";
 import { emptyTablePicture, orangesPicture } from "../../backend/test/photos";
 import { expect, expectAccessible, signIn, snap, test } from "../support";
 import { button } from "../support/controls";
 
 const MEALS = "/app/log?panel=meals";
-// The first photo waits for the detector to load.
+// The first photo waits for the model to load.
 const READING = { timeout: 30_000 };
+
+test.beforeAll(needMealModel);
 
 const field = (page: Page, name: string) =>
   page.getByRole("textbox", { name, exact: true }).last();
@@ -85,7 +88,10 @@ test("recognised items are reviewed and added to from the food table, and the me
   await signIn(page, as, MEALS);
   await pick(page, await orangesPicture());
   await expect(field(page, "Name")).toHaveValue("Orange", READING);
-  await field(page, "Grams").fill("260");
+  await snap(page, "meals-read");
+  await field(page, "Grams").press("End");
+  for (const key of ["Backspace", "Backspace", "Backspace", "2", "6", "0"])
+    await page.keyboard.press(key);
   await expect(field(page, "Calories")).toHaveValue("120");
   await button(page, "Add an item").click();
   await field(page, "Name").fill("beef");
@@ -98,6 +104,10 @@ test("recognised items are reviewed and added to from the food table, and the me
   await expect(summary(page)).toContainText("785 of");
 
   await button(page, /Orange · Beef bowl/).click();
+  await field(page, "Grams").press("End");
+  for (const key of ["Backspace", "Backspace", "Backspace", "3", "8", "0"])
+    await page.keyboard.press(key);
+  await expect(field(page, "Calories")).toHaveValue("665");
   await button(page, "Remove item 1").click();
   await button(page, "Save meal").click();
   await expect(summary(page)).toContainText("665 of");

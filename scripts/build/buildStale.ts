@@ -27,7 +27,7 @@ function hashInputs(step: BuildStep): string {
 }
 
 // Progress goes to stderr, which leaves stdout to `npm pack` and to the benchmark's JSON.
-async function buildIfStale(step: BuildStep, allowMissing: boolean) {
+async function buildIfStale(step: BuildStep) {
   const output = inProject(step.output);
   const stamp = inProject(step.output, ".build-hash");
   const hash = hashInputs(step);
@@ -47,23 +47,16 @@ async function buildIfStale(step: BuildStep, allowMissing: boolean) {
     await writeFile(stamp, hash);
     console.error(`✓ Built ${step.title} in ${secondsSince(start)}`);
   } catch (error) {
-    const failure = `✗ Could not build ${step.title}: ${messageOf(error)}`;
-    if (!allowMissing || !step.withoutIt) throw new Error(failure);
-    console.error(`${failure}\n${step.withoutIt}`);
+    throw new Error(`✗ Could not build ${step.title}: ${messageOf(error)}`);
   } finally {
     clearInterval(progress);
   }
 }
 
 /** Builds the named steps, or all, side by side, skipping those whose inputs have not changed. */
-export async function buildStale(
-  names: string[] = [],
-  { allowMissing = false } = {},
-) {
+export async function buildStale(names: string[] = []) {
   const results = await Promise.allSettled(
-    chooseByName(buildSteps, names).map((step) =>
-      buildIfStale(step, allowMissing),
-    ),
+    chooseByName(buildSteps, names).map(buildIfStale),
   );
   const failures = results.flatMap((result) =>
     result.status === "rejected" ? [messageOf(result.reason)] : [],

@@ -1,7 +1,6 @@
 import { npm } from "../lib/commands";
 import { expoEnv } from "../lib/project";
 import { bundleServer } from "./bundleServer";
-import { fetchDetector } from "./fetchDetector";
 import { precompress } from "./precompress";
 
 export interface BuildStep {
@@ -13,8 +12,6 @@ export interface BuildStep {
   /** A folder that this step alone fills. It is emptied first. */
   output: string;
   build(output: string): Promise<unknown>;
-  /** Lets `npm start` carry on after a failure, with this warning. Tests and packing never do. */
-  withoutIt?: string;
 }
 
 const shared = ["package-lock.json", "tsconfig.base.json", "contract/src/**"];
@@ -40,14 +37,6 @@ export const buildSteps: BuildStep[] = [
     ],
     output: "backend/dist/server",
     build: bundleServer,
-  },
-  {
-    name: "detector",
-    title: "the meal detector",
-    inputs: ["scripts/build/fetchDetector.ts"],
-    output: "backend/dist/detector",
-    build: fetchDetector,
-    withoutIt: "Members will type their meals in.",
   },
   {
     name: "app",

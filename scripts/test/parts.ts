@@ -23,7 +23,7 @@ export interface Part {
 }
 
 const WORKSPACES = ["contract", "backend", "door", "frontend", "staff"];
-const SERVER_BUILD = ["server", "detector"];
+const SERVER_BUILD = ["server"];
 const WHOLE_BUILD = [...SERVER_BUILD, "app", "staff", "gate"];
 
 const AREAS = readdirSync(inProject("backend/src"), { withFileTypes: true })

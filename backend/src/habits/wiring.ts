@@ -22,7 +22,6 @@ export function createHabits(
 ) {
   const videos = new VideoService(platform);
   const photos = new PhotoService(platform, memberships, tries);
-  const foods = new FoodService();
   const challenges = new ChallengeService(platform);
   return {
     videos,
@@ -34,8 +33,8 @@ export function createHabits(
     steps: new StepService(platform),
     meals: new MealService(platform),
     photos,
-    foods,
-    recognition: new RecognitionService(platform, photos, foods, tries),
+    foods: new FoodService(),
+    recognition: new RecognitionService(platform, photos, tries),
     challenges,
     draws: new DrawService(platform, challenges, memberships),
     rewardEditing: new RewardEditingService(platform),

@@ -5,11 +5,16 @@ import { startProduction } from "./production";
 import type { Server } from "#platform/server";
 import { readSettings } from "#platform/config/settings";
 import { StartupError } from "#platform/config/startupError";
+import {
+  installMealModel,
+  MODEL_NAME,
+} from "#platform/providers/mealModel/download";
 
 const USAGE = `Usage: convenience-store-gym <command>
 
   sandbox [--lan]   Run everything with test payments. --lan also serves phones on this network.
   serve             Run in production.
+  download-model    Fetch the model that reads meal photos (372 MB) into MODEL_DIR.
   backup FILE       Write the database, photos and videos to one new file.
   restore FILE      Load such a file into an empty database and DATA_DIR.
   check-gateway     Try the payment gateway at PAYMENT_GATEWAY_URL against the protocol.
@@ -64,6 +69,16 @@ async function run(): Promise<void> {
       return stopOnSignal(
         await startProduction(readSettings("production", process.env)),
       );
+    case "download-model": {
+      const { HF_ENDPOINT, MODEL_DIR } = readSettings("sandbox", process.env);
+      console.log(`Downloading ${MODEL_NAME} into ${MODEL_DIR}…`);
+      await installMealModel(HF_ENDPOINT, MODEL_DIR).catch((error: Error) => {
+        throw new StartupError(
+          `The model could not be fetched from ${HF_ENDPOINT}: ${error.message}`,
+        );
+      });
+      return console.log("The model is ready.");
+    }
     case "backup":
     case "restore": {
       if (!file || positionals.length > 2) throw new StartupError(USAGE);

@@ -1,5 +1,9 @@
 import { networkInterfaces } from "node:os";
 import type { Settings } from "#platform/config/settings";
+import {
+  hasMealModel,
+  installMealModel,
+} from "#platform/providers/mealModel/download";
 import { keyFor } from "#platform/security/secrets";
 import { DEMO_EMAIL, openSandbox, runDemoChain, type Sandbox } from "#sandbox";
 import { assembleServer } from "./server";
@@ -57,6 +61,20 @@ function printCodes({ outbox }: Sandbox): void {
   });
 }
 
+/** Nothing waits for this: until it ends, members type their meals in. */
+async function fetchMealModel(settings: Settings): Promise<void> {
+  const { MODEL_DOWNLOAD, MODEL_DIR, HF_ENDPOINT, VISION_URL } = settings;
+  if (!MODEL_DOWNLOAD || VISION_URL || hasMealModel(MODEL_DIR)) return;
+  console.log(`Downloading the meal photo model (372 MB) into ${MODEL_DIR}…`);
+  console.log(
+    await installMealModel(HF_ENDPOINT, MODEL_DIR).then(
+      () => "Meal photos can now be read.",
+      (error: Error) =>
+        `Meal photos will go unread, as the download failed: ${error.message}`,
+    ),
+  );
+}
+
 export const assembleSandbox = (settings: Settings) =>
   openSandbox(settings, assembleServer);
 
@@ -83,5 +101,6 @@ export async function startSandbox(settings: Settings): Promise<Sandbox> {
   console.log(
     lines.map(([label, value]) => `  ${label.padEnd(15)}${value}\n`).join(""),
   );
+  void fetchMealModel(settings);
   return sandbox;
 }

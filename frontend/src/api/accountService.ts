@@ -45,9 +45,9 @@ export const {
 /** Years of records have no place in the store, so this goes straight to the caller. */
 export const fetchMyData = () => callRoute(privacyRoutes.exportData, undefined);
 
-/** What a downloader needs. Asking who is signed in first renews a token that has run out. */
+/** What a downloader needs. Checking first also renews a token that has run out. */
 export async function myPhotosRequest() {
-  await callRoute(memberRoutes.me, undefined);
+  await callRoute(photoRoutes.checkArchive, undefined);
   return {
     url: serverUrl(photoRoutes.downloadAll.path),
     headers: { Authorization: `Bearer ${credentials.get()?.accessToken}` },

@@ -1,6 +1,7 @@
 import { foodRoutes } from "@gym/contract/habits/meals/foods";
 import { mealRoutes, type Meal } from "@gym/contract/habits/meals/meal";
 import {
+  photoErrors,
   photoRoutes,
   RECOGNITION_TIMEOUT,
 } from "@gym/contract/habits/meals/photos";
@@ -9,7 +10,7 @@ import { photoFiles } from "@/device/photos/files";
 import { defineLogKind } from "@/store/logQueue/logKind";
 import { callRoute, type CallOptions } from "./callRoute";
 import { defineService } from "./defineService";
-import { toFailure } from "./failure";
+import { toFailure, type Failure } from "./failure";
 
 const mealService = defineService((endpoint) => ({
   meals: endpoint.wholeList(mealRoutes.list, { provides: ["Meals"] }),
@@ -27,6 +28,12 @@ export interface LocalMeal extends Meal {
 
 const TOO_MANY_REQUESTS = 429;
 
+/** The meal is worth more than its photo, so it does not wait for a full disk or for tomorrow's allowance. */
+const goesWithoutPhoto = ({ kind, status, code }: Failure) =>
+  kind === "refused" ||
+  status === TOO_MANY_REQUESTS ||
+  code === photoErrors.photo_not_stored.code;
+
 /** The photo's `photoRef`; null when its file is gone. */
 export async function uploadPhoto(name: string, options: CallOptions) {
   const part = await photoFiles.partOf(name);
@@ -40,14 +47,12 @@ export async function uploadPhoto(name: string, options: CallOptions) {
   return answer.photoRef;
 }
 
-export async function recognisePhoto(photoRef: string, signal: AbortSignal) {
-  const { items } = await callRoute(
+export const recognisePhoto = (photoRef: string, signal: AbortSignal) =>
+  callRoute(
     photoRoutes.recognize,
     { body: { photoRef } },
     { signal, timeout: RECOGNITION_TIMEOUT },
   );
-  return items;
-}
 
 /** As a data URI, because an image view cannot renew the token that the photo needs. */
 export async function downloadPhoto(photoRef: string, signal: AbortSignal) {
@@ -70,8 +75,7 @@ export const mealLog = defineLogKind<LocalMeal>({
     if (!localPhoto || photoRef || photoRefused) return undefined;
     const uploaded = await uploadPhoto(localPhoto, { asMember }).catch(
       (error: unknown) => {
-        const { kind, status } = toFailure(error);
-        if (kind === "refused" || status === TOO_MANY_REQUESTS) return null;
+        if (goesWithoutPhoto(toFailure(error))) return null;
         throw error;
       },
     );

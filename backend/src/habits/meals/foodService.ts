@@ -1,16 +1,17 @@
 import type { Language } from "@gym/contract/platform/language";
 import type { Food } from "@gym/contract/habits/meals/foods";
-import type { MealItem } from "@gym/contract/habits/meals/meal";
-import { readFoodTable, searchable, type TableFood } from "./foodTable";
+import { holdsAll, searchWords } from "@gym/contract/platform/searchText";
+import { itemOf, readFoodTable, type TableFood } from "./foodTable";
 
-const itemOf = (food: TableFood, language: Language): MealItem => {
-  const { names, grams, kcal, proteinG, fatG, carbG } = food;
-  return { name: names[language], grams, kcal, proteinG, fatG, carbG };
-};
-
-// Japanese has no spaces, so it matches anywhere; "rice" must not find "licorice".
-const needleFor = (word: string) =>
-  /^[a-z0-9]/.test(word) ? ` ${word}` : word;
+/** Lower is better. Our dishes come before USDA's, unless "rice" would find "licorice". */
+function rankOf({ source, words }: TableFood, typed: string): number {
+  const behind = source === "usda" ? 4 : 0;
+  if (words[0] === typed) return behind;
+  if (words.includes(typed)) return behind + 1;
+  if (words.some((word) => word.startsWith(typed))) return behind + 2;
+  // Japanese has no spaces, so there a match inside a word is an ordinary one.
+  return behind + (/^[a-z]/.test(typed) ? 8 : 3);
+}
 
 /** The food table, read into memory on first use. */
 export class FoodService {
@@ -21,30 +22,14 @@ export class FoodService {
     language: Language,
     limit: number,
   ): Promise<Food[]> {
-    const needles = searchable(typed).split(" ").filter(Boolean).map(needleFor);
-    const [first] = needles;
+    const wanted = searchWords(typed);
+    const [first] = wanted;
     if (!first) return [];
-    const rank = ({ source, words }: TableFood) =>
-      (source === "usda" ? 2 : 0) + (words.startsWith(first) ? 0 : 1);
-    return (await this.foods())
-      .filter(({ words }) => needles.every((needle) => words.includes(needle)))
-      .sort((a, b) => rank(a) - rank(b))
+    return (await (this.table ??= readFoodTable()))
+      .filter(({ words }) => holdsAll(words, wanted))
+      .map((food) => ({ food, rank: rankOf(food, first) }))
+      .sort((a, b) => a.rank - b.rank)
       .slice(0, limit)
-      .map((food) => ({ ...itemOf(food, language), source: food.source }));
-  }
-
-  /** The dishes with exactly these English names. */
-  async usualPortions(
-    dishes: string[],
-    language: Language,
-  ): Promise<MealItem[]> {
-    const foods = await this.foods();
-    return dishes
-      .flatMap((dish) => foods.find(({ names }) => names.en === dish) ?? [])
-      .map((food) => itemOf(food, language));
-  }
-
-  private foods(): Promise<TableFood[]> {
-    return (this.table ??= readFoodTable());
+      .map(({ food }) => ({ ...itemOf(food, language), source: food.source }));
   }
 }

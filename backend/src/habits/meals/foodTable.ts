@@ -1,5 +1,7 @@
-import type { Wording } from "@gym/contract/platform/language";
+import type { Language, Wording } from "@gym/contract/platform/language";
 import type { Food } from "@gym/contract/habits/meals/foods";
+import type { MealItem } from "@gym/contract/habits/meals/meal";
+import { searchWords } from "@gym/contract/platform/searchText";
 import { parse, type Options } from "csv-parse";
 import { open } from "node:fs/promises";
 import { createRequire } from "node:module";
@@ -7,34 +9,32 @@ import { packagePath } from "#platform/paths";
 
 export interface TableFood extends Omit<Food, "name"> {
   names: Wording;
-  /** Every name, as `searchable` gives it, each word after a space. */
-  words: string;
+  /** Of every name, folded for searching. */
+  words: string[];
+  /** What a photo of it shows, in English. None for what cannot be told by sight. */
+  seenAs: string[];
 }
 
-/** Drops the differences of case, width, punctuation, and katakana against hiragana. */
-export const searchable = (text: string): string =>
-  text
-    .normalize("NFKC")
-    .toLowerCase()
-    .replace(/[ァ-ヶ]/g, (kana) =>
-      String.fromCharCode(kana.charCodeAt(0) - 0x60),
-    )
-    .replace(/[^\p{L}\p{N}]+/gu, " ")
-    .trim();
+/** One usual portion. */
+export function itemOf(food: TableFood, language: Language): MealItem {
+  const { names, grams, kcal, proteinG, fatG, carbG } = food;
+  return { name: names[language], grams, kcal, proteinG, fatG, carbG };
+}
 
 // Streamed, so that the first search does not hold up other requests.
 async function readRows(path: string, options: Options): Promise<string[][]> {
   return (await open(path)).createReadStream().pipe(parse(options)).toArray();
 }
 
-async function readDishes(): Promise<TableFood[]> {
+export async function readDishes(): Promise<TableFood[]> {
   const rows = await readRows(packagePath("backend/assets/dishes.csv"), {
     from: 2,
   });
   return rows.map(
-    ([en = "", ja = "", aliases, grams, kcal, protein, fat, carb]) => ({
+    ([en = "", ja = "", aliases, grams, kcal, protein, fat, carb, seenAs]) => ({
       names: { en, ja },
-      words: ` ${searchable(`${en} ${ja} ${aliases}`)}`,
+      words: searchWords(`${en} ${ja} ${aliases}`),
+      seenAs: seenAs ? seenAs.split("|") : [],
       source: "estimate",
       grams: Number(grams),
       kcal: Number(kcal),
@@ -62,7 +62,8 @@ async function readUsda(): Promise<TableFood[]> {
     const name = names.get(id)?.replaceAll("~", "") ?? "";
     return {
       names: { en: name, ja: name },
-      words: ` ${searchable(name)}`,
+      words: searchWords(name),
+      seenAs: [],
       source: "usda",
       grams: 100,
       kcal: Number(kcal),
@@ -76,6 +77,6 @@ async function readUsda(): Promise<TableFood[]> {
 /** Everyday dishes first; then USDA's foods, of which the shorter names are the plainer ones. */
 export async function readFoodTable(): Promise<TableFood[]> {
   const usda = await readUsda();
-  usda.sort((a, b) => a.words.length - b.words.length);
+  usda.sort((a, b) => a.names.en.length - b.names.en.length);
   return [...(await readDishes()), ...usda];
 }

@@ -45,11 +45,10 @@ export function photoController(
   api.handle(photoRoutes.downloadAll, async ({ memberId, reply }) =>
     reply.type("application/zip").send(await photos.archive(memberId)),
   );
-  api.handle(photoRoutes.recognize, async ({ memberId, body, request }) => ({
-    items: await recognition.recognise(
-      memberId,
-      body.photoRef,
-      languageOf(request),
-    ),
-  }));
+  api.handle(photoRoutes.checkArchive, async ({ memberId }) => {
+    await photos.exportable(memberId);
+  });
+  api.handle(photoRoutes.recognize, ({ memberId, body, request }) =>
+    recognition.recognise(memberId, body.photoRef, languageOf(request)),
+  );
 }

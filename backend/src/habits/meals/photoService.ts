@@ -90,9 +90,13 @@ export class PhotoService {
 
   /** Streamed a file at a time, since years of photos do not fit in memory. */
   async archive(memberId: string) {
+    return makeZip(this.filesOf(await this.exportable(memberId)));
+  }
+
+  async exportable(memberId: string): Promise<Photo[]> {
     const photos = await this.stored(memberId);
     if (photos.length === 0) throw new ApiError(photoErrors.no_photos);
-    return makeZip(this.filesOf(photos));
+    return photos;
   }
 
   /** A row can outlive its file, after a crash or a restore of the database alone. */

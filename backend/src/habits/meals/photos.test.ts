@@ -10,7 +10,6 @@ import { expect, test, vi } from "vitest";
 import type { Bearer } from "#test/client";
 import { emptyTablePicture, orangesPicture, photoForm } from "#test/photos";
 import { useTestServer } from "#test/server";
-import { Detector } from "#platform/providers/detector";
 import { transact } from "#platform/db/transaction";
 import { PhotoStore } from "#platform/providers/photoStore";
 
@@ -104,9 +103,8 @@ test("a full disk gives a clear error, and leaves no record, no half file and no
       .where("memberId", "=", as.id)
       .execute(),
   ).toEqual([]);
-  expect((await client.send(routes.downloadAll, { as })).body.code).toBe(
-    "no_photos",
-  );
+  for (const route of [routes.checkArchive, routes.downloadAll])
+    expect((await client.send(route, { as })).body.code).toBe("no_photos");
 });
 
 test("a see-through grey WebP is accepted too", async () => {
@@ -170,31 +168,6 @@ test("uploading needs a membership that gives access", async () => {
     .execute();
   const answer = await send(as, photoForm(await emptyTablePicture()));
   expect(answer.body.code).toBe("membership_inactive");
-});
-
-test("the built-in detector names a food that it knows, and gives up on an empty table", async () => {
-  const as = await client.makeMember();
-  const read = async (picture: Buffer) =>
-    client.send(routes.recognize, {
-      as,
-      body: { photoRef: await upload(as, picture) },
-    });
-  expect((await read(await orangesPicture())).body.items).toMatchObject([
-    { name: "Orange", grams: 130, kcal: 60 },
-  ]);
-  expect(await read(await emptyTablePicture())).toMatchObject({
-    status: 422,
-    body: { message: "We couldn't read this photo" },
-  });
-});
-
-test("a detector without its weights rejects, and leaves the process standing", async () => {
-  const detector = new Detector(async () => [], environment.DATA_DIR);
-  const jpeg = await flat(9, 9).jpeg().toBuffer();
-  await expect(
-    detector.recognise(jpeg, "en", new AbortController().signal),
-  ).rejects.toThrow("model.json");
-  await detector.stop();
 });
 
 test("a photo goes with its meal, with the account, or after 30 days unused", async () => {

@@ -2,6 +2,8 @@ import { countryCode } from "@gym/contract/members/accounts/phone";
 import { fieldMessages } from "@gym/contract/platform/fieldMessages";
 import { email, newPassword } from "@gym/contract/platform/fields";
 import { timeZoneName } from "@gym/contract/gyms/location";
+import { homedir } from "node:os";
+import { join } from "node:path";
 import { z } from "zod";
 import { StartupError } from "./startupError";
 
@@ -55,6 +57,13 @@ const settingsSchema = z.object({
 
   BOOKING_DAYS: whole(1, 60).default(14),
 
+  MODEL_DIR: z
+    .string()
+    .default(() => join(homedir(), ".cache/convenience-store-gym")),
+  MODEL_DOWNLOAD: z.stringbool().default(true),
+  HF_ENDPOINT: webUrl
+    .transform((url) => url.replace(/\/$/, ""))
+    .default("https://huggingface.co"),
   VISION_URL: webUrl.optional(),
   VISION_MODEL: z.string().optional(),
   VISION_KEY: z.string().optional(),

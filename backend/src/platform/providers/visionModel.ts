@@ -9,7 +9,8 @@ import { outside } from "./outside";
 import type { Recogniser } from "./recogniser";
 
 const MOST_AT_ONCE = 16;
-const MOST_TOKENS = 1500;
+/** Room for the most items that a meal may have, after a model that thinks aloud first. */
+const MOST_TOKENS = 8000;
 const LANGUAGE_NAMES = { en: "English", ja: "Japanese" };
 
 const itemsSchema = z.object({
@@ -42,7 +43,7 @@ export class VisionModel implements Recogniser {
       () => (this.inFlight -= 1),
     );
     const content = completionSchema.parse(answer).choices[0]?.message.content;
-    return itemsSchema.parse(JSON.parse(content ?? "")).items;
+    return itemsSchema.parse(JSON.parse(content ?? ""));
   }
 
   private async complete(

@@ -6,6 +6,7 @@ import {
   optionalText,
   text,
 } from "../../platform/fields";
+import { says } from "../../platform/fieldMessages";
 import { defineLogRoutes } from "../logs/logRoutes";
 
 export const MOST_MEAL_ITEMS = 50;
@@ -24,11 +25,28 @@ export const mealItemSchema = z.object({
 });
 export type MealItem = z.infer<typeof mealItemSchema>;
 
+/** Leaves room for a label's rounding. An item of 0 g is one that was not weighed. */
+export const macrosFitWeight = z.refine<MealItem>(
+  (item) =>
+    item.grams === 0 ||
+    item.proteinG + item.fatG + item.carbG <= item.grams * 1.02 + 1,
+  {
+    path: ["grams"],
+    ...says({
+      en: "Protein, fat and carbs add up to more than this weight.",
+      ja: "たんぱく質・脂質・炭水化物の合計が、この重さを超えています。",
+    }),
+  },
+);
+
 const fields = {
   eatenAt: instant,
   date: calendarDate.optional(),
   photoRef: optionalText(200).nullable().default(null),
-  items: z.array(mealItemSchema).min(1).max(MOST_MEAL_ITEMS),
+  items: z
+    .array(mealItemSchema.check(macrosFitWeight))
+    .min(1)
+    .max(MOST_MEAL_ITEMS),
 };
 
 /** The server adds up `totalKcal` from the items, whatever was sent. */
@@ -36,6 +54,7 @@ const mealSchema = z.object({
   id,
   ...fields,
   date: calendarDate,
+  items: z.array(mealItemSchema),
   totalKcal: z.int(),
 });
 export type Meal = z.infer<typeof mealSchema>;

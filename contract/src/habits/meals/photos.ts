@@ -9,7 +9,8 @@ export const MOST_PHOTO_MEGABYTES = 10;
 export const MOST_PHOTO_MEGAPIXELS = 50;
 /** The longer side of a stored photo, in pixels. */
 export const PHOTO_SIDE = 1024;
-export const RECOGNITION_TIMEOUT = 25 * SECOND;
+/** A vision model without a graphics card can take most of a minute. */
+export const RECOGNITION_TIMEOUT = 90 * SECOND;
 
 export const photoErrors = defineErrors({
   not_a_photo: {
@@ -64,13 +65,24 @@ export const photoRoutes = {
     summary:
       "All one's photos as a ZIP file, named as in the data export; 404 `no_photos` when there are none",
   }),
+  checkArchive: defineRoute({
+    method: "GET",
+    path: "/me/export/photos/check",
+    access: "member",
+    summary:
+      "Whether that ZIP file can be had; 404 `no_photos` when it would be empty",
+    status: 204,
+  }),
   recognize: defineRoute({
     method: "POST",
     path: "/meals/recognize",
     access: "member",
     summary:
-      "Estimate the foods in one's own photo; 422 `recognition_failed` when unsure",
+      "Estimate the foods in one's own photo; 422 `recognition_failed` when unsure. Both answers give the next likeliest dishes as `alternatives`",
     body: photoSchema,
-    response: z.object({ items: z.array(mealItemSchema) }),
+    response: z.object({
+      items: z.array(mealItemSchema),
+      alternatives: z.array(mealItemSchema),
+    }),
   }),
 };

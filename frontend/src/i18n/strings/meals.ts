@@ -29,6 +29,7 @@ export const meals = defineStrings({
       reading: "Reading your photo…",
       recognised: "These are estimates. Check the amounts before you save.",
       failed: "We couldn't read this photo",
+      likely: "Is it one of these?",
       typeInstead: "Enter what you ate below.",
       offline: "You're offline. Enter what you ate; the photo is sent later.",
       gone: "This meal is no longer in your log.",
@@ -85,6 +86,7 @@ export const meals = defineStrings({
       reading: "写真を読み取り中…",
       recognised: "推定値です。量を確認してから保存してください。",
       failed: "この写真を読み取れませんでした",
+      likely: "この中にありますか？",
       typeInstead: "食べたものを入力してください。",
       offline:
         "オフラインです。食べたものを入力してください。写真は後で送信されます。",

@@ -2,10 +2,12 @@ import { parseTypedNumber } from "@gym/contract/habits/logs/typedNumber";
 import type { MealItem } from "@gym/contract/habits/meals/meal";
 import { MACROS, portionOf } from "@gym/contract/habits/meals/nutrition";
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { Card, FormTextField, IconButton, Row, Text } from "@/components";
 import { useI18n } from "@/i18n";
 import { size, useFontScale } from "@/theme";
 import { FoodMatches } from "./FoodMatches";
+import { LikelyDishes } from "./LikelyDishes";
 import {
   parsedItem,
   typedItem,
@@ -18,18 +20,26 @@ const FIGURES = ["kcal", ...MACROS] as const;
 interface ItemFieldsProps {
   form: MealFormState;
   index: number;
+  /** What its photo may show. */
+  likely?: MealItem[];
   onRemove?: () => void;
 }
 
-export function ItemFields({ form, index, onRemove }: ItemFieldsProps) {
+export function ItemFields({
+  form,
+  index,
+  likely = [],
+  onRemove,
+}: ItemFieldsProps) {
   const { t } = useI18n();
   const path = `items.${index}` as const;
   const number = index + 1;
   const fontScale = useFontScale();
   const column = { flexGrow: 1, flexBasis: size.hero * fontScale };
   const [search, setSearch] = useState("");
-  // The portion from which other amounts are scaled.
+  // The portion from which other amounts are scaled. Only choosing a food or typing a figure changes it.
   const [basis, setBasis] = useState(() => parsedItem(form.getValues(path)));
+  const name = useWatch({ control: form.control, name: `${path}.name` });
 
   function fill(typed: TypedItem, fields: readonly (keyof TypedItem)[]) {
     for (const field of fields)
@@ -44,9 +54,10 @@ export function ItemFields({ form, index, onRemove }: ItemFieldsProps) {
     setSearch("");
   }
   function rescale(text: string) {
-    const grams = parseTypedNumber(text);
-    if (basis?.grams && grams !== null)
-      fill(typedItem(portionOf(basis, grams)), FIGURES);
+    if (!basis?.grams) return;
+    // An emptied field must not keep the figures of the last digit that was in it.
+    const grams = parseTypedNumber(text) || basis.grams;
+    fill(typedItem(portionOf(basis, grams)), FIGURES);
   }
   const figure = (field: (typeof FIGURES)[number]) => ({
     control: form.control,
@@ -77,6 +88,9 @@ export function ItemFields({ form, index, onRemove }: ItemFieldsProps) {
         placeholder={t("meals.editor.nameHint")}
         onTyped={setSearch}
       />
+      {search === "" && likely.length > 0 && (
+        <LikelyDishes dishes={likely} chosen={name} onChoose={choose} />
+      )}
       <FoodMatches typed={search} onChoose={choose} />
       <Row wrap align="flex-start">
         <FormTextField

@@ -1,5 +1,8 @@
 import { parseTypedNumber } from "@gym/contract/habits/logs/typedNumber";
-import { MOST_MEAL_ITEMS } from "@gym/contract/habits/meals/meal";
+import {
+  MOST_MEAL_ITEMS,
+  type MealItem,
+} from "@gym/contract/habits/meals/meal";
 import { totalKcalOf } from "@gym/contract/habits/meals/nutrition";
 import moment from "moment";
 import { useState, type ReactNode } from "react";
@@ -31,9 +34,11 @@ interface MealEditorProps {
   isNew?: boolean;
   /** What came of reading its photo. */
   note?: ReactNode;
+  /** What the photo may show, offered for the first item. */
+  likely?: MealItem[];
 }
 
-export function MealEditor({ meal, isNew, note }: MealEditorProps) {
+export function MealEditor({ meal, isNew, note, likely }: MealEditorProps) {
   const { t } = useI18n();
   const today = useToday();
   const [deleting, setDeleting] = useState(false);
@@ -98,6 +103,7 @@ export function MealEditor({ meal, isNew, note }: MealEditorProps) {
           key={id}
           form={form}
           index={index}
+          likely={index === 0 ? likely : undefined}
           onRemove={
             rows.fields.length > 1 ? () => rows.remove(index) : undefined
           }

@@ -65,11 +65,12 @@ function PhotographedMeal({ meal, photo }: { meal: LocalMeal; photo: string }) {
   const { t } = useI18n();
   const { reading, skip } = usePhotoReading(photo);
   if (reading) {
-    const { photoRef, items } = reading;
+    const { photoRef, items, alternatives } = reading;
     return (
       <MealEditor
         isNew
         meal={{ ...meal, localPhoto: photo, photoRef, items }}
+        likely={alternatives.length > 0 ? [...items, ...alternatives] : []}
         note={<ReadingNote {...reading} />}
       />
     );
@@ -99,8 +100,9 @@ function ReadingNote({ items, failure }: PhotoReading) {
   if (items.length > 0)
     return <Banner message={t("meals.editor.recognised")} />;
   const hasOwnReason =
-    failure?.kind === "refused" &&
-    failure.code !== photoErrors.recognition_failed.code;
+    failure?.code === photoErrors.photo_not_stored.code ||
+    (failure?.kind === "refused" &&
+      failure.code !== photoErrors.recognition_failed.code);
   const advice = t(
     failure?.kind === "offline"
       ? "meals.editor.offline"

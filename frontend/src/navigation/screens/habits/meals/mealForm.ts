@@ -6,6 +6,7 @@ import {
   foodName,
   grams,
   kcal,
+  macrosFitWeight,
   type MealItem,
 } from "@gym/contract/habits/meals/meal";
 import type { UseFormReturn } from "react-hook-form";
@@ -18,14 +19,16 @@ export const mealFormSchema = z.object({
   date: pastDay,
   time: z.iso.time({ precision: -1 }),
   items: z.array(
-    z.object({
-      name: foodName,
-      grams: gramsOrNone,
-      kcal: typedNumber(kcal),
-      proteinG: gramsOrNone,
-      fatG: gramsOrNone,
-      carbG: gramsOrNone,
-    }),
+    z
+      .object({
+        name: foodName,
+        grams: gramsOrNone,
+        kcal: typedNumber(kcal),
+        proteinG: gramsOrNone,
+        fatG: gramsOrNone,
+        carbG: gramsOrNone,
+      })
+      .check(macrosFitWeight),
   ),
 });
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import * as picker from "expo-image-picker";
+import { press } from "@test/controls";
 import { fakeServer, OFFLINE, refusal, TIMEOUT } from "@test/fakeServer";
 import { MEMBER_ID, renderScreen, signInAs } from "@test/render";
 import { mealLog } from "@/api/mealService";
@@ -74,6 +75,42 @@ test("a recognition that times out opens the empty editor, and leaving it remove
   expect(photoFiles.remove).toHaveBeenCalledWith("lunch");
 });
 
+test("an unread photo offers the likeliest dishes, whose figures follow the grams through an empty field", async () => {
+  const dish = {
+    name: "Takoyaki",
+    grams: 120,
+    kcal: 355,
+    proteinG: 12,
+    fatG: 14,
+    carbG: 42,
+  };
+  fakeServer({
+    "POST /media": { photoRef: "a" },
+    "POST /meals/recognize": refusal(422, "recognition_failed", {
+      alternatives: [dish],
+    }),
+  });
+  await signInAs();
+  renderScreen(<MealEditorScreen route={{ params: { photo: "lunch" } }} />);
+  await press("Takoyaki");
+  const caloriesAfter = (grams) => {
+    fireEvent.changeText(screen.getByLabelText("Grams"), grams);
+    return screen.getByLabelText("Calories").props.value;
+  };
+  expect(["12", "1", "", "1", "12", "120"].map(caloriesAfter)).toEqual([
+    "36",
+    "3",
+    "355",
+    "3",
+    "36",
+    "355",
+  ]);
+
+  fireEvent.changeText(screen.getByLabelText("Protein"), "500");
+  await press("Save meal");
+  expect(screen.getByText(/more than this weight/)).toBeOnTheScreen();
+});
+
 test("a queued meal waits for its photo's upload, and goes without a photo that is refused", async () => {
   await signInAs();
   const prepare = (answer, meal = {}) => {
@@ -84,6 +121,9 @@ test("a queued meal waits for its photo's upload, and goes without a photo that 
   expect(await prepare({ photoRef: "a" })).toEqual({ photoRef: "a" });
   expect(await prepare(OFFLINE, { photoRef: "a" })).toBeUndefined();
   expect(await prepare(refusal(403, "membership_inactive"))).toEqual({
+    photoRefused: true,
+  });
+  expect(await prepare(refusal(507, "photo_not_stored"))).toEqual({
     photoRefused: true,
   });
 });

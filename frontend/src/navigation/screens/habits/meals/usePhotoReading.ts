@@ -8,6 +8,7 @@ import { logQueue } from "@/store/logQueue/queue";
 export interface PhotoReading {
   photoRef: string | null;
   items: MealItem[];
+  alternatives: MealItem[];
   failure?: Failure;
 }
 
@@ -18,12 +19,12 @@ async function readPhoto(
   let photoRef: string | null = null;
   try {
     photoRef = await uploadPhoto(name, { signal });
-    return {
-      photoRef,
-      items: photoRef ? await recognisePhoto(photoRef, signal) : [],
-    };
+    if (!photoRef) return { photoRef, items: [], alternatives: [] };
+    return { photoRef, ...(await recognisePhoto(photoRef, signal)) };
   } catch (error) {
-    return { photoRef, items: [], failure: toFailure(error) };
+    const failure = toFailure(error);
+    const alternatives = (failure.details?.alternatives ?? []) as MealItem[];
+    return { photoRef, items: [], alternatives, failure };
   }
 }
 
