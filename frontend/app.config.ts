@@ -1,10 +1,11 @@
 import type { ExpoConfig } from "expo/config";
+import brand from "./brand.json";
 import firebase from "./firebaseFiles";
 
 // The development variant has its own name and ids, so it installs beside the store build.
 // Only it may use plain HTTP, to reach a sandbox on the local network.
 const isDevelopment = process.env.APP_VARIANT === "development";
-const applicationId = `com.conveniencestoregym.app${isDevelopment ? ".dev" : ""}`;
+const applicationId = `${brand.applicationId}${isDevelopment ? ".dev" : ""}`;
 // Without one, Android draws the map as the web does.
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
@@ -31,13 +32,13 @@ const JAPANESE_PROMPTS = {
 };
 
 const config: ExpoConfig = {
-  name: isDevelopment ? "Gym (Dev)" : "Convenience Store Gym",
-  slug: "convenience-store-gym",
-  scheme: isDevelopment ? "conveniencegym-dev" : "conveniencegym",
+  name: isDevelopment ? "Gym (Dev)" : brand.name,
+  slug: brand.slug,
+  scheme: isDevelopment ? `${brand.scheme}-dev` : brand.scheme,
   version: "1.0.0",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
-  icon: "./assets/icon.png",
+  icon: brand.icon,
   ios: {
     bundleIdentifier: applicationId,
     googleServicesFile: firebase.ios,
@@ -56,13 +57,13 @@ const config: ExpoConfig = {
     ],
     googleServicesFile: firebase.android,
     adaptiveIcon: {
-      foregroundImage: "./assets/mark-white-inset.png",
-      monochromeImage: "./assets/mark-white-inset.png",
-      backgroundColor: "#000000",
+      foregroundImage: brand.androidIcon,
+      monochromeImage: brand.androidIcon,
+      backgroundColor: brand.androidIconBackground,
     },
   },
   locales: { ja: { ios: JAPANESE_PROMPTS } },
-  web: { output: "single", favicon: "./assets/icon.png" },
+  web: { output: "single" },
   extra: {
     isDevelopment,
     hasCrashlytics: firebase.hasCrashlytics,
@@ -94,14 +95,14 @@ const config: ExpoConfig = {
       },
     ],
     ["react-native-maps", { androidGoogleMapsApiKey }],
-    ["expo-notifications", { icon: "./assets/mark-white.png" }],
+    ["expo-notifications", { icon: brand.markOnDark }],
     [
       "expo-splash-screen",
       {
-        image: "./assets/mark-black.png",
+        image: brand.markOnLight,
         imageWidth: 120,
         backgroundColor: "#FAFAFA",
-        dark: { image: "./assets/mark-white.png", backgroundColor: "#0A0A0A" },
+        dark: { image: brand.markOnDark, backgroundColor: "#0A0A0A" },
       },
     ],
     "@react-native-community/datetimepicker",

@@ -28,6 +28,8 @@ const MEMBER_SCREENS = [
   "Help",
   "Report",
   "Inbox",
+  "Guide",
+  "Legal",
   "Account",
   "AccountName",
   "AccountHomeGym",

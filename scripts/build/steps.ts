@@ -1,6 +1,7 @@
 import { npm } from "../lib/commands";
 import { expoEnv } from "../lib/project";
 import { bundleServer } from "./bundleServer";
+import { makeInstallable } from "./makeInstallable";
 import { precompress } from "./precompress";
 
 export interface BuildStep {
@@ -17,11 +18,13 @@ export interface BuildStep {
 const shared = ["package-lock.json", "tsconfig.base.json", "contract/src/**"];
 
 const webPage =
-  (workspace: string, script: string) => async (output: string) => {
+  (workspace: string, script: string, finish?: BuildStep["build"]) =>
+  async (output: string) => {
     await npm(["run", script, "--workspace", workspace], {
       env: { ...expoEnv, NODE_ENV: "production" },
       quiet: true,
     });
+    await finish?.(output);
     await precompress(output);
   };
 
@@ -41,9 +44,14 @@ export const buildSteps: BuildStep[] = [
   {
     name: "app",
     title: "the member app",
-    inputs: [...shared, "frontend/**", "!frontend/{ios,android,test}/**"],
+    inputs: [
+      ...shared,
+      "scripts/build/{makeInstallable,serviceWorker}.ts",
+      "frontend/**",
+      "!frontend/{ios,android,test}/**",
+    ],
     output: "frontend/dist",
-    build: webPage("frontend", "build:web"),
+    build: webPage("frontend", "build:web", makeInstallable),
   },
   {
     name: "staff",

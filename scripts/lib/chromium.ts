@@ -24,4 +24,6 @@ export const phoneInTokyo = {
   hasTouch: true,
   locale: "en-US",
   timezoneId: "Asia/Tokyo",
+  // A worker would fetch the whole app again for each page, and hide requests from `page.route`.
+  serviceWorkers: "block" as const,
 };

@@ -8,8 +8,8 @@ import {
 import { createURL } from "expo-linking";
 import { useEffect, useMemo, useRef } from "react";
 import { refreshShownData } from "@/api/connection";
+import { useChainName } from "@/hooks/useChainName";
 import { LINK_ROOT } from "@/hooks/useOpenLink";
-import { useI18n } from "@/i18n";
 import { useStage } from "@/store/session";
 import { useTheme } from "@/theme";
 import { FIRST_SCREEN } from "./firstScreen";
@@ -36,7 +36,7 @@ function useRefreshOnReturn() {
 
 export function AppNavigation() {
   const { colors, scheme } = useTheme();
-  const { t } = useI18n();
+  const chainName = useChainName();
   const stage = useStage();
   const noteShownScreen = useRefreshOnReturn();
 
@@ -78,7 +78,7 @@ export function AppNavigation() {
       ref={container}
       theme={theme}
       linking={linking}
-      documentTitle={{ formatter: () => t("common.appName") }}
+      documentTitle={{ formatter: () => chainName || "…" }}
       onReady={() => {
         noteShownScreen();
         if (stage === "guest") void returnAfterSignIn();

@@ -13,6 +13,7 @@ import { entryScreens } from "./screens/door/routes";
 import { gymsScreens } from "./screens/gyms/routes";
 import { inboxScreens } from "./screens/members/inbox/routes";
 import { joiningScreens } from "./screens/members/joining/routes";
+import { legalScreens } from "./screens/members/legal/routes";
 import { mealsScreens } from "./screens/habits/meals/routes";
 import { referralScreens } from "./screens/members/referrals/routes";
 import { remindersScreens } from "./screens/habits/reminders/routes";
@@ -31,6 +32,7 @@ const screens = {
   ...referralScreens,
   ...membershipScreens,
   ...inboxScreens,
+  ...legalScreens,
   ...bookingScreens,
   ...entryScreens,
   ...helpScreens,

@@ -1,4 +1,6 @@
 import { alertsPage } from "./alerts/AlertList";
+import { announcementsPage } from "./chain/AnnouncementsPanel";
+import { chainPage } from "./chain/ChainPage";
 import { gymsPage } from "./gyms/GymList";
 import { challengesPage } from "./habits/ChallengeList";
 import { machinesPage } from "./habits/MachineList";
@@ -15,10 +17,12 @@ export const PAGES: OfficePage[] = [
   alertsPage,
   gymsPage,
   membersPage,
+  announcementsPage,
   machinesPage,
   programsPage,
   challengesPage,
   prizesPage,
+  chainPage,
   staffPage,
   auditPage,
   sandboxPage,

@@ -162,6 +162,7 @@ export class GymSearchService {
   private matcher({ q, facility, openNow }: GymFilters, now: number) {
     const isNamed = q ? placeMatcher(q, this.directory.all(), wordsOf) : null;
     return (location: GymLocation): boolean =>
+      !location.retired &&
       (!isNamed || isNamed(location)) &&
       (!facility ||
         location.facilities.some(({ type }) => type === facility)) &&

@@ -68,7 +68,7 @@ export class MemberService {
     { referredByCode, ...changes }: MemberChanges,
   ): Promise<Member> {
     if (changes.homeLocationId)
-      await this.directory.require(changes.homeLocationId);
+      await this.directory.requireInUse(changes.homeLocationId);
     return transact(this.platform.db, async (tx) => {
       const [referredBy] =
         referredByCode === undefined

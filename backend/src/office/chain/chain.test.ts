@@ -3,6 +3,7 @@ import { gateRoutes } from "@gym/contract/door/entry/scan";
 import { locationRoutes } from "@gym/contract/door/search";
 import { everyDay } from "@gym/contract/gyms/openHours";
 import { MOST_GYM_PHOTOS } from "@gym/contract/gyms/photos";
+import { memberRoutes } from "@gym/contract/members/accounts/member";
 import { announcementRoutes } from "@gym/contract/members/announcements";
 import { inboxRoutes } from "@gym/contract/members/inbox";
 import { legalRoutes } from "@gym/contract/members/legal";
@@ -293,11 +294,15 @@ describe("retiring", () => {
       retired: true,
       openNow: false,
     });
-    // RETIRED SEARCH
+    const found = async () =>
+      (await client.call(locationRoutes.search, { query: { q: gym.name } }))
+        .items;
+    expect(await found()).toEqual([]);
+    const choice = { as, body: { homeLocationId: gym.id } };
+    expect((await client.send(memberRoutes.changeMe, choice)).status).toBe(422);
+
     await client.call(gymLifeRoutes.reopen, { params });
-    expect((await client.call(locationRoutes.get, { params })).openNow).toBe(
-      true,
-    );
+    expect(await found()).toMatchObject([{ openNow: true }]);
   });
 });
 

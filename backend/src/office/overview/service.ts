@@ -27,6 +27,7 @@ export class OverviewService {
     const gyms = { low: 0, medium: 0, high: 0, unavailable: 0, closed: 0 };
     let peopleInside = 0;
     for (const gym of this.directory.all()) {
+      if (gym.retired) continue;
       const { estimate, level } = this.crowding.exactOccupancy(gym.id);
       peopleInside += estimate;
       gyms[openStateAt(gym, now).open ? (level ?? "unavailable") : "closed"]++;

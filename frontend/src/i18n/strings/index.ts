@@ -1,6 +1,7 @@
 import { account } from "./account";
 import { body } from "./body";
 import { booking } from "./booking";
+import { chain } from "./chain";
 import { common } from "./common";
 import { crowding } from "./crowding";
 import { entry } from "./entry";
@@ -21,6 +22,7 @@ export const strings = {
   account,
   body,
   booking,
+  chain,
   common,
   crowding,
   entry,

@@ -7,7 +7,6 @@ export const joining = defineStrings({
     welcome: {
       headline: "Five minutes\nis a workout.",
       anyGym: "Every gym in the chain, starting today",
-      facilities: "Massage chairs, beauty care and golf",
       price: "%{price} a month. Cancel any time",
       leave: "No joining fee. Cancel any time",
       join: "Join",
@@ -62,7 +61,6 @@ export const joining = defineStrings({
     welcome: {
       headline: "1日5分から、\nはじめよう。",
       anyGym: "入会したその日から、全店舗が使えます",
-      facilities: "マッサージ・美容・ゴルフも予約OK",
       price: "月額%{price}。退会はいつでもアプリから",
       leave: "入会金なし。退会はいつでもアプリから",
       join: "入会する",

@@ -9,6 +9,7 @@ import {
   StepFrame,
 } from "@/components";
 import { useI18n } from "@/i18n";
+import { LegalLinks } from "../screens/members/legal/LegalLinks";
 import {
   ChannelSwitch,
   CodeField,
@@ -102,6 +103,7 @@ export function DetailsStep({ step, total }: SignUpStepProps) {
         label={t("joining.haveAccount")}
         onPress={() => navigation.navigate("SignIn", undefined, { pop: true })}
       />
+      <LegalLinks kinds={["terms", "privacy"]} />
     </StepFrame>
   );
 }

@@ -21,17 +21,20 @@ export const resolverOf =
     return { values: {}, errors };
   };
 
-/** The body of an edit: what differs from the record that the form began with, and that record's version. */
-export function changesTo<Values extends object>(
-  seen: { version: number },
+/** What differs from the record that the form began with. */
+export function differences<Values extends object>(
+  seen: object,
   values: Values,
 ) {
   const changed = Object.entries(values).filter(
     ([name, value]) =>
       JSON.stringify(value) !== JSON.stringify((seen as FieldValues)[name]),
   );
-  return {
-    ...(Object.fromEntries(changed) as Partial<Values>),
-    version: seen.version,
-  };
+  return Object.fromEntries(changed) as Partial<Values>;
 }
+
+/** The body of an edit: the differences, and the version of the record that they were made to. */
+export const changesTo = <Values extends object>(
+  seen: { version: number },
+  values: Values,
+) => ({ ...differences(seen, values), version: seen.version });

@@ -57,7 +57,11 @@ export const GYM_COLUMNS = {
     sortBy: "name",
     render: (gym) => (
       <Named
-        name={gym.name}
+        name={
+          gym.retired
+            ? t(`${gym.name} (retired)`, `${gym.name}（閉店）`)
+            : gym.name
+        }
         detail={
           gym.simulated
             ? t(`${gym.area} · simulated`, `${gym.area} · シミュレーション`)

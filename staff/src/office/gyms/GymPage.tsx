@@ -20,6 +20,9 @@ import { VisitorsPanel } from "../door/VisitorsPanel";
 import { GymInputs } from "./GymInputs";
 import { ClosedDatesPanel, HoursPanel } from "./HoursPanels";
 import { OutagesPanel } from "../booking/OutagesPanel";
+import { AnnouncementsPanel } from "../chain/AnnouncementsPanel";
+import { PhotosPanel } from "./PhotosPanel";
+import { RetireButton } from "./RetireButton";
 import { t } from "../language/text";
 import { AdminOnly } from "../components/AdminOnly";
 
@@ -84,6 +87,14 @@ export function GymPage() {
           key={gym.id}
           overline={[gym.area, gym.code, gym.timeZone].join(" · ")}
           title={gym.name}
+          subtitle={
+            gym.retired
+              ? t(
+                  "Retired: members no longer see this gym.",
+                  "閉店済み：会員には表示されません。",
+                )
+              : gym.address
+          }
           actions={
             <>
               <AdminOnly>
@@ -93,6 +104,7 @@ export function GymPage() {
                 >
                   {t("History", "履歴")}
                 </Button>
+                <RetireButton gym={gym} />{" "}
               </AdminOnly>
               <FormButton
                 variant="outlined"
@@ -118,12 +130,14 @@ export function GymPage() {
               <FacilitiesPanel gym={gym} />
               <OutagesPanel gym={gym} />
               <GatesPanel gym={gym} />
+              <AnnouncementsPanel locationId={gym.id} />
             </Stack>
             <Stack spacing={2}>
               <NowPanel gym={gym} />
               <VisitorsPanel gym={gym} />
               <HoursPanel gym={gym} />
               <ClosedDatesPanel gym={gym} />
+              <PhotosPanel gym={gym} />
             </Stack>
           </Columns>
         </Page>

@@ -1,5 +1,5 @@
 import type { Wording } from "@gym/contract/platform/language";
-import { TextInput } from "react-admin";
+import { OptionalTextInput } from "../components/OptionalTextInput";
 import { Fields } from "../components/Page";
 import { Named } from "../components/Table";
 import { language, t } from "../language/text";
@@ -11,25 +11,18 @@ interface Props {
   helperText?: string;
 }
 
-// An emptied text stays "", which its schema may allow.
-const asTyped = (text: string) => text;
-
 /** Members read the catalogue in either language, so each text is given in both. */
 export const BothLanguages = ({ source, label, ...input }: Props) => (
   <Fields least={220}>
-    <TextInput
+    <OptionalTextInput
       {...input}
       source={`${source}.en`}
       label={t(`${label} in English`, `${label}（英語）`)}
-      defaultValue=""
-      parse={asTyped}
     />
-    <TextInput
+    <OptionalTextInput
       {...input}
       source={`${source}.ja`}
       label={t(`${label} in Japanese`, `${label}（日本語）`)}
-      defaultValue=""
-      parse={asTyped}
       slotProps={{ htmlInput: { lang: "ja" } }}
     />
   </Fields>

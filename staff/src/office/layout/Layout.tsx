@@ -105,7 +105,7 @@ export const Layout = ({ children }: { children: ReactNode }) => (
             {t("Back office", "管理画面")}
           </Typography>
           <Typography variant="h2" component="p" sx={{ mb: 1 }}>
-            {t("Convenience Store Gym", "コンビニジム")}
+            {useConfig()?.chainName}
           </Typography>
           {useConfig()?.mode === "sandbox" && (
             <Pill label={t("Sandbox", "サンドボックス")} tone="caution" />

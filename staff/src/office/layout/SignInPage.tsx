@@ -2,6 +2,7 @@ import { staffSignInRoutes } from "@gym/contract/office/signIn";
 import { Alert, Box, Button } from "@mui/material";
 import { useMutation } from "@tanstack/react-query";
 import { Form, PasswordInput, TextInput, useLogin } from "react-admin";
+import { useConfig } from "../api/queries";
 import { resolverOf } from "../components/formValues";
 import { Note, Page } from "../components/Page";
 import { LanguageButton } from "../language/LanguageButton";
@@ -15,7 +16,7 @@ export function SignInPage() {
   return (
     <Box component="main" sx={{ maxWidth: 420, mx: "auto", mt: "16vh", p: 3 }}>
       <Page
-        overline={t("Convenience Store Gym", "コンビニジム")}
+        overline={useConfig()?.chainName ?? ""}
         title={t("Back office", "管理画面")}
         actions={<LanguageButton />}
       >

@@ -10,6 +10,8 @@ import { ListBase } from "react-admin";
 import { Link } from "react-router-dom";
 import { AlertsPanel } from "../alerts/AlertList";
 import { LIVE, NOW_AND_THEN, useRoute } from "../api/queries";
+import { OpeningPanel } from "../chain/OpeningPanel";
+import { AdminOnly } from "../components/AdminOnly";
 import { filteredPath, ListBody, QUIETLY } from "../components/ListPage";
 import { Columns, Page, Panel } from "../components/Page";
 import { StatusPill } from "../components/Pill";
@@ -217,6 +219,9 @@ export const OverviewPage = () => (
     overline={t("The chain, live", "全店舗の現在の状況")}
     title={t("Overview", "概要")}
   >
+    <AdminOnly>
+      <OpeningPanel />
+    </AdminOnly>
     <QueryView query={useRoute(routes.overview, {}, NOW_AND_THEN)}>
       {(overview) => (
         <>

@@ -5,6 +5,7 @@ import { useGymQuery } from "@/api/locationService";
 import {
   Card,
   LiveCrowd,
+  Notice,
   Pill,
   QueryView,
   Row,
@@ -17,6 +18,8 @@ import { usePosition } from "@/hooks/usePosition";
 import { useI18n } from "@/i18n";
 import { useStage } from "@/store/session";
 import { FacilityList } from "../booking/FacilityList";
+import { Announcements } from "./detail/Announcements";
+import { FindingIt } from "./detail/FindingIt";
 import { HomeChoice } from "./detail/HomeChoice";
 import { OpeningHours } from "./detail/OpeningHours";
 import { QuieterGym } from "./detail/QuieterGym";
@@ -95,17 +98,27 @@ export function GymDetailScreen({ route }: StaticScreenProps<{ id: string }>) {
       onRefresh={refreshShownData}
     >
       <QueryView query={query}>
-        {(gym) => (
-          <>
-            <Facts {...{ gym, now, isHome }} />
-            <RightNow gym={gym} now={now} />
-            {signedIn && !isHome && <HomeChoice gym={gym} />}
-            <SectionHeader title={t("booking.facilities")} />
-            <FacilityList gym={gym} />
-            <WhenToGo gym={gym} now={now} />
-            <OpeningHours gym={gym} now={now} />
-          </>
-        )}
+        {(gym) =>
+          gym.retired ? (
+            <Notice
+              icon="storefront-outline"
+              title={t("chain.gym.retired")}
+              message={t("chain.gym.retiredDetail")}
+            />
+          ) : (
+            <>
+              <Facts {...{ gym, now, isHome }} />
+              <Announcements gymId={gym.id} />
+              <RightNow gym={gym} now={now} />
+              {signedIn && !isHome && <HomeChoice gym={gym} />}
+              <SectionHeader title={t("booking.facilities")} />
+              <FacilityList gym={gym} />
+              <WhenToGo gym={gym} now={now} />
+              <FindingIt gym={gym} title={t("chain.gym.findingIt")} />
+              <OpeningHours gym={gym} now={now} />
+            </>
+          )
+        }
       </QueryView>
     </Screen>
   );

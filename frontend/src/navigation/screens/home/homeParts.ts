@@ -3,6 +3,7 @@ import { AccountButton } from "../members/account/AccountButton";
 import { VerifyEmailCard } from "../members/account/VerifyEmailCard";
 import { NextBookingCard } from "../booking/NextBookingCard";
 import { CurrentVisitCard } from "../door/CurrentVisitCard";
+import { GuideCard } from "../door/help/GuideScreen";
 import { EntryButton } from "../door/EntryButton";
 import { MembershipAlert } from "../members/membership/MembershipNotice";
 import { HomeGymCard } from "../gyms/HomeGymCard";
@@ -23,6 +24,7 @@ export const HOME_CARDS: Record<string, ComponentType> = {
   MembershipAlert,
   EntryButton,
   CurrentVisitCard,
+  GuideCard,
   ThisWeek,
   HomeGymCard,
   NextBookingCard,

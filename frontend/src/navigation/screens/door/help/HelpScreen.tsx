@@ -14,6 +14,7 @@ import { dial } from "@/device/dial";
 import { useI18n } from "@/i18n";
 import { CallChain } from "./CallChain";
 import { useGymAtHand } from "./useGymAtHand";
+import { WriteToChain } from "./WriteToChain";
 
 function EmergencyCard() {
   const { t } = useI18n();
@@ -66,7 +67,15 @@ export function HelpScreen() {
           onPress={() => navigation.navigate("Report")}
         />
       </SettingsGroup>
+      <SettingsGroup>
+        <ValueRow
+          icon="book-outline"
+          label={t("chain.guide.title")}
+          onPress={() => navigation.navigate("Guide")}
+        />
+      </SettingsGroup>
       <CallChain />
+      <WriteToChain />
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { QueryView, Screen, SettingsGroup, ValueRow } from "@/components";
 import { useOpenLink } from "@/hooks/useOpenLink";
 import { useI18n } from "@/i18n";
 import { useStage } from "@/store/session";
+import { LegalGroup } from "../legal/LegalScreen";
 import { ACCOUNT_LINKS, ACCOUNT_SECTIONS } from "./accountParts";
 import { DataGroup } from "./components/DataGroup";
 import { PreferencesGroup } from "./components/PreferencesGroup";
@@ -118,6 +119,7 @@ export function AccountScreen() {
       </QueryView>
       <PreferencesGroup />
       <DataGroup />
+      <LegalGroup title={t("chain.legal")} />
       <SignOutRow />
     </Screen>
   );

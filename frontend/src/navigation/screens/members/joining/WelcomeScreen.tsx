@@ -1,3 +1,4 @@
+import { FACILITY_NAMES } from "@gym/contract/gyms/facilityNames";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { useConfigQuery } from "@/api/configService";
@@ -30,11 +31,15 @@ function PromiseRow({ words }: { words: string }) {
 }
 
 export function WelcomeScreen() {
-  const { t, format } = useI18n();
+  const { t, format, language } = useI18n();
   const navigation = useNavigation();
   const openLink = useOpenLink();
   const { data: config } = useConfigQuery();
   const { name, email, phone } = detailsDraft.useValue();
+  // Settings that 1.0.0 saved on the phone have no such list.
+  const booths = config?.boothTypes
+    ?.map((type) => FACILITY_NAMES[language][type])
+    .join(t("chain.listComma"));
   const begun = Boolean(name || email || phone);
 
   return (
@@ -64,7 +69,7 @@ export function WelcomeScreen() {
       <Stack align="center" justify="center" gap="lg" style={styles.hero}>
         <BrandMark size={size.hero + size.iconLarge} />
         <Text variant="overline" align="center">
-          {t("common.appName")}
+          {config?.chainName ?? " "}
         </Text>
         <Text variant="headline" align="center" heading={1}>
           {t("joining.welcome.headline")}
@@ -72,7 +77,13 @@ export function WelcomeScreen() {
       </Stack>
       <Stack gap="lg" style={styles.promises}>
         <PromiseRow words={t("joining.welcome.anyGym")} />
-        <PromiseRow words={t("joining.welcome.facilities")} />
+        <PromiseRow
+          words={
+            booths
+              ? t("chain.booths", { list: booths })
+              : t("chain.machinesOnly")
+          }
+        />
         <PromiseRow
           words={
             config

@@ -2,6 +2,7 @@ import type { Offer } from "@gym/contract/members/membership/membership";
 import { useState } from "react";
 import { BottomSheet, Button, Row, Stack, Text } from "@/components";
 import { useI18n } from "@/i18n";
+import { LegalLinks } from "../legal/LegalLinks";
 
 /** Says that paying accepts the terms, and opens them. */
 export function Terms({ terms }: Pick<Offer, "terms">) {
@@ -15,16 +16,19 @@ export function Terms({ terms }: Pick<Offer, "terms">) {
         label={t("membership.terms.read")}
         onPress={() => setOpen(true)}
       />
+      <LegalLinks kinds={["commerce"]} />
       <BottomSheet
         visible={isOpen}
         title={t("membership.terms.title")}
         onClose={() => setOpen(false)}
       >
-        {terms.clauses.map(({ title, body }) => (
-          <Stack key={title} gap="xs">
-            <Text variant="row" heading={3}>
-              {title}
-            </Text>
+        {terms.clauses.map(({ title, body }, place) => (
+          <Stack key={place} gap="xs">
+            {title ? (
+              <Text variant="row" heading={3}>
+                {title}
+              </Text>
+            ) : null}
             <Text color="secondary">{body}</Text>
           </Stack>
         ))}

@@ -20,6 +20,7 @@ import {
   Text,
 } from "@/components";
 import { shareText } from "@/device/share";
+import { useChainName } from "@/hooks/useChainName";
 import { useI18n } from "@/i18n";
 import { radius, space, stroke, useTheme } from "@/theme";
 
@@ -99,12 +100,13 @@ function ReferralRow({
 
 export function ReferralScreen() {
   const { t } = useI18n();
+  const chain = useChainName();
   const invitationQuery = useInvitationQuery();
   const list = useReferralsInfiniteQuery();
   const invitation = invitationQuery.data;
 
   async function share({ code, link }: Invitation) {
-    const message = t("referral.message", { code, link });
+    const message = t("referral.message", { chain, code, link });
     if (!(await shareText(message)))
       await copy(message, t("referral.messageCopied"));
   }

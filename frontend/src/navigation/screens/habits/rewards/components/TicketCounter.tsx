@@ -1,5 +1,5 @@
 import type { ChallengeDay } from "@gym/contract/habits/rewards/rewards";
-import { useDrawTicketMutation } from "@/api/rewardService";
+import { useDrawTicketMutation, usePrizeOddsQuery } from "@/api/rewardService";
 import { Button, Card, RetryBanner, Stack, Text } from "@/components";
 import { useI18n } from "@/i18n";
 import { DrawResult } from "./DrawResult";
@@ -14,6 +14,7 @@ export function TicketCounter({
   const { t, format } = useI18n();
   const [draw, { data: drawn, error, isLoading, originalArgs, reset }] =
     useDrawTicketMutation();
+  const isRunning = usePrizeOddsQuery().data?.items.length !== 0;
   // After a lost reply the same ticket is named again, which shows its result and spends no other.
   const ticketId = (error && originalArgs?.body?.ticketId) || day.nextTicketId;
   const drawTicket = () => void (ticketId && draw({ body: { ticketId } }));
@@ -25,10 +26,12 @@ export function TicketCounter({
         <Text variant="figure" tabular testID="ticket-count">
           {format.number(day.unusedTickets)}
         </Text>
-        <Text color="secondary">{t("rewards.earnHint")}</Text>
+        <Text color="secondary">
+          {t(isRunning ? "rewards.earnHint" : "chain.noDraw")}
+        </Text>
       </Stack>
       <RetryBanner error={error} onRetry={drawTicket} busy={isLoading} />
-      {ticketId && (
+      {ticketId && isRunning && (
         <Button
           label={t("rewards.draw")}
           onPress={drawTicket}
