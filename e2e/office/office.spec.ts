@@ -88,7 +88,7 @@ test("staff open a gym with a booth and a gate, see it booked, close that day, a
   await press(page, "Save");
   await expect(
     page.getByRole("alertdialog", { name: "Cancel 1 booking?" }),
-  ).toBeVisible();
+  ).toContainText(/10:00.*Golf, Booth A.*Test Member/);
   await snap(page, "office-confirm");
   await press(page, "Go back");
   expect(await bookingsOf(api, member)).toMatchObject([{ state: "booked" }]);
@@ -159,8 +159,8 @@ test("an operator takes a booth out by the gym's clock, corrects the count and r
     `/gyms/${gym.id}/show`,
     await makeStaff(api, "operator"),
   );
-  await press(page, "Take a booth out");
-  await choose(page, "Booth", "Golf, Booth A");
+  await press(page, "Take something out");
+  await choose(page, "Facility", "Golf, Booth A");
   await fillIn(page, {
     From: `${gym.day(2)}T10:00`,
     Until: `${gym.day(2)}T10:30`,
@@ -172,7 +172,7 @@ test("an operator takes a booth out by the gym's clock, corrects the count and r
       .items,
   ).toMatchObject([{ startAt: gym.at(2, "13:30") }]);
   await press(page, "Put back");
-  await expect(page.getByText("Every booth is in service.")).toBeVisible();
+  await expect(page.getByText("Everything is in service.")).toBeVisible();
 
   await press(page, "The gym is empty");
   await press(page, "Set to 0");

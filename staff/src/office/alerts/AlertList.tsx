@@ -4,6 +4,7 @@ import { BooleanInput, TextInput } from "react-admin";
 import { Link } from "react-router-dom";
 import { call } from "../api/client";
 import { LIVE, useRoute } from "../api/queries";
+import { OutOfOrderButton } from "../booking/OutOfOrderButton";
 import { ActionButton } from "../components/ActionButton";
 import { FormButton } from "../components/FormButton";
 import { Note, Page, Panel, Row } from "../components/Page";
@@ -42,8 +43,11 @@ const Where = ({ locationId, locationName, memberId, memberName }: Alert) => (
   </>
 );
 
-const Actions = ({ id, takenBy }: Alert) => (
+const Actions = ({ id, takenBy, kind, locationId, facilityId }: Alert) => (
   <Row sx={{ justifyContent: "flex-end" }}>
+    {kind === "broken" && locationId && facilityId && (
+      <OutOfOrderButton locationId={locationId} facilityId={facilityId} />
+    )}
     {takenBy ? (
       <Note>{t(`${takenBy} is on it`, `${takenBy}が対応中`)}</Note>
     ) : (

@@ -2,7 +2,7 @@ import { id } from "@gym/contract/platform/fields";
 import type { GymLocation } from "@gym/contract/gyms/location";
 import { bookingAdminRoutes as routes } from "@gym/contract/office/bookings";
 import { SelectInput, TextInput } from "react-admin";
-import type { FieldValues } from "react-hook-form";
+import { useWatch, type FieldValues } from "react-hook-form";
 import { z } from "zod";
 import { call } from "../api/client";
 import { NOW_AND_THEN, useRoute } from "../api/queries";
@@ -26,28 +26,42 @@ const outageSchemaIn = (zone: string) =>
     routes.addOutage.body.safeExtend({ facilityId: id }),
   );
 
+function MachineInput({ gym }: { gym: GymLocation }) {
+  const chosen: unknown = useWatch({ name: "facilityId" });
+  if (gym.facilities.find(({ id }) => id === chosen)?.type !== "machines")
+    return null;
+  return (
+    <TextInput
+      shouldUnregister
+      source="label"
+      label={t("Which machine", "マシン名")}
+      helperText={t("Members see this.", "会員に表示されます。")}
+    />
+  );
+}
+
 export function OutagesPanel({ gym }: { gym: GymLocation }) {
   const outages = useRoute(
     routes.outages,
     { params: { id: gym.id } },
     NOW_AND_THEN,
   );
-  const booths = gym.facilities
-    .filter(({ type }) => type !== "machines")
-    .map(({ id, type, name }) => ({
-      id,
-      name: listed([FACILITY_WORDS[type], name]),
-    }));
-  if (booths.length === 0) return null;
+  const facilities = gym.facilities.map(({ id, type, name }) => ({
+    id,
+    name:
+      type === "machines"
+        ? FACILITY_WORDS[type]
+        : listed([FACILITY_WORDS[type], name]),
+  }));
   return (
     <Panel
-      title={t("Out of order", "利用停止中のブース")}
+      title={t("Out of order", "利用停止中の設備")}
       actions={
         <FormButton
-          title={t("Take a booth out", "ブースを利用停止にする")}
+          title={t("Take something out", "設備を利用停止にする")}
           intro={t(
-            `It can't be booked in this span. Times are the gym's (${gym.timeZone}).`,
-            `この期間は予約できなくなります。時刻は店舗の現地時間（${gym.timeZone}）です。`,
+            `Members see this on the gym's page. Bookings move to a free booth of the same kind where they can. Times are the gym's (${gym.timeZone}).`,
+            `店舗のページで会員に表示されます。予約は、同じ種類の空いているブースがあればそちらへ移ります。時刻は店舗の現地時間（${gym.timeZone}）です。`,
           )}
           schema={outageSchemaIn(gym.timeZone)}
           record={{ startAt: wallClockOf(nowIn(gym.timeZone)) }}
@@ -58,11 +72,12 @@ export function OutagesPanel({ gym }: { gym: GymLocation }) {
         >
           <SelectInput
             source="facilityId"
-            label={t("Booth", "ブース")}
+            label={t("Facility", "設備")}
             isRequired
-            choices={booths}
+            choices={facilities}
             translateChoice={false}
           />
+          <MachineInput gym={gym} />
           <Fields least={220}>
             <TextInput
               source="startAt"
@@ -91,16 +106,18 @@ export function OutagesPanel({ gym }: { gym: GymLocation }) {
           <Table
             rows={items}
             empty={t(
-              "Every booth is in service.",
-              "すべてのブースが利用できます。",
+              "Everything is in service.",
+              "すべての設備が利用できます。",
             )}
             columns={[
               {
-                label: t("Booth", "ブース"),
-                render: ({ facilityId, note }) => (
+                label: t("Facility", "設備"),
+                render: ({ facilityId, label, note }) => (
                   <Named
                     name={
-                      booths.find(({ id }) => id === facilityId)?.name ?? ""
+                      label ||
+                      (facilities.find(({ id }) => id === facilityId)?.name ??
+                        "")
                     }
                     detail={note}
                   />

@@ -12,6 +12,8 @@ import { t } from "../language/text";
 export interface Question {
   title: string;
   message: string;
+  /** Under the message, in a wider dialog. */
+  details?: ReactNode;
   yes: string;
   no?: string;
 }
@@ -40,10 +42,16 @@ export function Questions({ children }: { children: ReactNode }) {
     <AskContext value={ask}>
       {children}
       {open && (
-        <Dialog open role="alertdialog" maxWidth="xs" onClose={answer(false)}>
+        <Dialog
+          open
+          role="alertdialog"
+          maxWidth={open.details ? "sm" : "xs"}
+          onClose={answer(false)}
+        >
           <DialogTitle>{open.title}</DialogTitle>
           <DialogContent>
             <DialogContentText>{open.message}</DialogContentText>
+            {open.details}
           </DialogContent>
           <DialogActions>
             <Button onClick={answer(false)}>

@@ -1,38 +1,48 @@
+import type { AffectedBooking } from "@gym/contract/office/affectedBookings";
 import { locationAdminErrors } from "@gym/contract/office/locations";
 import { useQueryClient } from "@tanstack/react-query";
 import { isRefusal } from "../api/client";
-import { counted, figure } from "../words";
+import { affectedQuestion } from "../booking/affectedQuestion";
 import { useAsk } from "./Questions";
-import { t } from "../language/text";
+
+interface Agreement {
+  confirm?: true;
+  seen?: string;
+}
 
 /** `query` goes to a route that may cancel bookings. */
-export type Write<Result> = (query: { confirm?: true }) => Promise<Result>;
+export type Write<Result> = (query: Agreement) => Promise<Result>;
 
-/** Sends a change, asking first if it would cancel bookings, and reloads what is on screen. Null means "no". */
+/** Sends a change, asking first about any bookings that it hits, and reloads what is on screen. Null means "no". */
 export function useWrite() {
   const ask = useAsk();
   const queries = useQueryClient();
-  return async <Result>(
+
+  async function send<Result>(
     write: Write<Result>,
-  ): Promise<{ result: Result } | null> => {
+    agreement: Agreement,
+  ): Promise<{ result: Result } | null> {
     try {
-      return { result: await write({}) };
+      return { result: await write(agreement) };
     } catch (error) {
       if (!isRefusal(error, locationAdminErrors.bookings_affected.code))
         throw error;
-      const count = Number(error.body.count);
-      const bookings = t(counted(count, "booking"), `予約${figure(count)}件`);
-      const agreed = await ask({
-        title: t(`Cancel ${bookings}?`, `${bookings}をキャンセルしますか？`),
-        message: t(
-          `This change cancels ${bookings}. Each member is told at once, and undoing the change does not bring a booking back.`,
-          `この変更で${bookings}がキャンセルされます。会員にはすぐに通知され、変更を元に戻しても予約は復元されません。`,
-        ),
-        yes: t(`Cancel ${bookings}`, `${bookings}をキャンセル`),
-      });
-      return agreed ? { result: await write({ confirm: true }) } : null;
-    } finally {
-      await queries.invalidateQueries();
+      const {
+        count,
+        bookings = [],
+        seen,
+      } = error.body as {
+        count?: number;
+        bookings?: AffectedBooking[];
+        seen?: string;
+      };
+      const agreed = await ask(
+        affectedQuestion(Number(count), bookings, agreement.confirm === true),
+      );
+      return agreed ? send(write, { confirm: true, seen }) : null;
     }
-  };
+  }
+
+  return <Result>(write: Write<Result>) =>
+    send(write, {}).finally(() => queries.invalidateQueries());
 }
