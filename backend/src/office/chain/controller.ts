@@ -11,7 +11,7 @@ function identityController(api: Api, { identity }: Office): void {
     reply.header("cache-control", logo && query.v ? KEPT_FOR_GOOD : "no-cache");
     return logo
       ? reply.type("image/png").send(logo)
-      : reply.redirect("/app/icon.png");
+      : reply.redirect("/app/icon.png", 302);
   });
   api.handle(identityRoutes.manifest, ({ reply }) =>
     reply
