@@ -48,6 +48,11 @@ export const createEvents = () => ({
     "members/referrals/service", // credits the member and the friend who referred them
   ),
 
+  /** A member's first payment was refunded, or lost in a dispute. */
+  firstPaymentLost: event<[tx: Db, memberId: string]>().heardBy(
+    "members/referrals/service", // takes back what is unspent of both rewards
+  ),
+
   /** A door that was offline has sent a scan. The member's visits from `at` on already read as if it had been online. */
   scannedLate: event<
     [tx: Db, scan: { memberId: string; locationId: string; at: Date }]

@@ -2,6 +2,7 @@ import { BOOKABLE_TYPES, type GymLocation } from "@gym/contract/gyms/location";
 import { serviceRoutes } from "@gym/contract/platform/service";
 import { sql } from "kysely";
 import type { Gyms } from "#gyms";
+import type { Members } from "#members";
 import { remembered } from "#platform/remembered";
 import type { Api } from "#platform/http/api";
 import { utcOffsetMinutes } from "#platform/time/localDay";
@@ -19,7 +20,7 @@ const boothTypesAt = remembered((gyms: readonly GymLocation[]) =>
 export function statusController(
   api: Api,
   { urgentDb, watchdog, settings, clock, providers, chain }: Platform,
-  { directory }: Gyms,
+  { directory, prices }: Gyms & Members,
 ): void {
   api.handle(serviceRoutes.health, async () => {
     // The watchdog's connection has no queue. The embedded database has no watchdog, and no locks to wait on.
@@ -28,7 +29,7 @@ export function statusController(
   });
   api.handle(serviceRoutes.config, () => ({
     mode: settings.mode,
-    price: settings.MONTHLY_FEE,
+    price: prices.feeAt(clock.now()),
     currency: settings.CURRENCY,
     cardTokenUrl:
       (settings.mode === "production" && settings.CARD_TOKEN_URL) ||

@@ -7,16 +7,22 @@ import { CredentialService } from "./accounts/credentialService";
 import { MemberService } from "./accounts/memberService";
 import { PrivacyService } from "./accounts/privacyService";
 import { AnnouncementService } from "./announcements/service";
+import { HoldService } from "./books/holdService";
+import { BookService } from "./books/service";
 import { CardService } from "./cards/service";
 import { BroadcastService } from "./inbox/broadcastService";
 import { DeliveryService } from "./inbox/deliveryService";
 import { NoticeService } from "./inbox/service";
 import { LegalService } from "./legal/service";
+import { BarService } from "./membership/barService";
 import { ChargeService } from "./membership/chargeService";
 import { CheckoutService } from "./membership/checkoutService";
 import { LedgerService } from "./membership/ledgerService";
 import { PaymentService } from "./membership/paymentService";
+import { PriceService } from "./membership/priceService";
+import { ReversalService } from "./membership/reversalService";
 import { MembershipService } from "./membership/service";
+import { StaffMembershipService } from "./membership/staffService";
 import { ReferralService } from "./referrals/service";
 
 export function createMembers(
@@ -28,10 +34,13 @@ export function createMembers(
   const credentials = new CredentialService(platform, signIns, tries, codes);
   const notices = new NoticeService(platform);
   const broadcasts = new BroadcastService(platform);
-  const legal = new LegalService(platform, broadcasts);
-  const ledger = new LedgerService(platform, notices, legal);
-  const charges = new ChargeService(platform, ledger);
-  const memberships = new MembershipService(platform, ledger, charges);
+  const prices = new PriceService(platform, broadcasts);
+  const legal = new LegalService(platform, broadcasts, prices);
+  const ledger = new LedgerService(platform, notices, legal, prices);
+  const reversals = new ReversalService(platform, ledger);
+  const bars = new BarService(platform, ledger);
+  const charges = new ChargeService(platform, ledger, reversals);
+  const memberships = new MembershipService(platform, ledger, charges, bars);
   const referrals = new ReferralService(
     platform,
     members,
@@ -66,7 +75,12 @@ export function createMembers(
       memberships,
       referrals,
     ),
-    payments: new PaymentService(platform, charges),
+    payments: new PaymentService(platform, charges, members),
+    prices,
+    bars,
+    staffMemberships: new StaffMembershipService(ledger, bars),
+    books: new BookService(platform),
+    hold: new HoldService(platform, ledger),
   };
 }
 

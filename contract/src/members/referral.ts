@@ -13,7 +13,9 @@ const credit = z.int().describe("In the currency's minor unit");
 /** Names nobody: a code may have been posted in public. */
 const referralSchema = z.object({
   id,
-  state: z.enum(["pending", "rewarded"]),
+  state: z
+    .enum(["pending", "rewarded", "withdrawn"])
+    .describe("`withdrawn` once the friend's first payment has gone back"),
   createdAt: instant,
   rewardedAt: instant.nullable(),
   credit: credit.nullable(),

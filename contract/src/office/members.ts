@@ -45,11 +45,17 @@ const memberFileSchema = memberLineSchema.extend({
   birthDate: calendarDate.nullable(),
   deletedAt: instant.nullable(),
   membership: membershipSchema,
+  barred: z.boolean().describe("On this account, or on an earlier one"),
+  periodStart: instant.nullable().describe("Of the last period paid here"),
+  lastDecline: z
+    .object({ reason: paymentSchema.shape.failure.unwrap(), at: instant })
+    .nullable(),
   history: z.array(
     z.object({
       event: z.string(),
       reason: z.enum(CANCEL_REASONS).nullable(),
       note: z.string().nullable(),
+      amount: z.int().nullable().describe("Of a credit"),
       at: instant,
     }),
   ),

@@ -70,6 +70,7 @@ export class CardService {
     );
     if (recent >= MOST_PAGES_AN_HOUR)
       throw new ApiError(commonErrors.too_many_tries);
+    await this.memberships.assertNotBarred(memberId);
     const { state, currency } = await this.memberships.get(memberId);
     const amount = STATE_RULES[state].paysTo
       ? (await this.memberships.offer(memberId, language)).today.amount

@@ -16,6 +16,7 @@ import type { Platform } from "#platform/platform";
 import { isoOrNull } from "#platform/time/iso";
 import { LEGAL_SEEDS } from "#seed/legal/index";
 import type { BroadcastService } from "../inbox/broadcastService";
+import type { PriceService } from "../membership/priceService";
 import { frameOf } from "./document";
 import * as repository from "./repository";
 import type { PageRow } from "./repository";
@@ -44,6 +45,7 @@ export class LegalService {
   constructor(
     private readonly platform: Platform,
     private readonly broadcasts: BroadcastService,
+    private readonly prices: PriceService,
   ) {
     this.topic = platform.memory.topic("legal pages", {
       load: () => this.load(),
@@ -103,8 +105,9 @@ export class LegalService {
 
   /** The page's sections, with the chain's details and its price in place of their `{marks}`. */
   private fill({ text }: PageRow, language: Language): Section[] {
-    const { MONTHLY_FEE, CURRENCY } = this.platform.settings;
-    const price = moneyInWords(MONTHLY_FEE, CURRENCY, language);
+    const { clock, settings } = this.platform;
+    const fee = this.prices.feeAt(clock.now());
+    const price = moneyInWords(fee, settings.CURRENCY, language);
     const details = Object.entries(this.platform.chain.profile).map(
       ([name, value]) => [name, value || NOT_GIVEN[language]] as const,
     );

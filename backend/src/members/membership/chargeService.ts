@@ -1,8 +1,10 @@
 import { MINUTE } from "@gym/contract/platform/durations";
+import type { GatewayEvent } from "@gym/contract/members/membership/gatewayEvents";
 import { membershipRoutes } from "@gym/contract/members/membership/membership";
 import pMap from "p-map";
 import type { Platform } from "#platform/platform";
-import { transact } from "#platform/db/transaction";
+import { clearAlert, raiseAlert } from "#platform/alerts/alerts";
+import { billingHeldSince } from "#platform/backup/billingHold";
 import { rowSweep } from "#platform/jobs/rowSweep";
 import type { Sweep } from "#platform/jobs/sweeper";
 import type {
@@ -13,11 +15,16 @@ import { after } from "#platform/time/clock";
 import { isByMember } from "./membershipAccount";
 import type { LedgerService } from "./ledgerService";
 import * as payments from "./paymentRepository";
-import * as repository from "./repository";
+import type { ReversalService } from "./reversalService";
 import type { PaymentRow } from "./tables";
 
 const AT_ONCE = { concurrency: 25 };
 const MEMBER_WAITS_AT_MOST = 15 * MINUTE;
+const STUCK_AFTER = 30 * MINUTE;
+const STUCK = {
+  en: "The payment gateway has left a charge or a refund unanswered for 30 minutes. It is being asked again.",
+  ja: "決済ゲートウェイから請求または返金の応答が30分以上ありません。再確認を続けています。",
+};
 const UNKNOWN: ChargeOutcome = { status: "processing" };
 
 type Ask = (payment: PaymentRow) => Promise<ChargeOutcome>;
@@ -30,6 +37,7 @@ export class ChargeService {
   constructor(
     private readonly platform: Platform,
     private readonly ledger: LedgerService,
+    private readonly reversals: ReversalService,
   ) {
     this.gateway = platform.providers.payments;
     this.sweeps = [
@@ -41,10 +49,15 @@ export class ChargeService {
         // Members' requests wait while a batch is worked out.
         batch: 100,
         gentleBatch: 5,
-        work: async (tx, ids) =>
-          (await ledger.changeEach(ids, (one) => one.doDueWork(), tx)).filter(
-            (payment) => payment !== null,
-          ),
+        work: async (tx, ids) => {
+          const isHeld = (await billingHeldSince(tx)) !== null;
+          const opened = await ledger.changeEach(
+            ids,
+            (account) => account.doDueWork(isHeld),
+            tx,
+          );
+          return opened.filter((payment) => payment !== null);
+        },
         afterwards: (opened) => this.settle(opened, this.charge),
       }),
       rowSweep(platform, {
@@ -57,6 +70,11 @@ export class ChargeService {
         afterwards: (due) => this.checkEach(due),
       }),
     ];
+  }
+
+  /** What the gateway signs its events with. */
+  get gatewaySecret(): string | undefined {
+    return this.platform.settings.PAYMENT_GATEWAY_SECRET;
   }
 
   /** Sends a new attempt and records how it went. */
@@ -74,22 +92,30 @@ export class ChargeService {
     return this.settle([payment], this.callOff);
   }
 
-  async refund({ id, memberId }: PaymentRow): Promise<void> {
-    const { db, clock } = this.platform;
-    const isDone = await this.gateway.refund(id).then(
+  async refund(payment: PaymentRow): Promise<void> {
+    const isDone = await this.gateway.refund(payment.id).then(
       () => true,
-      (error: unknown) => this.report(id, error),
+      (error: unknown) => this.report(payment.id, error),
     );
-    if (!isDone) return;
-    await transact(db, async (tx) => {
-      const [row] = await repository.lockMemberships(tx, [memberId]);
-      const at = clock.now();
-      const payment = await payments.markRefunded(tx, id, at);
-      if (row && payment)
-        await this.ledger.tell(tx, [
-          { row, news: [{ kind: "refunded", payment, at }] },
-        ]);
-    });
+    if (isDone) await this.reversals.apply(payment.id, "refunded");
+    await this.watchForStuck([payment]);
+  }
+
+  /** Takes in what the gateway reports by itself. */
+  async hear({ key, type }: GatewayEvent): Promise<void> {
+    await this.watchForStuck([await this.reversals.apply(key, type)]);
+  }
+
+  /** Keeps one alert open while any charge or refund has gone unanswered for long. */
+  private async watchForStuck(handled: PaymentRow[]): Promise<void> {
+    const { db, clock } = this.platform;
+    const at = clock.now();
+    const since = after(at, -STUCK_AFTER);
+    if (handled.every(({ createdAt }) => createdAt > since)) return;
+    const cause = { kind: "payments_stuck", subject: "gateway", at } as const;
+    if (await payments.hasStuckPayments(db, since))
+      await raiseAlert(db, { ...cause, text: STUCK });
+    else await clearAlert(db, cause);
   }
 
   private async checkEach(due: PaymentRow[]): Promise<void> {
@@ -109,11 +135,12 @@ export class ChargeService {
       },
       AT_ONCE,
     );
-    if (outcomes.size === 0) return;
-    await this.ledger.changeEach([...outcomes.keys()], (account) => {
-      const answer = outcomes.get(account.row.memberId);
-      if (answer) account.settle(...answer);
-    });
+    if (outcomes.size > 0)
+      await this.ledger.changeEach([...outcomes.keys()], (account) => {
+        const answer = outcomes.get(account.row.memberId);
+        if (answer) account.settle(...answer);
+      });
+    await this.watchForStuck(attempts);
   }
 
   private async outcomeOf(payment: PaymentRow, ask: Ask) {
@@ -158,10 +185,18 @@ export class ChargeService {
       after(payment.createdAt, MEMBER_WAITS_AT_MOST) <=
         this.platform.clock.now();
     if (payment.unwanted || isAbandoned) return this.callOff(payment);
+    if (!isByMember(payment) && (await billingHeldSince(this.platform.db)))
+      return this.holdBack(payment);
     return (await this.gateway.lookUp(payment.id)) ?? this.charge(payment);
   };
 
   private readonly callOff: Ask = ({ id }) => this.gateway.cancel(id);
+
+  /** A renewal that was in flight in the backup is kept if it went through. Otherwise it neither charges nor suspends. */
+  private async holdBack(payment: PaymentRow): Promise<ChargeOutcome> {
+    const outcome = await this.callOff(payment);
+    return outcome.status === "declined" ? { status: "cancelled" } : outcome;
+  }
 
   /** Nobody is there to answer the bank during a renewal. */
   private async failUnverified(payment: PaymentRow): Promise<ChargeOutcome> {

@@ -15,11 +15,7 @@ import { ApiError, found } from "#platform/http/apiError";
 import type { SavedCard } from "#platform/providers/paymentGateway";
 import { after } from "#platform/time/clock";
 import type { ReferralService } from "../referrals/service";
-import {
-  isByMember,
-  priceFor,
-  type MembershipAccount,
-} from "./membershipAccount";
+import { isByMember, type MembershipAccount } from "./membershipAccount";
 import type { ChargeService } from "./chargeService";
 import type { LedgerService } from "./ledgerService";
 import {
@@ -87,6 +83,13 @@ export class CheckoutService {
     return this.pay(memberId, "recover", request);
   }
 
+  /** Undoes a cancellation or a coming pause, or ends a pause by paying with the card on file. */
+  async resume(memberId: string): Promise<Membership> {
+    const membership = await this.memberships.resume(memberId);
+    const isPaused = STATE_RULES[membership.state].paysTo === "resume";
+    return isPaused ? this.recover(memberId, {}) : membership;
+  }
+
   async confirm(memberId: string, paymentId: string): Promise<Membership> {
     const payment = await this.reread(paymentId);
     found(payment.memberId === memberId ? payment : null);
@@ -112,6 +115,7 @@ export class CheckoutService {
     purpose: Order["purpose"],
     { cardToken, shown }: PaymentRequest,
   ): Promise<Membership> {
+    await this.memberships.assertNotBarred(memberId);
     await this.assertFewFailures(memberId);
     const card = cardToken ? await this.saveCard(memberId, cardToken) : null;
     for (let waited = 0; waited < MOST_ATTEMPTS_WAITED_FOR; waited++) {
@@ -144,7 +148,7 @@ export class CheckoutService {
     if (!paidWith)
       throw new ApiError(membershipErrors.card_needed, { field: "cardToken" });
     if (pending) return stepFor(pending, paidWith);
-    const { price } = priceFor(row, this.ledger.plan);
+    const { price } = account.priceNow();
     if (
       shown &&
       (shown.price !== price ||

@@ -30,7 +30,16 @@ export function membershipController(
     memberships.cancel(memberId, body),
   );
   api.handle(membershipRoutes.resume, ({ memberId }) =>
-    memberships.resume(memberId),
+    checkout.resume(memberId),
+  );
+  api.handle(membershipRoutes.pauseOffer, ({ memberId }) =>
+    memberships.pauseOffer(memberId),
+  );
+  api.handle(membershipRoutes.pause, ({ memberId, body }) =>
+    memberships.pause(memberId, body.months),
+  );
+  api.handle(paymentRoutes.receiptPage, ({ memberId, params, request }) =>
+    payments.printable(params.id, languageOf(request), memberId),
   );
   api.handle(paymentRoutes.payments, ({ memberId, query }) =>
     payments.list(memberId, query),

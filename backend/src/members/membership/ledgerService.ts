@@ -4,8 +4,11 @@ import type { Db } from "#platform/db/tables";
 import { transact } from "#platform/db/transaction";
 import { found } from "#platform/http/apiError";
 import type { NoticeService } from "../inbox/service";
-import { MembershipAccount, type News, type Plan } from "./membershipAccount";
+import { MembershipAccount } from "./membershipAccount";
+import type { News } from "./news";
 import { findPayments } from "./paymentRepository";
+import type { PriceService } from "./priceService";
+import type { Plan } from "./pricing";
 import * as repository from "./repository";
 import { dueTime } from "./schedule";
 import type { MembershipRow, PaymentRow } from "./tables";
@@ -13,19 +16,22 @@ import { noticeOf } from "./wording";
 
 /** Locks memberships, lets their `MembershipAccount`s decide, and writes all that follows in the same transaction. */
 export class LedgerService {
-  readonly plan: Plan;
-
   constructor(
     private readonly platform: Platform,
     private readonly notices: NoticeService,
-    legal: Plan["legal"],
-  ) {
-    const { MONTHLY_FEE: price, CURRENCY: currency } = platform.settings;
-    this.plan = {
-      price,
-      currency,
-      zone: platform.settings.CHAIN_TIME_ZONE,
-      legal,
+    private readonly legal: Plan["legal"],
+    private readonly prices: PriceService,
+  ) {}
+
+  get plan(): Plan {
+    const { settings } = this.platform;
+    return {
+      legal: this.legal,
+      price: settings.MONTHLY_FEE,
+      currency: settings.CURRENCY,
+      changes: this.prices.changes,
+      taxPercent: 10,
+      zone: settings.CHAIN_TIME_ZONE,
     };
   }
 
@@ -52,7 +58,32 @@ export class LedgerService {
     );
   }
 
-  tell(tx: Db, told: { row: MembershipRow; news: News[] }[]): Promise<void> {
+  /** For a change that starts from one payment, which may be long settled. Returns it as it then stands. */
+  changePayment(
+    paymentId: string,
+    decide: (account: MembershipAccount, payment: PaymentRow) => void,
+    db = this.platform.db,
+  ): Promise<{ before: PaymentRow; payment: PaymentRow }> {
+    return transact(db, async (tx) => {
+      const read = async () => found((await findPayments(tx, [paymentId]))[0]);
+      const { memberId } = await read();
+      const rows = await repository.lockMemberships(tx, [memberId]);
+      const before = await read();
+      const [payment] = await this.apply(tx, rows, (account) => {
+        const { pending } = account;
+        const own = pending?.id === paymentId ? pending : { ...before };
+        account.payments.add(own);
+        decide(account, own);
+        return own;
+      });
+      return { before, payment: found(payment) };
+    });
+  }
+
+  private tell(
+    tx: Db,
+    told: { row: MembershipRow; news: News[] }[],
+  ): Promise<void> {
     const setting = {
       zone: this.plan.zone,
       publicUrl: this.platform.publicUrl(),
@@ -79,12 +110,13 @@ export class LedgerService {
     const pendingOf = new Map(pending.map((one) => [one.memberId, one]));
     // Read once the locks are held, so that waiting for one cannot backdate a decision.
     const now = this.platform.clock.now();
+    const { plan } = this;
     const accounts = rows.map(
       (row) =>
         new MembershipAccount(
           row,
           structuredClone(pendingOf.get(row.memberId) ?? null),
-          this.plan,
+          plan,
           now,
         ),
     );
@@ -101,7 +133,7 @@ export class LedgerService {
     accounts: MembershipAccount[],
     pending: PaymentRow[],
   ): Promise<void> {
-    for (const { row } of accounts) row.dueAt = dueTime(row);
+    for (const { row, isHeld } of accounts) row.dueAt = dueTime(row, isHeld);
     const changed = accounts
       .filter(({ row, before }) => !isDeepStrictEqual(row, before))
       .map(({ row }) => ({ ...row, version: row.version + 1 }));

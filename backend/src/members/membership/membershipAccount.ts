@@ -1,4 +1,5 @@
 import { DAY, HOUR, SECOND } from "@gym/contract/platform/durations";
+import { membershipErrors } from "@gym/contract/members/membership/membership";
 import { billAfterCredit } from "@gym/contract/members/membership/money";
 import type { DeclineReason } from "@gym/contract/members/membership/payments";
 import {
@@ -7,54 +8,41 @@ import {
 } from "@gym/contract/members/membership/transitions";
 import { STATE_RULES } from "@gym/contract/members/membership/state";
 import { v4 as randomUuid, v5 as derivedUuid } from "uuid";
+import { ApiError } from "#platform/http/apiError";
 import type {
   ChargeOutcome,
   SavedCard,
 } from "#platform/providers/paymentGateway";
 import { after } from "#platform/time/clock";
+import type { News } from "./news";
+import { priceFor, type Plan } from "./pricing";
 import {
   cardWarningTime,
   nextRetry,
   periodEnd,
+  reminderTime,
   SUSPENSION_DAYS,
 } from "./schedule";
 import type { MembershipEvent, MembershipRow, PaymentRow } from "./tables";
-import type { LegalService } from "../legal/service";
 
 const FIRST_CHECK_AFTER = 30 * SECOND;
 
-export interface Plan {
-  legal: Pick<LegalService, "termsVersion" | "termsIn">;
-  price: number;
-  currency: string;
-  zone: string;
-}
-
-export type Leaving = Pick<MembershipEvent, "reason" | "note" | "staffId">;
-
-/** Something that the member is to be told. */
-export type News = { at: Date } & (
-  | { kind: "joined" | "paid" | "recovered"; payment: PaymentRow }
-  | { kind: "failed"; reason: DeclineReason; endsAt: Date }
-  | { kind: "cancelled" | "resumed"; periodEnd: Date }
-  | { kind: "card_expiring"; card: SavedCard }
-  | { kind: "refunded"; payment: PaymentRow }
-  | { kind: "ended" }
-);
+/** Who asked for a change, and why. */
+export type Cause = Partial<
+  Pick<MembershipEvent, "reason" | "note" | "staffId" | "amount">
+>;
 
 export const isByMember = ({ kind }: Pick<PaymentRow, "kind">): boolean =>
   kind === "join" || kind === "recovery";
 
-/** A running membership keeps its price; joining or rejoining takes today's. */
-export function priceFor(row: MembershipRow, plan: Plan) {
-  return !STATE_RULES[row.state].isOver && row.price !== null && row.currency
-    ? { price: row.price, currency: row.currency }
-    : { price: plan.price, currency: plan.currency };
-}
+/** There is no card that a renewal may be charged to. */
+export const lacksCard = (row: MembershipRow): boolean =>
+  !row.complimentary && (!row.card || row.cardDisputed);
 
 /**
  * The rules for one membership at one instant, with no I/O.
  * It changes its own copy of the row and collects what else must be written with it.
+ * `leaving.ts`, `grants.ts` and `reversals.ts` hold the rules that are not about paying.
  */
 export class MembershipAccount {
   readonly row: MembershipRow;
@@ -63,11 +51,13 @@ export class MembershipAccount {
   readonly news: News[] = [];
   /** Neither the member nor other features hear of the change. */
   isQuiet = false;
+  /** A charge is due, but billing is on hold. */
+  isHeld = false;
 
   constructor(
     readonly before: MembershipRow,
     public pending: PaymentRow | null,
-    private readonly plan: Plan,
+    readonly plan: Plan,
     readonly now: Date,
   ) {
     this.row = { ...before };
@@ -78,22 +68,31 @@ export class MembershipAccount {
     return trigger in TRANSITIONS[this.row.state];
   }
 
-  /** Warns of an expiring card and opens the renewal or retry, whichever is due. */
-  doDueWork(): PaymentRow | null {
-    const { card, cardWarningAt: warnAt, chargeAt } = this.row;
+  /** What a period that starts now would cost. */
+  priceNow() {
+    return priceFor(this.row, this.plan, this.now);
+  }
+
+  /** Sends the warnings and opens the renewal or retry, whichever are due. */
+  doDueWork(isBillingHeld: boolean): PaymentRow | null {
+    const { card, cardWarningAt: warnAt, reminderAt, chargeAt } = this.row;
     const { autoCharge } = STATE_RULES[this.row.state];
     if (autoCharge === "renewal" && warnAt && warnAt <= this.now) {
       this.row.cardWarningAt = null;
       if (card) this.news.push({ kind: "card_expiring", card, at: this.now });
     }
+    if (reminderAt && reminderAt <= this.now) this.remind();
     if (this.pending || !chargeAt || chargeAt > this.now) return null;
+    this.isHeld = isBillingHeld;
+    if (isBillingHeld) return null;
     return autoCharge && this.open(autoCharge, card, chargeAt);
   }
 
   openByMember(card: SavedCard): PaymentRow {
     const { paysTo } = STATE_RULES[this.row.state];
-    const kind = paysTo === "recover" ? "recovery" : "join";
-    return this.open(kind, card, this.now);
+    if (this.row.barredAt) throw new ApiError(membershipErrors.barred);
+    const isJoin = paysTo === "join" || paysTo === "rejoin";
+    return this.open(isJoin ? "join" : "recovery", card, this.now);
   }
 
   /** Only the attempt in flight can be settled, so a repeated or late answer changes nothing. */
@@ -118,45 +117,128 @@ export class MembershipAccount {
   }
 
   setCard(card: SavedCard): void {
-    if (card.ref === this.row.card?.ref) return;
-    const warning = cardWarningTime(card, this.plan.zone);
-    this.row.card = card;
-    this.row.cardWarningAt = warning > this.now ? warning : this.now;
-  }
-
-  cancel(leaving: Leaving): void {
     const { row, now } = this;
-    this.giveUpPending();
-    if (!this.move("cancelled", "cancelled", now, leaving)) return;
-    if (STATE_RULES[row.state].isOver) return this.end(now);
-    const paidUntil = row.currentPeriodEnd ?? now;
-    row.chargeAt = null;
-    row.endsAt = paidUntil > now ? paidUntil : now;
-    if (paidUntil > now)
-      this.news.push({ kind: "cancelled", periodEnd: paidUntil, at: now });
-    this.lapseIfOver();
+    const wasEnding = lacksCard(row) && this.allows("pauseBegan");
+    row.cardDisputed = false;
+    if (card.ref !== row.card?.ref) {
+      const warning = cardWarningTime(card, this.plan.zone);
+      row.card = card;
+      row.cardWarningAt = warning > now ? warning : now;
+    }
+    if (!wasEnding) return;
+    this.planRenewal();
+    this.record("card_added");
   }
 
-  resume(): void {
+  /** Says what follows an active membership's period: a renewal, a pause, its end, or nothing. */
+  planRenewal(): void {
     const { row, now } = this;
-    this.move("resumed", "resumed", now);
-    this.news.push({ kind: "resumed", periodEnd: row.endsAt ?? now, at: now });
-    row.chargeAt = row.endsAt;
-    row.endsAt = null;
+    const { currentPeriodEnd: end } = row;
+    if (lacksCard(row)) row.pauseUntil = null;
+    row.chargeAt = lacksCard(row) ? null : (row.pauseUntil ?? end);
+    row.endsAt = lacksCard(row) || row.pauseUntil ? end : null;
+    row.reminderAt = reminderTime(row.pauseUntil ?? row.endsAt, now);
+    row.suspendedAt = row.declineReason = null;
   }
 
-  erase(): void {
-    if (this.move("erased", "erased", this.now)) this.end(this.now);
-    // An ended member may have been in the middle of rejoining.
+  /** Does what the passing of `endsAt` does. */
+  lapseIfOver(): void {
+    const { row, now } = this;
+    const { endsAt, pauseUntil } = row;
+    if (!endsAt || endsAt > now || !this.allows("lapsed")) return;
+    if (pauseUntil && this.allows("pauseBegan")) {
+      this.move("pauseBegan", "paused", endsAt);
+      row.endsAt = pauseUntil;
+      return this.lapseIfOver();
+    }
+    if (STATE_RULES[row.state].paysTo === "resume") return this.unpause(endsAt);
+    this.move("lapsed", "ended", endsAt);
+    this.end(endsAt);
+  }
+
+  /** Clears what an ended membership no longer has. Call it after the move. */
+  end(at: Date, news: News = { kind: "ended", at }): void {
+    const { row } = this;
+    row.endedAt = at;
+    row.endsAt = row.chargeAt = row.suspendedAt = row.declineReason = null;
+    row.pauseUntil = row.reminderAt = null;
+    row.complimentary = false;
     this.giveUpPending();
-    this.row.erased = true;
-    this.row.card = null;
-    this.row.credit = 0;
+    this.news.push(news);
+  }
+
+  giveUpPending(): void {
+    if (!this.pending) return;
+    this.pending.unwanted = true;
+    this.pending.checkAt = this.now;
+    this.payments.add(this.pending);
+  }
+
+  /** Follows the transition table, and says whether the state changed. */
+  move(
+    trigger: Trigger,
+    event: MembershipEvent["event"],
+    at: Date,
+    cause?: Cause,
+  ): boolean {
+    const fromState = this.row.state;
+    const toState = TRANSITIONS[fromState][trigger];
+    if (!toState)
+      throw new Error(`A ${fromState} membership cannot be ${trigger}`);
+    if (toState === fromState) return false;
+    this.row.state = toState;
+    this.record(event, { ...cause, fromState, at });
+    return true;
+  }
+
+  /** Adds a line to the membership's history. */
+  record(
+    event: MembershipEvent["event"],
+    details?: Partial<MembershipEvent>,
+  ): void {
+    const { memberId, state } = this.row;
+    this.events.push({
+      memberId,
+      event,
+      fromState: state,
+      toState: state,
+      reason: null,
+      note: null,
+      staffId: null,
+      amount: null,
+      at: this.now,
+      ...details,
+    });
+  }
+
+  /** The paused months count as a period, so that the renewal which follows keeps the anchor day. */
+  private unpause(at: Date): void {
+    const { row } = this;
+    const anchor = row.anchorAt ?? at;
+    while (periodEnd(anchor, row.monthsFromAnchor, this.plan.zone) < at)
+      row.monthsFromAnchor++;
+    this.move("lapsed", "pause_ended", at);
+    row.currentPeriodEnd = at;
+    row.pauseUntil = null;
+    this.planRenewal();
+  }
+
+  private remind(): void {
+    const { row, plan, now: at } = this;
+    const { pauseUntil: until, endsAt } = row;
+    row.reminderAt = null;
+    if (until) {
+      const { price, currency } = priceFor(row, plan, until);
+      const { amount } = billAfterCredit(price, row.credit);
+      this.news.push({ kind: "pause_ending", until, amount, currency, at });
+    } else if (endsAt)
+      this.news.push({ kind: "card_needed", until: endsAt, at });
   }
 
   private open(kind: PaymentRow["kind"], card: SavedCard | null, at: Date) {
     const { row } = this;
-    const { price, currency } = priceFor(row, this.plan);
+    const start = (kind === "renewal" && row.currentPeriodEnd) || this.now;
+    const { price, currency } = priceFor(row, this.plan, start);
     const attempt = ++row.attempts;
     const period = row.periodsPaid + 1;
     const payment: PaymentRow = {
@@ -173,6 +255,7 @@ export class MembershipAccount {
       price,
       currency,
       ...billAfterCredit(price, row.credit),
+      taxPercent: this.plan.taxPercent,
       card,
       termsVersion: kind === "join" ? this.plan.legal.termsVersion : null,
       verificationUrl: null,
@@ -181,6 +264,9 @@ export class MembershipAccount {
       periodStart: null,
       periodEnd: null,
       createdAt: at,
+      paidAt: null,
+      disputedAt: null,
+      disputeOutcome: null,
       refundRequestedAt: null,
       refundedAt: null,
       checkAt: after(this.now, FIRST_CHECK_AFTER),
@@ -193,6 +279,7 @@ export class MembershipAccount {
   private accept(payment: PaymentRow): void {
     const { row, now } = this;
     payment.state = "paid";
+    payment.paidAt = now;
     if (payment.unwanted) {
       if (payment.amount === 0) payment.state = "refunded";
       else payment.refundRequestedAt = payment.checkAt = now;
@@ -200,9 +287,9 @@ export class MembershipAccount {
     }
     const isJoin = payment.kind === "join";
     const joining = row.startedAt ? "rejoined" : "joined";
+    if (isByMember(payment) && payment.card) this.setCard(payment.card);
     this.move("paid", isJoin ? joining : "recovered", now);
     if (isJoin) this.agreeTo(payment);
-    if (isByMember(payment) && payment.card) this.setCard(payment.card);
     this.startPeriod(payment);
     const kind = isJoin ? "joined" : "recovered";
     if (payment.kind === "renewal")
@@ -233,10 +320,12 @@ export class MembershipAccount {
       row.monthsFromAnchor,
       this.plan.zone,
     );
-    row.currentPeriodEnd = row.chargeAt = payment.periodEnd;
+    row.currentPeriodEnd = payment.periodEnd;
     row.periodsPaid = payment.period;
-    row.credit -= payment.creditUsed;
-    row.endsAt = row.suspendedAt = row.declineReason = null;
+    // A reward may have been taken back while the charge was in flight.
+    row.credit = Math.max(0, row.credit - payment.creditUsed);
+    row.pauseUntil = row.stoppedBy = null;
+    this.planRenewal();
   }
 
   private suspend(payment: PaymentRow, reason: DeclineReason): void {
@@ -249,45 +338,6 @@ export class MembershipAccount {
     row.endsAt = after(row.suspendedAt, SUSPENSION_DAYS * DAY);
     row.chargeAt = nextRetry(row.suspendedAt, now);
     if (isFirst || !row.chargeAt)
-      this.news.push({ kind: "failed", reason, endsAt: row.endsAt, at: now });
-  }
-
-  private lapseIfOver(): void {
-    const { endsAt } = this.row;
-    if (!endsAt || endsAt > this.now || !this.allows("lapsed")) return;
-    this.move("lapsed", "ended", endsAt);
-    this.end(endsAt);
-  }
-
-  private end(at: Date): void {
-    const { row } = this;
-    row.endedAt = at;
-    row.endsAt = row.chargeAt = row.suspendedAt = row.declineReason = null;
-    this.giveUpPending();
-    this.news.push({ kind: "ended", at });
-  }
-
-  private giveUpPending(): void {
-    if (!this.pending) return;
-    this.pending.unwanted = true;
-    this.pending.checkAt = this.now;
-    this.payments.add(this.pending);
-  }
-
-  /** Follows the transition table, and says whether the state changed. */
-  private move(
-    trigger: Trigger,
-    event: MembershipEvent["event"],
-    at: Date,
-    leaving: Leaving = { reason: null, note: null, staffId: null },
-  ): boolean {
-    const { memberId, state: fromState } = this.row;
-    const toState = TRANSITIONS[fromState][trigger];
-    if (!toState)
-      throw new Error(`A ${fromState} membership cannot be ${trigger}`);
-    if (toState === fromState) return false;
-    this.row.state = toState;
-    this.events.push({ memberId, event, fromState, toState, at, ...leaving });
-    return true;
+      this.news.push({ kind: "failed", reason, until: row.endsAt, at: now });
   }
 }

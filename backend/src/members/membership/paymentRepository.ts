@@ -63,15 +63,16 @@ export async function requestRefund(db: Db, id: string, now: Date) {
     .execute();
 }
 
-/** Returns the payment only to the caller that changed it. */
-export function markRefunded(db: Db, id: string, now: Date) {
-  return db
-    .updateTable("payment")
-    .set({ state: "refunded", refundedAt: now, checkAt: null })
-    .where("id", "=", id)
-    .where("state", "=", "paid")
-    .returningAll()
+/** Whether the gateway has left a charge or a refund unanswered since before `since`. */
+export async function hasStuckPayments(db: Db, since: Date): Promise<boolean> {
+  const row = await db
+    .selectFrom("payment")
+    .select("id")
+    .where("checkAt", "is not", null)
+    .where(sql<Date>`coalesce(refund_requested_at, created_at)`, "<=", since)
+    .limit(1)
     .executeTakeFirst();
+  return row !== undefined;
 }
 
 export async function eraseCards(db: Db, memberId: string) {

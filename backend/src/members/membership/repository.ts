@@ -75,10 +75,25 @@ export async function addCredit(db: Db, memberId: string, amount: number) {
     .execute();
 }
 
+/** Takes back what is left of a credit given at `givenAt`, which is taken to have been spent first. */
+export async function takeBackCredit(
+  db: Db,
+  memberId: string,
+  amount: number,
+  givenAt: Date,
+) {
+  await lockMemberships(db, [memberId]);
+  await sql`
+    update membership set credit = greatest(0, credit - greatest(0, ${amount} - (
+      select coalesce(sum(credit_used), 0) from payment
+      where member_id = ${memberId} and created_at > ${givenAt} and state not in ('failed', 'refunded') and not unwanted)))
+    where member_id = ${memberId}`.execute(db);
+}
+
 export async function activateUnbilled(db: Db, memberIds: string[], at: Date) {
   await db
     .updateTable("membership")
-    .set({ state: "active", startedAt: at })
+    .set({ state: "active", startedAt: at, complimentary: true })
     .where("memberId", "=", sql<string>`any(${memberIds})`)
     .execute();
 }
@@ -91,7 +106,7 @@ export async function insertEvents(db: Db, events: MembershipEvent[]) {
 export function listEvents(db: Db, memberId: string) {
   return db
     .selectFrom("membershipEvent")
-    .select(["event", "fromState", "toState", "reason", "note", "at"])
+    .select(["event", "fromState", "toState", "reason", "note", "amount", "at"])
     .where("memberId", "=", memberId)
     .orderBy("id")
     .execute();

@@ -18,12 +18,26 @@ export interface MembershipEvent {
     | "cancelled"
     | "resumed"
     | "ended"
-    | "erased";
+    | "erased"
+    | "pause_planned"
+    | "pause_undone"
+    | "paused"
+    | "pause_ended"
+    | "card_added"
+    | "imported"
+    | "complimentary"
+    | "credited"
+    | "disputed"
+    | "dispute_won"
+    | "stopped"
+    | "barred"
+    | "unbarred";
   fromState: MembershipState;
   toState: MembershipState;
   reason: CancelReason | null;
   note: string | null;
   staffId: string | null;
+  amount: number | null;
   at: Date;
 }
 
@@ -38,6 +52,7 @@ export interface PaymentRow {
   price: number;
   creditUsed: number;
   amount: number;
+  taxPercent: number;
   currency: string;
   card: SavedCard | null;
   termsVersion: string | null;
@@ -47,6 +62,9 @@ export interface PaymentRow {
   periodStart: Date | null;
   periodEnd: Date | null;
   createdAt: Date;
+  paidAt: Date | null;
+  disputedAt: Date | null;
+  disputeOutcome: Payment["disputeOutcome"];
   refundRequestedAt: Date | null;
   refundedAt: Date | null;
   checkAt: Date | null;
@@ -77,13 +95,28 @@ declare module "#platform/db/tables" {
       suspendedAt: Date | null;
       declineReason: DeclineReason | null;
       pendingPaymentId: string | null;
+      pauseUntil: Date | null;
+      reminderAt: Date | null;
+      complimentary: Generated<boolean>;
+      cardDisputed: Generated<boolean>;
+      stoppedBy: { paymentIds: string[]; isLeaving: boolean } | null;
+      barredAt: Date | null;
       dueAt: Date | null;
       erased: Generated<boolean>;
       version: Generated<number>;
     };
     payment: PaymentRow;
+    priceChange: {
+      id: Generated<string>;
+      price: number;
+      currency: string;
+      startsAt: Date;
+      createdAt: Date;
+    };
+    barredContact: { key: string; memberId: string };
     membershipEvent: MembershipEvent & { id: Generated<number> };
   }
 }
 
 export type MembershipRow = Selectable<Tables["membership"]>;
+export type PriceChangeRow = Selectable<Tables["priceChange"]>;

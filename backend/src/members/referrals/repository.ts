@@ -71,6 +71,17 @@ export async function markRewarded(
     .execute();
 }
 
+/** Returns the referral only to the caller that changed it. */
+export function markWithdrawn(db: Db, referredId: string) {
+  return db
+    .updateTable("referral")
+    .set({ state: "withdrawn" })
+    .where("referredId", "=", referredId)
+    .where("state", "=", "rewarded")
+    .returningAll()
+    .executeTakeFirst();
+}
+
 export function referralsBy(
   db: Db,
   referrerId: string,

@@ -33,7 +33,7 @@ const presentReferral = (row: repository.ReferralRow): Referral => ({
   state: row.state,
   createdAt: row.createdAt.toISOString(),
   rewardedAt: isoOrNull(row.rewardedAt),
-  credit: row.credit,
+  credit: row.state === "withdrawn" ? null : row.credit,
 });
 
 const refuse = (code: keyof typeof referralErrors) =>
@@ -68,6 +68,10 @@ export class ReferralService {
     platform.events.firstPaymentMade.listen(
       "members/referrals/service",
       (...args) => this.reward(...args),
+    );
+    platform.events.firstPaymentLost.listen(
+      "members/referrals/service",
+      (...args) => this.withdraw(...args),
     );
   }
 
@@ -154,6 +158,14 @@ export class ReferralService {
       tx,
       earners.map((earner) => rewardNotice(earner, { credit, currency }, at)),
     );
+  }
+
+  private async withdraw(tx: Db, memberId: string): Promise<void> {
+    const referral = await repository.markWithdrawn(tx, memberId);
+    if (!referral?.credit || !referral.rewardedAt) return;
+    const { referrerId, credit, rewardedAt } = referral;
+    for (const earner of [memberId, referrerId])
+      await this.memberships.takeBackCredit(tx, earner, credit, rewardedAt);
   }
 
   private async erase(tx: Db, memberId: string, now: Date): Promise<void> {

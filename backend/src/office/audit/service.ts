@@ -12,7 +12,7 @@ import { z } from "zod";
 import { ApiError } from "#platform/http/apiError";
 import type { Platform } from "#platform/platform";
 import * as repository from "./repository";
-import { numberedPage } from "../numberedPage";
+import { numberedPage } from "#platform/http/numberedPage";
 
 export type Fields = Record<string, unknown>;
 

@@ -100,6 +100,7 @@ export function readMembers(db: Db, ids: string[], reentriesSince: Date) {
       "location.name as homeLocationName",
       "membership.state",
       "membership.endsAt",
+      "membership.pauseUntil",
       sql<number>`(select count(*) from visit where visit.member_id = member.id and ${isReentrySince(reentriesSince)})`.as(
         "reentries",
       ),

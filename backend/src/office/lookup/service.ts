@@ -15,7 +15,7 @@ import type { MembershipService } from "#members";
 import { after } from "#platform/time/clock";
 import { isoOrNull } from "#platform/time/iso";
 import * as repository from "./repository";
-import { numberedPage } from "../numberedPage";
+import { numberedPage } from "#platform/http/numberedPage";
 
 /** Members as staff see them: who they are and where they stand, and nothing of their health. */
 export class MemberLookupService {
@@ -39,10 +39,12 @@ export class MemberLookupService {
       birthDate: row.deletedAt ? null : row.birthDate,
       deletedAt: isoOrNull(row.deletedAt),
       membership: await this.memberships.get(id),
-      history: history.map(({ event, reason, note, at }) => ({
+      ...(await this.memberships.standingForStaff(id)),
+      history: history.map(({ event, reason, note, amount, at }) => ({
         event,
         reason,
         note,
+        amount,
         at: at.toISOString(),
       })),
     };
@@ -100,7 +102,7 @@ export class MemberLookupService {
     homeLocationId: row.homeLocationId,
     homeLocationName: row.homeLocationName,
     state: stateAt(
-      { state: row.state ?? "pending_payment", endsAt: row.endsAt },
+      { ...row, state: row.state ?? "pending_payment" },
       this.platform.clock.now(),
     ),
     createdAt: row.createdAt.toISOString(),

@@ -22,7 +22,7 @@ import {
 } from "#door";
 import { openStateAt, type LocationDirectory } from "#gyms";
 import { isoOrNull } from "#platform/time/iso";
-import { numberedPage } from "../numberedPage";
+import { numberedPage } from "#platform/http/numberedPage";
 
 type LiveGate = ReturnType<GateService["liveAt"]>[number];
 

@@ -14,8 +14,9 @@ import {
 } from "../db/migrate";
 import { readState } from "../db/serverState";
 import type { Db } from "../db/tables";
-import { noteMilestone } from "../milestones";
 import { systemClock } from "../time/clock";
+import { holdBilling } from "./billingHold";
+import { noteMilestone } from "../milestones";
 import {
   checkArchive,
   FORMAT,
@@ -147,6 +148,7 @@ async function load(
   }
   await putConstraintsBack();
   await migrate(tx, mode);
+  await holdBilling(tx, systemClock.now());
   await repository.gatherStatistics(tx);
 }
 
@@ -177,5 +179,5 @@ export async function restore(settings: Settings, file: string) {
       throw error;
     }
   }).catch(explained);
-  return `Restored ${tally} from ${file}.`;
+  return `Restored ${tally} from ${file}. Billing is on hold until an admin lifts the hold, under Payments in the back office.`;
 }

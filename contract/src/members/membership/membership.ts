@@ -12,6 +12,11 @@ const chargeSchema = z.object({
   creditUsed: z.int(),
 });
 
+const priceChangeSchema = z
+  .object({ price: z.int(), from: instant })
+  .nullable()
+  .describe("The next change of the fee, for periods that start from then");
+
 export const membershipSchema = z.object({
   id,
   memberId: id,
@@ -21,13 +26,24 @@ export const membershipSchema = z.object({
   endsAt: instant
     .nullable()
     .describe("When it ends if nothing more happens, or when it ended"),
-  price: z.int().describe("The monthly fee agreed at joining"),
+  pause: z
+    .object({ from: instant, until: instant })
+    .nullable()
+    .describe("A pause that is coming or under way"),
+  price: z.int().describe("The monthly fee today"),
+  priceChange: priceChangeSchema,
   currency: z.string(),
   credit: z.int().describe("Comes off the next bills"),
   nextCharge: chargeSchema
     .nullable()
     .describe("The next renewal or, while suspended, the next retry"),
   card: cardSummarySchema.extend({ expiresSoon: z.boolean() }).nullable(),
+  needsCard: z
+    .boolean()
+    .describe("It ends with its period unless the member adds a card"),
+  complimentary: z.boolean().describe("It is never billed"),
+  disputed: z.boolean().describe("A disputed payment has stopped it"),
+  barred: z.boolean(),
   declineReason: z.enum(DECLINE_REASONS).nullable(),
   termsVersion: z.string().nullable(),
   termsAcceptedAt: instant.nullable(),
@@ -44,6 +60,7 @@ export const offerSchema = z.object({
   currency: z.string(),
   today: chargeSchema,
   next: chargeSchema,
+  priceChange: priceChangeSchema,
   utcOffsetMinutes: z.int(),
   terms: z.object({
     version: z.string(),
@@ -73,6 +90,14 @@ export const CANCEL_REASONS = [
 ] as const;
 export type CancelReason = (typeof CANCEL_REASONS)[number];
 export const MOST_NOTE_LENGTH = 500;
+
+export const PAUSE_MONTHS = [1, 2, 3] as const;
+
+const pauseOfferSchema = z.object({
+  from: instant,
+  choices: z.array(z.object({ months: z.int(), nextCharge: chargeSchema })),
+});
+export type PauseOffer = z.infer<typeof pauseOfferSchema>;
 
 export const cancellationSchema = z.object({
   reason: optionalText(MOST_NOTE_LENGTH)
@@ -143,14 +168,30 @@ export const membershipRoutes = {
     ...change,
     method: "POST",
     path: "/membership/cancel",
-    summary: "Cancel at the period's end, or at once while suspended",
+    summary: "Cancel at the period's end, or at once while suspended or paused",
     body: cancellationSchema,
   }),
   resume: defineRoute({
     ...change,
     method: "POST",
     path: "/membership/resume",
-    summary: "Undo a cancellation before the period ends",
+    summary:
+      "Undo a cancellation or a coming pause, or end a pause by paying with the card on file",
+  }),
+  pauseOffer: defineRoute({
+    method: "GET",
+    path: "/membership/pause",
+    access: "member",
+    summary:
+      "When a pause would start, and the bill that would end each length",
+    response: pauseOfferSchema,
+  }),
+  pause: defineRoute({
+    ...change,
+    method: "POST",
+    path: "/membership/pause",
+    summary: "Pause for 1 to 3 months from the period's end, free",
+    body: z.object({ months: z.literal(PAUSE_MONTHS) }),
   }),
 };
 
@@ -199,6 +240,21 @@ export const membershipErrors = defineErrors({
     status: 409,
     en: "There is no cancellation to undo.",
     ja: "取り消せる退会手続きはありません。",
+  },
+  not_pausable: {
+    status: 409,
+    en: "Only an active membership that renews by card can be paused.",
+    ja: "休会できるのは、カードで更新中の会員のみです。",
+  },
+  barred: {
+    status: 403,
+    en: "We can't offer you a membership. Please contact us if you think this is a mistake.",
+    ja: "ご入会を承ることができません。お心当たりがない場合はお問い合わせください。",
+  },
+  payment_disputed: {
+    status: 409,
+    en: "The bank has already taken this payment back in a dispute, so a refund would return it twice.",
+    ja: "このお支払いはチャージバックで取り戻されているため、返金すると二重になります。",
   },
   not_refundable: {
     status: 409,

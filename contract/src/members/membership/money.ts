@@ -29,3 +29,7 @@ export function billAfterCredit(price: number, credit: number) {
   const creditUsed = Math.min(price, credit);
   return { amount: price - creditUsed, creditUsed };
 }
+
+/** The tax within a price that includes it, rounded down. A refund's is the same, negative. */
+export const taxWithin = (amount: number, percent: number): number =>
+  Math.trunc((amount * percent) / (100 + percent)) || 0;

@@ -36,24 +36,48 @@ export const DECLINE_WORDING: Record<DeclineReason | "cancelled", Wording> = {
   },
 };
 
+export const PAYMENT_STATES = [
+  "paid",
+  "failed",
+  "pending",
+  "refunded",
+  "disputed",
+] as const;
+
 export const paymentSchema = z.object({
   id,
   kind: z.enum(["join", "renewal", "retry", "recovery"]),
-  state: z.enum(["paid", "failed", "pending", "refunded"]),
+  state: z.enum(PAYMENT_STATES),
+  period: z.int().describe("Which of the member's periods it is for, from 1"),
   amount: z.int().describe("Charged to the card: the price less the credit"),
   price: z.int(),
   creditUsed: z.int(),
+  tax: z.int().describe("Within the amount"),
+  taxPercent: z.int(),
   currency: z.string(),
   card: cardSummarySchema.nullable(),
   failure: z.enum([...DECLINE_REASONS, "cancelled"]).nullable(),
   periodStart: instant.nullable(),
   periodEnd: instant.nullable(),
+  paidAt: instant.nullable(),
+  disputeOutcome: z.enum(["won", "lost"]).nullable(),
   refundPending: z.boolean(),
   refundedAt: instant.nullable(),
   createdAt: instant,
   utcOffsetMinutes: z.int().describe("Of the chain's zone"),
 });
 export type Payment = z.infer<typeof paymentSchema>;
+
+const receiptSchema = paymentSchema.extend({
+  issuer: z.object({
+    name: z.string(),
+    address: z.string().nullable(),
+    registrationNumber: z.string().nullable(),
+  }),
+});
+export type Receipt = z.infer<typeof receiptSchema>;
+
+export const printableSchema = z.object({ html: z.string() });
 
 export const paymentRoutes = {
   payments: defineRoute({
@@ -70,6 +94,14 @@ export const paymentRoutes = {
     access: "member",
     summary: "One payment, for its receipt",
     params: idParams,
-    response: paymentSchema,
+    response: receiptSchema,
+  }),
+  receiptPage: defineRoute({
+    method: "GET",
+    path: "/payments/:id/receipt",
+    access: "member",
+    summary: "A paid payment's receipt, as a page to print or save",
+    params: idParams,
+    response: printableSchema,
   }),
 };

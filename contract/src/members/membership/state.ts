@@ -1,4 +1,5 @@
 import { defineErrors } from "../../platform/errors";
+import { TRANSITIONS } from "./transitions";
 
 export const MEMBERSHIP_STATES = [
   "pending_payment",
@@ -6,6 +7,7 @@ export const MEMBERSHIP_STATES = [
   "cancel_scheduled",
   "ended",
   "suspended",
+  "paused",
 ] as const;
 export type MembershipState = (typeof MEMBERSHIP_STATES)[number];
 
@@ -17,11 +19,11 @@ export interface StateRules {
   /** Earns tickets, rolls, draws and uploads photos. */
   mayPlay: boolean;
   /** Which of the bookings already made are kept. `untilNearStart` releases each shortly before it starts. */
-  keepsBookings: "all" | "untilEnd" | "untilNearStart" | "none";
+  keepsBookings: "untilEnd" | "untilNearStart" | "none";
   /** What the server charges by itself when the time comes. */
   autoCharge: "renewal" | "retry" | null;
   /** What the member pays for to get in. Null while the running period is paid for. */
-  paysTo: "join" | "recover" | "rejoin" | null;
+  paysTo: "join" | "recover" | "resume" | "rejoin" | null;
   /** When a cancellation would take effect. Null when there is nothing to cancel. */
   cancels: "atPeriodEnd" | "atOnce" | null;
   /** A cancellation is waiting for the period's end, and can be undone. */
@@ -47,7 +49,7 @@ export const STATE_RULES: Record<MembershipState, StateRules> = {
     mayEnter: true,
     mayBook: true,
     mayPlay: true,
-    keepsBookings: "all",
+    keepsBookings: "untilEnd",
     autoCharge: "renewal",
     paysTo: null,
     cancels: "atPeriodEnd",
@@ -76,6 +78,17 @@ export const STATE_RULES: Record<MembershipState, StateRules> = {
     isLeaving: false,
     isOver: false,
   },
+  paused: {
+    mayEnter: false,
+    mayBook: false,
+    mayPlay: false,
+    keepsBookings: "none",
+    autoCharge: "renewal",
+    paysTo: "resume",
+    cancels: "atOnce",
+    isLeaving: false,
+    isOver: false,
+  },
   ended: {
     mayEnter: false,
     mayBook: false,
@@ -99,17 +112,24 @@ export const sqlStatesWith = (
 
 export interface Standing {
   state: MembershipState;
-  /** When the membership ends if nothing more happens: set while it is cancel_scheduled or suspended. */
+  /** When this state ends if nothing more happens. An active membership has one before a pause, or with no card to charge. */
   endsAt: Date | null;
+  /** Without it, a pause that has just begun reads as `ended`, which lets a member do the same things. */
+  pauseUntil?: Date | null;
 }
 
-/** The state as of `now`, so that a late job never keeps an ended membership alive. */
-export function stateAt(
-  { state, endsAt }: Standing,
-  now: Date,
-): MembershipState {
-  return endsAt && endsAt <= now ? "ended" : state;
+/** The standing as of `now`, so that a late job neither keeps an ended membership alive nor lengthens a pause. */
+export function standingAt(standing: Standing, now: Date): Standing {
+  const { state, endsAt, pauseUntil } = standing;
+  if (!endsAt || endsAt > now) return standing;
+  const { pauseBegan, lapsed = "ended" } = TRANSITIONS[state];
+  return pauseUntil && pauseBegan
+    ? standingAt({ state: pauseBegan, endsAt: pauseUntil }, now)
+    : { state: lapsed, endsAt: null };
 }
+
+export const stateAt = (standing: Standing, now: Date): MembershipState =>
+  standingAt(standing, now).state;
 
 export const rulesAt = (standing: Standing, now: Date): StateRules =>
   STATE_RULES[stateAt(standing, now)];

@@ -68,6 +68,13 @@ export const membership = defineStrings({
         detail: "%{why} You're back in as soon as a payment goes through.",
         action: "Update card",
       },
+      paused: {
+        overline: "Taking a break",
+        title: "Your membership is paused",
+        detail:
+          "It starts again on %{date}. To come back sooner, start a new month today.",
+        action: "Come back now",
+      },
       ended: {
         overline: "Come back any time",
         title: "Your membership has ended",
@@ -84,7 +91,8 @@ export const membership = defineStrings({
       pending_payment: "Not started",
       active: "Active",
       cancel_scheduled: "Cancelled",
-      suspended: "Paused",
+      suspended: "Suspended",
+      paused: "Paused",
       ended: "Ended",
     },
     section: {
@@ -117,6 +125,7 @@ export const membership = defineStrings({
         pending: "Confirming",
         refunding: "Refunding",
         refunded: "Refunded",
+        disputed: "Disputed",
       },
     },
     receipt: {
@@ -234,6 +243,13 @@ export const membership = defineStrings({
         detail: "%{why}お支払いが完了すると、すぐにご利用を再開できます。",
         action: "カードを更新",
       },
+      paused: {
+        overline: "お休み中",
+        title: "休会中です",
+        detail:
+          "%{date}に再開します。早めに戻る場合は、本日から新しい1か月を始められます。",
+        action: "今すぐ再開する",
+      },
       ended: {
         overline: "いつでもお待ちしています",
         title: "会員期間が終了しました",
@@ -252,6 +268,7 @@ export const membership = defineStrings({
       active: "利用中",
       cancel_scheduled: "退会予定",
       suspended: "停止中",
+      paused: "休会中",
       ended: "終了",
     },
     section: {
@@ -284,6 +301,7 @@ export const membership = defineStrings({
         pending: "確認中",
         refunding: "返金手続き中",
         refunded: "返金済み",
+        disputed: "異議申し立て",
       },
     },
     receipt: {

@@ -13,8 +13,12 @@ export const referral = defineStrings({
     messageCopied: "Invitation copied. Paste it into a message.",
     list: "Your referrals",
     empty: "Nobody has used your code yet. Share it to get started.",
-    row: { pending: "A friend entered your code", rewarded: "A friend joined" },
-    state: { pending: "Pending", rewarded: "Rewarded" },
+    row: {
+      pending: "A friend entered your code",
+      rewarded: "A friend joined",
+      withdrawn: "A friend's payment was refunded",
+    },
+    state: { pending: "Pending", rewarded: "Rewarded", withdrawn: "Withdrawn" },
     earned: "%{amount} credit",
   },
   ja: {
@@ -33,8 +37,9 @@ export const referral = defineStrings({
     row: {
       pending: "友だちがコードを入力しました",
       rewarded: "友だちが入会しました",
+      withdrawn: "友だちのお支払いが返金されました",
     },
-    state: { pending: "入会待ち", rewarded: "特典獲得" },
+    state: { pending: "入会待ち", rewarded: "特典獲得", withdrawn: "特典取消" },
     earned: "%{amount}の割引",
   },
 });

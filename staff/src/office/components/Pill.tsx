@@ -34,6 +34,7 @@ const STATUSES: Record<Status, [word: string, tone: Tone]> = {
   active: [t("Active", "有効"), "good"],
   cancel_scheduled: [t("Cancelling", "退会予定"), "caution"],
   suspended: [t("Suspended", "利用停止中"), "danger"],
+  paused: [t("Paused", "休会中"), "caution"],
   ended: [t("Ended", "退会済み"), "secondary"],
 
   booked: [t("Booked", "予約中"), "secondary"],
@@ -44,6 +45,7 @@ const STATUSES: Record<Status, [word: string, tone: Tone]> = {
   paid: [t("Paid", "支払い済み"), "good"],
   pending: [t("Pending", "処理中"), "caution"],
   failed: [t("Failed", "失敗"), "danger"],
+  disputed: [t("Disputed", "異議申し立て"), "danger"],
   refunded: [t("Refunded", "返金済み"), "secondary"],
 };
 

@@ -15,6 +15,7 @@ const NOTICES = {
   active: null,
   cancel_scheduled: null,
   suspended: "suspended",
+  paused: "paused",
   ended: "ended",
 } as const satisfies Record<MembershipState, string | null>;
 
@@ -29,10 +30,11 @@ function useOwnMembership() {
 
 /** Why a suspended or ended member has no access, and the one button that restores it. Nothing for anyone else. */
 export function MembershipNotice() {
-  const { t, language } = useI18n();
+  const { t, format, language } = useI18n();
   const { membership, updateCard } = useOwnMembership();
   const notice = membership && NOTICES[membership.state];
   if (!notice) return null;
+  const { pause, utcOffsetMinutes } = membership;
 
   return (
     <FeatureCard
@@ -40,6 +42,7 @@ export function MembershipNotice() {
       title={t(`membership.notice.${notice}.title`)}
       detail={t(`membership.notice.${notice}.detail`, {
         why: DECLINE_WORDING[membership.declineReason ?? "declined"][language],
+        date: pause ? format.date(pause.until, utcOffsetMinutes, "full") : "",
       })}
     >
       <Button

@@ -23,6 +23,7 @@ const STATE_LOOKS = {
   active: { tone: "good", ends: null },
   cancel_scheduled: { tone: "caution", ends: "cancel_scheduled" },
   suspended: { tone: "danger", ends: "suspended" },
+  paused: { tone: "caution", ends: null },
   ended: { tone: "neutral", ends: "ended" },
 } as const satisfies Record<MembershipState, object>;
 

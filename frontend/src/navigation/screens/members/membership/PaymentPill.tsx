@@ -8,6 +8,7 @@ const TONES = {
   pending: "caution",
   refunding: "caution",
   refunded: "neutral",
+  disputed: "danger",
 } as const;
 
 export function PaymentPill({ state, refundPending }: Payment) {
