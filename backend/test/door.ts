@@ -8,6 +8,10 @@ import type { Bearer, TestClient } from "./client";
 export const codeOf = async (client: TestClient, member: Bearer) =>
   (await client.call(entryRoutes.issueCode, { as: member })).token;
 
+/** The code with one letter changed, so that it still has a code's shape. */
+export const misread = (code: string, at: number) =>
+  code.slice(0, at) + (code[at] === "C" ? "V" : "C") + code.slice(at + 1);
+
 /** A new gate at a gym, used as a real one would be. */
 export async function makeDoor(client: TestClient, locationId: string) {
   const gate = await client.makeGate(locationId);

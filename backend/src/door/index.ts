@@ -2,11 +2,13 @@ import { crowdingController } from "./crowding/controller";
 import { entryController } from "./entry/controller";
 import { forecastController } from "./forecast/controller";
 import { gateController } from "./gates/controller";
+import { doorProgramController } from "./program/controller";
 import { gymSearchController } from "./search/controller";
 
 export const doorControllers = [
   gateController,
   entryController,
+  doorProgramController,
   crowdingController,
   forecastController,
   gymSearchController,

@@ -7,10 +7,13 @@ import { HeadcountService } from "./crowding/headcountService";
 import { StayService } from "./crowding/stayService";
 import { WatchService } from "./crowding/watchService";
 import { EntryService } from "./entry/entryService";
+import { LateScanService } from "./entry/lateScanService";
 import { VisitService } from "./entry/visitService";
 import { ForecastService } from "./forecast/forecastService";
 import { CrowdHistoryService } from "./forecast/historyService";
 import { GateService } from "./gates/service";
+import { LockService } from "./program/lockService";
+import { DoorProgramService } from "./program/service";
 import { GymChangeWatch } from "./search/changeWatch";
 import { GymSearchService } from "./search/service";
 
@@ -36,6 +39,8 @@ export function createDoor(
     stays,
   );
   const forecast = new ForecastService(platform, directory, crowdHistory);
+  const lateScans = new LateScanService(platform, gates, headcount);
+  const locks = new LockService(platform, gates);
   return {
     gates,
     stays,
@@ -43,7 +48,10 @@ export function createDoor(
     crowding,
     streams: new EventStreams(platform.settings.STREAMS_PER_ADDRESS),
     watches: new WatchService(platform, crowding),
-    entry: new EntryService(urgent, directory, gates, headcount),
+    entry: new EntryService(urgent, directory, gates, headcount, lateScans),
+    lateScans,
+    locks,
+    doorPrograms: new DoorProgramService(platform, directory, gates, locks),
     visits: new VisitService(platform, directory, headcount),
     gymSearch: new GymSearchService(platform, directory, crowding, forecast),
     gymChanges: new GymChangeWatch(platform, directory, changes),

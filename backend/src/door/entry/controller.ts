@@ -4,7 +4,12 @@ import type { Door } from "../wiring";
 import type { Api } from "#platform/http/api";
 
 export function entryController(api: Api, { entry, visits }: Door): void {
-  api.handle(entryRoutes.issueCode, ({ memberId }) => entry.issue(memberId));
+  api.handle(entryRoutes.issueCode, ({ memberId, body }) =>
+    entry.issue(memberId, body.showing),
+  );
+  api.handle(entryRoutes.confirmCode, ({ memberId, body }) =>
+    entry.confirm(memberId, body.token),
+  );
   api.handle(entryRoutes.presence, ({ memberId }) => visits.presence(memberId));
   api.handle(entryRoutes.visits, ({ memberId, query }) =>
     visits.list(memberId, query),

@@ -5,12 +5,16 @@ import {
   type Scan,
   type ScanReason,
 } from "@gym/contract/door/entry/scan";
-import { CODE_LIFE, type EntryCode } from "@gym/contract/door/entry/visit";
+import {
+  CODE_LIFE,
+  parseCode,
+  type ParsedCode,
+} from "@gym/contract/door/entry/code";
+import type { EntryCode } from "@gym/contract/door/entry/visit";
 import {
   rulesAt,
   standingErrors,
 } from "@gym/contract/members/membership/state";
-import { randomBytes } from "node:crypto";
 import type { Platform } from "#platform/platform";
 import type { HeadcountService } from "../crowding/headcountService";
 import { violates } from "#platform/db/failures";
@@ -19,16 +23,22 @@ import { ApiError } from "#platform/http/apiError";
 import { expirySweep } from "#platform/jobs/expirySweep";
 import type { Sweep } from "#platform/jobs/sweeper";
 import { openStateAt, type LocationDirectory } from "#gyms";
-import { digest, keyFor } from "#platform/security/secrets";
+import { digest } from "#platform/security/secrets";
 import * as repository from "./scanRepository";
-import { readCode, signCode, type CodeClaims } from "./signedCode";
+import { codeIdOf, isSignedBy, signCode, signingKeyOf } from "./codeKeys";
+import { deleteExitScans } from "./lateScanRepository";
+import type { LateScanService } from "./lateScanService";
 
 const MOST_TRIES = 5;
+/** Of PostgreSQL. A misread code may claim a larger version. */
+const LARGEST_INTEGER = 2 ** 31 - 1;
+const LOST_RACES = ["gate_scan_pkey", "uq_visit_open"];
 const PASSED = { in: "entered", out: "left" } as const;
 
-/** A scan of a code that this server signed. */
-interface Attempt extends CodeClaims {
-  locationId: string;
+/** A scan of a text in the shape of a code. */
+interface Attempt extends GateCaller {
+  code: ParsedCode;
+  codeId: string;
   direction: Direction;
   /** Names the scan among its repeats; null without a `scanId`. */
   fingerprint: string | null;
@@ -36,7 +46,7 @@ interface Attempt extends CodeClaims {
   now: Date;
 }
 
-const hasExpired = ({ expiresAt, now }: Attempt) => expiresAt <= now.getTime();
+const hasExpired = ({ code, now }: Attempt) => code.expiresAt <= now.getTime();
 
 function refusalOf(
   attempt: Attempt,
@@ -44,14 +54,15 @@ function refusalOf(
 ): ScanReason | null {
   if (!rulesAt(facts, attempt.now).mayEnter) return "membership_inactive";
   if (hasExpired(attempt)) return "code_expired";
-  if (facts.nonce !== attempt.nonce) return "code_replaced";
+  if (![facts.nonce, facts.keptNonce].includes(attempt.codeId))
+    return "code_replaced";
   if (facts.used) return "code_used";
   return attempt.gymClosed ? "gym_closed" : null;
 }
 
 /** Issues entry codes, and answers the gates that scan them. */
 export class EntryService {
-  private readonly key: Buffer;
+  private readonly key;
 
   readonly sweeps: Sweep[];
 
@@ -60,19 +71,24 @@ export class EntryService {
     private readonly directory: LocationDirectory,
     private readonly gates: GateService,
     private readonly headcount: HeadcountService,
+    private readonly lateScans: LateScanService,
   ) {
-    this.key = keyFor(platform.secret, "entry code");
+    this.key = signingKeyOf(platform.secret);
     this.sweeps = [expirySweep(platform, "gateScan")];
-    platform.events.memberErasing.listen("door/entry/entryService", (tx, id) =>
-      repository.deleteCode(tx, id),
+    platform.events.memberErasing.listen(
+      "door/entry/entryService",
+      async (tx, id) => {
+        await repository.deleteCode(tx, id);
+        await deleteExitScans(tx, id);
+      },
     );
   }
 
-  async issue(memberId: string): Promise<EntryCode> {
+  /** `showing` is the code on the caller's screen, which must go on working if this answer is lost. */
+  async issue(memberId: string, showing?: string): Promise<EntryCode> {
     const { db, clock } = this.platform;
+    const [standing] = await repository.readStanding(db, memberId);
     const now = clock.now();
-    const nonce = randomBytes(8).toString("hex");
-    const [standing] = await repository.replaceCode(db, memberId, nonce, now);
     if (!standing || !rulesAt(standing, now).mayEnter)
       throw new ApiError(standingErrors.membership_inactive);
     // A code never outlives the membership, so an unchanged version is all that the scan has to check.
@@ -81,16 +97,26 @@ export class EntryService {
       standing.endsAt?.getTime() ?? Infinity,
     );
     const membershipVersion = standing.version;
+    const token = signCode(this.key, {
+      memberId,
+      expiresAt,
+      membershipVersion,
+    });
+    const spared = showing ? codeIdOf(showing) : null;
+    await repository.replaceCode(db, memberId, codeIdOf(token), now, spared);
     return {
-      token: signCode(this.key, {
-        memberId,
-        nonce,
-        expiresAt,
-        membershipVersion,
-      }),
+      token,
       issuedAt: now.toISOString(),
       expiresAt: new Date(expiresAt).toISOString(),
     };
+  }
+
+  async confirm(memberId: string, token: string): Promise<void> {
+    await repository.dropSparedCode(
+      this.platform.db,
+      memberId,
+      codeIdOf(token),
+    );
   }
 
   heartbeat({ gateId }: GateCaller): Promise<void> {
@@ -110,27 +136,43 @@ export class EntryService {
     { token, direction, scanId }: Scan,
     now: Date,
   ): Promise<Attempt | null> {
-    const claims = readCode(this.key, token);
-    if (!claims) return null;
+    const code = parseCode(token);
+    if (!code) return null;
+    const codeId = codeIdOf(code.text);
     const gym = await this.directory.require(locationId);
     // The code is part of it, so a gate whose ids restart after a power cut never opens on someone else's answer.
     const fingerprint = scanId
-      ? digest(`${gateId} ${direction} ${claims.nonce} ${scanId}`)
+      ? digest(`${gateId} ${direction} ${codeId} ${scanId}`)
       : null;
     const gymClosed = direction === "in" && !openStateAt(gym, now).open;
-    return { ...claims, locationId, direction, fingerprint, gymClosed, now };
+    return {
+      code,
+      codeId,
+      gateId,
+      locationId,
+      direction,
+      fingerprint,
+      gymClosed,
+      now,
+    };
   }
 
-  /** A good scan takes one statement. Only the others are read and judged. */
+  /** A good scan takes one statement. Only the others have their signature checked, and are read and judged. */
   private async settle(attempt: Attempt): Promise<ScanReason> {
     const { db } = this.platform;
-    const { memberId, fingerprint, direction, now } = attempt;
-    let version = attempt.membershipVersion;
-    const mayPass = !attempt.gymClosed && !hasExpired(attempt);
+    const { code, fingerprint, direction, now } = attempt;
+    let version = code.membershipVersion;
+    const mayPass =
+      !attempt.gymClosed && !hasExpired(attempt) && version <= LARGEST_INTEGER;
     for (let tries = 0; tries < MOST_TRIES; tries++) {
       if (mayPass && (await this.pass(attempt, version)))
         return PASSED[direction];
-      const [facts] = await repository.readScanFacts(db, memberId, fingerprint);
+      if (!isSignedBy(this.key, code)) return "code_invalid";
+      const [facts] = await repository.readScanFacts(
+        db,
+        code.memberId,
+        fingerprint,
+      );
       if (!facts) return "code_invalid";
       if (facts.earlierReason) return facts.earlierReason;
       const refusal = refusalOf(attempt, facts);
@@ -150,11 +192,12 @@ export class EntryService {
   }
 
   private async pass(attempt: Attempt, version: number): Promise<boolean> {
-    const { locationId, direction, now } = attempt;
+    const { code, codeId, gateId, locationId, direction, now } = attempt;
     const passage = await repository
       .spendCode(this.platform.db, {
-        memberId: attempt.memberId,
-        nonce: attempt.nonce,
+        memberId: code.memberId,
+        codeId,
+        gateId,
         membershipVersion: version,
         at: now.toISOString(),
         direction,
@@ -163,7 +206,7 @@ export class EntryService {
         reason: PASSED[direction],
       })
       .catch((error: unknown) => {
-        if (violates(error, "gate_scan_pkey")) return undefined;
+        if (LOST_RACES.some((name) => violates(error, name))) return undefined;
         throw error;
       });
     if (!passage) return false;
@@ -171,6 +214,12 @@ export class EntryService {
       this.headcount.closed(passage.closedLocationId, passage.closedId);
     if (passage.openedId)
       this.headcount.opened(locationId, passage.openedId, now);
+    if (direction === "out" && (passage.closedBy ?? "timeout") === "timeout")
+      await this.lateScans
+        .placeExit(code.memberId, now)
+        .catch((error: unknown) =>
+          this.platform.log.warn({ err: error }, "An exit scan was not placed"),
+        );
     return true;
   }
 }

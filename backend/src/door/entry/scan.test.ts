@@ -8,7 +8,7 @@ import { locationAdminRoutes } from "@gym/contract/office/locations";
 import { sql } from "kysely";
 import { DateTime } from "luxon";
 import { describe, expect, test } from "vitest";
-import { codeOf, makeDoor, makeGymWithDoor } from "#test/door";
+import { codeOf, makeDoor, makeGymWithDoor, misread } from "#test/door";
 import { useTestServer } from "#test/server";
 import { after } from "#platform/time/clock";
 
@@ -37,10 +37,10 @@ const setHours = (id: string, hours: "24h" | "closed") =>
   });
 
 describe("an entry code", () => {
-  test("is letters and digits, lives 60 s, and opens the door once", async () => {
+  test("is letters that no keyboard layout moves, lives 60 s, and opens the door once", async () => {
     const { door, member } = await atTheDoor();
     const code = await client.call(entryRoutes.issueCode, { as: member });
-    expect(code.token).toMatch(/^[A-Z0-9]+$/);
+    expect(code.token).toMatch(/^[B-LNOPR-VX]+$/);
     expect(Date.parse(code.expiresAt) - Date.parse(code.issuedAt)).toBe(60_000);
     expect(await door.scan(code.token)).toMatchObject({ open: true });
     expect(await door.scan(code.token)).toEqual(refused("code_used"));
@@ -61,14 +61,34 @@ describe("an entry code", () => {
     expect(await door.scan(next)).toEqual(refused("code_expired"));
   });
 
+  test("goes on working while the replies to its refresh are lost, and dies once a new one has arrived", async () => {
+    const { door, member: as, code: showing } = await atTheDoor();
+    const refresh = (showing: string) =>
+      client.call(entryRoutes.issueCode, { as, body: { showing } });
+    const codesFrom = async () =>
+      (await client.call(entryRoutes.presence, { as })).codesFrom;
+    const before = await codesFrom();
+    const lost = await refresh(showing);
+    await refresh(showing);
+    expect(await codesFrom()).toBe(before);
+    expect(await door.scan(lost.token)).toEqual(refused("code_replaced"));
+    expect((await door.scan(showing)).open).toBe(true);
+    await refresh(showing);
+    expect((await door.scan(showing)).open).toBe(false);
+
+    const old = await codeOf(client, as);
+    const { token, issuedAt } = await refresh(old);
+    await client.call(entryRoutes.confirmCode, { as, body: { token } });
+    expect(await codesFrom()).toBe(issuedAt);
+    await refresh(old);
+    expect(await door.scan(old)).toEqual(refused("code_replaced"));
+  });
+
   test("is refused when misread, and the true one still works", async () => {
     const { door, code } = await atTheDoor();
-    const misread = [0, 40, 55, 66, 87].map(
-      (at) =>
-        code.slice(0, at) + (code[at] === "0" ? "1" : "0") + code.slice(at + 1),
-    );
-    const others = ["https://example.com", "é".repeat(88), "\0", code + code];
-    for (const text of [...misread, ...others])
+    const changed = [...code].map((_, at) => misread(code, at));
+    const others = ["https://example.com", "é".repeat(192), "\0", code + code];
+    for (const text of [...changed, ...others])
       expect(await door.scan(text)).toEqual(refused("code_invalid"));
     expect((await door.scan(code)).open).toBe(true);
   });

@@ -6,9 +6,13 @@ declare module "#platform/db/tables" {
   interface Tables {
     entryToken: {
       memberId: string;
+      /** The id of the newest code. */
       nonce: string;
       issuedAt: Date;
       used: boolean;
+      /** The id of an unused code that is spared while the newest may not have reached the phone. */
+      keptNonce: string | null;
+      keptIssuedAt: Date | null;
       lastScanAt: Date | null;
       lastDirection: Direction | null;
     };
@@ -21,6 +25,18 @@ declare module "#platform/db/tables" {
       /** A row may still be open past its four hours, until the sweep comes. */
       exitAt: Date | null;
       closedBy: VisitEnding | null;
+      lateExitAt: Date | null;
+      /** Of the entry scan. */
+      gateId: string | null;
+      codeId: string | null;
+    };
+    exitScan: {
+      id: Generated<string>;
+      memberId: string;
+      locationId: string;
+      gateId: string;
+      codeId: string;
+      scannedAt: Date;
     };
   }
 }

@@ -8,6 +8,7 @@ import { prepared } from "#platform/db/prepared";
 import type { Db, Tables } from "#platform/db/tables";
 
 export type VisitRow = Selectable<Tables["visit"]>;
+export type ShownVisit = Omit<VisitRow, "gateId" | "codeId">;
 type ClosedVisit = Pick<VisitRow, "id" | "locationId">;
 
 const TIMEOUT = `entry_at + interval '${LONGEST_VISIT} milliseconds'`;
@@ -64,13 +65,15 @@ export function listVisits(
 /** Asked every second or so while a member's code is on screen. */
 export const readPresence = prepared<
   [memberId: string],
-  (VisitRow | { id: null }) & {
+  (ShownVisit | { id: null }) & {
+    codesFrom: Date | null;
     lastScanAt: Date | null;
     lastDirection: Direction | null;
   }
 >(
   "read_presence",
-  `select v.id, v.member_id, v.location_id, v.entry_at, v.exit_at, v.closed_by, t.last_scan_at, t.last_direction
+  `select v.id, v.member_id, v.location_id, v.entry_at, v.exit_at, v.closed_by, v.late_exit_at,
+     t.last_scan_at, t.last_direction, case when t.kept_nonce is null then t.issued_at else t.kept_issued_at end as codes_from
    from (select $1::uuid as member_id) me
    left join visit v on v.member_id = me.member_id and v.exit_at is null
    left join entry_token t on t.member_id = me.member_id`,

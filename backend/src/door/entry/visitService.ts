@@ -18,12 +18,12 @@ import { after } from "#platform/time/clock";
 import { isoOrNull } from "#platform/time/iso";
 import { utcOffsetMinutes } from "#platform/time/localDay";
 import * as repository from "./visitRepository";
-import type { VisitRow } from "./visitRepository";
+import type { ShownVisit } from "./visitRepository";
 
 const cursorKey = z.tuple([instant.transform((at) => new Date(at)), id]);
 
 /** The visit as of `now`, however late the sweep is. */
-function settled(row: VisitRow, now: Date): VisitRow {
+function settled(row: ShownVisit, now: Date): ShownVisit {
   const timeout = after(row.entryAt, LONGEST_VISIT);
   if (row.exitAt || timeout > now) return row;
   return { ...row, exitAt: timeout, closedBy: "timeout" };
@@ -83,6 +83,7 @@ export class VisitService {
     return {
       visit: visit?.exitAt ? null : visit,
       lastScan: at && direction && { at: at.toISOString(), direction },
+      codesFrom: isoOrNull(row.codesFrom),
     };
   }
 
@@ -130,13 +131,13 @@ export class VisitService {
     );
   }
 
-  private uncount(closed: Pick<VisitRow, "id" | "locationId">[]): number {
+  private uncount(closed: Pick<ShownVisit, "id" | "locationId">[]): number {
     for (const visit of closed)
       this.headcount.closed(visit.locationId, visit.id);
     return closed.length;
   }
 
-  private present(row: VisitRow): Visit {
+  private present(row: ShownVisit): Visit {
     const { exitAt, closedBy } = settled(row, this.platform.clock.now());
     const gym = found(this.directory.get(row.locationId));
     return {
@@ -146,6 +147,7 @@ export class VisitService {
       entryAt: row.entryAt.toISOString(),
       exitAt: isoOrNull(exitAt),
       closedBy,
+      lateExitAt: isoOrNull(row.lateExitAt),
       utcOffsetMinutes: utcOffsetMinutes(gym.timeZone, row.entryAt),
     };
   }

@@ -88,14 +88,30 @@ test.each([
   },
 );
 
-test("an exit scan after four hours, before the job has run, does not stretch the visit", async () => {
-  const { door, as, presence, history, visit } = await inside();
-  await server.clock.moveTo(after(server.clock.now(), 5 * HOUR));
-  await client.refresh(as);
-  expect((await presence()).visit).toBeNull();
-  await door.exit(as);
-  const exitAt = after(new Date(visit.entryAt), 4 * HOUR).toISOString();
-  expect(await history()).toMatchObject([{ exitAt, closedBy: "timeout" }]);
+test.each([["before"], ["after"]])(
+  "an exit scan after four hours, %s the job has run, is shown but does not stretch the visit",
+  async (order) => {
+    const { door, as, presence, history, visit } = await inside();
+    await server.clock.moveTo(after(server.clock.now(), 250 * MINUTE));
+    if (order === "after")
+      await server.sweeper.drain(server.services.visits.sweeps);
+    await client.refresh(as);
+    expect((await presence()).visit).toBeNull();
+    await door.exit(as);
+    const exitAt = after(new Date(visit.entryAt), 4 * HOUR).toISOString();
+    const lateExitAt = (await presence()).lastScan!.at;
+    await door.exit(as);
+    expect(await history()).toMatchObject([
+      { exitAt, closedBy: "timeout", lateExitAt },
+    ]);
+  },
+);
+
+test("an exit scan at another gym closes the visit without saying how long it was", async () => {
+  const { door, as, history } = await inside();
+  await (await makeGymWithDoor(client)).exit(as);
+  expect(await history()).toMatchObject([{ closedBy: "elsewhere" }]);
+  expect(await door.count()).toBe(0);
 });
 
 test("history comes a page at a time, newest first", async () => {

@@ -5,7 +5,7 @@ import type { Door } from "../wiring";
 import type { Api } from "#platform/http/api";
 import { languageOf } from "#platform/http/language";
 
-export function gateController(api: Api, { gates, entry }: Door): void {
+export function gateController(api: Api, { gates, entry, locks }: Door): void {
   api.handle(gateRoutes.scan, async ({ gateId, locationId, body, request }) =>
     verdictFor(
       await entry.scan({ gateId, locationId }, body),
@@ -21,7 +21,9 @@ export function gateController(api: Api, { gates, entry }: Door): void {
   api.handle(gateAdminRoutes.gates, async ({ query }) =>
     wholePage(await gates.list(query.locationId)),
   );
-  api.handle(gateAdminRoutes.revokeGate, ({ params }) =>
-    gates.revoke(params.id),
-  );
+  api.handle(gateAdminRoutes.revokeGate, async ({ params }) => {
+    const gate = await gates.revoke(params.id);
+    await locks.clearAlert(gate.id);
+    return gate;
+  });
 }

@@ -28,6 +28,7 @@ const settingsSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
   DATABASE_POOL_SIZE: whole(2, 200).default(10),
   SECRET: secret.optional(),
+  NEXT_SECRET: secret.optional(),
   FORMER_SECRETS: z
     .string()
     .transform((list) => list.trim().split(/\s+/))

@@ -20,6 +20,11 @@ const SCAN_MESSAGES = {
   entered: { en: "Welcome", ja: "ようこそ" },
   left: { en: "See you next time", ja: "おつかれさまでした" },
   gym_closed: { en: "This gym is closed now", ja: "ただいま営業時間外です" },
+  /** Only the door program answers this. */
+  lock_failed: {
+    en: "The door did not unlock. Please try again",
+    ja: "解錠できませんでした。もう一度お試しください",
+  },
   code_invalid: REFRESH,
   code_expired: REFRESH,
   code_replaced: REFRESH,
@@ -61,7 +66,7 @@ export const verdictFor = (
   reason,
 });
 
-const gateIdentitySchema = z.object({
+export const gateIdentitySchema = z.object({
   id,
   name: z.string(),
   locationId: id,

@@ -3,15 +3,15 @@ import { HOUR, SECOND } from "../../platform/durations";
 import { id, idParams, instant } from "../../platform/fields";
 import { pageOf, pageQuery } from "../../platform/paging";
 import { defineRoute } from "../../platform/route";
-import { DIRECTIONS } from "./scan";
+import { DIRECTIONS, scanSchema } from "./scan";
 
-export const CODE_LIFE = 60 * SECOND;
 export const CODE_REFRESH_EVERY = 30 * SECOND;
 /** A visit that nobody closes ends this long after its entry. */
 export const LONGEST_VISIT = 4 * HOUR;
 
 const VISIT_ENDINGS = [
   "gate",
+  "elsewhere",
   "member",
   "reentry",
   "staff",
@@ -26,6 +26,9 @@ export const visitSchema = z.object({
   entryAt: instant,
   exitAt: instant.nullable(),
   closedBy: z.enum(VISIT_ENDINGS).nullable(),
+  lateExitAt: instant
+    .nullable()
+    .describe("An exit scan that came after the visit had timed out"),
   utcOffsetMinutes: z.int().describe("The gym's, at the entry"),
 });
 export type Visit = z.infer<typeof visitSchema>;
@@ -43,6 +46,9 @@ const presenceSchema = z.object({
     .object({ at: instant, direction: z.enum(DIRECTIONS) })
     .nullable()
     .describe("The last scan that opened a door"),
+  codesFrom: instant
+    .nullable()
+    .describe("The member's codes that were issued before this are dead"),
 });
 export type Presence = z.infer<typeof presenceSchema>;
 
@@ -52,7 +58,23 @@ export const entryRoutes = {
     path: "/entry-token",
     access: "member",
     summary: "A code for the door; the member's earlier codes stop working",
+    body: z.object({
+      showing: scanSchema.shape.token
+        .optional()
+        .describe(
+          "The code on screen. It is spared until the new one is confirmed, in case this answer is lost",
+        ),
+    }),
     response: entryCodeSchema,
+  }),
+  confirmCode: defineRoute({
+    method: "POST",
+    path: "/entry-token/confirm",
+    access: "member",
+    summary:
+      "Say that a new code has arrived, which ends the one spared for it",
+    body: scanSchema.pick({ token: true }),
+    status: 204,
   }),
   presence: defineRoute({
     method: "GET",

@@ -5,6 +5,7 @@ import type {
   GateStatus,
   GymFile,
 } from "@gym/contract/office/overview";
+import { unlockRoutes } from "@gym/contract/office/unlock";
 import {
   Button,
   Dialog,
@@ -101,6 +102,28 @@ const RevokeButton = ({ id, name }: GateStatus) => (
   />
 );
 
+const UnlockButton = ({ id, name }: GateStatus) => (
+  <FormButton
+    label={t("Unlock", "解錠")}
+    title={t(`Unlock ${name}`, `${name}を解錠`)}
+    intro={t(
+      "The door opens now, for whoever is standing there, and locks again by itself. No visit is recorded.",
+      "ドアの前にいる人のために今すぐ解錠し、その後は自動で施錠されます。入館の記録は残りません。",
+    )}
+    submitLabel={t("Unlock now", "今すぐ解錠")}
+    schema={unlockRoutes.unlock.body}
+    record={{}}
+    send={(body) => call(unlockRoutes.unlock, { params: { id }, body })}
+    done={t("The door was unlocked", "解錠しました")}
+  >
+    <TextInput
+      source="reason"
+      label={t("Reason", "理由")}
+      helperText={t("Kept in the audit log.", "操作履歴に記録されます。")}
+    />
+  </FormButton>
+);
+
 export function GatesPanel({ gym }: { gym: GymFile }) {
   const [newKey, setNewKey] = useState<string>();
   return (
@@ -151,7 +174,12 @@ export function GatesPanel({ gym }: { gym: GymFile }) {
           {
             label: t("Actions", "操作"),
             align: "right",
-            render: (gate) => <RevokeButton {...gate} />,
+            render: (gate) => (
+              <>
+                <UnlockButton {...gate} />
+                <RevokeButton {...gate} />
+              </>
+            ),
           },
         ]}
       />

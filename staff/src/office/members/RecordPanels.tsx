@@ -15,10 +15,11 @@ import { t } from "../language/text";
 
 const ENDINGS: Record<VisitEnding, string> = {
   gate: t("Scanned out", "ゲートで退館"),
+  elsewhere: t("Scanned out at another gym", "別の店舗のゲートで退館"),
   member: t("Tapped “I've left”", "アプリで退館"),
   reentry: t("Entered again", "再入館"),
   staff: t("Closed by staff", "スタッフが退館処理"),
-  timeout: t("Never scanned out", "退館記録なし"),
+  timeout: t("Closed after 4 hours", "4時間で自動終了"),
 };
 
 const PAYMENT_WORDS: Record<

@@ -14,6 +14,7 @@ const IN_JAPANESE: Record<string, string> = {
   "PUT /admin/cautions/:type": "注意事項を変更",
   "POST /admin/videos": "動画をアップロード",
   "POST /admin/gates": "ゲートを追加",
+  "POST /admin/gates/:id/unlock": "ドアを遠隔で解錠",
   "POST /admin/gates/:id/revoke": "ゲートのキーを無効化",
   "POST /admin/occupancy/:locationId/empty": "在館人数をリセット",
   "POST /admin/locations/import": "店舗をインポート",
