@@ -48,7 +48,7 @@ export async function spawnServer(
     for (const stream of [child.stdout, child.stderr]) {
       stream.on("data", (chunk: Buffer) => {
         if (output.length < MOST_OUTPUT_KEPT) output += chunk.toString();
-        address ??= /(http:\/\/127\.0\.0\.1:\d+)\/(app\/|graphql)/.exec(
+        address ??= /(http:\/\/127\.0\.0\.1:\d+)\/(app\/|gate\/|graphql)/.exec(
           output,
         )?.[1];
         if (address) resolve(address);

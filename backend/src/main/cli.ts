@@ -1,19 +1,16 @@
 #!/usr/bin/env node
 import { SECOND } from "@gym/contract/platform/durations";
 import { parseArgs } from "node:util";
-import { startProduction } from "./production";
 import type { Server } from "#platform/server";
-import { readSettings } from "#platform/config/settings";
+import type { Environment, Settings } from "#platform/config/settings";
 import { StartupError } from "#platform/config/startupError";
-import {
-  installMealModel,
-  MODEL_NAME,
-} from "#platform/providers/mealModel/download";
+import { packagePath } from "#platform/paths";
 
 const USAGE = `Usage: convenience-store-gym <command>
 
   sandbox [--lan]   Run everything with test payments. --lan also serves phones on this network.
   serve             Run in production.
+  door              Run on the computer at a door: read codes and work the lock.
   download-model    Fetch the model that reads meal photos (372 MB) into MODEL_DIR.
   backup FILE       Write the database, photos and videos to one new file.
   restore FILE      Load such a file into an empty database and DATA_DIR.
@@ -46,6 +43,12 @@ function stopOnSignal(server: Server): void {
   }
 }
 
+async function settingsFor(mode: Settings["mode"], overrides?: Environment) {
+  const { readSettings } = await import("#platform/config/settings");
+  return readSettings(mode, { ...process.env, ...overrides });
+}
+
+/** Each command imports its own code, so that a door's small computer loads none of the server's. */
 async function run(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
@@ -58,19 +61,26 @@ async function run(): Promise<void> {
   const [command, file] = positionals;
   switch (command) {
     case "sandbox": {
-      const settings = readSettings("sandbox", {
-        ...process.env,
-        ...(values.lan && { HOST: "0.0.0.0" }),
-      });
+      const settings = await settingsFor(
+        "sandbox",
+        values.lan ? { HOST: "0.0.0.0" } : {},
+      );
       const { startSandbox } = await import("./sandbox");
       return stopOnSignal(await startSandbox(settings));
     }
-    case "serve":
-      return stopOnSignal(
-        await startProduction(readSettings("production", process.env)),
-      );
+    case "serve": {
+      const settings = await settingsFor("production");
+      const { startProduction } = await import("./production");
+      return stopOnSignal(await startProduction(settings));
+    }
+    case "door": {
+      const { runDoor } = await import("@gym/door/main");
+      return runDoor(packagePath("staff/dist/gate"));
+    }
     case "download-model": {
-      const { HF_ENDPOINT, MODEL_DIR } = readSettings("sandbox", process.env);
+      const { HF_ENDPOINT, MODEL_DIR } = await settingsFor("sandbox");
+      const { installMealModel, MODEL_NAME } =
+        await import("#platform/providers/mealModel/download");
       console.log(`Downloading ${MODEL_NAME} into ${MODEL_DIR}…`);
       await installMealModel(HF_ENDPOINT, MODEL_DIR).catch((error: Error) => {
         throw new StartupError(
@@ -83,14 +93,14 @@ async function run(): Promise<void> {
     case "restore": {
       if (!file || positionals.length > 2) throw new StartupError(USAGE);
       const commands = await import("#platform/backup/commands");
-      const settings = readSettings("sandbox", process.env);
+      const settings = await settingsFor("sandbox");
       return console.log(await commands[command](settings, file));
     }
     case "check-gateway":
     case "example-gateway": {
       const commands = await import("#gateway");
       const start = command === "check-gateway" ? "runCheck" : "runExample";
-      return commands[start](readSettings("sandbox", process.env));
+      return commands[start](await settingsFor("sandbox"));
     }
     default:
       throw new StartupError(USAGE);

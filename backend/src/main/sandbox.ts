@@ -5,7 +5,13 @@ import {
   installMealModel,
 } from "#platform/providers/mealModel/download";
 import { keyFor } from "#platform/security/secrets";
-import { DEMO_EMAIL, openSandbox, runDemoChain, type Sandbox } from "#sandbox";
+import {
+  DEMO_EMAIL,
+  openSandbox,
+  runDemoChain,
+  startSimulatedDoor,
+  type Sandbox,
+} from "#sandbox";
 import { assembleServer } from "./server";
 
 type Line = [label: string, value: string];
@@ -15,6 +21,9 @@ const generatedPassword = ({ platform }: Sandbox, account: string): string =>
   keyFor(platform.secret, `password of ${account}`)
     .toString("hex")
     .slice(0, 16);
+
+const demoGateKey = ({ platform }: Sandbox): string =>
+  keyFor(platform.secret, "demo gate").toString("base64url");
 
 async function staffSignIn(sandbox: Sandbox): Promise<string> {
   const { staff } = sandbox.services;
@@ -40,9 +49,7 @@ async function demoLines(sandbox: Sandbox): Promise<() => Line[]> {
   if (!sandbox.platform.settings.DEMO_DATA)
     return () => [["Door kiosk", `${sandbox.url()}/gate/`]];
   const memberPassword = generatedPassword(sandbox, "demo member");
-  const gateKey = keyFor(sandbox.platform.secret, "demo gate").toString(
-    "base64url",
-  );
+  const gateKey = demoGateKey(sandbox);
   const gym = await runDemoChain(sandbox, { memberPassword, gateKey });
   return () => [
     [
@@ -85,6 +92,8 @@ export async function startSandbox(settings: Settings): Promise<Sandbox> {
   printCodes(sandbox);
   await sandbox.listen();
   sandbox.sweeper.start();
+  if (settings.DEMO_DATA)
+    sandbox.door = await startSimulatedDoor(sandbox, demoGateKey(sandbox));
   const url = sandbox.url();
   const lines: Line[] = [
     ["Member app", `${url}/app/`],

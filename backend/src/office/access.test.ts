@@ -57,7 +57,7 @@ test("only the ways in are open under /admin", () => {
   ]);
 });
 
-test("/sandbox needs an admin, but for the stand-ins that a member's phone talks to", () => {
+test("/sandbox needs an admin, but for the stand-ins that a member's phone or a kiosk talks to", () => {
   const open = routes.filter(
     (route) => route.path.startsWith("/sandbox") && route.access !== "admin",
   );
@@ -67,6 +67,9 @@ test("/sandbox needs an admin, but for the stand-ins that a member's phone talks
     "POST /sandbox/card-tokens": "public",
     "GET /sandbox/bank/:id": "public",
     "POST /sandbox/demo-door": "member",
+    "GET /sandbox/door": "gate",
+    "PUT /sandbox/door/link": "gate",
+    "POST /sandbox/door/scan": "gate",
   });
 });
 

@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { connect, createServer, type Socket } from "node:net";
+import { connect, createServer, type AddressInfo, type Socket } from "node:net";
 
 /** Stands in front of a test's own server on loopback, as a network that can fail. */
 export async function startRelay(targetUrl: string) {
@@ -27,7 +27,7 @@ export async function startRelay(targetUrl: string) {
     forward(target, caller);
   }).listen(0, "127.0.0.1");
   await once(server, "listening");
-  url.port = String(server.address().port);
+  url.port = String((server.address() as AddressInfo).port);
 
   function become(next: typeof state) {
     state = next;
