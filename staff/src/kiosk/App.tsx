@@ -6,7 +6,7 @@ import { loadSetup, saveSetup, type Setup } from "./setup";
 import { SetupScreen } from "./SetupScreen";
 import { WORDS } from "./words";
 
-/** A kiosk left on its set-up page would let nobody in. */
+/** A passer-by may have opened the form and left. */
 const SETUP_GIVES_UP_AFTER = 2 * MINUTE;
 
 export function App() {
@@ -47,15 +47,25 @@ export function App() {
     </nav>
   );
 
-  if (setup && !changing)
-    return <DoorScreen setup={setup} language={language} controls={controls} />;
+  const form = <SetupScreen words={words} onDone={finish} />;
+  if (setup)
+    return (
+      <DoorScreen
+        key={setup.key}
+        setup={setup}
+        language={language}
+        controls={controls}
+        setupForm={changing && form}
+        onCode={() => setChanging(false)}
+      />
+    );
   return (
     <>
       <header>
         <p className="overline">{words.kiosk}</p>
         {controls}
       </header>
-      <SetupScreen words={words} onDone={finish} />
+      <main className="door">{form}</main>
     </>
   );
 }

@@ -30,7 +30,7 @@ export function SetupScreen({ words, onDone }: SetupScreenProps) {
   }
 
   return (
-    <main className="setup">
+    <div className="setup">
       <form onSubmit={submit}>
         <h1>{words.setup.title}</h1>
         <p className="lead">{words.setup.hint}</p>
@@ -65,6 +65,6 @@ export function SetupScreen({ words, onDone }: SetupScreenProps) {
         </fieldset>
         <button className="filled">{words.setup.start}</button>
       </form>
-    </main>
+    </div>
   );
 }

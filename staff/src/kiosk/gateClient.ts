@@ -1,13 +1,18 @@
 import { SECOND } from "@gym/contract/platform/durations";
 import type { Language } from "@gym/contract/platform/language";
 import type { Route, RouteResponse } from "@gym/contract/platform/route";
-import { gateRoutes, type Scan } from "@gym/contract/door/entry/scan";
+import type { gateRoutes, Scan } from "@gym/contract/door/entry/scan";
+import type { demoDoorRoutes } from "@gym/contract/sandbox/demoDoor";
 import retry from "p-retry";
 
-const ANSWER_WITHIN = 3 * SECOND;
+/** The door program may wait for the server, and then for the lock. */
+const ANSWER_WITHIN = 4 * SECOND;
 const SENDABLE_KEY = /^[!-~]{1,200}$/;
 
 export class KeyRefused extends Error {}
+
+export type ScanRoute =
+  typeof gateRoutes.scan | typeof demoDoorRoutes.kioskScan;
 
 interface Caller {
   key: string;
@@ -38,8 +43,12 @@ export async function call<R extends Route>(
 }
 
 /** Safe to send again: the server answers a repeated `scanId` as it did the first time. */
-export const sendScan = (caller: Caller, scan: Required<Scan>) =>
-  retry(() => call(gateRoutes.scan, caller, scan), {
+export const sendScan = (
+  route: ScanRoute,
+  caller: Caller,
+  scan: Required<Scan>,
+) =>
+  retry(() => call(route, caller, scan), {
     retries: 2,
     minTimeout: SECOND / 4,
     shouldRetry: ({ error }) => !(error instanceof KeyRefused),

@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="light dark" />
     <link rel="icon" href="data:," />
-    <title>Door kiosk · Convenience Store Gym</title>
+    <title>Door kiosk</title>
   </head>
   <body>
     <div id="root"></div>

@@ -45,6 +45,11 @@ h1 {
   letter-spacing: -0.035em;
   text-wrap: balance;
 }
+.chain {
+  font-size: clamp(1.125rem, 2.4vw, 1.625rem);
+  font-weight: 700;
+  letter-spacing: -0.02em;
+}
 .lead {
   color: var(--secondary);
   font-size: clamp(1rem, 2vw, 1.375rem);
@@ -250,5 +255,46 @@ video.camera {
 @keyframes held-back {
   from {
     opacity: 0;
+  }
+}
+
+/* The sandbox's door stays in view above the verdict, so that it can be seen to open. */
+.demo {
+  position: relative;
+  z-index: 1;
+  grid-template-columns: auto 1fr;
+  gap: 20px;
+  align-items: center;
+  font-size: 1rem;
+}
+.demo strong {
+  font-size: 1.5rem;
+  letter-spacing: -0.02em;
+}
+.demo button {
+  margin-top: 12px;
+}
+.doorway {
+  width: 84px;
+  height: 148px;
+  border: 2px solid var(--ink);
+  border-radius: 4px;
+  perspective: 320px;
+}
+.doorway::before {
+  content: "";
+  display: block;
+  height: 100%;
+  background:
+    radial-gradient(circle at 82% 52%, var(--onInk) 4px, transparent 5px),
+    var(--ink);
+  transform-origin: left;
+}
+.doorway.open::before {
+  transform: rotateY(68deg);
+}
+@media (prefers-reduced-motion: no-preference) {
+  .doorway::before {
+    transition: transform 500ms ease-out;
   }
 }

@@ -26,3 +26,23 @@ export class Sightings {
     this.lastSeenAt = now;
   }
 }
+
+/** About as long as a door stays unlocked. */
+const ONE_SHOWING = 5 * SECOND;
+
+/** A scanner cannot say that a phone was taken away, so the next codes of whoever has just gone through are ignored. */
+export class HeldPhone {
+  private memberId?: string;
+  private until = -Infinity;
+
+  opened(memberId: string | undefined, now: number): void {
+    this.memberId = memberId;
+    this.until = now + ONE_SHOWING;
+  }
+
+  isStillThere(memberId: string | undefined, now: number): boolean {
+    if (memberId !== this.memberId || now >= this.until) return false;
+    this.until = Math.max(this.until, now + GONE_AFTER);
+    return true;
+  }
+}

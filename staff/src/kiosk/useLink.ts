@@ -1,4 +1,5 @@
 import { SECOND } from "@gym/contract/platform/durations";
+import type { RouteResponse } from "@gym/contract/platform/route";
 import { serviceRoutes } from "@gym/contract/platform/service";
 import {
   gateRoutes,
@@ -10,6 +11,9 @@ import { call, KeyRefused } from "./gateClient";
 
 const RETRY_EVERY = 5 * SECOND;
 
+/** The door program gives only what it has, and no mode. */
+type Config = Partial<RouteResponse<typeof serviceRoutes.config>>;
+
 export type LinkState = "up" | "down" | "refused";
 
 export const stateAfter = (error: unknown): LinkState =>
@@ -19,7 +23,7 @@ export const stateAfter = (error: unknown): LinkState =>
 export function useLink(key: string) {
   const [state, setState] = useState<LinkState>("up");
   const [gate, setGate] = useState<GateIdentity>();
-  const [helpPhone, setHelpPhone] = useState<string | null>(null);
+  const [config, setConfig] = useState<Config>();
 
   useEffect(() => {
     if (state === "refused") return;
@@ -27,9 +31,7 @@ export function useLink(key: string) {
       Promise.all([
         call(gateRoutes.heartbeat, { key }),
         call(gateRoutes.identity, { key }).then(setGate),
-        call(serviceRoutes.config, { key }).then((config) =>
-          setHelpPhone(config.helpPhone),
-        ),
+        call(serviceRoutes.config, { key }).then(setConfig),
       ]).then(
         () => setState("up"),
         (error: unknown) => setState(stateAfter(error)),
@@ -46,5 +48,5 @@ export function useLink(key: string) {
     };
   }, [key, state]);
 
-  return { state, setState, gate, helpPhone };
+  return { state, setState, gate, config };
 }

@@ -12,6 +12,7 @@ const en = {
   check: "Check",
   checking: "Checking…",
   unanswered: "No connection. Please try again",
+  keyRefused: "This door is out of service",
   doorOpen: "You can go through.",
   link: {
     down: {
@@ -26,6 +27,16 @@ const en = {
   neverShutIn: {
     title: "The door always opens from inside",
     advice: "If you can't scan, just go, and tap “I've left” in the app.",
+  },
+  demo: {
+    title: "Demo door",
+    locked: "Locked",
+    unlocked: "Unlocked",
+    linked: "It asks the server about each code.",
+    cut: "Its link is cut, so it checks codes by itself.",
+    unsent: (count: number) => `Scans waiting to be sent: ${count}`,
+    cutLink: "Cut its link",
+    restoreLink: "Restore its link",
   },
   setup: {
     open: "Set up",
@@ -55,6 +66,7 @@ const ja: Words = {
   check: "確認",
   checking: "確認中…",
   unanswered: "通信できません。もう一度お試しください",
+  keyRefused: "この端末は使用できません",
   doorOpen: "どうぞお通りください。",
   link: {
     down: {
@@ -70,6 +82,16 @@ const ja: Words = {
     title: "ドアは内側からいつでも開きます",
     advice:
       "読み取れないときはそのまま出て、アプリで「退館しました」を押してください。",
+  },
+  demo: {
+    title: "デモ用のドア",
+    locked: "施錠中",
+    unlocked: "解錠中",
+    linked: "コードを毎回サーバーに照会しています。",
+    cut: "通信が切れているため、ドアだけでコードを確認しています。",
+    unsent: (count) => `未送信の読み取り：${count}件`,
+    cutLink: "通信を切る",
+    restoreLink: "通信を戻す",
   },
   setup: {
     open: "設定",
