@@ -14,6 +14,16 @@ export const entry = defineStrings({
     connect: "Connect to show your code",
     connectHint:
       "It appears as soon as you're back online. You never need a code to get out.",
+    elsewhere: {
+      title: "Your code is on another device",
+      message: "Only the newest code opens the door.",
+      action: "Show it here",
+    },
+    wayOut: {
+      title: "The door opens from inside",
+      message:
+        "Your membership gives no code right now, and you don't need one to get out. Tap below as you leave %{gym}.",
+    },
     passed: { in: "You're in", out: "See you next time" },
     checkedOut: "You're checked out.",
     demoDoor: {
@@ -44,6 +54,8 @@ export const entry = defineStrings({
       empty: "No visits yet. Show your Entry QR at any gym's door to start.",
       from: "Since %{time}",
       noExit: "In at %{time} · no exit scan",
+      lateExit: "%{range}, closed after 4 hours · scanned out at %{out}",
+      elsewhere: "In at %{time} · length unknown, scanned out at another gym",
     },
   },
   ja: {
@@ -59,6 +71,16 @@ export const entry = defineStrings({
     connect: "接続するとコードが表示されます",
     connectHint:
       "オンラインに戻るとすぐに表示されます。コードがなくても、いつでも外に出られます。",
+    elsewhere: {
+      title: "コードは別の端末に表示されています",
+      message: "ドアを開けられるのは最新のコードだけです。",
+      action: "この端末に表示する",
+    },
+    wayOut: {
+      title: "ドアは内側から開きます",
+      message:
+        "現在の会員状態ではコードを表示できませんが、退館にコードは必要ありません。%{gym}を出るときに下のボタンを押してください。",
+    },
     passed: { in: "入館しました", out: "おつかれさまでした" },
     checkedOut: "退館を記録しました。",
     demoDoor: {
@@ -90,6 +112,8 @@ export const entry = defineStrings({
         "来館履歴はまだありません。どの店舗でも、入口で入館QRをかざすと入れます。",
       from: "%{time}から",
       noExit: "%{time}入館・退館の記録なし",
+      lateExit: "%{range}（4時間で自動終了）・%{out}に退館",
+      elsewhere: "%{time}入館・別の店舗で退館したため滞在時間は不明",
     },
   },
 });

@@ -1,20 +1,20 @@
 import { MINUTE } from "@gym/contract/platform/durations";
 import { usePresenceQuery } from "@/api/entryService";
-import { Button, Card, Row, showToast, Stack, Text } from "@/components";
-import { haptics } from "@/device/haptics";
+import { Button, Card, Row, Stack, Text } from "@/components";
 import { notificationPermission } from "@/device/notifications";
 import { useOnScreen } from "@/hooks/useOnScreen";
 import { usePermission } from "@/hooks/usePermission";
 import { useI18n } from "@/i18n";
 import { HelpButton } from "./help/HelpButton";
 import { useLengthOfStay } from "./useLengthOfStay";
-import { leave, NUDGE_AFTER, useOpenVisit } from "./useOpenVisit";
+import { NUDGE_AFTER, useLeave, useOpenVisit } from "./useOpenVisit";
 
 export function CurrentVisitCard() {
   const { t, format } = useI18n();
   const lengthOfStay = useLengthOfStay();
   const notifications = usePermission(notificationPermission);
   const open = useOpenVisit();
+  const leave = useLeave();
   // Staff may close the visit, and so may a scan that was made with no signal.
   usePresenceQuery(undefined, {
     pollingInterval: useOnScreen() && open ? MINUTE : 0,
@@ -23,11 +23,6 @@ export function CurrentVisitCard() {
 
   const { visit, elapsed } = open;
   const overdue = elapsed >= NUDGE_AFTER;
-  const onLeave = () => {
-    void leave(visit);
-    haptics.success();
-    showToast(t("entry.checkedOut"));
-  };
   return (
     <Card aria-label={t("entry.visit.label")}>
       <Row wrap gap="md" justify="space-between">
@@ -50,7 +45,7 @@ export function CurrentVisitCard() {
           small
           variant="outlined"
           label={t("entry.visit.leave")}
-          onPress={onLeave}
+          onPress={() => leave(visit)}
         />
       </Row>
       {overdue && <Text variant="caption">{t("entry.nudge.why")}</Text>}

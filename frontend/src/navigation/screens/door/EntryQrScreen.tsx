@@ -15,6 +15,7 @@ import { MembershipNotice } from "../members/membership/MembershipNotice";
 import { CodeCard, Countdown } from "./components/CodeCard";
 import { DemoDoor } from "./components/DemoDoor";
 import { EntryHeading } from "./components/EntryHeading";
+import { WayOut } from "./components/WayOut";
 import { CallChain } from "./help/CallChain";
 import { HelpButton } from "./help/HelpButton";
 import { useEntryCode } from "./useEntryCode";
@@ -39,18 +40,34 @@ function LiveCode() {
   const onScreen = useOnScreen();
   const online = useOnline();
   const [openedAt] = useState(serverNow);
-  const lastScan = usePresenceQuery(undefined, {
+  const presence = usePresenceQuery(undefined, {
     pollingInterval: onScreen && online ? SECOND : 0,
-  }).data?.lastScan;
+  }).data;
   const visit = useOpenVisit()?.visit;
-  const { code, failure, now, retry } = useEntryCode(onScreen, lastScan);
-  const scan = lastScan && Date.parse(lastScan.at) > openedAt ? lastScan : null;
+  const { code, failure, elsewhere, now, retry } = useEntryCode(
+    onScreen,
+    presence,
+  );
+  const lastScan = presence?.lastScan;
+  const isNews = lastScan && Date.parse(lastScan.at) > openedAt;
+  // An entry is no longer news once its visit has been closed some other way.
+  const scan =
+    isNews && (lastScan.direction === "out" || visit) ? lastScan : null;
 
   // iOS keeps a brightness for every app, so it is given back as soon as this one stops being in front.
   const lit = useAppState() !== "inactive" && onScreen;
   useEffect(() => (lit ? lightUpDisplay() : undefined), [lit]);
 
   if (failure && !code) return <NoCode failure={failure} retry={retry} />;
+  if (elsewhere)
+    return (
+      <Notice
+        icon="phone-portrait-outline"
+        title={t("entry.elsewhere.title")}
+        message={t("entry.elsewhere.message")}
+        action={{ label: t("entry.elsewhere.action"), onPress: retry }}
+      />
+    );
   return (
     <Stack gap="gutter" style={{ flexGrow: 1 }}>
       <EntryHeading scan={scan} visit={visit} />
@@ -69,18 +86,22 @@ function LiveCode() {
   );
 }
 
+function LockedOut() {
+  const visit = useOpenVisit()?.visit;
+  if (visit) return <WayOut visit={visit} />;
+  return (
+    <Stack justify="center" style={{ flexGrow: 1 }}>
+      <MembershipNotice />
+    </Stack>
+  );
+}
+
 export function EntryQrScreen() {
   const membership = useMembershipQuery().data;
   const lockedOut = membership && !STATE_RULES[membership.state].mayEnter;
   return (
     <Screen leave="close">
-      {lockedOut ? (
-        <Stack justify="center" style={{ flexGrow: 1 }}>
-          <MembershipNotice />
-        </Stack>
-      ) : (
-        <LiveCode />
-      )}
+      {lockedOut ? <LockedOut /> : <LiveCode />}
       <Stack gap="xxs">
         <HelpButton />
         <CallChain />

@@ -1,5 +1,8 @@
+import { SECOND } from "@gym/contract/platform/durations";
 import { useEffect } from "react";
+import { useOnline } from "@/api/connection";
 import {
+  savedEntryCode,
   unsentLeave,
   useLeaveVisitMutation,
   usePresenceQuery,
@@ -11,9 +14,31 @@ import {
   notificationPermission,
   setNotifications,
 } from "@/device/notifications";
+import { useAppState } from "@/hooks/useOnScreen";
 import { usePermission } from "@/hooks/usePermission";
+import { useServerNow } from "@/hooks/useServerNow";
 import { useI18n } from "@/i18n";
+import { isUnscanned } from "./useEntryCode";
 import { NUDGE_AFTER, useOpenVisit } from "./useOpenVisit";
+
+const LOOK_FOR_SCAN_EVERY = 3 * SECOND;
+
+/** A code can be scanned until it expires, whether or not Entry QR is still open to see it happen. */
+function useScanWatch() {
+  const code = savedEntryCode.useValue();
+  const presence = usePresenceQuery().data;
+  const now = useServerNow(15 * SECOND);
+  const inFront = useAppState() !== "background";
+  const online = useOnline();
+  const mayBeScanned =
+    code &&
+    isUnscanned(code, presence) &&
+    now < Date.parse(code.expiresAt) + LOOK_FOR_SCAN_EVERY;
+  usePresenceQuery(undefined, {
+    pollingInterval:
+      mayBeScanned && inFront && online ? LOOK_FOR_SCAN_EVERY : 0,
+  });
+}
 
 /** Sends "I've left", and keeps it until the server shows that visit closed. */
 function useLeaveDelivery() {
@@ -52,6 +77,7 @@ function useNudge() {
 }
 
 export function VisitTask() {
+  useScanWatch();
   useLeaveDelivery();
   useNudge();
   return null;

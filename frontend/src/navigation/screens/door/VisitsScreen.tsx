@@ -3,11 +3,12 @@ import { useVisitsInfiniteQuery } from "@/api/entryService";
 import { PagedListScreen, Pill, RowCard, Text } from "@/components";
 import { useI18n } from "@/i18n";
 import { useLengthOfStay } from "./useLengthOfStay";
+import { useSettledVisit } from "./useOpenVisit";
 
 function VisitRow({ visit }: { visit: Visit }) {
   const { t, format } = useI18n();
   const lengthOfStay = useLengthOfStay();
-  const { entryAt, exitAt, closedBy, utcOffsetMinutes } = visit;
+  const { entryAt, exitAt, closedBy, lateExitAt, utcOffsetMinutes } = visit;
   const row = {
     overline: format.date(entryAt, utcOffsetMinutes, "full"),
     title: visit.locationName,
@@ -22,6 +23,15 @@ function VisitRow({ visit }: { visit: Visit }) {
         trailing={<Pill tone="ink" label={t("entry.visit.inside")} />}
       />
     );
+  if (lateExitAt) {
+    const out = format.time(lateExitAt, utcOffsetMinutes);
+    const range = format.timeRange(entryAt, exitAt, utcOffsetMinutes);
+    return (
+      <RowCard {...row} detail={t("entry.history.lateExit", { range, out })} />
+    );
+  }
+  if (closedBy === "elsewhere")
+    return <RowCard {...row} detail={t("entry.history.elsewhere", { time })} />;
   // Any other ending says when the visit was closed, not when the member left.
   if (closedBy !== "gate" && closedBy !== "member")
     return <RowCard {...row} detail={t("entry.history.noExit", { time })} />;
@@ -41,11 +51,12 @@ function VisitRow({ visit }: { visit: Visit }) {
 export function VisitsScreen() {
   const { t } = useI18n();
   const query = useVisitsInfiniteQuery();
+  const { settle } = useSettledVisit();
   return (
     <PagedListScreen<Visit>
       title={t("entry.history.title")}
       query={query}
-      renderItem={({ item }) => <VisitRow visit={item} />}
+      renderItem={({ item }) => <VisitRow visit={settle(item)} />}
       emptyMessage={t("entry.history.empty")}
     />
   );

@@ -9,23 +9,43 @@ import { standingErrors } from "@gym/contract/members/membership/state";
 import { useEffect, useEffectEvent, useState } from "react";
 import { callRoute } from "@/api/callRoute";
 import { savedEntryCode } from "@/api/entryService";
-import { isRetryable, toFailure, type Failure } from "@/api/failure";
+import {
+  isRetryable,
+  localFailure,
+  toFailure,
+  type Failure,
+} from "@/api/failure";
 import { membershipService } from "@/api/membershipService";
 import { retrier } from "@/api/retrier";
 import { clockOffset, serverNow } from "@/api/serverClock";
 import { useServerNow } from "@/hooks/useServerNow";
 import { store } from "@/store/store";
 
-/** Asking for a code kills the saved one, so that is shown only when the answer is slow or fails. */
+/** The saved code is about to be replaced, so it is shown only when the answer is slow or fails. */
 const SAVED_CODE_WAITS = SECOND;
+/** A request that hangs is shown as no connection after this long, though it goes on. */
+const COUNTS_AS_OFFLINE_AFTER = 2 * SECOND;
 
 interface Outcome {
   failure?: Failure;
 }
 
+const isUnexpired = (code: EntryCode, now: number) =>
+  Date.parse(code.expiresAt) > now;
+
+/** The server spares the code on screen until the new one is confirmed, so a lost reply kills nothing. */
 async function fetchCode(): Promise<Outcome> {
+  const saved = savedEntryCode.get();
+  const showing =
+    saved && isUnexpired(saved, serverNow()) ? saved.token : undefined;
   try {
-    void savedEntryCode.set(await callRoute(entryRoutes.issueCode, undefined));
+    const code = await callRoute(entryRoutes.issueCode, { body: { showing } });
+    void savedEntryCode.set(code);
+    // If this is lost, the old code merely lives out its minute.
+    if (showing)
+      callRoute(entryRoutes.confirmCode, { body: { token: code.token } }).catch(
+        () => undefined,
+      );
     return {};
   } catch (error) {
     const failure = toFailure(error);
@@ -45,11 +65,14 @@ const requestCode = () =>
 export const refreshTime = (code: EntryCode) =>
   Date.parse(code.issuedAt) + CODE_REFRESH_EVERY;
 
+export const isUnscanned = (code: EntryCode, presence?: Presence) =>
+  (presence?.lastScan?.at ?? "") <= code.issuedAt;
+
 const waitForNext = (last: Outcome | null, code: EntryCode | null) =>
   last && code ? Math.max(0, refreshTime(code) - serverNow()) : 0;
 
 /** While `active`, keeps a live code: a new one on opening, every 30 s, and as soon as one is scanned. */
-export function useEntryCode(active: boolean, lastScan?: Presence["lastScan"]) {
+export function useEntryCode(active: boolean, presence?: Presence) {
   const saved = savedEntryCode.useValue();
   const offset = clockOffset.useValue();
   const now = useServerNow(SECOND / 2);
@@ -57,8 +80,12 @@ export function useEntryCode(active: boolean, lastScan?: Presence["lastScan"]) {
   const [busy, setBusy] = useState(false);
   const [waitedOut, setWaitedOut] = useState(false);
 
-  const spent = saved && lastScan && lastScan.at > saved.issuedAt;
-  const unspent = spent ? null : saved;
+  const unspent = saved && isUnscanned(saved, presence) ? saved : null;
+  const replaced = Boolean(
+    saved && (presence?.codesFrom ?? "") > saved.issuedAt,
+  );
+  // Asking again would kill the other device's code, and the two would take turns for ever.
+  const elsewhere = replaced && last !== null && !last.failure && !busy;
 
   async function renew() {
     setBusy(true);
@@ -70,11 +97,23 @@ export function useEntryCode(active: boolean, lastScan?: Presence["lastScan"]) {
   const renewWhenDue = useEffectEvent(renew);
 
   useEffect(() => {
-    if (!active || busy || last?.failure) return;
+    if (!active || busy || elsewhere || last?.failure) return;
     const wait = waitForNext(last, unspent);
     const timer = setTimeout(() => void renewWhenDue(), wait);
     return () => clearTimeout(timer);
-  }, [active, busy, last, unspent, offset]);
+  }, [active, busy, elsewhere, last, unspent, offset]);
+
+  useEffect(() => {
+    if (!busy) return;
+    const timer = setTimeout(
+      () => setLast({ failure: localFailure("timeout") }),
+      COUNTS_AS_OFFLINE_AFTER,
+    );
+    return () => clearTimeout(timer);
+  }, [busy]);
+
+  // Coming back to the screen is like opening it.
+  useEffect(() => (active ? () => setLast(null) : undefined), [active]);
 
   const failing = last?.failure !== undefined && isRetryable(last.failure);
   useEffect(() => {
@@ -92,10 +131,11 @@ export function useEntryCode(active: boolean, lastScan?: Presence["lastScan"]) {
   }, []);
 
   const shown =
-    (last || waitedOut) && unspent && Date.parse(unspent.expiresAt) > now;
+    (last || waitedOut) && unspent && !replaced && isUnexpired(unspent, now);
   return {
     code: shown ? unspent : null,
     failure: last?.failure,
+    elsewhere,
     now,
     retry: () => void renew(),
   };

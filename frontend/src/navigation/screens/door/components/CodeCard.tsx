@@ -18,6 +18,8 @@ import { refreshTime } from "../useEntryCode";
 
 // Readers want black on white, whatever the theme.
 const paper = themes.light.colors;
+/** A screen is blurred rather than torn, so larger squares help a reader more than spare ones do. */
+const CODE_CORRECTION = "L";
 const MOST_OF_HEIGHT = 0.42;
 
 function useCardWidth() {
@@ -45,6 +47,7 @@ export const CodeCard = memo(function CodeCard({
         // The margin left over is the four modules of white that a reader needs.
         <QRCode
           value={code.token}
+          ecl={CODE_CORRECTION}
           size={Math.floor(width * 0.8)}
           color={paper.ink}
           backgroundColor={paper.card}
