@@ -4,7 +4,7 @@ import type { ChallengeDay } from "@gym/contract/habits/rewards/rewards";
 import type { Platform } from "#platform/platform";
 import type { Db } from "#platform/db/tables";
 import { transact } from "#platform/db/transaction";
-import { addDays, localDayAt } from "#platform/time/localDay";
+import { addDays, localDay, localDayAt } from "#platform/time/localDay";
 import { lineupsSince, listChallenges } from "./contentRepository";
 import { challengesOn, progressOn, ticketsOwed, type Records } from "./judging";
 import {
@@ -54,6 +54,9 @@ export class ChallengeService {
     return {
       ...wholePage(challenges),
       date,
+      endsAt: new Date(
+        localDay(this.platform.settings.CHAIN_TIME_ZONE, date).end,
+      ).toISOString(),
       unusedTickets: unused.length,
       nextTicketId: unused[0]?.id ?? null,
     };

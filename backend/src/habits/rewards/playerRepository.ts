@@ -49,9 +49,16 @@ export interface Deed {
   logId: string | null;
 }
 
+const mayPlayAt = (instant: string) => `coalesce(
+     (select to_state from membership_event where member_id = $1 and at <= ${instant} order by id desc limit 1),
+     (select from_state from membership_event where member_id = $1 order by id limit 1),
+     (select state from membership where member_id = $1)
+   ) in (${sqlStatesWith("mayPlay")})`;
+
 /**
  * A member's deeds from day $2 to day $3 in zone $4. A log counts if it arrived between the day before its date (a phone
- * may be ahead of the chain) and the end of the day after, while the membership was running.
+ * may be ahead of the chain) and the end of the day after, while the membership was running, and if it also ran
+ * on that date.
  */
 export const deedsOf = prepared<
   [memberId: string, from: string, to: string, zone: string],
@@ -78,9 +85,8 @@ export const deedsOf = prepared<
       order by date, source = 'watch')
    )
    select kind, date, amount, id as log_id from deed
-   where coalesce(
-     (select to_state from membership_event where member_id = $1 and at <= deed.received_at order by id desc limit 1),
-     (select from_state from membership_event where member_id = $1 order by id limit 1),
-     (select state from membership where member_id = $1)
-   ) in (${sqlStatesWith("mayPlay")})`,
+   where ${mayPlayAt("deed.received_at")}
+     and (${mayPlayAt("deed.date::timestamp at time zone $4")} or exists (
+       select from membership_event
+       where member_id = $1 and to_state in (${sqlStatesWith("mayPlay")}) and (at at time zone $4)::date = deed.date))`,
 );

@@ -105,6 +105,16 @@ test("doing everything earns three tickets a day, even when staff change the cha
   expect(await ticketsOf(member)).toBe(3);
 });
 
+test("a workout dated before the day of joining earns nothing, and one on that day does", async () => {
+  await offerOnly("workout");
+  await passDays(1);
+  const as = await client.makeMember();
+  await train(as, workout(today(-1)));
+  expect(await ticketsOf(as)).toBe(0);
+  await train(as);
+  expect(await ticketsOf(as)).toBe(1);
+});
+
 test("a change to the challenges leaves today's and earlier days' as they were", async () => {
   await offerOnly("workout");
   const member = await client.makeMember();

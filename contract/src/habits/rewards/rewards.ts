@@ -23,6 +23,7 @@ export type Challenge = z.infer<typeof challengeSchema>;
 
 const challengeDaySchema = pageOf(challengeSchema).extend({
   date: calendarDate,
+  endsAt: instant.describe("The chain's next midnight"),
   unusedTickets: z.int(),
   nextTicketId: id
     .nullable()

@@ -17,6 +17,7 @@ export const rewards = defineStrings({
     },
     stepsHint: "Counted by your phone or watch",
     odds: "Odds of a draw",
+    rules: "Official rules",
     invite: "Invite a friend",
     result: {
       won: "You won: %{prize}",
@@ -24,6 +25,7 @@ export const rewards = defineStrings({
       lostDetail: "There are new challenges every day.",
       lap: "You finished a lap.",
       code: "Claim code",
+      write: "Send the code to staff",
     },
     board: {
       title: "Dice board",
@@ -54,6 +56,7 @@ export const rewards = defineStrings({
     waiting: { other: "抽選できるチケットが%{count}枚あります" },
     stepsHint: "スマートフォンやウォッチで計測した歩数が対象です",
     odds: "当選確率",
+    rules: "抽選の規約",
     invite: "友だちを招待",
     result: {
       won: "%{prize}が当たりました",
@@ -61,6 +64,7 @@ export const rewards = defineStrings({
       lostDetail: "チャレンジは毎日更新されます。",
       lap: "1周しました。",
       code: "引換コード",
+      write: "コードをスタッフに送る",
     },
     board: {
       title: "すごろく",

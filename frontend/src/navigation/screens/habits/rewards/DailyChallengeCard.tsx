@@ -1,13 +1,14 @@
-import { useChallengesQuery } from "@/api/rewardService";
 import { ProgressBar, RowCard } from "@/components";
 import { useOpenLink } from "@/hooks/useOpenLink";
 import { useI18n } from "@/i18n";
+import { useChallengeDay } from "./useChallengeDay";
 
 export function DailyChallengeCard() {
   const { t } = useI18n();
   const openLink = useOpenLink();
-  const day = useChallengesQuery().data;
-  if (!day?.items.length) return null;
+  const { query, isOver } = useChallengeDay();
+  const day = query.data;
+  if (isOver || !day?.items.length) return null;
   const [done, total] = [
     day.items.filter((challenge) => challenge.done).length,
     day.items.length,

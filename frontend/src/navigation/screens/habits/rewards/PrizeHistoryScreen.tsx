@@ -2,6 +2,7 @@ import type { Ticket } from "@gym/contract/habits/rewards/rewards";
 import { useTicketsInfiniteQuery } from "@/api/rewardService";
 import { PagedListScreen, Pill, RowCard, Text } from "@/components";
 import { useI18n } from "@/i18n";
+import { ClaimContact } from "./components/ClaimContact";
 import { ClaimCode } from "./components/DrawResult";
 
 function DrawCard({
@@ -29,6 +30,7 @@ function DrawCard({
     >
       <Text color="secondary">{prize.claim}</Text>
       <ClaimCode code={prize.claimCode} />
+      <ClaimContact />
     </RowCard>
   );
 }

@@ -2,7 +2,7 @@ import { STATE_RULES } from "@gym/contract/members/membership/state";
 import { useNavigation } from "@react-navigation/native";
 import { refreshShownData } from "@/api/connection";
 import { useMembershipQuery } from "@/api/membershipService";
-import { useBoardQuery, useChallengesQuery } from "@/api/rewardService";
+import { useBoardQuery } from "@/api/rewardService";
 import {
   QueryView,
   Screen,
@@ -10,17 +10,20 @@ import {
   SettingsGroup,
   ValueRow,
 } from "@/components";
+import { useLegalPage } from "@/hooks/useLegalPage";
 import { useI18n } from "@/i18n";
 import { MembershipNotice } from "@/navigation/screens/members/membership/MembershipNotice";
 import { ChallengeList } from "./components/ChallengeList";
 import { DiceBoard } from "./components/DiceBoard";
 import { OddsGroup } from "./components/OddsGroup";
 import { TicketCounter } from "./components/TicketCounter";
+import { useChallengeDay } from "./useChallengeDay";
 
 export function RewardsScreen() {
   const { t } = useI18n();
   const navigation = useNavigation();
-  const challenges = useChallengesQuery();
+  const openLegalPage = useLegalPage();
+  const { query: challenges, isOver } = useChallengeDay();
   const board = useBoardQuery();
   const membership = useMembershipQuery().data;
   const mayPlay = !membership || STATE_RULES[membership.state].mayPlay;
@@ -32,7 +35,7 @@ export function RewardsScreen() {
         {(day) => (
           <>
             <TicketCounter day={day} mayPlay={mayPlay} />
-            <ChallengeList challenges={day.items} />
+            {!isOver && <ChallengeList challenges={day.items} />}
           </>
         )}
       </QueryView>
@@ -55,6 +58,11 @@ export function RewardsScreen() {
           icon="people-outline"
           label={t("rewards.invite")}
           onPress={() => navigation.navigate("Referral")}
+        />
+        <ValueRow
+          icon="document-text-outline"
+          label={t("rewards.rules")}
+          onPress={() => openLegalPage("lottery")}
         />
       </SettingsGroup>
     </Screen>

@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { Dialog, Stack, Text } from "@/components";
 import { haptics } from "@/device/haptics";
 import { useI18n } from "@/i18n";
+import { ClaimContact } from "./ClaimContact";
 
 export function ClaimCode({
   code,
@@ -53,6 +54,7 @@ export function DrawResult({
       onClose={onClose}
     >
       {won && <ClaimCode code={prize.claimCode} centred />}
+      {won && <ClaimContact onLeave={onClose} />}
     </Dialog>
   );
 }
