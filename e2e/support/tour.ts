@@ -50,6 +50,7 @@ const MEMBER_SCREENS = [
   "GoalQuiz",
   "WorkoutHistory",
   "WorkoutEditor",
+  "Session",
   "MealEditor",
   "Scale",
   "Watch",

@@ -11,6 +11,7 @@ import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import type { Bearer } from "#test/client";
 import { useTestServer } from "#test/server";
+import { transact } from "#platform/db/transaction";
 import { addDays, localDay, localDayAt } from "#platform/time/localDay";
 
 const { client, server, db } = await useTestServer();
@@ -186,7 +187,8 @@ test("readings and steps are exported with the account and erased with it", asyn
   expect(await memberExporting.emit(as.id, "en")).toEqual(
     expect.arrayContaining([{ bodyMetrics: [stored] }, { steps: [day] }]),
   );
-  await memberErasing.emit(db, as.id, await client.now());
+  const now = await client.now();
+  await transact(db, (tx) => memberErasing.emit(tx, as.id, now));
   expect(await memberExporting.emit(as.id, "en")).toEqual(
     expect.arrayContaining([{ bodyMetrics: [] }, { steps: [] }]),
   );

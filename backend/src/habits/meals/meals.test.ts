@@ -9,7 +9,7 @@ import { expect, test } from "vitest";
 import { useTestServer } from "#test/server";
 import { readFoodTable } from "./foodTable";
 
-const { client } = await useTestServer();
+const { client, server } = await useTestServer();
 
 const rice = {
   name: "Rice",

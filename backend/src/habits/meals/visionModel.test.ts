@@ -48,7 +48,7 @@ const item = {
 
 test("the operator's model is sent the photo, the language and the shape of the answer", async () => {
   reply = { status: 200, content: JSON.stringify({ items: [item] }) };
-  expect((await recognise()).body).toEqual({ items: [item] });
+  expect((await recognise()).body).toEqual({ items: [item], alternatives: [] });
   const content = [
     { type: "text", text: expect.stringContaining("Japanese") },
     {

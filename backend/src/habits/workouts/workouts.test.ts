@@ -2,6 +2,7 @@ import { workoutRoutes as routes } from "@gym/contract/habits/workout";
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { useTestServer } from "#test/server";
+import { transact } from "#platform/db/transaction";
 import type { Bearer } from "#test/client";
 
 const { client, server, db } = await useTestServer();
@@ -145,7 +146,8 @@ test("workouts are exported with the account and erased with it", async () => {
   expect(await memberExporting.emit(as.id, "en")).toContainEqual({
     workouts: [body],
   });
-  await memberErasing.emit(db, as.id, await client.now());
+  const now = await client.now();
+  await transact(db, (tx) => memberErasing.emit(tx, as.id, now));
   expect(
     await db
       .selectFrom("workout")

@@ -42,6 +42,7 @@ export class PictureModel {
     const { default: sharp } = await import("sharp");
     const rgb = await sharp(jpeg)
       .resize(SIDE, SIDE, { fit: "fill" })
+      .removeAlpha()
       .raw()
       .toBuffer();
     signal.throwIfAborted();

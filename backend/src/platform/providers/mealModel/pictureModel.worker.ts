@@ -3,7 +3,7 @@ import { constants, setPriority } from "node:os";
 import ort from "onnxruntime-node";
 import type { Picture } from "./pictureModel";
 
-setPriority(constants.priority.PRIORITY_LOW);
+setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
 const session = ort.InferenceSession.create(process.argv[2]!, {
   intraOpNumThreads: 1,
 });
