@@ -28,6 +28,7 @@ const JAPANESE_PROMPTS = {
   NSHealthUpdateUsageDescription: "このアプリはヘルスケアに書き込みません。",
   NSLocationWhenInUseUsageDescription:
     "近くのジムから順に表示するために位置情報を使用します。",
+  NSMotionUsageDescription: "このアプリはモーションデータを読み取りません。",
   NSPhotoLibraryUsageDescription: "選んだ写真を食事の記録に使用します。",
 };
 
@@ -49,7 +50,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: applicationId,
-    permissions: ["android.permission.health.READ_STEPS"],
+    permissions: [
+      "android.permission.health.READ_STEPS",
+      // Without it, a reminder can come an hour late.
+      "android.permission.SCHEDULE_EXACT_ALARM",
+    ],
     // The template and expo-brightness ask for these. We brighten only our own window.
     blockedPermissions: [
       "android.permission.SYSTEM_ALERT_WINDOW",
@@ -73,10 +78,18 @@ const config: ExpoConfig = {
   plugins: [
     "./plugins/withLibraryFixes",
     [
+      "./plugins/withPrivacyPolicy",
+      { url: `${process.env.EXPO_PUBLIC_API_URL}/legal/privacy` },
+    ],
+    [
       "expo-build-properties",
       {
         android: { minSdkVersion: 26, usesCleartextTraffic: isDevelopment },
-        ios: firebase.hasCrashlytics ? FIREBASE_LINKING : {},
+        ios: {
+          // An app built with Xcode 27 crashes at launch without it.
+          enableSceneSupport: true,
+          ...(firebase.hasCrashlytics && FIREBASE_LINKING),
+        },
       },
     ],
     ...(firebase.hasCrashlytics ? FIREBASE_PLUGINS : []),
@@ -91,7 +104,8 @@ const config: ExpoConfig = {
           "Your location is used to show the nearest gyms first.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The App Store wants this text of any app that links Core Motion, as this library does.
+        motionUsagePermission: "This app reads no motion data.",
       },
     ],
     ["react-native-maps", { androidGoogleMapsApiKey }],

@@ -40,6 +40,7 @@ if (Platform.OS === "ios") {
       "NSHealthShareUsageDescription",
       "NSHealthUpdateUsageDescription",
       "NSLocationWhenInUseUsageDescription",
+      "NSMotionUsageDescription",
       "NSPhotoLibraryUsageDescription",
     ]);
     expect(Object.keys(store.locales.ja.ios).sort()).toEqual(prompts);
@@ -48,6 +49,12 @@ if (Platform.OS === "ios") {
       "com.apple.developer.healthkit": true,
       "com.apple.developer.healthkit.access": [],
     });
+  });
+
+  test("the app adopts the scene life cycle, which Xcode 27 requires", () => {
+    expect(
+      JSON.stringify(store.infoPlist.UIApplicationSceneManifest),
+    ).toContain("SceneDelegate");
   });
 
   test("only a development build may use plain HTTP", () => {
@@ -76,10 +83,24 @@ if (Platform.OS === "ios") {
       "BLUETOOTH_SCAN",
       "INTERNET",
       "READ_EXTERNAL_STORAGE",
+      "SCHEDULE_EXACT_ALARM",
       "VIBRATE",
       "WRITE_EXTERNAL_STORAGE",
       "health.READ_STEPS",
     ]);
+  });
+
+  test("Health Connect's link leads to the privacy policy, before and after Android 14", () => {
+    const [application] = store.manifest.manifest.application;
+    const handlers = application.activity
+      .filter((activity) => JSON.stringify(activity).includes("RATIONALE"))
+      .map(({ $ }) => $["android:name"]);
+    const targets = application["activity-alias"].map(
+      ({ $ }) => $["android:targetActivity"],
+    );
+    expect([...handlers, ...targets]).toEqual(
+      Array(2).fill(".PrivacyPolicyActivity"),
+    );
   });
 
   test("only a development build may use plain HTTP", () => {

@@ -1,7 +1,9 @@
 import {
+  Platform,
   StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
+  type TextStyle,
 } from "react-native";
 import {
   maxFontScale,
@@ -22,6 +24,10 @@ export interface TextProps extends NativeTextProps {
   tabular?: boolean;
 }
 
+const HEADLINES: TextVariant[] = ["title", "feature", "section", "serif"];
+// Japanese has no spaces, so a browser would otherwise break a line inside a word.
+const BY_PHRASE = Platform.select({ web: { wordBreak: "auto-phrase" } });
+
 const inColor = sharedStyle("color");
 const alignedTo = sharedStyle("textAlign");
 
@@ -38,14 +44,17 @@ export function Text({
   const { colors } = useTheme();
   const usualColor =
     variant === "overline" || variant === "caption" ? "secondary" : "ink";
+  const isHeadline = heading !== undefined || HEADLINES.includes(variant);
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...(heading && { role: "heading", "aria-level": heading })}
+      {...(isHeadline && { lineBreakStrategyIOS: "standard" })}
       {...rest}
       style={[
         textFace(variant, maxFontSizeMultiplier ?? undefined),
         styles.shrink,
+        isHeadline && styles.byPhrase,
         inColor(colors[color ?? usualColor]),
         alignedTo(align),
         tabular && styles.tabular,
@@ -56,6 +65,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
+  byPhrase: { ...BY_PHRASE } as TextStyle,
   shrink: { flexShrink: 1 },
   tabular: { fontVariant: ["tabular-nums"] },
 });

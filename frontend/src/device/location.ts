@@ -15,6 +15,8 @@ export async function currentPosition(): Promise<Position> {
     (await Location.getLastKnownPositionAsync({ maxAge: FRESH_FOR_MS })) ??
     (await Location.getCurrentPositionAsync({
       accuracy: Location.Accuracy.Balanced,
+      // Android's dialog sends the app to the back, and coming forward asks again, without end.
+      mayShowUserSettingsDialog: false,
     }));
   return roundedPosition(coords);
 }

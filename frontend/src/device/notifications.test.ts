@@ -1,5 +1,7 @@
+import { waitFor } from "@testing-library/react-native";
+import { AppState, Linking } from "react-native";
 import { permission, scheduled } from "@test/fakeNotifications";
-import { setNotifications } from "./notifications";
+import { openAlarmSettings, setNotifications } from "./notifications";
 
 const note = (when) => ({ title: "Title", body: "Body", when });
 const weekly = [0, 3].map((weekday) => note({ weekday, hour: 7, minute: 0 }));
@@ -29,4 +31,16 @@ test("nothing is scheduled without permission", async () => {
   permission.granted = false;
   await setNotifications("visits", weekly);
   expect(scheduled.size).toBe(0);
+});
+
+test("reminders are set again on returning from the alarm setting", async () => {
+  jest.spyOn(Linking, "sendIntent").mockResolvedValue();
+  const listening = jest
+    .spyOn(AppState, "addEventListener")
+    .mockReturnValue({ remove() {} });
+  await setNotifications("visits", weekly);
+  scheduled.clear();
+  await openAlarmSettings();
+  listening.mock.lastCall[1]("active");
+  await waitFor(() => expect(scheduled.has("visits:1")).toBe(true));
 });

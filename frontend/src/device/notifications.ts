@@ -1,9 +1,12 @@
 import * as Notifications from "expo-notifications";
+import { AppState, Linking, Platform } from "react-native";
 import { translate } from "@/i18n/translate";
+import { reportError } from "./crashReports";
 import { permissionState, type Permission } from "./permission";
 import type { PlannedNotification } from "./plannedNotification";
 
 const CHANNEL = "reminders";
+const ANDROID_14 = 34;
 
 const createChannel = () =>
   Notifications.setNotificationChannelAsync(CHANNEL, {
@@ -51,7 +54,7 @@ async function replaceGroup(group: string, planned: PlannedNotification[]) {
     const { title, body, link } = notification;
     await Notifications.scheduleNotificationAsync({
       identifier: prefix + index,
-      content: { title, body, data: link ? { link } : {} },
+      content: { title, body, sound: true, data: link ? { link } : {} },
       trigger: triggerFor(notification),
     });
   }
@@ -65,14 +68,36 @@ function inTurn(change: () => Promise<void>): Promise<void> {
   return result;
 }
 
+const lastPlanned = new Map<string, PlannedNotification[]>();
+
 /** Makes the scheduled notifications of `group` equal to `planned`, less any in the past. */
-export const setNotifications = (
+export function setNotifications(
   group: string,
   planned: PlannedNotification[],
-) => inTurn(() => replaceGroup(group, planned));
+) {
+  lastPlanned.set(group, planned);
+  return inTurn(() => replaceGroup(group, planned));
+}
 
-export const clearNotifications = () =>
-  inTurn(Notifications.cancelAllScheduledNotificationsAsync);
+export function clearNotifications() {
+  lastPlanned.clear();
+  return inTurn(Notifications.cancelAllScheduledNotificationsAsync);
+}
+
+/** From Android 14 a reminder may come up to an hour late, until the member turns on "Alarms & reminders". */
+export const remindersMayBeLate = () =>
+  Platform.OS === "android" && Platform.Version >= ANDROID_14;
+
+/** Opens that setting. An alarm stays inexact once it is set, so all are set again on returning. */
+export async function openAlarmSettings(): Promise<void> {
+  await Linking.sendIntent("android.settings.REQUEST_SCHEDULE_EXACT_ALARM");
+  const watch = AppState.addEventListener("change", (state) => {
+    if (state !== "active") return;
+    watch.remove();
+    for (const [group, planned] of lastPlanned)
+      setNotifications(group, planned).catch(reportError);
+  });
+}
 
 /** Reports the link of each tapped notification, the one that launched the app included. */
 export function watchNotificationTaps(
@@ -82,7 +107,8 @@ export function watchNotificationTaps(
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: false,
+      // Without it, Android shows no banner either.
+      shouldPlaySound: true,
       shouldSetBadge: false,
     }),
   });

@@ -16,3 +16,6 @@ export async function clearNotifications() {}
 
 export const watchNotificationTaps =
   (_onLink: (link: string) => void) => () => {};
+
+export const remindersMayBeLate = () => false;
+export const openAlarmSettings = async () => {};

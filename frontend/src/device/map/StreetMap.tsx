@@ -1,5 +1,5 @@
 import { useEffect, useRef } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import MapView, { Marker, type Region } from "react-native-maps";
 import { useReduceMotion } from "@/hooks/useReduceMotion";
 import { duration, useTheme } from "@/theme";
@@ -77,7 +77,8 @@ export function StreetMap({ size, camera, onMove, markers }: MapSurfaceProps) {
           accessibilityLabel={label}
           onPress={onPress}
         >
-          {picture}
+          {/* Android sizes a pin by its first native child, and a view that only lays out is not one. */}
+          <View collapsable={false}>{picture}</View>
         </Marker>
       ))}
     </MapView>

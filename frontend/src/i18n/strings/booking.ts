@@ -117,7 +117,6 @@ export const booking = defineStrings({
       place: "Number %{place} in line, until %{until}",
       stop: "Stop waiting",
       remindHint: "Allow notifications to be reminded 30 minutes before.",
-      allow: "Allow",
     },
     states: {
       booked: "Booked",
@@ -275,7 +274,6 @@ export const booking = defineStrings({
       place: "%{place}番目・%{until}まで待機",
       stop: "待機をやめる",
       remindHint: "通知を許可すると、開始30分前にお知らせします。",
-      allow: "許可する",
     },
     states: {
       booked: "予約中",

@@ -10,7 +10,8 @@ export const reminders = defineStrings({
     bookings: "Bookings",
     beforeBooking: "30 minutes before each booking",
     saved: "Reminders saved",
-    allow: "Allow",
+    mayBeLate:
+      "Android can deliver reminders up to an hour late unless “Alarms & reminders” is on for this app.",
     permission: {
       askable: "Reminders need your permission to send notifications.",
       denied:
@@ -32,7 +33,8 @@ export const reminders = defineStrings({
     bookings: "予約",
     beforeBooking: "予約の30分前に通知",
     saved: "リマインダーを保存しました",
-    allow: "許可する",
+    mayBeLate:
+      "このアプリの「アラームとリマインダー」がオフだと、通知が最大1時間遅れることがあります。",
     permission: {
       askable: "リマインダーを受け取るには、通知の許可が必要です。",
       denied:

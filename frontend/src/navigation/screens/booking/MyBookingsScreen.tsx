@@ -41,7 +41,7 @@ function ReminderHint() {
     <Banner
       icon="notifications-outline"
       message={t("booking.mine.remindHint")}
-      action={{ label: t("booking.mine.allow"), onPress: () => void request() }}
+      action={{ label: t("common.continue"), onPress: () => void request() }}
     />
   );
 }

@@ -58,9 +58,9 @@ test("a denied permission shows a hint that leads to Settings", async () => {
 test("granting the permission schedules what was already saved", async () => {
   permission.granted = false;
   await launch();
-  await screen.findByRole("button", { name: "Allow" });
+  await screen.findByRole("button", { name: "Continue" });
   permission.granted = true;
-  await press("Allow");
+  await press("Continue");
   await waitFor(() => expect(triggers()).toMatchObject(weekly(1, 4)));
 });
 
