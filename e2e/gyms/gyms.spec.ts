@@ -1,4 +1,5 @@
 import { everyDay } from "@gym/contract/gyms/openHours";
+import { locationAdminRoutes } from "@gym/contract/office/locations";
 import { makeDoor } from "../../backend/test/door";
 import { expect, expectAccessible, signIn, snap, test } from "../support";
 
@@ -37,6 +38,9 @@ test("acceptance check 5: filtering by golf hides a gym that has none", async ({
 
   await page.getByRole("button", { name: "Golf", exact: true }).click();
   await expect(row(page, /Checkfive/)).toHaveText([/Fairway/]);
+  await page.getByRole("radio", { name: "Map" }).click();
+  await expect(row(page, /^Golf$/)).toBeInViewport({ ratio: 1 });
+  await page.getByRole("radio", { name: "List" }).click();
 
   await page.getByRole("button", { name: "Whitening", exact: true }).click();
   await expect(page.getByText("No gym matches.")).toBeVisible();
@@ -59,10 +63,8 @@ test("acceptance check 6: 30 people in a gym for 40 is high, and a quieter gym i
 
   await expect(page.getByRole("heading", { name: "Packed" })).toBeVisible();
   await expect(crowding(page, "High")).toBeVisible();
-  await expect(page.getByText("30 people")).toBeVisible();
-  await expect(
-    page.getByText("We need about two weeks of counts"),
-  ).toBeVisible();
+  await expect(page.getByText("About 30 people")).toBeVisible();
+  await expect(page.getByText("We need a few days of counts")).toBeVisible();
   await snap(page, "gym-busy");
   await expectAccessible(page);
 
@@ -103,6 +105,62 @@ test("crowding changes with no reload on Home, in the search and on the gym's pa
   await expect(crowding(page, "Low")).toBeVisible();
 });
 
+test("Home, the list, the map and the page follow a gym that staff close and open again", async ({
+  page,
+  api,
+}) => {
+  const place = { area: "Sendai", lng: 140.87, capacity: 5 };
+  const gym = await gymWith(api, 0, { ...place, name: "Fickle", lat: 38.26 });
+  const other = await gymWith(api, 0, { ...place, name: "Steady", lat: 38.27 });
+  const keep = (hours) =>
+    api.call(locationAdminRoutes.changeLocation, {
+      params: { id: gym.id },
+      body: { openHours: everyDay(hours) },
+    });
+  const MORNINGS = { open: "06:00", close: "07:00" };
+  await signIn(page, await api.makeMember(gym.id));
+  const card = row(page, /Fickle/);
+  await expect(crowding(card, "Low")).toBeVisible();
+
+  await keep(MORNINGS);
+  await expect(card).toContainText(/ClosedOpens .*06:00/);
+  await expect(card).not.toContainText("3 or fewer");
+  await expect(row(page, /Open nearby Steady/i)).toBeVisible();
+  await snap(page, "home-closed");
+  await other.door.enter(...(await api.makeMembers(4)));
+  await expect(row(page, /Steady/)).toBeHidden();
+
+  await page.getByRole("tab", { name: "Gyms" }).click();
+  await search(page, "sendai");
+  await expect(row(page, /Sendai/)).toHaveText([/Fickle.*Closed/, /Steady/]);
+  await snap(page, "gyms-closed");
+  await page.getByRole("button", { name: "Open now", exact: true }).click();
+  await expect(row(page, /Sendai/)).toHaveText([/Steady/]);
+  await keep("24h");
+  await expect(row(page, /Sendai/)).toHaveText([/Fickle/, /Steady/]);
+
+  await page.getByRole("radio", { name: "Map" }).click();
+  await expect(row(page, "Fickle, Low")).toBeVisible();
+  await keep(MORNINGS);
+  await expect(row(page, /Fickle/)).toBeHidden();
+  await keep("24h");
+  await row(page, "Fickle, Low").click();
+  await snap(page, "gyms-map-chosen");
+
+  await row(page, /Fickle Sendai/).click();
+  await expect(
+    page.getByText("3 or fewer").filter({ visible: true }),
+  ).toBeVisible();
+  await keep(MORNINGS);
+  await expect(
+    page.getByText("3 or fewer").filter({ visible: true }),
+  ).toBeHidden();
+  await expect(
+    page.getByText("Closed", { exact: true }).filter({ visible: true }),
+  ).toBeVisible();
+  await snap(page, "gym-closed");
+});
+
 test("offline, the last list stays and its crowding turns to Unavailable by itself", async ({
   page,
   api,
@@ -117,8 +175,10 @@ test("offline, the last list stays and its crowding turns to Unavailable by itse
   await page.clock.fastForward("12:00");
   await expect(crowding(row(page, /Fading/), "Unavailable")).toBeVisible();
 
-  await search(page, "fading");
+  await search(page, "nowhere");
   await expect(page.getByText("You're offline")).toBeVisible();
+  await search(page, "fading station");
+  await expect(row(page, /Shibuya/)).toHaveText([/Fading/]);
   await snap(page, "gyms-offline");
   await context.setOffline(false);
   await expect(crowding(row(page, /Fading/), "Low")).toBeVisible();

@@ -8,7 +8,7 @@ import { streaming } from "@/api/live";
 import { useServerNow } from "@/hooks/useServerNow";
 import { useI18n } from "@/i18n";
 import { useLargeText } from "@/theme";
-import { CROWD_TONES, CrowdPill } from "./Pill";
+import { CROWD_TONES, CrowdPill, Pill } from "./Pill";
 import { ProgressBar } from "./Progress";
 import { Row, Stack } from "./Stack";
 import { Text } from "./Text";
@@ -32,10 +32,19 @@ interface LiveCrowdProps {
   occupancy: Occupancy | undefined;
   /** The pill and the count alone, for a row. */
   compact?: boolean;
+  /** A closed gym has no level. */
+  closed?: boolean;
+  /** When a closed gym opens. */
+  opens?: string | null;
 }
 
 /** A gym's crowding: the level in words, the count and how old they are. */
-export function LiveCrowd({ occupancy, compact }: LiveCrowdProps) {
+export function LiveCrowd({
+  occupancy,
+  compact,
+  closed,
+  opens,
+}: LiveCrowdProps) {
   const { t } = useI18n();
   const largeText = useLargeText();
   const online = useOnline();
@@ -44,6 +53,14 @@ export function LiveCrowd({ occupancy, compact }: LiveCrowdProps) {
     ? t("crowding.people", { people: count })
     : t("crowding.few", { most: MOST_HIDDEN });
 
+  if (closed && compact) return <Pill label={t("crowding.closed")} />;
+  if (closed)
+    return (
+      <Row wrap justify="space-between" align="baseline">
+        <Text variant="headline">{t("crowding.closed")}</Text>
+        {opens ? <Text variant="metric">{opens}</Text> : null}
+      </Row>
+    );
   if (compact)
     return (
       <Stack gap="xs" align={largeText ? "flex-start" : "flex-end"}>

@@ -81,7 +81,7 @@ test("the gyms on screen share one connection, which is closed in the background
   await pass(500);
   expect(open().map(({ url }) => url)).toEqual(["/live?ids=b,a"]);
   await open()[0].send(crowd("a", 12), crowd("b", null));
-  expect(screen.getByText("12 people")).toBeTruthy();
+  expect(screen.getByText("About 12 people")).toBeTruthy();
   expect(screen.getByText("3 or fewer")).toBeTruthy();
   expect(screen.getAllByText(/^Live/)).toHaveLength(2);
 
@@ -100,7 +100,7 @@ test("where streams fail it polls, ever less often, and goes back to streaming",
   );
   renderScreen(<Gym id="a" />);
   await pass(MINUTE);
-  expect(screen.getByText("7 people")).toBeTruthy();
+  expect(screen.getByText("About 7 people")).toBeTruthy();
   expect(screen.queryByText(/^Live/)).toBeNull();
   expect(polls.length).toBeGreaterThanOrEqual(7);
   expect(polls.length).toBeLessThanOrEqual(10);
@@ -108,7 +108,7 @@ test("where streams fail it polls, ever less often, and goes back to streaming",
   fetch.mockImplementation(acceptStream);
   while (open().length === 0) await pass(1000);
   await open()[0].send(crowd("a", 8));
-  expect(screen.getByText("8 people")).toBeTruthy();
+  expect(screen.getByText("About 8 people")).toBeTruthy();
 });
 
 test("when the link goes quiet, the reading shows its age and then turns unavailable", async () => {
@@ -120,5 +120,5 @@ test("when the link goes quiet, the reading shows its age and then turns unavail
   expect(screen.getByText("Updated 9 min ago")).toBeTruthy();
   await pass(MINUTE);
   expect(screen.getByText("Unavailable")).toBeTruthy();
-  expect(screen.queryByText("12 people")).toBeNull();
+  expect(screen.queryByText("About 12 people")).toBeNull();
 });

@@ -9,6 +9,7 @@ import { MessageLanguage } from "./screens/members/account/MessageLanguage";
 import { BookingReminders } from "./screens/booking/BookingReminders";
 import { VisitTask } from "./screens/door/VisitTask";
 import { FirstGymList } from "./screens/gyms/FirstGymList";
+import { QuietReminderTask } from "./screens/gyms/QuietReminderTask";
 import { StepImport } from "./screens/habits/body/stepImport";
 import { VisitReminders } from "./screens/habits/reminders/VisitReminders";
 import { LogSending } from "./screens/habits/logs/LogSending";
@@ -24,6 +25,7 @@ const MEMBER_TASKS: Record<string, ComponentType> = {
   BookingReminders,
   StepImport,
   FirstGymList,
+  QuietReminderTask,
 };
 
 function NotificationTaps() {

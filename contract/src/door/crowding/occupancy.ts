@@ -38,5 +38,17 @@ export function publicCrowd(
   return { count, level: crowdLevel(count, capacity) };
 }
 
+/** An unknown level is never the quieter one. */
+export const isQuieter = (
+  level: CrowdLevel | null | undefined,
+  than: CrowdLevel,
+) => !!level && CROWD_LEVELS.indexOf(level) < CROWD_LEVELS.indexOf(than);
+
+/** Another gym or hour is worth suggesting below this level. In place of a closed gym, any but the highest will do. */
+export const levelToBeat = (
+  open: boolean,
+  level: CrowdLevel | null | undefined,
+): CrowdLevel => (open ? (level ?? "low") : "high");
+
 export const isFresh = (heardAt: number, now: number): boolean =>
   now - heardAt <= FRESH_FOR;

@@ -2,7 +2,8 @@ import { defineStrings } from "../defineStrings";
 
 export const crowding = defineStrings({
   en: {
-    people: "%{people} people",
+    people: "About %{people} people",
+    closed: "Closed",
     few: "%{most} or fewer",
     room: "Capacity %{capacity}",
     meter: "How full the gym is",
@@ -13,7 +14,8 @@ export const crowding = defineStrings({
     offline: "Connect to see how busy it is now.",
   },
   ja: {
-    people: "%{people}人",
+    people: "約%{people}人",
+    closed: "営業時間外",
     few: "%{most}人以下",
     room: "定員%{capacity}人",
     meter: "定員に対する混み具合",

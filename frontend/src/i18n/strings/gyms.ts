@@ -55,12 +55,14 @@ export const gyms = defineStrings({
       forecast: "Forecast",
       busiest: "Busiest %{hours}",
       quietAllDay: "Quiet all day",
-      nothing: "Closed, or not counted yet",
+      busierNow: "Busier than usual right now",
+      nothing: "Not counted yet",
       closedOn: "Closed on %{day}",
       tooNew:
-        "We need about two weeks of counts before we can say when this gym is quiet.",
+        "We need a few days of counts before we can say when this gym is quiet.",
     },
     quiet: {
+      next: "A quieter time",
       title: "Quietest in the next few hours",
       footnote:
         "Estimated from past weeks and today. Tap a bell for a reminder.",
@@ -101,7 +103,7 @@ export const gyms = defineStrings({
     open: {
       now: "営業中",
       always: "24時間営業",
-      closed: "休業中",
+      closed: "営業時間外",
       closes: "%{time}まで営業",
       opens: "%{time}から営業",
       opensOn: "%{day} %{time}から営業",
@@ -137,11 +139,13 @@ export const gyms = defineStrings({
       forecast: "予測",
       busiest: "混みやすい時間 %{hours}",
       quietAllDay: "終日空いています",
-      nothing: "定休日か、まだデータがありません",
+      busierNow: "現在、いつもより混んでいます",
+      nothing: "まだデータがありません",
       closedOn: "%{day}は休業日です",
-      tooNew: "空いている時間をご案内するには、約2週間分のデータが必要です。",
+      tooNew: "空いている時間をご案内するには、数日分のデータが必要です。",
     },
     quiet: {
+      next: "空いている時間の目安",
       title: "この先の空いている時間",
       footnote:
         "過去数週間と今日の状況からの予測です。ベルを押すと通知でお知らせします。",

@@ -1,7 +1,6 @@
 import type { GymDetail } from "@gym/contract/door/search";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { refreshShownData } from "@/api/connection";
-import { useGymQuery } from "@/api/locationService";
 import {
   Card,
   LiveCrowd,
@@ -25,9 +24,9 @@ import { OpeningHours } from "./detail/OpeningHours";
 import { QuieterGym } from "./detail/QuieterGym";
 import { WhenToGo } from "./detail/WhenToGo";
 import { distanceTo } from "./distanceTo";
-import { distanceText, openStateText } from "./gymWording";
+import { closedState, distanceText, openStateText } from "./gymWording";
 import { useHomeGymId } from "./useHomeGym";
-import { useOpenStateClock } from "./useOpenStateClock";
+import { useLiveGym } from "./useLiveGym";
 
 function Facts({
   gym,
@@ -64,29 +63,31 @@ function Facts({
 }
 
 function RightNow({ gym, now }: { gym: GymDetail; now: number }) {
-  const { t } = useI18n();
+  const words = useI18n();
   const occupancy = useLiveCrowding([gym.id])(gym.id, gym.occupancy);
-  const level = occupancy?.level ?? "low";
+  const { closed, opens } = closedState(gym, now, words);
   return (
     <>
       <Card>
         <Text variant="overline" heading={2}>
-          {t("gyms.rightNow")}
+          {words.t("gyms.rightNow")}
         </Text>
-        <LiveCrowd occupancy={occupancy} />
+        <LiveCrowd {...{ occupancy, closed, opens }} />
       </Card>
-      {(!gym.openNow || level !== "low") && (
-        <QuieterGym key={level} gym={gym} now={now} />
-      )}
+      <QuieterGym
+        id={gym.id}
+        open={!closed}
+        level={occupancy?.level}
+        now={now}
+      />
     </>
   );
 }
 
 export function GymDetailScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { t } = useI18n();
-  const query = useGymQuery({ params: { id: route.params.id } });
+  const { query, now } = useLiveGym(route.params.id);
   const shown = query.currentData;
-  const now = useOpenStateClock([shown], query.refetch);
   const signedIn = useStage() !== "guest";
   const isHome = useHomeGymId() === route.params.id;
 

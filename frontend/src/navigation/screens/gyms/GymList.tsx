@@ -27,7 +27,7 @@ export function GymList({ frame, controls, filters, noMatch }: GymViewProps) {
   const { t } = useI18n();
   const isMember = useStage() === "member";
   const { gyms, query, homeId, nearestFirst } = useGymResults(filters);
-  const now = useOpenStateClock(gyms, query.refetch);
+  const now = useOpenStateClock(gyms, query.refetch, "gyms");
 
   const [block, setBlock] = useState(0);
   const followScroll = useCallback(

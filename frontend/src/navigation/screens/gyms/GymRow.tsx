@@ -4,7 +4,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { Beside, Card, LiveCrowd, Row, Text } from "@/components";
 import { useI18n } from "@/i18n";
-import { distanceText, openStateText } from "./gymWording";
+import { closedState, distanceText, openStateText } from "./gymWording";
 
 /** Pushes, so that Back from one gym returns to the gym that suggested it. */
 export function useOpenGym() {
@@ -31,6 +31,7 @@ export const GymRow = memo(function GymRow({
 }: GymRowProps) {
   const words = useI18n();
   const openGym = useOpenGym();
+  const { closed, opens } = closedState(gym, now, words);
   const facts = [
     gym.distanceKm !== null && distanceText(gym.distanceKm, words),
     gym.area,
@@ -39,12 +40,12 @@ export const GymRow = memo(function GymRow({
   return (
     <Card shape="row" onPress={() => openGym(gym.id)}>
       <Row>
-        <Beside trailing={<LiveCrowd compact occupancy={occupancy} />}>
+        <Beside trailing={<LiveCrowd compact {...{ occupancy, closed }} />}>
           {overline ? <Text variant="overline">{overline}</Text> : null}
           <Text variant="row">{gym.name}</Text>
           <Text variant="caption">{facts.filter(Boolean).join(" · ")}</Text>
-          <Text variant="caption" color={gym.openNow ? "ink" : "dangerText"}>
-            {openStateText(gym, now, words)}
+          <Text variant="caption" color={closed ? "dangerText" : "ink"}>
+            {closed ? opens : openStateText(gym, now, words)}
           </Text>
         </Beside>
       </Row>

@@ -1,6 +1,6 @@
 import { BOOKABLE_TYPES, type BookableType } from "@gym/contract/gyms/location";
-import { StyleSheet, View } from "react-native";
-import { useState } from "react";
+import { StyleSheet, View, type ScrollView } from "react-native";
+import { useRef, useState } from "react";
 import { Chip, ChipRow, EmptyBox, SearchField, Segmented } from "@/components";
 import { useDebounced } from "@/hooks/useDebounced";
 import { useI18n } from "@/i18n";
@@ -23,6 +23,14 @@ export function GymSearchScreen() {
     openNow,
   };
 
+  // The chosen facility moves to the front, so that no filter in force is out of sight.
+  const chips = useRef<ScrollView>(null);
+  const chosenFirst = [...new Set([facility ?? [], BOOKABLE_TYPES].flat())];
+
+  function choose(type: BookableType) {
+    setFacility(type === facility ? undefined : type);
+    chips.current?.scrollTo({ x: 0, animated: false });
+  }
   function clearChips() {
     setFacility(undefined);
     setOpenNow(undefined);
@@ -52,7 +60,7 @@ export function GymSearchScreen() {
         value={typed}
         onChangeText={setTyped}
       />
-      <ChipRow label={t("gyms.filters")}>
+      <ChipRow ref={chips} label={t("gyms.filters")}>
         <Chip
           label={t("common.all")}
           selected={!facility && !openNow}
@@ -63,12 +71,12 @@ export function GymSearchScreen() {
           selected={Boolean(openNow)}
           onPress={() => setOpenNow(openNow ? undefined : true)}
         />
-        {BOOKABLE_TYPES.map((type) => (
+        {chosenFirst.map((type) => (
           <Chip
             key={type}
             label={t(`common.facility.${type}`)}
             selected={type === facility}
-            onPress={() => setFacility(type === facility ? undefined : type)}
+            onPress={() => choose(type)}
           />
         ))}
       </ChipRow>

@@ -1,3 +1,4 @@
+import { levelToBeat } from "@gym/contract/door/crowding/occupancy";
 import type { GymDetail } from "@gym/contract/door/search";
 import {
   Card,
@@ -10,42 +11,52 @@ import {
 } from "@/components";
 import { useLiveCrowding } from "@/hooks/useLiveCrowding";
 import { useI18n } from "@/i18n";
+import { QuieterGym } from "./detail/QuieterGym";
 import { useOpenGym } from "./GymRow";
-import { openStateText } from "./gymWording";
-import { useHomeGym } from "./useHomeGym";
-import { useOpenStateClock } from "./useOpenStateClock";
+import { closedState, openStateText } from "./gymWording";
+import { QuietHourLine } from "./QuietHourLine";
+import { useHomeGymId } from "./useHomeGym";
+import { useLiveGym } from "./useLiveGym";
 
 function Crowding({ gym, now }: { gym: GymDetail; now: number }) {
   const words = useI18n();
   const openGym = useOpenGym();
-  const occupancyOf = useLiveCrowding([gym.id]);
+  const occupancy = useLiveCrowding([gym.id])(gym.id, gym.occupancy);
+  const { closed, opens } = closedState(gym, now, words);
+  const toBeat = levelToBeat(!closed, occupancy?.level);
   const facts = [
-    openStateText(gym, now, words),
+    !closed && openStateText(gym, now, words),
     gym.simulated && words.t("gyms.simulated"),
-  ];
+  ].filter(Boolean);
   return (
-    <Card onPress={() => openGym(gym.id)}>
-      <Row gap="md">
-        <Stack gap="xxs" grow>
-          <Text variant="overline">{words.t("gyms.home.label")}</Text>
-          <Text variant="section">{gym.name}</Text>
-          <Text
-            variant="caption"
-            color={gym.openNow ? "secondary" : "dangerText"}
-          >
-            {facts.filter(Boolean).join(" · ")}
-          </Text>
-        </Stack>
-        <Chevron />
-      </Row>
-      <LiveCrowd occupancy={occupancyOf(gym.id, gym.occupancy)} />
-    </Card>
+    <>
+      <Card onPress={() => openGym(gym.id)}>
+        <Row gap="md">
+          <Stack gap="xxs" grow>
+            <Text variant="overline">{words.t("gyms.home.label")}</Text>
+            <Text variant="section">{gym.name}</Text>
+            {facts.length > 0 && (
+              <Text variant="caption">{facts.join(" · ")}</Text>
+            )}
+          </Stack>
+          <Chevron />
+        </Row>
+        <LiveCrowd {...{ occupancy, closed, opens }} />
+        {toBeat !== "low" && <QuietHourLine {...{ gym, now, toBeat }} />}
+      </Card>
+      <QuieterGym
+        id={gym.id}
+        open={!closed}
+        level={occupancy?.level}
+        now={now}
+      />
+    </>
   );
 }
 
 export function HomeGymCard() {
-  const { id, query } = useHomeGym();
-  const now = useOpenStateClock([query.currentData], query.refetch);
+  const id = useHomeGymId();
+  const { query, now } = useLiveGym(id);
   if (!id) return null;
   return (
     <QueryView compact query={query}>

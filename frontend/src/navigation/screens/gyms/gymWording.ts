@@ -3,6 +3,7 @@ import { spansOf, type DayHours } from "@gym/contract/gyms/openHours";
 import type { GymStatus } from "@gym/contract/door/search";
 import type { useI18n } from "@/i18n";
 import { dayOf, daysBetween, weekdayOf } from "@/utils/dates";
+import { isOpenAt } from "./useOpenStateClock";
 
 type Words = Pick<ReturnType<typeof useI18n>, "t" | "format">;
 
@@ -31,6 +32,12 @@ export function openStateText(
     time,
   });
 }
+
+/** What `LiveCrowd` shows in place of a level. */
+export const closedState = (gym: GymStatus, now: number, words: Words) => ({
+  closed: !isOpenAt(gym, now),
+  opens: gym.nextChange && openStateText(gym, now, words),
+});
 
 export function distanceText(km: number, { t, format }: Words): string {
   // Positions are rounded before they leave the phone.

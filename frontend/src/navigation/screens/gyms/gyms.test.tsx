@@ -5,7 +5,9 @@ import { renderScreen } from "@test/render";
 import { cornersOf, framing, toPoint, toPosition } from "@/device/map/camera";
 import { formatsFor } from "@/i18n/formats";
 import { translate } from "@/i18n/translate";
-import { chartColumns, levelRuns } from "./detail/chartColumns";
+import { observable } from "@/utils/observable";
+import { chartColumns, isClosedOn, levelRuns } from "./detail/chartColumns";
+import { CrowdChart } from "./detail/CrowdChart";
 import { QuietestHours } from "./detail/QuietestHours";
 import { dayHoursText, distanceText, openStateText } from "./gymWording";
 import { GymClusters } from "./map/clusters";
@@ -75,6 +77,36 @@ test("the chart prefers counts, then the forecast, and drops a forecast that tim
   ]);
 });
 
+test.each([
+  [{ usual: { level: "low", fill: 1 } }, {}, "Quiet all day"],
+  [
+    { usual: { level: "low", fill: 1 } },
+    { liveLevel: "high" },
+    "Busier than usual right now",
+  ],
+  [
+    { usual: { level: "high", fill: 18 } },
+    { liveLevel: "high" },
+    "Busiest 9:00–10:00",
+  ],
+  [{}, {}, "Not counted yet"],
+])("a chart of %j with %j says %s", async (column, props, summary) => {
+  await renderScreen(
+    <CrowdChart columns={[{ hour: 9, ...column }]} {...props} />,
+  );
+  expect(screen.getByText(summary)).toBeTruthy();
+});
+
+test("a weekly closing day is known to be closed, like a closed date", () => {
+  const gym = {
+    closedDates: ["2030-01-09"],
+    openHours: { mon: "24h", tue: "closed" },
+  };
+  expect(
+    ["07", "08", "09"].map((day) => isClosedOn(gym, `2030-01-${day}`)),
+  ).toEqual([false, true, true]);
+});
+
 test("the map frames 2,000 gyms and shows them all in a few markers", () => {
   const size = { width: 350, height: 450 };
   const pins = Array.from({ length: 2000 }, (_, n) => ({
@@ -107,13 +139,17 @@ describe("a reminder of a quiet hour", () => {
       level: "low",
     }));
     const gym = { id: "gym-a", name: "Gym A", utcOffsetMinutes: 540 };
-    await renderScreen(<QuietestHours {...{ gym, hours, now }} />);
+    const outlook = observable({ forecast: hours, quietest: hours });
+    const Hours = () => (
+      <QuietestHours {...{ gym, now }} outlook={outlook.useValue()} />
+    );
+    await renderScreen(<Hours />);
     const bells = await screen.findAllByRole("button", { name: /^Remind me/ });
     const minutesAhead = () =>
       [...scheduled.values()].map(({ trigger }) =>
         Math.round((trigger.date - now) / MINUTE),
       );
-    return { bells, minutesAhead };
+    return { bells, minutesAhead, hours, outlook };
   }
 
   test("rings half an hour before, or on the hour when that is past, and can be moved and cancelled", async () => {
@@ -128,6 +164,18 @@ describe("a reminder of a quiet hour", () => {
     expect(minutesAhead()).toEqual([10]);
     await act(async () => fireEvent.press(bells[0]));
     expect(minutesAhead()).toEqual([]);
+  });
+
+  test("keeps its bell when other hours turn quieter, and goes when the gym will be closed", async () => {
+    const { bells, minutesAhead, hours, outlook } = await show();
+    const bellCount = () =>
+      screen.queryAllByRole("button", { name: /^Remind me/ }).length;
+    await act(async () => fireEvent.press(bells[1]));
+    await act(async () => outlook.set({ forecast: hours, quietest: [] }));
+    expect([bellCount(), minutesAhead()]).toEqual([1, [150]]);
+
+    await act(async () => outlook.set({ forecast: [hours[0]], quietest: [] }));
+    expect([bellCount(), minutesAhead()]).toEqual([0, []]);
   });
 
   test("says so when notifications are off", async () => {

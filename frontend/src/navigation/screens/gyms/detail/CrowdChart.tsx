@@ -1,6 +1,8 @@
 import {
   CROWD_LEVELS,
+  isQuieter,
   LEVEL_STARTS,
+  type CrowdLevel,
 } from "@gym/contract/door/crowding/occupancy";
 import {
   FILL_STEPS,
@@ -70,11 +72,18 @@ interface CrowdChartProps {
   columns: ChartColumn[];
   /** On today's chart, the hour to mark. */
   thisHour?: number;
+  /** On today's chart, the level right now. */
+  liveLevel?: CrowdLevel | null;
   /** The date, when the gym is closed on it. */
   closedOn?: string;
 }
 
-export function CrowdChart({ columns, thisHour, closedOn }: CrowdChartProps) {
+export function CrowdChart({
+  columns,
+  thisHour,
+  liveLevel,
+  closedOn,
+}: CrowdChartProps) {
   const { colors } = useTheme();
   const { t, format } = useI18n();
   const runs = levelRuns(columns);
@@ -87,9 +96,11 @@ export function CrowdChart({ columns, thisHour, closedOn }: CrowdChartProps) {
   );
   const peakHours = runs.filter(({ level }) => level === peak).map(span);
   const summary =
-    peak && peak !== "low"
-      ? t("gyms.chart.busiest", { hours: peakHours.join(", ") })
-      : t(peak ? "gyms.chart.quietAllDay" : "gyms.chart.nothing");
+    liveLevel && isQuieter(peak, liveLevel)
+      ? t("gyms.chart.busierNow")
+      : peak && peak !== "low"
+        ? t("gyms.chart.busiest", { hours: peakHours.join(", ") })
+        : t(peak ? "gyms.chart.quietAllDay" : "gyms.chart.nothing");
 
   return (
     <>

@@ -1,5 +1,8 @@
 import { HOUR } from "@gym/contract/platform/durations";
-import type { CrowdHour } from "@gym/contract/door/crowding/outlook";
+import type {
+  CrowdHour,
+  CrowdOutlook,
+} from "@gym/contract/door/crowding/outlook";
 import type { GymDetail } from "@gym/contract/door/search";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
@@ -20,22 +23,27 @@ import { usePermission } from "@/hooks/usePermission";
 import { useI18n } from "@/i18n";
 import { dayOf } from "@/utils/dates";
 import { PermissionHint } from "@/navigation/screens/habits/reminders/PermissionHint";
-import { useQuietReminder } from "./useQuietReminder";
+import { useDropIfClosed, useQuietReminder } from "./useQuietReminder";
 
 interface QuietestHoursProps {
   gym: GymDetail;
-  hours: CrowdHour[];
+  outlook: CrowdOutlook;
   now: number;
 }
 
-export function QuietestHours({ gym, hours, now }: QuietestHoursProps) {
+export function QuietestHours({ gym, outlook, now }: QuietestHoursProps) {
   const { t, format } = useI18n();
   const dayName = useDayName();
   const permission = usePermission(notificationPermission);
   const reminder = useQuietReminder(gym);
   const [refused, setRefused] = useState(false);
   const canRemind = permission.state !== "unavailable";
-  const coming = hours.filter(({ startAt }) => Date.parse(startAt) > now);
+  useDropIfClosed(gym.id, outlook, now);
+  // The reminder's hour stays, with its bell, when others have become quieter.
+  const shown = [reminder, ...outlook.quietest].map(({ startAt }) => startAt);
+  const coming = outlook.forecast.filter(
+    ({ startAt }) => shown.includes(startAt) && Date.parse(startAt) > now,
+  );
   if (coming.length === 0) return null;
 
   async function toggle(hour: CrowdHour) {

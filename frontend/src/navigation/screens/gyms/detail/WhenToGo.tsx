@@ -1,8 +1,6 @@
-import { HOUR } from "@gym/contract/platform/durations";
 import type { CrowdOutlook } from "@gym/contract/door/crowding/outlook";
 import type { GymDetail } from "@gym/contract/door/search";
-import { useEffect, useState } from "react";
-import { useCrowdOutlookQuery } from "@/api/locationService";
+import { useState } from "react";
 import {
   Card,
   Chip,
@@ -11,9 +9,12 @@ import {
   QueryView,
   SectionHeader,
 } from "@/components";
+import { useLiveCrowding } from "@/hooks/useLiveCrowding";
 import { useI18n } from "@/i18n";
 import { addDays, dayOf, momentAt, weekdayOf } from "@/utils/dates";
-import { chartColumns } from "./chartColumns";
+import { isOpenAt } from "../useOpenStateClock";
+import { useOutlook } from "../useOutlook";
+import { chartColumns, isClosedOn } from "./chartColumns";
 import { CrowdChart } from "./CrowdChart";
 import { QuietestHours } from "./QuietestHours";
 
@@ -33,6 +34,8 @@ function WeekChart({
   const [chosen, setChosen] = useState(0);
   const today = dayOf(now, gym.utcOffsetMinutes);
   const date = addDays(today, chosen);
+  const closed = isClosedOn(gym, date);
+  const live = useLiveCrowding([gym.id])(gym.id, gym.occupancy)?.level;
   return (
     <>
       <ChipRow label={t("gyms.chart.day")}>
@@ -51,13 +54,18 @@ function WeekChart({
       </ChipRow>
       <Card>
         <CrowdChart
-          columns={chartColumns(outlook, date, now)}
+          columns={chartColumns(
+            closed ? { ...outlook, usual: null } : outlook,
+            date,
+            now,
+          )}
           thisHour={
             chosen === 0
               ? momentAt(now, gym.utcOffsetMinutes).hour()
               : undefined
           }
-          closedOn={gym.closedDates.includes(date) ? date : undefined}
+          liveLevel={chosen === 0 && isOpenAt(gym, now) ? live : null}
+          closedOn={closed ? date : undefined}
         />
       </Card>
     </>
@@ -66,10 +74,7 @@ function WeekChart({
 
 export function WhenToGo({ gym, now }: WhenToGoProps) {
   const { t } = useI18n();
-  const query = useCrowdOutlookQuery({ params: { id: gym.id } });
-  const { refetch } = query;
-  const hour = Math.floor(now / HOUR);
-  useEffect(() => void refetch(), [hour, refetch]);
+  const query = useOutlook(gym, now);
 
   return (
     <>
@@ -79,7 +84,7 @@ export function WhenToGo({ gym, now }: WhenToGoProps) {
           outlook.usual ? (
             <>
               <WeekChart {...{ gym, now, outlook }} />
-              <QuietestHours gym={gym} now={now} hours={outlook.quietest} />
+              <QuietestHours {...{ gym, now, outlook }} />
             </>
           ) : (
             <EmptyBox message={t("gyms.chart.tooNew")} />

@@ -4,6 +4,7 @@ import type {
   CrowdOutlook,
   CrowdPoint,
 } from "@gym/contract/door/crowding/outlook";
+import type { GymLocation } from "@gym/contract/gyms/location";
 import { WEEKDAYS, type Weekday } from "@gym/contract/gyms/openHours";
 import { weekdayOf } from "@/utils/dates";
 
@@ -16,6 +17,12 @@ export interface ChartColumn {
 
 export const weekdayKeyOf = (date: string) =>
   WEEKDAYS[(weekdayOf(date) + 6) % 7] as Weekday;
+
+/** On a closed date or a weekly closing day. The night before may still run into the latter. */
+export const isClosedOn = (
+  { closedDates, openHours }: Pick<GymLocation, "closedDates" | "openHours">,
+  date: string,
+) => closedDates.includes(date) || openHours[weekdayKeyOf(date)] === "closed";
 
 /** One day's 24 hours. A forecast for an hour that is over, as in a saved answer, is left out. */
 export function chartColumns(

@@ -1,7 +1,12 @@
 import { MINUTE } from "@gym/contract/platform/durations";
-import type { CrowdHour } from "@gym/contract/door/crowding/outlook";
+import type {
+  CrowdHour,
+  CrowdOutlook,
+} from "@gym/contract/door/crowding/outlook";
 import type { GymDetail } from "@gym/contract/door/search";
+import { useEffect } from "react";
 import { serverNow } from "@/api/serverClock";
+import { reportError } from "@/device/crashReports";
 import { setNotifications } from "@/device/notifications";
 import { useI18n } from "@/i18n";
 import { savedValue } from "@/store/savedValue";
@@ -10,12 +15,37 @@ const GROUP = "quiet-hour";
 /** Time to get there. */
 const NOTICE = 30 * MINUTE;
 
-const reminded = savedValue<{ locationId: string; startAt: string } | null>({
+export const reminded = savedValue<{
+  locationId: string;
+  startAt: string;
+} | null>({
   key: "quiet-hour-reminder",
   version: 1,
   initial: null,
   scope: "session",
 });
+
+async function cancel(): Promise<void> {
+  await setNotifications(GROUP, []);
+  await reminded.clear();
+}
+
+/** Drops this gym's reminder once its hour is no longer among the open ones. */
+export function useDropIfClosed(
+  locationId: string | undefined,
+  outlook: CrowdOutlook | undefined,
+  now: number,
+) {
+  const current = reminded.useValue();
+  const isVoid =
+    current !== null &&
+    current.locationId === locationId &&
+    Date.parse(current.startAt) > now &&
+    outlook?.forecast.every(({ startAt }) => startAt !== current.startAt);
+  useEffect(() => {
+    if (isVoid) cancel().catch(reportError);
+  }, [isVoid]);
+}
 
 /** One reminder at a time: choosing another hour, at any gym, moves it. */
 export function useQuietReminder(gym: GymDetail) {
@@ -45,11 +75,6 @@ export function useQuietReminder(gym: GymDetail) {
     ]);
     await reminded.set({ locationId: gym.id, startAt });
     return ringAt;
-  }
-
-  async function cancel(): Promise<void> {
-    await setNotifications(GROUP, []);
-    await reminded.clear();
   }
 
   const startAt = current?.locationId === gym.id ? current.startAt : undefined;

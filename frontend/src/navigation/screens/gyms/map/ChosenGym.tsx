@@ -1,16 +1,14 @@
-import { useGymQuery } from "@/api/locationService";
 import { QueryView } from "@/components";
 import { useLiveCrowding } from "@/hooks/useLiveCrowding";
 import { usePosition } from "@/hooks/usePosition";
 import { distanceTo } from "../distanceTo";
 import { GymRow } from "../GymRow";
-import { useOpenStateClock } from "../useOpenStateClock";
+import { useLiveGym } from "../useLiveGym";
 
 export function ChosenGym({ id }: { id: string }) {
-  const query = useGymQuery({ params: { id } });
+  const { query, now } = useLiveGym(id);
   const { position } = usePosition();
   const occupancyOf = useLiveCrowding([id]);
-  const now = useOpenStateClock([query.currentData], query.refetch);
   return (
     <QueryView compact query={query}>
       {(gym) => (

@@ -5,8 +5,8 @@ import {
   BottomSheet,
   CROWD_TONES,
   IconButton,
+  Row,
   RowCard,
-  Stack,
 } from "@/components";
 import { haptics } from "@/device/haptics";
 import {
@@ -27,9 +27,11 @@ import { radius, size as sizes, space, stroke, useTheme } from "@/theme";
 import { distanceTo } from "../distanceTo";
 import { ChosenGym } from "./ChosenGym";
 import { GymClusters, type Cluster } from "./clusters";
-import { ClusterPicture, HerePicture, PinPicture } from "./pictures";
+import { ClusterPicture, HerePicture, InArea, PinPicture } from "./pictures";
 
 const NEAREST_FRAMED = 5;
+/** The buttons lie under the map, where they cover no pin. */
+const BUTTONS_HEIGHT = sizes.target + space.sm;
 
 /** Opens on the phone and the gyms nearest to it, or else on all of them. */
 function firstView(
@@ -47,6 +49,7 @@ function firstView(
 
 function SizedMap({ pins, size }: { pins: GymPin[]; size: Size }) {
   const { t } = useI18n();
+  const { colors } = useTheme();
   const { position } = usePosition();
   const [camera, setCamera] = useState(() => firstView(pins, position, size));
   const [chosenId, setChosenId] = useState<string>();
@@ -73,7 +76,7 @@ function SizedMap({ pins, size }: { pins: GymPin[]; size: Size }) {
     else setCamera({ ...toPoint(cluster), zoom });
   }
 
-  function gymMarker({ id, name, lat, lng, openNow }: GymPin): MapMarker {
+  function gymMarker({ id, name, area, lat, lng, openNow }: GymPin): MapMarker {
     const occupancy = occupancyOf(id);
     const level = openNow ? occupancy?.level : null;
     const crowd = occupancy ? t(`common.crowd.${level ?? "unavailable"}`) : "…";
@@ -85,7 +88,9 @@ function SizedMap({ pins, size }: { pins: GymPin[]; size: Size }) {
       lng,
       label: `${name}, ${status}`,
       picture: (
-        <PinPicture {...{ name, status, tone }} selected={id === chosenId} />
+        <InArea area={area}>
+          <PinPicture {...{ name, status, tone }} selected={id === chosenId} />
+        </InArea>
       ),
       onPress: () => choose(id),
     };
@@ -96,7 +101,11 @@ function SizedMap({ pins, size }: { pins: GymPin[]; size: Size }) {
     lat: cluster.lat,
     lng: cluster.lng,
     label: t("gyms.map.cluster", { gyms: cluster.count }),
-    picture: <ClusterPicture count={cluster.count} />,
+    picture: (
+      <InArea area={cluster.area}>
+        <ClusterPicture count={cluster.count} />
+      </InArea>
+    ),
     onPress: () => open(cluster),
   });
   const markers = [...clusters.map(clusterMarker), ...gyms.map(gymMarker)];
@@ -110,8 +119,15 @@ function SizedMap({ pins, size }: { pins: GymPin[]; size: Size }) {
 
   return (
     <>
-      <MapSurface {...{ size, camera, markers }} onMove={setCamera} />
-      <Stack gap="sm" style={styles.buttons}>
+      <View style={[styles.frame, size, { borderColor: colors.hairline }]}>
+        <MapSurface {...{ size, camera, markers }} onMove={setCamera} />
+        {chosenId && (
+          <View style={styles.chosen}>
+            <ChosenGym id={chosenId} />
+          </View>
+        )}
+      </View>
+      <Row justify="flex-end" style={styles.buttons}>
         <IconButton
           icon="add"
           label={t("gyms.map.zoomIn")}
@@ -127,12 +143,7 @@ function SizedMap({ pins, size }: { pins: GymPin[]; size: Size }) {
           label={t(position ? "gyms.map.nearMe" : "gyms.showAll")}
           onPress={() => setCamera(firstView(pins, position, size))}
         />
-      </Stack>
-      {chosenId && (
-        <View style={styles.chosen}>
-          <ChosenGym id={chosenId} />
-        </View>
-      )}
+      </Row>
       <BottomSheet
         visible={sharing.length > 0}
         title={t("gyms.map.sameSpot")}
@@ -147,18 +158,20 @@ function SizedMap({ pins, size }: { pins: GymPin[]; size: Size }) {
 }
 
 export function GymMap({ pins }: { pins: GymPin[] }) {
-  const { colors } = useTheme();
   const { t } = useI18n();
   const [size, setSize] = useState<Size>();
   return (
     <View
       role="group"
       aria-label={t("gyms.view.map")}
-      style={[styles.frame, { borderColor: colors.hairline }]}
+      style={styles.fill}
       onLayout={({ nativeEvent: { layout } }) => {
         // A screen that is covered by another has no size in a browser.
-        if (layout.height > 0)
-          setSize({ width: layout.width, height: layout.height });
+        if (layout.height > BUTTONS_HEIGHT)
+          setSize({
+            width: layout.width,
+            height: layout.height - BUTTONS_HEIGHT,
+          });
       }}
     >
       {size && <SizedMap pins={pins} size={size} />}
@@ -167,13 +180,13 @@ export function GymMap({ pins }: { pins: GymPin[] }) {
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   frame: {
-    flex: 1,
     overflow: "hidden",
     borderRadius: radius.group,
     borderWidth: stroke.hairline,
   },
-  buttons: { position: "absolute", top: space.sm, right: space.sm },
+  buttons: { height: BUTTONS_HEIGHT, paddingTop: space.sm },
   chosen: {
     position: "absolute",
     left: space.sm,

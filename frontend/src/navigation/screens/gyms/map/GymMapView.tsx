@@ -1,7 +1,6 @@
-import { MINUTE } from "@gym/contract/platform/durations";
 import { useGymPinsQuery } from "@/api/locationService";
 import { QueryView, Screen } from "@/components";
-import { useOnScreen } from "@/hooks/useOnScreen";
+import { useOnChange } from "@/hooks/useLiveData";
 import type { GymViewProps } from "../GymList";
 import { GymMap } from "./GymMap";
 
@@ -11,10 +10,8 @@ export function GymMapView({
   filters,
   noMatch,
 }: GymViewProps) {
-  const query = useGymPinsQuery(
-    { query: filters },
-    { pollingInterval: useOnScreen() ? 2 * MINUTE : 0 },
-  );
+  const query = useGymPinsQuery({ query: filters });
+  useOnChange(["gyms"], query.refetch);
   return (
     <Screen {...frame} scroll={false}>
       {controls}

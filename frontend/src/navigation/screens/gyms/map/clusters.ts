@@ -12,10 +12,13 @@ import type { Position } from "@/device/position";
 
 /** In points at a whole zoom, and up to twice that between two: about a pin's width. */
 const CLUSTER_RADIUS = 60;
+const AREAS_SAMPLED = 30;
 
 export interface Cluster extends Position {
   id: number;
   count: number;
+  /** Where most of its gyms are. */
+  area: string;
 }
 
 export class GymClusters {
@@ -49,12 +52,20 @@ export class GymClusters {
         clusters.push({
           id: properties.cluster_id,
           count: properties.point_count,
+          area: this.areaOf(properties.cluster_id),
           lat,
           lng,
         });
       else gyms.push(properties);
     }
     return { gyms, clusters };
+  }
+
+  private areaOf(id: number): string {
+    const counts = new Map<string, number>();
+    for (const { properties } of this.index.getLeaves(id, AREAS_SAMPLED))
+      counts.set(properties.area, (counts.get(properties.area) ?? 0) + 1);
+    return [...counts].sort((a, b) => b[1] - a[1])[0]![0];
   }
 
   /** The zoom at which it comes apart; null for gyms that share a building. */

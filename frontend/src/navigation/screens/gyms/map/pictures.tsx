@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/components";
 import {
@@ -12,6 +13,30 @@ import {
 
 /** Pins would bury the map at the largest text sizes; the list says the same. */
 const MOST_TEXT_GROWTH = 1.3;
+
+/** Names the neighbourhood under a marker, as a map with no streets has no other names. */
+export function InArea({
+  area,
+  children,
+}: {
+  area: string;
+  children: ReactNode;
+}) {
+  return (
+    <View style={styles.inArea}>
+      {children}
+      <Text
+        variant="tiny"
+        color="secondary"
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MOST_TEXT_GROWTH}
+      >
+        {area}
+      </Text>
+    </View>
+  );
+}
 
 interface PinPictureProps {
   name: string;
@@ -76,6 +101,7 @@ export function HerePicture() {
 }
 
 const styles = StyleSheet.create({
+  inArea: { alignItems: "center", gap: space.xxs, maxWidth: 2 * size.target },
   pin: {
     width: 2 * size.target,
     padding: space.xs,
