@@ -8,7 +8,7 @@ export const referral = defineStrings({
     how: "When a friend joins for the first time with your code, you each get %{amount} off your next bill.",
     copy: "Copy code",
     share: "Share my invitation",
-    message: "Join me at Convenience Store Gym. My code is %{code}: %{link}",
+    message: "Join me at %{chain}. My code is %{code}: %{link}",
     codeCopied: "Code copied",
     messageCopied: "Invitation copied. Paste it into a message.",
     list: "Your referrals",
@@ -29,7 +29,7 @@ export const referral = defineStrings({
     copy: "コードをコピー",
     share: "招待を送る",
     message:
-      "コンビニジムに一緒に通いませんか？紹介コードは %{code} です。 %{link}",
+      "%{chain}に一緒に通いませんか？紹介コードは %{code} です。 %{link}",
     codeCopied: "コードをコピーしました",
     messageCopied: "招待文をコピーしました。メッセージに貼り付けてください。",
     list: "紹介の履歴",
