@@ -25,6 +25,7 @@ import { useTestServer } from "#test/server";
 const SEED = 9;
 // Values that a schema lets through reach the services, so all of them are sent; of the rest, this many for each field.
 const REFUSED_SAMPLES = 2;
+const FOR_EVERYONE = /^(announcement|terms_changed)$/;
 const NAMED_PARAMS = { file: "squat.mp4", kind: "terms" };
 const FRESH_EMAIL = "new-each-time@gym.example";
 
@@ -148,6 +149,9 @@ async function validRequests(route) {
     token,
     version: undefined,
     cursor: undefined,
+    ...(route.path.startsWith("/admin/legal") && {
+      text: { en: "Words", ja: "本文" },
+    }),
     ...(route.path === "/slots" && { from: "06:00", to: "22:00" }),
     ...(route.path.startsWith("/admin/staff") && { role: "operator" }),
     ...(route.path.startsWith("/admin/locations") && { code: undefined }),
@@ -202,10 +206,12 @@ function faultIn(route, { status, text }) {
   return leaks && !isStaff(route) ? "another member's data" : null;
 }
 
-const othersData = async () => ({
-  ...(await client.call(privacyRoutes.exportData, { as: other })),
-  exportedAt: null,
-});
+async function othersData() {
+  const data = await client.call(privacyRoutes.exportData, { as: other });
+  // Staff's news for the whole chain rightly reaches everyone.
+  const notices = data.notices.filter(({ kind }) => !FOR_EVERYONE.test(kind));
+  return { ...data, notices, exportedAt: null };
+}
 
 /** What takes a record or the caller's sign-in away goes after what needs it. */
 function turnOf(route) {

@@ -1,11 +1,13 @@
 import { levelToBeat } from "@gym/contract/door/crowding/occupancy";
 import type { GymDetail } from "@gym/contract/door/search";
+import { useNavigation } from "@react-navigation/native";
 import {
   Card,
   Chevron,
   LiveCrowd,
   QueryView,
   Row,
+  RowCard,
   Stack,
   Text,
 } from "@/components";
@@ -54,13 +56,32 @@ function Crowding({ gym, now }: { gym: GymDetail; now: number }) {
   );
 }
 
+function ChooseAnother({ name }: { name: string }) {
+  const { t } = useI18n();
+  const navigation = useNavigation();
+  return (
+    <RowCard
+      icon="storefront-outline"
+      title={t("chain.gym.homeRetired", { name })}
+      detail={t("chain.gym.chooseAnother")}
+      onPress={() => navigation.navigate("AccountHomeGym")}
+    />
+  );
+}
+
 export function HomeGymCard() {
   const id = useHomeGymId();
   const { query, now } = useLiveGym(id);
   if (!id) return null;
   return (
     <QueryView compact query={query}>
-      {(gym) => <Crowding gym={gym} now={now} />}
+      {(gym) =>
+        gym.retired ? (
+          <ChooseAnother name={gym.name} />
+        ) : (
+          <Crowding gym={gym} now={now} />
+        )
+      }
     </QueryView>
   );
 }
