@@ -110,7 +110,6 @@ export async function startGatewayServer() {
     settings: {
       PAYMENT_GATEWAY_URL: url,
       PAYMENT_GATEWAY_SECRET: SECRET,
-      CARD_TOKEN_URL: `${url}/tokens`,
     },
     /** Add a member's id to decline their charges. */
     declining,

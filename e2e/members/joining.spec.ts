@@ -9,12 +9,8 @@ import { membershipOf } from "../../backend/test/membership";
 import { bookingGym, bookingsOf } from "../../backend/test/booking";
 import { expect, expectAccessible, signIn, snap, test } from "../support";
 import { field, heading, press } from "../support/controls";
-import {
-  chooseGym,
-  fillDetails,
-  fillPerson,
-  typeCardAndJoin,
-} from "../support/joining";
+import { chooseGym, fillDetails, fillPerson } from "../support/joining";
+import { payWithTestCard } from "../support/membership";
 
 const gymStep = (page) => heading(page, "Which gym is closest?");
 const paymentStep = (page) =>
@@ -46,7 +42,7 @@ test("acceptance check 1: three steps with the test card lead to Home as an acti
   await expectAccessible(page);
   await press(page, "Continue");
 
-  await typeCardAndJoin(page);
+  await payWithTestCard(page);
   await expect(entryButton(page)).toBeVisible();
   const { member, ...tokens } = await api.call(authRoutes.logIn, {
     body: account,
@@ -169,7 +165,7 @@ test("a friend's link fills in their code, and both are rewarded", async ({
   await chooseGym(page, gym.name);
   await snap(page, "sign-up-gym");
   await press(page, "Continue");
-  await typeCardAndJoin(page);
+  await payWithTestCard(page);
   await expect(entryButton(page)).toBeVisible();
 
   await inviter.reload();
@@ -201,7 +197,7 @@ test("a prospect's Book leads through sign-up, and a restart, back to that slot"
   await press(page, "Continue");
   await expect(paymentStep(page)).toBeVisible();
   await page.goto("/app/");
-  await typeCardAndJoin(page);
+  await payWithTestCard(page);
 
   await press(page, "Book");
   await press(page, "Confirm booking");
@@ -246,7 +242,7 @@ test.describe("by phone", () => {
     await press(page, "Continue");
     await chooseGym(page, gym.name);
     await press(page, "Continue");
-    await typeCardAndJoin(page);
+    await payWithTestCard(page);
     await expect(entryButton(page)).toBeVisible();
 
     await passMinute();

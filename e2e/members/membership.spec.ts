@@ -1,11 +1,7 @@
-import { memberRoutes } from "@gym/contract/members/accounts/member";
 import { DAY } from "@gym/contract/platform/durations";
-import { TEST_CARDS } from "@gym/contract/members/membership/card";
 import type { Page } from "@playwright/test";
-import { signUpByEmail } from "../../backend/test/accounts";
 import { membershipOf } from "../../backend/test/membership";
 import { bookingGym, bookingsOf } from "../../backend/test/booking";
-import type { TestClient } from "../../backend/test/client";
 import { makeGymWithDoor } from "../../backend/test/door";
 import {
   expect,
@@ -16,109 +12,11 @@ import {
   test,
   visibleQrCode,
 } from "../support";
-import {
-  cancelMembership,
-  payButton,
-  payWithTestCard,
-} from "../support/membership";
+import { cancelMembership, payWithTestCard } from "../support/membership";
+import { payButton } from "../support/cardPage";
 import { button, press } from "../support/controls";
 
 const field = (page: Page, name: string) => page.getByRole("textbox", { name });
-
-async function typeCard(page: Page, number: string) {
-  await field(page, "Card number").fill(number);
-  await field(page, "Expiry").fill("1260");
-  await field(page, "Security code").fill("123");
-}
-
-async function openPaymentStep(page: Page, api: TestClient) {
-  const prospect = await signUpByEmail(api);
-  const gym = await api.makeGym({ name: `Paying Gym ${prospect.id}` });
-  await api.call(memberRoutes.changeMe, {
-    as: prospect,
-    body: { homeLocationId: gym.id },
-  });
-  await signIn(page, prospect);
-  await expect(payButton(page)).toBeVisible();
-  return membershipOf(api, prospect);
-}
-
-test("step 3 says what is charged, checks the card, and keeps it after a decline", async ({
-  page,
-  api,
-}) => {
-  const payer = await openPaymentStep(page, api);
-  await expect(page.getByRole("listitem")).toHaveText([
-    /Today: ¥3,278/,
-    /\w+ \d+, \d{4}: ¥3,278/,
-    /Cancel any time/,
-  ]);
-  await expectAccessible(page);
-  await snap(page, "payment-step");
-  await button(page, "Read the terms").click();
-  await expect(page.getByRole("dialog")).toContainText("no notice period");
-  await snap(page, "terms");
-  await button(page, "Close").click();
-
-  await typeCard(page, "4242424242424241");
-  await payButton(page).click();
-  await expect(page.getByText("Check the card number.")).toBeVisible();
-  await typeCard(page, TEST_CARDS.declined);
-  await payButton(page).click();
-  await expect(page.getByRole("alert")).toContainText("was declined");
-  await expect(field(page, "Card number")).toHaveValue("4000 0000 0000 0002");
-  await expect(field(page, "Expiry")).toHaveValue("12/60");
-  await snap(page, "payment-declined");
-  const stored = await page.evaluate(() => JSON.stringify(localStorage));
-  expect(stored.replaceAll(" ", "")).not.toContain(TEST_CARDS.declined);
-
-  await payWithTestCard(page);
-  await expect(button(page, "Entry QR")).toBeVisible();
-  expect(await payer.charges()).toHaveLength(1);
-});
-
-test("a payment whose reply is lost opens Home and is charged once", async ({
-  page,
-  api,
-}) => {
-  const payer = await openPaymentStep(page, api);
-  await page.route("**/membership", async (route) => {
-    if (route.request().method() === "POST") await route.fetch();
-    await route.abort();
-  });
-  await payWithTestCard(page);
-  await expect(button(page, "Retry")).toBeVisible();
-  await expect(field(page, "Card number")).toHaveValue("4242 4242 4242 4242");
-  await page.unrouteAll({ behavior: "wait" });
-  await page.reload();
-  await expect(button(page, "Entry QR")).toBeVisible();
-  expect(await payer.charges()).toHaveLength(1);
-});
-
-test("3-D Secure: a refusal keeps the form, and an approval opens Home", async ({
-  page,
-  api,
-}) => {
-  const payer = await openPaymentStep(page, api);
-  async function answerBank(answer: string) {
-    await payButton(page).click();
-    await expect(page.getByText("One more check")).toBeVisible();
-    await snap(page, "payment-bank");
-    const opened = page.waitForEvent("popup");
-    await button(page, "Confirm with your bank").click();
-    const bank = await opened;
-    await expect(bank.getByText("¥3,278")).toBeVisible();
-    await snap(bank, "test-bank");
-    await bank.getByRole("link", { name: answer }).click({ noWaitAfter: true });
-    await expect.poll(() => bank.isClosed()).toBe(true);
-  }
-  await typeCard(page, TEST_CARDS.verifying);
-  await answerBank("Refuse");
-  await expect(page.getByRole("alert")).toContainText("couldn't confirm");
-  await answerBank("Approve");
-  await expect(button(page, "Entry QR")).toBeVisible();
-  expect(await payer.charges()).toHaveLength(1);
-});
 
 test("acceptance check 10: four presses from Home cancel, entry still works, and it can be undone", async ({
   page,
@@ -153,16 +51,9 @@ test("acceptance check 10: four presses from Home cancel, entry still works, and
   expect((await payer.membership()).state).toBe("active");
 });
 
-test("the card can be changed, and each payment has a receipt", async ({
-  page,
-  api,
-}) => {
+test("each payment has a receipt", async ({ page, api }) => {
   await signIn(page, await api.makeMember(), "/app/membership");
-  await button(page, /^Card/).click();
-  await typeCard(page, TEST_CARDS.verifying);
-  await snap(page, "change-card");
-  await button(page, "Save card").click();
-  await expect(button(page, /Visa •••• 3220/)).toBeVisible();
+  await expect(button(page, /Visa •••• 4242/)).toBeVisible();
   await expectAccessible(page);
   await snap(page, "membership");
 
@@ -170,7 +61,9 @@ test("the card can be changed, and each payment has a receipt", async ({
   await expect(button(page, /¥3,278.*Paid/)).toBeVisible();
   await snap(page, "payments");
   await button(page, /¥3,278.*Paid/).click();
-  await expect(page.getByText("Visa •••• 4242")).toBeVisible();
+  await expect(
+    page.getByText("Visa •••• 4242").filter({ visible: true }),
+  ).toBeVisible();
   await expectAccessible(page);
   await snap(page, "receipt");
 });

@@ -1,7 +1,6 @@
-import { TEST_CARDS } from "@gym/contract/members/membership/card";
 import type { Page } from "@playwright/test";
 import { freshEmail } from "../../backend/test/accounts";
-import { field, press } from "./controls";
+import { field } from "./controls";
 
 export async function fillPerson(page: Page, birthDate = "1990-04-01") {
   await field(page, "Name").fill("Member A");
@@ -21,14 +20,4 @@ export async function fillDetails(page: Page, birthDate?: string) {
 export async function chooseGym(page: Page, name: string) {
   await page.getByRole("searchbox").fill(name);
   await page.getByRole("radio", { name }).click();
-}
-
-/** Step 3 of sign-up, with the card typed as a member would. */
-export async function typeCardAndJoin(page: Page) {
-  await field(page, "Card number").fill(TEST_CARDS.good);
-  await field(page, "Expiry").fill(
-    `12/${(new Date().getFullYear() + 3) % 100}`,
-  );
-  await field(page, "Security code").fill("123");
-  await press(page, /^Pay .* and join$/);
 }

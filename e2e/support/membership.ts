@@ -1,13 +1,10 @@
 import { expect, type Page } from "@playwright/test";
+import { giveCard, openCardPage } from "./cardPage";
 import { press } from "./controls";
 
-export const payButton = (page: Page) =>
-  page.getByRole("button", { name: /^Pay ¥/ });
-
-/** Pays on any card form, such as step 3 of sign-up. */
+/** Pays on any paying screen, such as step 3 of sign-up. */
 export async function payWithTestCard(page: Page) {
-  await page.getByRole("button", { name: "Use the test card" }).click();
-  await payButton(page).click();
+  await giveCard(await openCardPage(page));
 }
 
 /** From Home to the page that says the membership is cancelled. */

@@ -1,12 +1,12 @@
 import Fastify from "fastify";
-import { execFile } from "node:child_process";
+import { execFile, spawn } from "node:child_process";
+import { once } from "node:events";
 import { randomUUID } from "node:crypto";
 import { appendFileSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import { afterAll, expect, onTestFinished, test } from "vitest";
-import { startScratchGateway } from "#test/exampleGateway";
 import { sameTimeFlags } from "#test/testTime";
 import { packagePath } from "#platform/paths";
 import { checkGateway } from "./check/checkGateway";
@@ -42,25 +42,22 @@ async function checkSpoilt(spoil, { target = {}, serve = serveActions } = {}) {
   return { conforms, printed: lines.join("\n"), processor };
 }
 
-test("the command passes the example gateway, and fails a wrong secret", async () => {
-  const gateway = await startScratchGateway();
-  onTestFinished(gateway.stop);
-  const run = (env) =>
-    promisify(execFile)(
-      process.execPath,
-      [
-        ...sameTimeFlags(),
-        packagePath("backend/dist/server/cli.js"),
-        "check-gateway",
-      ],
-      { env },
-    );
-  expect((await run(gateway.settings)).stdout).toMatch(
-    /^(ok .*\n){15}The gateway follows/,
-  );
-  await expect(
-    run({ ...gateway.settings, PAYMENT_GATEWAY_SECRET: secret }),
-  ).rejects.toMatchObject({
+test("check-gateway passes example-gateway, and fails a wrong secret", async () => {
+  const cli = [...sameTimeFlags(), packagePath("backend/dist/server/cli.js")];
+  const env = {
+    PAYMENT_GATEWAY_URL: "http://127.0.0.1:0",
+    PAYMENT_GATEWAY_SECRET: secret,
+    DATA_DIR: newFolder(),
+  };
+  const example = spawn(process.execPath, [...cli, "example-gateway"], { env });
+  onTestFinished(() => example.kill());
+  const [greeting] = await once(example.stdout, "data");
+  [env.PAYMENT_GATEWAY_URL] = /http:[/\d.]+:\d+/.exec(greeting);
+  const check = () =>
+    promisify(execFile)(process.execPath, [...cli, "check-gateway"], { env });
+  expect((await check()).stdout).toMatch(/^(ok .*\n){15}The gateway follows/);
+  env.PAYMENT_GATEWAY_SECRET = `not ${secret}`;
+  await expect(check()).rejects.toMatchObject({
     code: 1,
     stdout: expect.stringContaining("the same secret"),
   });

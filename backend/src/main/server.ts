@@ -65,7 +65,7 @@ export async function assembleServer(
           watcherCount: () => services.watches.watcherCount,
         });
   await serveReference(http);
-  await servePages(http, platform.settings);
+  await servePages(http);
   addRoutes(api, platform, services);
   await platform.memory.start();
   for (const service of lifecycles) await service.start?.();

@@ -31,9 +31,6 @@ export function statusController(
     mode: settings.mode,
     price: prices.feeAt(clock.now()),
     currency: settings.CURRENCY,
-    cardTokenUrl:
-      (settings.mode === "production" && settings.CARD_TOKEN_URL) ||
-      "/sandbox/card-tokens",
     timeZone: settings.CHAIN_TIME_ZONE,
     utcOffsetMinutes: utcOffsetMinutes(settings.CHAIN_TIME_ZONE, clock.now()),
     chainName: chain.profile.name,

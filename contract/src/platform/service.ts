@@ -8,7 +8,6 @@ const configSchema = z.object({
     .int()
     .describe("The monthly fee with tax, in the currency's minor unit"),
   currency: z.string(),
-  cardTokenUrl: z.string(),
   timeZone: z
     .string()
     .describe("The chain's zone, for age, billing dates and games"),

@@ -1,4 +1,3 @@
-import type { CardDetails } from "@gym/contract/members/membership/card";
 import {
   membershipRoutes,
   type Membership,
@@ -6,7 +5,7 @@ import {
 import { paymentRoutes } from "@gym/contract/members/membership/payments";
 import type { UnknownAction } from "@reduxjs/toolkit";
 import { api } from "./api";
-import { billing, tokenFor } from "./billingService";
+import { billing } from "./billingService";
 import { callRoute } from "./callRoute";
 import { defineService } from "./defineService";
 import { toFailure } from "./failure";
@@ -46,10 +45,10 @@ export function membershipReceived(value: Membership): UnknownAction {
 export const undoCancellation = () =>
   callRoute(membershipRoutes.resume, undefined);
 
-export const changeCard = async (card: CardDetails) =>
-  callRoute(membershipRoutes.changeCard, {
-    body: { cardToken: await tokenFor(card) },
-  });
+export const endPause = () => callRoute(membershipRoutes.resume, undefined);
+
+export const changeCard = (cardToken: string) =>
+  callRoute(membershipRoutes.changeCard, { body: { cardToken } });
 
 export const confirmPayment = (paymentId: string) =>
   callRoute(membershipRoutes.confirm, { body: { paymentId } });

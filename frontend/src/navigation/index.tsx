@@ -1,4 +1,5 @@
 import { SECOND } from "@gym/contract/platform/durations";
+import { isReturnToApp } from "@gym/contract/members/membership/cardPage";
 import {
   createNavigationContainerRef,
   createStaticNavigation,
@@ -59,6 +60,8 @@ export function AppNavigation() {
   const linking = useMemo(
     () => ({
       prefixes: [createURL("")],
+      // That link only closes the card sheet; the screen behind it stays.
+      filter: (url: string) => !isReturnToApp(url),
       config: { path: LINK_ROOT, initialRouteName: FIRST_SCREEN[stage] },
     }),
     [stage],

@@ -54,7 +54,6 @@ const settingsSchema = z.object({
   REFERRAL_CREDIT: whole(0, 100_000_000).default(500),
   PAYMENT_GATEWAY_URL: webUrl.optional(),
   PAYMENT_GATEWAY_SECRET: secret.optional(),
-  CARD_TOKEN_URL: webUrl.optional(),
 
   BOOKING_DAYS: whole(1, 60).default(14),
 
@@ -97,7 +96,6 @@ const NEEDED_IN_PRODUCTION = [
   "SECRET",
   "PAYMENT_GATEWAY_URL",
   "PAYMENT_GATEWAY_SECRET",
-  "CARD_TOKEN_URL",
 ] as const;
 const NEEDED_TOGETHER = [
   ["SMTP_URL", "MAIL_FROM"],

@@ -2,7 +2,6 @@ import helmet from "@fastify/helmet";
 import fastifyStatic from "@fastify/static";
 import type { FastifyInstance } from "fastify";
 import { packagePath } from "../paths";
-import type { Settings } from "../config/settings";
 
 const PAGES = {
   "/app": "frontend/dist",
@@ -11,36 +10,26 @@ const PAGES = {
 };
 const HASHED_FOLDER = /[\\/](assets|_expo)[\\/]/;
 
-function contentPolicy({ CARD_TOKEN_URL }: Settings) {
-  return {
-    "script-src": ["'self'", "'wasm-unsafe-eval'"],
-    "style-src": ["'self'", "'unsafe-inline'"],
-    "font-src": ["'self'", "data:"],
-    "img-src": ["'self'", "data:", "blob:"],
-    "media-src": ["'self'", "data:", "blob:"],
-    "connect-src": [
-      "'self'",
-      "data:",
-      "blob:",
-      ...(CARD_TOKEN_URL ? [new URL(CARD_TOKEN_URL).origin] : []),
-    ],
-    // A phone on the same Wi-Fi reaches the sandbox over plain HTTP.
-    "upgrade-insecure-requests": null,
-  };
-}
+const CONTENT_POLICY = {
+  "script-src": ["'self'", "'wasm-unsafe-eval'"],
+  "style-src": ["'self'", "'unsafe-inline'"],
+  "font-src": ["'self'", "data:"],
+  "img-src": ["'self'", "data:", "blob:"],
+  "media-src": ["'self'", "data:", "blob:"],
+  "connect-src": ["'self'", "data:", "blob:"],
+  // A phone on the same Wi-Fi reaches the sandbox over plain HTTP.
+  "upgrade-insecure-requests": null,
+};
 
 /** Serves the built member app, back office and kiosk. */
-export async function servePages(
-  http: FastifyInstance,
-  settings: Settings,
-): Promise<void> {
+export async function servePages(http: FastifyInstance): Promise<void> {
   http.get("/", (_request, reply) => reply.redirect("/app/"));
   for (const [prefix, folder] of Object.entries(PAGES)) {
     await http.register(
       async (pages) => {
         await pages.register(helmet, {
-          contentSecurityPolicy: { directives: contentPolicy(settings) },
-          // The bank's 3-D Secure window has to be able to answer the app.
+          contentSecurityPolicy: { directives: CONTENT_POLICY },
+          // The app has to be able to watch and close the card's and the bank's windows.
           crossOriginOpenerPolicy: false,
           originAgentCluster: false,
         });

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { says } from "../../platform/fieldMessages";
 import { text } from "../../platform/fields";
 
-/** What the app posts to `cardTokenUrl`. In production that is the gateway, never this server. */
+/** What is typed on the gateway's page. Only the sandbox's test gateway sees it here. */
 export interface CardDetails {
   number: string;
   expMonth: number;

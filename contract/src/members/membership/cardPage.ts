@@ -6,6 +6,8 @@ import { cardToken } from "./card";
 /** The phone's browser sheet closes when it is sent to this address. */
 export const returnToApp = (appScheme: string) => `${appScheme}://card-return`;
 
+export const isReturnToApp = (url: string) => url.includes(returnToApp(""));
+
 const cardPageSchema = z.object({ id, url: z.string() });
 export type CardPage = z.infer<typeof cardPageSchema>;
 

@@ -7,6 +7,7 @@ export const membership = defineStrings({
     backIn: "Paid. You're back in.",
     step: {
       title: "Ready to start?",
+      address: "Receipts go here. Tap to correct it.",
     },
     offer: {
       plan: "Monthly plan",
@@ -23,14 +24,13 @@ export const membership = defineStrings({
       join: "Pay %{amount} and join",
       rejoin: "Pay %{amount} and rejoin",
       recover: "Pay %{amount} and get back in",
+      resume: "Pay %{amount} and end the pause",
     },
     card: {
       title: "Card",
-      number: "Card number",
-      expiry: "Expiry",
-      expiryPattern: "MM/YY",
-      cvc: "Security code",
-      useTest: "Use the test card",
+      where:
+        "You type your card on our payment service's secure page. We never see its number.",
+      waiting: "Finish on the card page, and we'll carry on here.",
       payWith: "Pay with",
       new: "New card",
     },
@@ -51,6 +51,10 @@ export const membership = defineStrings({
       subtitle:
         "A new month starts when you pay. The paused days are never billed.",
     },
+    resume: {
+      title: "Come back early",
+      subtitle: "A new month starts when you pay, and you can train today.",
+    },
     rejoin: {
       title: "Welcome back",
       subtitle: "Your records are just as you left them.",
@@ -58,7 +62,9 @@ export const membership = defineStrings({
     change: {
       title: "Change your card",
       subtitle: "It replaces %{card}. Nothing is charged today.",
-      save: "Save card",
+      first: "Add a card",
+      firstSubtitle: "It pays your next monthly fee. Nothing is charged today.",
+      enter: "Enter a new card",
       saved: "Card saved",
     },
     notice: {
@@ -182,6 +188,7 @@ export const membership = defineStrings({
     backIn: "お支払いが完了しました。すぐにご利用いただけます。",
     step: {
       title: "お支払いをして始めましょう",
+      address: "領収書の送付先です。タップして修正できます。",
     },
     offer: {
       plan: "月額プラン",
@@ -198,14 +205,13 @@ export const membership = defineStrings({
       join: "%{amount}を支払って入会",
       rejoin: "%{amount}を支払って再入会",
       recover: "%{amount}を支払って再開",
+      resume: "%{amount}を支払って休会を終了",
     },
     card: {
       title: "カード",
-      number: "カード番号",
-      expiry: "有効期限",
-      expiryPattern: "月/年",
-      cvc: "セキュリティコード",
-      useTest: "テストカードを使う",
+      where:
+        "カード情報は決済サービスの安全なページで入力します。カード番号が当社に届くことはありません。",
+      waiting: "カードのページで入力を終えると、自動で次へ進みます。",
       payWith: "お支払い方法",
       new: "新しいカード",
     },
@@ -226,6 +232,11 @@ export const membership = defineStrings({
       subtitle:
         "お支払いの時点から新しい1か月が始まります。停止中の日数は請求しません。",
     },
+    resume: {
+      title: "休会を早めに終える",
+      subtitle:
+        "お支払いの時点から新しい1か月が始まり、今日からご利用いただけます。",
+    },
     rejoin: {
       title: "おかえりなさい",
       subtitle: "これまでの記録はそのまま残っています。",
@@ -233,7 +244,9 @@ export const membership = defineStrings({
     change: {
       title: "カードを変更",
       subtitle: "%{card}から変更します。本日の請求はありません。",
-      save: "カードを保存",
+      first: "カードを登録",
+      firstSubtitle: "次回の月会費からご請求します。本日の請求はありません。",
+      enter: "新しいカードを入力",
       saved: "カードを保存しました",
     },
     notice: {

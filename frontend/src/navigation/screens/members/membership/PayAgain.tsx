@@ -2,28 +2,28 @@ import { cardName } from "@gym/contract/members/membership/card";
 import type { Membership } from "@gym/contract/members/membership/membership";
 import { STATE_RULES } from "@gym/contract/members/membership/state";
 import { useState } from "react";
-import { billing } from "@/api/billingService";
 import { useOfferQuery } from "@/api/membershipService";
-import { Button, QueryView, Screen, Segmented } from "@/components";
+import { QueryView, Screen, Segmented } from "@/components";
 import { useI18n } from "@/i18n";
-import { CardFields } from "./CardFields";
+import { CardPageNote } from "./CardPageNote";
 import { OfferCard } from "./OfferCard";
 import { Terms } from "./Terms";
-import { useCheckout } from "./useCheckout";
+import { CheckoutFooter, useCheckout } from "./useCheckout";
 
-/** Recovers a suspended membership or rejoins after an ended one, with a new card or the one on file. */
+/** Recovers, rejoins or ends a pause, with a new card or the one on file. */
 export function PayAgain({ state, card }: Membership) {
   const { t } = useI18n();
-  const purpose = STATE_RULES[state].paysTo === "rejoin" ? "rejoin" : "recover";
+  const { paysTo } = STATE_RULES[state];
+  const purpose =
+    paysTo === "rejoin" || paysTo === "resume" ? paysTo : "recover";
   // The card on file has just failed a suspended member.
   const [source, setSource] = useState<"saved" | "new">(
-    card && !card.expiresSoon && purpose === "rejoin" ? "saved" : "new",
+    card && !card.expiresSoon && purpose !== "recover" ? "saved" : "new",
   );
   const offer = useOfferQuery();
-  const { form, submit, footer } = useCheckout({
+  const footer = useCheckout({
+    purpose,
     offer: offer.currentData,
-    pay: purpose === "rejoin" ? billing.startSubscription : billing.recover,
-    label: purpose,
     usesSavedCard: source === "saved",
   });
 
@@ -31,13 +31,7 @@ export function PayAgain({ state, card }: Membership) {
     <Screen
       title={t(`membership.${purpose}.title`)}
       subtitle={t(`membership.${purpose}.subtitle`)}
-      footer={
-        <>
-          {footer.banner}
-          <Button {...footer.action} />
-          {footer.secondary}
-        </>
-      }
+      footer={<CheckoutFooter {...footer} />}
     >
       <QueryView query={offer} compact>
         {(data) => (
@@ -53,7 +47,7 @@ export function PayAgain({ state, card }: Membership) {
                 ]}
               />
             )}
-            {source === "new" && <CardFields form={form} onSubmit={submit} />}
+            {source === "new" && <CardPageNote />}
             <OfferCard offer={data} />
             {purpose === "rejoin" && <Terms terms={data.terms} />}
           </>

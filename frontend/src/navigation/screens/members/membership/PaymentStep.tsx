@@ -1,9 +1,9 @@
-import { billing } from "@/api/billingService";
 import { useOfferQuery } from "@/api/membershipService";
 import { QueryView, StepFrame } from "@/components";
 import { useI18n } from "@/i18n";
-import { CardFields } from "./CardFields";
+import { CardPageNote } from "./CardPageNote";
 import { OfferCard } from "./OfferCard";
+import { ReceiptAddress } from "./ReceiptAddress";
 import { Terms } from "./Terms";
 import { useCheckout } from "./useCheckout";
 
@@ -17,11 +17,7 @@ interface PaymentStepProps {
 export function PaymentStep({ step, total, onBack }: PaymentStepProps) {
   const { t } = useI18n();
   const offer = useOfferQuery();
-  const { form, submit, footer } = useCheckout({
-    offer: offer.currentData,
-    pay: billing.startSubscription,
-    label: "join",
-  });
+  const footer = useCheckout({ purpose: "join", offer: offer.currentData });
 
   return (
     <StepFrame
@@ -33,7 +29,8 @@ export function PaymentStep({ step, total, onBack }: PaymentStepProps) {
         {(data) => (
           <>
             <OfferCard offer={data} />
-            <CardFields form={form} onSubmit={submit} />
+            <ReceiptAddress />
+            <CardPageNote />
             <Terms terms={data.terms} />
           </>
         )}

@@ -2,33 +2,46 @@ import { cardName } from "@gym/contract/members/membership/card";
 import type { Membership } from "@gym/contract/members/membership/membership";
 import { STATE_RULES } from "@gym/contract/members/membership/state";
 import { useEffect, useEffectEvent, useState } from "react";
-import { changeCard } from "@/api/membershipService";
-import { Button, RetryBanner, Screen, showToast } from "@/components";
+import { Screen, showToast } from "@/components";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useI18n } from "@/i18n";
-import { CardFields } from "./CardFields";
+import { CardPageNote } from "./CardPageNote";
 import { PayAgain } from "./PayAgain";
-import { useMembershipAction } from "./useMembershipAction";
-import { useCardForm } from "./useCheckout";
+import { CheckoutFooter, useCheckout } from "./useCheckout";
 import { WithMembership } from "./WithMembership";
 
 export function UpdateCardScreen() {
   return (
     <WithMembership>
-      {(membership) => <CardOrPayment {...membership} />}
+      {(membership) => <CardOrPayment membership={membership} />}
     </WithMembership>
   );
 }
 
+export function EndPauseScreen() {
+  return (
+    <WithMembership>
+      {(membership) => <CardOrPayment membership={membership} endsPause />}
+    </WithMembership>
+  );
+}
+
+interface CardOrPaymentProps {
+  membership: Membership;
+  /** Otherwise a paused member changes their card and stays paused. */
+  endsPause?: boolean;
+}
+
 /** Leaves when access returns, whether by this payment, a reply that was lost, or an automatic retry. */
-function CardOrPayment(membership: Membership) {
+function CardOrPayment({ membership, endsPause }: CardOrPaymentProps) {
   const { t } = useI18n();
   const goBack = useGoBack();
-  const hasAccess = !STATE_RULES[membership.state].paysTo;
+  const { paysTo } = STATE_RULES[membership.state];
+  const pays = paysTo && (paysTo !== "resume" || endsPause);
   const [unpaid, setUnpaid] = useState<Membership>();
-  if (!hasAccess && unpaid?.state !== membership.state) setUnpaid(membership);
+  if (pays && unpaid?.state !== membership.state) setUnpaid(membership);
 
-  const isBackIn = hasAccess && unpaid !== undefined;
+  const isBackIn = !paysTo && unpaid !== undefined;
   const leave = useEffectEvent(() => {
     showToast(t("membership.backIn"));
     goBack();
@@ -37,42 +50,32 @@ function CardOrPayment(membership: Membership) {
     if (isBackIn) leave();
   }, [isBackIn]);
 
-  return unpaid ? <PayAgain {...unpaid} /> : <ChangeCard {...membership} />;
+  if (!unpaid) return <ChangeCard {...membership} />;
+  return <PayAgain {...(pays ? membership : unpaid)} />;
 }
 
 function ChangeCard({ card }: Membership) {
   const { t } = useI18n();
   const goBack = useGoBack();
-  const form = useCardForm();
-  const { run, busy, error, clearError } = useMembershipAction(() => {
-    showToast(t("membership.change.saved"));
-    goBack();
-  });
-  const submit = form.handleSubmit(async (details) => {
-    const failure = await run(() => changeCard(details));
-    if (failure && form.showFieldErrors(failure)) clearError();
+  const footer = useCheckout({
+    purpose: "change",
+    onDone() {
+      showToast(t("membership.change.saved"));
+      goBack();
+    },
   });
 
   return (
     <Screen
-      title={t("membership.change.title")}
+      title={t(card ? "membership.change.title" : "membership.change.first")}
       subtitle={
         card
           ? t("membership.change.subtitle", { card: cardName(card) })
-          : undefined
+          : t("membership.change.firstSubtitle")
       }
-      footer={
-        <>
-          <RetryBanner error={error} onRetry={submit} />
-          <Button
-            label={t("membership.change.save")}
-            onPress={submit}
-            busy={busy}
-          />
-        </>
-      }
+      footer={<CheckoutFooter {...footer} />}
     >
-      <CardFields form={form} onSubmit={submit} />
+      <CardPageNote />
     </Screen>
   );
 }

@@ -1,15 +1,15 @@
-import { TEST_CARDS } from "@gym/contract/members/membership/card";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { openBrowserAsync } from "expo-web-browser";
+import { openAuthSessionAsync, openBrowserAsync } from "expo-web-browser";
 import { BackHandler, Platform } from "react-native";
 import { PATIENTLY, press } from "@test/controls";
 import { fakeServer, refusal, TIMEOUT } from "@test/fakeServer";
 import { MEMBER_ID, renderScreen, signInAs } from "@test/render";
 import { billing } from "@/api/billingService";
-import { FakeBillingService } from "@/api/fakeBillingService";
+import { FakeBillingService, GOOD_TOKEN } from "@/api/fakeBillingService";
 import { useMembershipQuery } from "@/api/membershipService";
 import { Text } from "@/components";
 import { CancelMembershipScreen } from "./CancelMembershipScreen";
+import { cardVisit } from "./cardVisit";
 import { MembershipNotice } from "./MembershipNotice";
 import { PaymentStep } from "./PaymentStep";
 import { UpdateCardScreen } from "./UpdateCardScreen";
@@ -20,19 +20,15 @@ jest.mock("@/hooks/useReduceMotion", () => ({
 }));
 jest.mock("expo-web-browser", () => ({
   openBrowserAsync: jest.fn(() => new Promise(() => {})),
+  openAuthSessionAsync: jest.fn(async () => ({ type: "success" })),
   dismissBrowser: jest.fn(),
 }));
 
-const CARD = {
-  number: TEST_CARDS.good,
-  expMonth: 1,
-  expYear: 2060,
-  cvc: "123",
-};
+const CARD_PAGE = "https://gateway.example/cards/1";
 const charge = { at: "2030-01-01T00:00:00Z", amount: 3278, creditUsed: 0 };
 const SERVER = {
-  "GET /config": { mode: "sandbox", cardTokenUrl: "/gateway/tokens" },
-  "POST /gateway/tokens": { cardToken: "token" },
+  "POST /membership/card-page": { id: MEMBER_ID, url: CARD_PAGE },
+  "GET /membership/card-page": { isOpen: false, cardToken: GOOD_TOKEN },
   "GET /membership/offer": {
     price: 3278,
     currency: "JPY",
@@ -46,12 +42,12 @@ const SERVER = {
 const shown = (text) => screen.findByText(text, {}, PATIENTLY);
 const State = () => <Text>{useMembershipQuery().data?.state}</Text>;
 
-async function payWithTestCard() {
-  await press("Use the test card");
-  await press(/^Pay ¥3,278/);
-}
+const payWithTestCard = () => press(/^Pay ¥3,278/);
 
-beforeEach(() => signInAs());
+beforeEach(async () => {
+  await signInAs();
+  await cardVisit.clear();
+});
 afterEach(() => jest.restoreAllMocks());
 
 describe("with the backend", () => {
@@ -61,7 +57,7 @@ describe("with the backend", () => {
     return (route) => requests.filter((request) => request.route === route);
   }
 
-  test("the card goes only to the gateway, and a timeout keeps the form", async () => {
+  test("the card is typed in a browser sheet, and a timeout keeps its token", async () => {
     const sentTo = openPaymentStep({ "POST /membership": TIMEOUT });
     await payWithTestCard();
     await press("Retry");
@@ -70,15 +66,34 @@ describe("with the backend", () => {
       PATIENTLY,
     );
     await shown("Retry");
-    expect(screen.getByDisplayValue("4242 4242 4242 4242")).toBeTruthy();
-    expect(sentTo("POST /gateway/tokens")[0]).toMatchObject({
-      body: { number: TEST_CARDS.good },
-      token: undefined,
+    expect(openAuthSessionAsync).toHaveBeenCalledWith(
+      CARD_PAGE,
+      "conveniencegym://card-return",
+      { preferEphemeralSession: true },
+    );
+    expect(sentTo("POST /membership/card-page")).toMatchObject([
+      { body: { appScheme: "conveniencegym" } },
+    ]);
+    for (const { body } of sentTo("POST /membership"))
+      expect(body).toEqual({
+        cardToken: GOOD_TOKEN,
+        shown: { price: 3278, termsVersion: "1" },
+      });
+  });
+
+  test("closing the sheet pays nothing, and the next press opens a new page", async () => {
+    const sentTo = openPaymentStep({
+      "GET /membership/card-page": { isOpen: true, cardToken: null },
     });
-    expect(sentTo("POST /membership")[0].body).toEqual({
-      cardToken: "token",
-      shown: { price: 3278, termsVersion: "1" },
-    });
+    for (const pages of [1, 2]) {
+      await payWithTestCard();
+      await waitFor(() => {
+        expect(sentTo("POST /membership/card-page")).toHaveLength(pages);
+        expect(cardVisit.get()).toMatchObject({ isSheetOpen: false });
+        expect(screen.queryByText(/we'll carry on/)).toBeNull();
+      }, PATIENTLY);
+    }
+    expect(sentTo("POST /membership")).toEqual([]);
   });
 
   test("3-D Secure opens the bank's page and waits for the server's word", async () => {
@@ -103,10 +118,10 @@ describe("with the fake", () => {
     for (const call of Object.keys(billing))
       jest.spyOn(billing, call).mockImplementation(fake[call]);
     fakeServer(SERVER);
-    await expect(
-      fake.startSubscription({ ...CARD, number: TEST_CARDS.declined }),
-    ).rejects.toMatchObject({ code: "card_declined" });
-    await fake.startSubscription(CARD);
+    await expect(fake.startSubscription("another token")).rejects.toMatchObject(
+      { code: "card_declined" },
+    );
+    await fake.startSubscription(GOOD_TOKEN);
     await fake.failRenewal();
   }
 

@@ -3,7 +3,7 @@ import { CancelMembershipScreen } from "./CancelMembershipScreen";
 import { MembershipScreen } from "./MembershipScreen";
 import { PaymentsScreen } from "./PaymentsScreen";
 import { ReceiptScreen } from "./ReceiptScreen";
-import { UpdateCardScreen } from "./UpdateCardScreen";
+import { EndPauseScreen, UpdateCardScreen } from "./UpdateCardScreen";
 
 export const membershipScreens = {
   Membership: defineScreen("members", "membership", () => MembershipScreen),
@@ -12,6 +12,7 @@ export const membershipScreens = {
     "membership/card",
     () => UpdateCardScreen,
   ),
+  EndPause: defineScreen("members", "membership/resume", () => EndPauseScreen),
   CancelMembership: defineScreen(
     "everyone",
     "membership/cancel",

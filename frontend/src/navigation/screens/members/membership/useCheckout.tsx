@@ -1,78 +1,133 @@
-import type { CardDetails } from "@gym/contract/members/membership/card";
-import type {
-  Membership,
-  Offer,
+import {
+  membershipErrors,
+  type Membership,
+  type Offer,
 } from "@gym/contract/members/membership/membership";
-import { Keyboard } from "react-native";
-import type { ShownOffer } from "@/api/billingService";
+import { billing, type ShownOffer } from "@/api/billingService";
+import { isRetryable, toFailure } from "@/api/failure";
+import { changeCard, endPause } from "@/api/membershipService";
 import { Banner, Button, RetryBanner, type ButtonProps } from "@/components";
 import { haptics } from "@/device/haptics";
-import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { useI18n } from "@/i18n";
-import { cardFormSchema, EMPTY_CARD } from "./cardForm";
+import { endVisit, type Purpose } from "./cardVisit";
 import { useBankCheck } from "./useBankCheck";
+import { useCardPage, type GivenCard } from "./useCardPage";
 import { useMembershipAction } from "./useMembershipAction";
 
-export const useCardForm = () => useSchemaForm(cardFormSchema, EMPTY_CARD);
-export type CardForm = ReturnType<typeof useCardForm>;
+type Send = (cardToken?: string, shown?: ShownOffer) => Promise<Membership>;
 
-interface CheckoutOptions {
-  offer: Offer | undefined;
-  pay: (card?: CardDetails, shown?: ShownOffer) => Promise<Membership>;
-  label: "join" | "rejoin" | "recover";
-  usesSavedCard?: boolean;
+const SEND: Record<Purpose, Send> = {
+  join: (...order) => billing.startSubscription(...order),
+  rejoin: (...order) => billing.startSubscription(...order),
+  recover: (...order) => billing.recover(...order),
+  resume: async (cardToken) => {
+    if (cardToken) await changeCard(cardToken);
+    return endPause();
+  },
+  change: (cardToken = "") => changeCard(cardToken),
+};
+
+const NOT_THE_CARD: string[] = [
+  membershipErrors.payment_pending.code,
+  membershipErrors.offer_changed.code,
+];
+
+/** After these failures the same card is tried again, so that nobody types it twice. */
+const keepsCard = (error: unknown) =>
+  isRetryable(error) || NOT_THE_CARD.includes(toFailure(error).code);
+
+async function spend({ visit, cardToken }: GivenCard, shown: ShownOffer) {
+  const sending = SEND[visit.purpose](cardToken, shown);
+  if (!(await sending.then(() => false, keepsCard))) await endVisit(visit);
+  return sending;
 }
 
-/** A card form and the footer that pays with it, through declines, retries and 3-D Secure. */
+interface CheckoutOptions {
+  purpose: Purpose;
+  /** Every purpose but `change` waits for it. */
+  offer?: Offer;
+  usesSavedCard?: boolean;
+  onDone?: () => void;
+}
+
+/** The footer that takes a card on the gateway's page and uses it, through declines, retries and 3-D Secure. */
 export function useCheckout({
+  purpose,
   offer,
-  pay,
-  label,
   usesSavedCard,
+  onDone = haptics.success,
 }: CheckoutOptions) {
   const { t, format } = useI18n();
-  const form = useCardForm();
-  const { run, busy, error, clearError } = useMembershipAction(haptics.success);
+  const { run, busy, error, clearError } = useMembershipAction(onDone);
   const openBank = useBankCheck(error, run);
+  const page = useCardPage(
+    purpose,
+    (card) => void run(() => spend(card, card.visit.shown)),
+  );
 
-  async function payWith(card?: CardDetails) {
-    if (!offer) return;
-    Keyboard.dismiss();
-    const shown = { price: offer.price, termsVersion: offer.terms.version };
-    const failure = await run(() => pay(card, shown));
-    if (failure && form.showFieldErrors(failure)) clearError();
+  function submit() {
+    const { card } = page;
+    const shown = offer && {
+      price: offer.price,
+      termsVersion: offer.terms.version,
+    };
+    clearError();
+    if (usesSavedCard) void run(() => SEND[purpose](undefined, shown));
+    else if (card) void run(() => spend(card, shown));
+    else void page.open(shown);
   }
-  const submit = () =>
-    void (usesSavedCard ? payWith() : form.handleSubmit(payWith)());
 
-  const action: ButtonProps = openBank
-    ? { label: t("membership.bank.open"), onPress: openBank }
-    : {
-        label: offer
-          ? t(`membership.pay.${label}`, {
-              amount: format.money(offer.today.amount, offer.currency),
-            })
-          : t("common.continue"),
-        onPress: submit,
-        disabled: !offer,
-        busy,
-      };
-  const banner = openBank ? (
-    <Banner
-      icon="shield-checkmark-outline"
-      title={t("membership.bank.title")}
-      message={t("membership.bank.message")}
-    />
+  function label() {
+    if (purpose === "change") return t("membership.change.enter");
+    if (!offer) return t("common.continue");
+    const amount = format.money(offer.today.amount, offer.currency);
+    return t(`membership.pay.${purpose}`, { amount });
+  }
+
+  if (openBank)
+    return {
+      action: { label: t("membership.bank.open"), onPress: openBank },
+      banner: (
+        <Banner
+          icon="shield-checkmark-outline"
+          title={t("membership.bank.title")}
+          message={t("membership.bank.message")}
+        />
+      ),
+      secondary: (
+        <Button
+          variant="text"
+          label={t("membership.anotherCard")}
+          onPress={clearError}
+        />
+      ),
+    };
+
+  const action: ButtonProps = {
+    label: label(),
+    onPress: submit,
+    disabled: !offer && purpose !== "change",
+    busy: busy || page.isOpening,
+  };
+  const banner = page.isOpen ? (
+    <Banner icon="card-outline" message={t("membership.card.waiting")} />
   ) : (
-    <RetryBanner error={error} onRetry={submit} />
+    <RetryBanner error={error ?? page.error} onRetry={submit} />
   );
-  const secondary = openBank && (
-    <Button
-      variant="text"
-      label={t("membership.anotherCard")}
-      onPress={clearError}
-    />
-  );
+  return { action, banner };
+}
 
-  return { form, submit, footer: { action, banner, secondary } };
+/** The same footer, for a screen that is not a step. */
+export function CheckoutFooter({
+  banner,
+  action,
+  secondary,
+}: ReturnType<typeof useCheckout>) {
+  return (
+    <>
+      {banner}
+      <Button {...action} />
+      {secondary}
+    </>
+  );
 }
