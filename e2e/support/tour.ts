@@ -41,6 +41,7 @@ const MEMBER_SCREENS = [
   "DeleteAccount",
   "Membership",
   "UpdateCard",
+  "EndPause",
   "CancelMembership",
   "Payments",
   "Referral",

@@ -6,6 +6,7 @@ import { useOpenLink } from "@/hooks/useOpenLink";
 import { useMemberId, useStage } from "@/store/session";
 import { ReturnAfterJoining } from "./onboarding/ReturnAfterJoining";
 import { MessageLanguage } from "./screens/members/account/MessageLanguage";
+import { UnfinishedCard } from "./screens/members/membership/UnfinishedCard";
 import { BookingReminders } from "./screens/booking/BookingReminders";
 import { VisitTask } from "./screens/door/VisitTask";
 import { FirstGymList } from "./screens/gyms/FirstGymList";
@@ -19,6 +20,7 @@ const MEMBER_TASKS: Record<string, ComponentType> = {
   NotificationTaps,
   ReturnAfterJoining,
   MessageLanguage,
+  UnfinishedCard,
   VisitTask,
   LogSending,
   VisitReminders,
