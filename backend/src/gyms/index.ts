@@ -9,6 +9,7 @@ export const gymControllers = [
 ];
 
 export { assertAgreed } from "./locations/affectedBookings";
+export { gymFinder } from "./files/gymCodes";
 export type { LocationDirectory } from "./locations/directoryService";
 export {
   openSpansOn,

@@ -1,30 +1,65 @@
 import { z } from "zod";
-import { defineErrors } from "../platform/errors";
 import { queryFlag } from "../platform/fields";
 import { defineRoute } from "../platform/route";
 import { FACILITY_TYPES, locationFieldsSchema } from "../gyms/location";
+import { affectedBookingSchema } from "./affectedBookings";
+import { openHoursSchema } from "../gyms/openHours";
 import { confirmQuery } from "./locations";
 
-export const IMPORT_ENCODINGS = ["utf-8", "shift_jis", "windows-1252"] as const;
-export const MOST_IMPORT_BYTES = 2 * 1024 * 1024;
-export const MOST_IMPORT_ROWS = 5000;
+export const GYM_FILE = { mostBytes: 2 * 1024 * 1024, mostRows: 5000 };
+
+export const GYM_COLUMNS = [
+  "code",
+  "name",
+  "area",
+  "address",
+  "door_note",
+  "lat",
+  "lng",
+  "time_zone",
+  "capacity",
+  "hours",
+  "closed_dates",
+  "facilities",
+] as const;
+export type GymColumn = (typeof GYM_COLUMNS)[number];
+export const OPTIONAL_GYM_COLUMNS: GymColumn[] = ["address", "door_note"];
 
 const importedGymSchema = locationFieldsSchema.extend({
+  openHours: openHoursSchema,
   facilities: z
     .array(z.enum(FACILITY_TYPES))
     .describe("A type named twice is two booths"),
   notes: z
     .array(z.string())
-    .describe("What the hours said that a week cannot hold"),
+    .describe("What was left out or assumed in reading the row"),
 });
 export type ImportedGym = z.infer<typeof importedGymSchema>;
 
+const gymChangeSchema = z.object({
+  code: z.string(),
+  fields: z
+    .array(
+      z.object({
+        column: z.enum(GYM_COLUMNS),
+        from: z.string(),
+        to: z.string(),
+      }),
+    )
+    .describe("Written as in an export"),
+});
+export type GymChange = z.infer<typeof gymChangeSchema>;
+
 const importResultSchema = z.object({
   created: z.int(),
-  updated: z.int(),
+  updated: z.int().describe("Gyms that change"),
+  changes: z.array(gymChangeSchema).describe("One for each gym that changes"),
   bookingsAffected: z
     .int()
-    .describe("In a dry run, the bookings that the import would cancel"),
+    .describe(
+      "The bookings that the import would cancel or, once it has run, those that kept a gym from changing",
+    ),
+  bookings: z.array(affectedBookingSchema),
   rows: z.array(importedGymSchema),
 });
 export type ImportResult = z.infer<typeof importResultSchema>;
@@ -35,7 +70,7 @@ export const gymFileRoutes = {
     path: "/admin/locations/import",
     access: "staff",
     summary:
-      "Create and update gyms, all or nothing, from a file's bytes sent as `text/csv; charset=…`",
+      "Create and update gyms from a file's bytes sent as `text/csv; charset=…`",
     query: confirmQuery.extend({ dryRun: queryFlag.optional() }),
     response: importResultSchema,
   }),
@@ -46,48 +81,3 @@ export const gymFileRoutes = {
     summary: "Every gym as a CSV file that imports again",
   }),
 };
-
-export interface FileProblem {
-  row: number;
-  column: string;
-  cause: string;
-}
-
-/** `invalid_rows` also lists its first `problems`, each a FileProblem. */
-export const gymFileErrors = defineErrors({
-  invalid_rows: {
-    status: 422,
-    en: "Row {row}, column {column}: {cause} Nothing was imported.",
-    ja: "{row}行目、列 {column}: {cause} 取り込みは行われませんでした。",
-  },
-  unknown_encoding: {
-    status: 422,
-    en: "The encoding {encoding} is not known. Use UTF-8, Shift_JIS or Windows-1252.",
-    ja: "文字コード {encoding} には対応していません。UTF-8、Shift_JIS、Windows-1252 のいずれかを指定してください。",
-  },
-  garbled_text: {
-    status: 422,
-    en: "Row {row} is not readable as {encoding}. Choose the encoding that the file was saved in, or save it as CSV UTF-8.",
-    ja: "{row}行目を {encoding} として読み取れません。保存時の文字コードを選ぶか、CSV UTF-8 で保存し直してください。",
-  },
-  broken_quotes: {
-    status: 422,
-    en: "Row {row} has a quotation mark that is never closed.",
-    ja: "{row}行目に閉じられていない引用符があります。",
-  },
-  no_header: {
-    status: 422,
-    en: "No header row was found. It must name these columns: {columns}.",
-    ja: "見出し行が見つかりません。次の列が必要です: {columns}",
-  },
-  no_gyms: {
-    status: 422,
-    en: "The file has a header but no gyms.",
-    ja: "ファイルに店舗の行がありません。",
-  },
-  too_many_rows: {
-    status: 422,
-    en: `A file may hold at most ${MOST_IMPORT_ROWS} gyms.`,
-    ja: `1つのファイルで取り込めるのは${MOST_IMPORT_ROWS}店舗までです。`,
-  },
-});

@@ -1,45 +1,46 @@
-import { issueMessage } from "@gym/contract/platform/fieldMessages";
-import { phrase, type Language } from "@gym/contract/platform/language";
+import {
+  phrase,
+  type Wording,
+  type WordingValues,
+} from "@gym/contract/platform/language";
 import {
   FACILITY_TYPES,
   locationFieldsSchema,
   type FacilityType,
   type GymLocation,
 } from "@gym/contract/gyms/location";
-import { everyDay } from "@gym/contract/gyms/openHours";
+import { everyDay, type OpenHours } from "@gym/contract/gyms/openHours";
+import { fileErrors } from "@gym/contract/office/files";
 import {
-  gymFileErrors,
-  type FileProblem,
+  GYM_COLUMNS,
+  GYM_FILE,
+  OPTIONAL_GYM_COLUMNS,
+  type GymColumn,
   type ImportedGym,
 } from "@gym/contract/office/gymImport";
-import type { z } from "zod";
+import { CellError, checked } from "#platform/files/cellError";
+import { parseDateList } from "#platform/files/dates";
+import { RowReader, type ReadCell } from "#platform/files/rowReader";
+import type { Upload } from "#platform/files/upload";
 import { ApiError } from "#platform/http/apiError";
-import { CellError } from "./cellError";
-import { parseDateList } from "./dateList";
+import { foldCode, gymFinder } from "./gymCodes";
 import { formatHours, parseHours } from "./hoursNotation";
-import { COLUMNS, type Column, type Sheet } from "./sheet";
 
-const MOST_PROBLEMS = 20;
-const MOST_CELL_LENGTH = 12_000;
+const { shape } = locationFieldsSchema;
 const MOST_BOOTHS = 50;
 
 const WORDS = {
-  missingColumn: {
-    en: "The header lacks this column.",
-    ja: "見出しにこの列がありません。",
-  },
-  repeatedColumn: {
-    en: "The header names this column twice.",
-    ja: "見出しにこの列が2つあります。",
-  },
-  strayCell: {
-    en: "This cell has no header. Put quotation marks round a value that holds the separator.",
-    ja: "このセルには見出しがありません。区切り文字を含む値は引用符で囲んでください。",
-  },
-  tooLong: { en: "This cell is too long.", ja: "セルの内容が長すぎます。" },
   repeatedCode: {
     en: "Row {row} has the same code.",
     ja: "{row}行目と同じコードです。",
+  },
+  otherSpelling: {
+    en: "“{text}” was taken for the gym {code}, which keeps that code.",
+    ja: "「{text}」は店舗 {code} として扱います。店舗コードは変わりません。",
+  },
+  alwaysClosed: {
+    en: "These hours leave the gym closed on every day of the week.",
+    ja: "この営業時間では、すべての曜日が休業になります。",
   },
   notANumber: {
     en: "“{text}” is not a number.",
@@ -101,163 +102,101 @@ function parseFacilities(cell: string): FacilityType[] {
   );
 }
 
-/** Turns a sheet's rows into gyms, or refuses it with each problem's row, column and cause. */
-export class GymRowReader {
-  private readonly problems: FileProblem[] = [];
-  private readonly rowsByCode = new Map<string, number>();
+type Note = (wording: Wording, values?: WordingValues) => void;
 
-  constructor(
-    private readonly sheet: Sheet,
-    private readonly gymsByCode: Map<string, GymLocation>,
-    private readonly language: Language,
-  ) {}
-
-  read(): ImportedGym[] {
-    const { header, headerRow, rows } = this.sheet;
-    for (const column of COLUMNS) {
-      const count = header.filter((name) => name === column).length;
-      if (count !== 1)
-        this.report(
-          headerRow,
-          column,
-          (count === 0 ? WORDS.missingColumn : WORDS.repeatedColumn)[
-            this.language
-          ],
-        );
-    }
-    this.refuseIfWrong();
-    if (rows.length === 0) throw new ApiError(gymFileErrors.no_gyms);
-    const gyms = rows.map(({ row, cells }) => this.readRow(row, cells));
-    this.refuseIfWrong();
-    return gyms as ImportedGym[];
+function readHours(
+  cell: string,
+  gym: GymLocation | undefined,
+  note: Note,
+): OpenHours {
+  const { openHours, notes } = parseHours(cell);
+  for (const { wording, text } of notes) note(wording, { text });
+  if (!openHours) {
+    note(gym ? WORDS.hoursKept : WORDS.noHours);
+    return gym?.openHours ?? everyDay("closed");
   }
-
-  private readRow(row: number, cells: string[]): Partial<ImportedGym> {
-    const { header } = this.sheet;
-    const { shape } = locationFieldsSchema;
-    const stray = cells.findIndex(
-      (cell, position) => cell && position >= header.length,
-    );
-    if (stray >= 0)
-      this.report(row, String(stray + 1), WORDS.strayCell[this.language]);
-
-    const read = <Value>(column: Column, parse: (cell: string) => Value) =>
-      this.readCell(row, column, cells[header.indexOf(column)] ?? "", parse);
-    const code = read("code", (cell) =>
-      this.unique(this.check(shape.code, cell), row),
-    );
-    const fields = {
-      code,
-      name: read("name", (cell) => this.check(shape.name, cell)),
-      area: read("area", (cell) => this.check(shape.area, cell)),
-      lat: read("lat", (cell) => this.check(shape.lat, parseNumber(cell))),
-      lng: read("lng", (cell) => this.check(shape.lng, parseNumber(cell))),
-      timeZone: read("time_zone", (cell) =>
-        this.check(shape.timeZone, cell.normalize("NFKC")),
-      ),
-      capacity: read("capacity", (cell) =>
-        this.check(shape.capacity, parseCapacity(cell)),
-      ),
-      closedDates: read("closed_dates", (cell) =>
-        this.check(shape.closedDates, parseDateList(cell)),
-      ),
-      facilities: read("facilities", parseFacilities),
-    };
-    return {
-      ...fields,
-      ...read("hours", (cell) =>
-        this.readHours(cell, this.gymsByCode.get(code ?? "")),
-      ),
-    };
-  }
-
-  private readHours(
-    cell: string,
-    existing: GymLocation | undefined,
-  ): Pick<ImportedGym, "openHours" | "notes"> {
-    const hours = parseHours(cell);
-    const notes = hours.notes.map(({ wording, text }) =>
-      phrase(wording, this.language, { text }),
-    );
-    if (hours.openHours)
-      return {
-        openHours: this.check(
-          locationFieldsSchema.shape.openHours,
-          hours.openHours,
-        ),
-        notes,
-      };
-    return {
-      openHours: existing?.openHours ?? everyDay("closed"),
-      notes: [
-        ...notes,
-        (existing ? WORDS.hoursKept : WORDS.noHours)[this.language],
-      ],
-    };
-  }
-
-  private readCell<Value>(
-    row: number,
-    column: Column,
-    cell: string,
-    parse: (cell: string) => Value,
-  ): Value | undefined {
-    try {
-      if (cell.length > MOST_CELL_LENGTH) throw new CellError(WORDS.tooLong);
-      return parse(cell);
-    } catch (error) {
-      if (!(error instanceof CellError)) throw error;
-      this.report(
-        row,
-        column,
-        phrase(error.wording, this.language, error.values),
-      );
-      return undefined;
-    }
-  }
-
-  private check<Value>(rule: z.ZodType<Value>, value: unknown): Value {
-    const result = rule.safeParse(value);
-    if (result.success) return result.data;
-    const say = (language: Language) =>
-      result.error.issues
-        .slice(0, 1)
-        .map((issue) => issueMessage(issue, language))
-        .join();
-    throw new CellError({ en: say("en"), ja: say("ja") });
-  }
-
-  private unique(code: string, row: number): string {
-    const earlier = this.rowsByCode.get(code);
-    if (earlier) throw new CellError(WORDS.repeatedCode, { row: earlier });
-    this.rowsByCode.set(code, row);
-    return code;
-  }
-
-  private report(row: number, column: string, cause: string): void {
-    if (this.problems.push({ row, column, cause }) >= MOST_PROBLEMS)
-      this.refuseIfWrong();
-  }
-
-  private refuseIfWrong(): void {
-    const [first] = this.problems;
-    if (first)
-      throw new ApiError(gymFileErrors.invalid_rows, {
-        values: { ...first },
-        facts: { problems: this.problems },
-      });
-  }
+  if (Object.values(openHours).every((day) => day === "closed"))
+    note(WORDS.alwaysClosed);
+  return checked(shape.openHours, openHours);
 }
 
-/** A gym's cells, other than its facilities. */
-export const cellsOf = (gym: Omit<ImportedGym, "facilities" | "notes">) => ({
+/** A column that the file lacks leaves the gym's value as it is. */
+const readFields = (
+  read: ReadCell<GymColumn>,
+  gym: GymLocation | undefined,
+  note: Note,
+) => ({
+  name: read("name", (cell) => checked(shape.name, cell)),
+  area: read("area", (cell) => checked(shape.area, cell)),
+  address:
+    read("address", (cell) => checked(shape.address, cell)) ??
+    gym?.address ??
+    "",
+  doorNote:
+    read("door_note", (cell) => checked(shape.doorNote, cell)) ??
+    gym?.doorNote ??
+    "",
+  lat: read("lat", (cell) => checked(shape.lat, parseNumber(cell))),
+  lng: read("lng", (cell) => checked(shape.lng, parseNumber(cell))),
+  timeZone: read("time_zone", (cell) =>
+    checked(shape.timeZone, cell.normalize("NFKC")),
+  ),
+  capacity: read("capacity", (cell) =>
+    checked(shape.capacity, parseCapacity(cell)),
+  ),
+  openHours: read("hours", (cell) => readHours(cell, gym, note)),
+  closedDates: read("closed_dates", (cell) =>
+    checked(shape.closedDates, parseDateList(cell)),
+  ),
+  facilities: read("facilities", parseFacilities),
+});
+
+/** The file's gyms. A row that means one of `gyms` carries that gym's own spelling of its code. */
+export async function readGyms(
+  upload: Upload,
+  gyms: readonly GymLocation[],
+): Promise<ImportedGym[]> {
+  const reader = await RowReader.open(upload, {
+    ...GYM_FILE,
+    columns: GYM_COLUMNS,
+    optional: OPTIONAL_GYM_COLUMNS,
+  });
+  const findGym = gymFinder(gyms, reader.cellsIn("code"));
+  const rowsByGym = new Map<string, number>();
+  const rows = await reader.map((read, row) => {
+    const notes: string[] = [];
+    const note: Note = (wording, values) =>
+      notes.push(phrase(wording, upload.language, values));
+    const named = read("code", (cell) => {
+      const text = checked(shape.code, cell);
+      const gym = findGym(text);
+      const key = gym?.id ?? foldCode(text);
+      const earlier = rowsByGym.get(key);
+      if (earlier) throw new CellError(WORDS.repeatedCode, { row: earlier });
+      rowsByGym.set(key, row);
+      const code = gym?.code ?? text;
+      if (code !== text) note(WORDS.otherSpelling, { text, code });
+      return { code, gym };
+    });
+    return { code: named?.code, ...readFields(read, named?.gym, note), notes };
+  });
+  if (rows.length === 0) throw new ApiError(fileErrors.no_gyms);
+  return rows as ImportedGym[];
+}
+
+export const cellsOf = (
+  gym: Omit<ImportedGym, "notes">,
+): Record<GymColumn, string | number> => ({
   code: gym.code,
   name: gym.name,
   area: gym.area,
+  address: gym.address,
+  door_note: gym.doorNote,
   lat: gym.lat,
   lng: gym.lng,
   time_zone: gym.timeZone,
   capacity: gym.capacity,
   hours: formatHours(gym.openHours),
   closed_dates: gym.closedDates.join(" "),
+  facilities: gym.facilities.join(" "),
 });

@@ -2,11 +2,21 @@ import { WEEKDAYS } from "@gym/contract/gyms/openHours";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { openSpansOn } from "../locations/openingHours";
-import { parseDateList } from "./dateList";
+import { parseDateList } from "#platform/files/dates";
 import { formatHours, parseHours } from "./hoursNotation";
 
 test.each([
   ["24/7", "Mo-Su 00:00-24:00", 0],
+  ["24/7 || closed", "Mo-Su 00:00-24:00", 0],
+  ['24/7 || "ring the bell"', "Mo-Su 00:00-24:00", 1],
+  [
+    "Mo-Fr 08:00-20:00 || 10:00-21:00",
+    "Mo-Fr 08:00-21:00; Sa-Su 10:00-21:00",
+    0,
+  ],
+  ["Open 24 hours", "Mo-Su 00:00-24:00", 0],
+  ["２４時間営業", "Mo-Su 00:00-24:00", 0],
+  ["Mo-Sa 24 hours, Su 08:00-20:00", "Mo-Sa 00:00-24:00; Su 08:00-20:00", 0],
   ["6:00 – 22:00", "Mo-Su 06:00-22:00", 0],
   [
     "Mo-Su 08:00-20:00; We off",

@@ -7,7 +7,7 @@ import {
   type OpenHours,
   type Weekday,
 } from "@gym/contract/gyms/openHours";
-import { CellError } from "./cellError";
+import { CellError } from "#platform/files/cellError";
 
 /** The weekly part of OpenStreetMap's opening_hours notation. */
 export interface WeeklyHours {
@@ -53,12 +53,14 @@ const DAY_MATCHERS = DAY_NAMES.map(
 const DAY = `(?:${DAY_NAMES.join("|")})`;
 const DAYS = `(?:${DAY}(?:-${DAY})?|ph|sh|祝)`;
 const SPAN = String.raw`\d{1,2}:\d\d-\d{1,2}:\d\d\+?`;
+const ALWAYS =
+  "(?:open )?(?:24/7|24 ?h(?:ours?|rs?)?(?: a day)?)|24時間(?:営業)?";
 const RULE = new RegExp(
-  `^(?<days>${DAYS}(?:,${DAYS})*)?:? ?(?:(?<spans>${SPAN}(?:,${SPAN})*)|(?<always>24/7|24h)|(?<off>off|closed))(?: open)?$`,
+  `^(?<days>${DAYS}(?:,${DAYS})*)?:? ?(?:(?<spans>${SPAN}(?:,${SPAN})*)|(?<always>${ALWAYS})|(?<off>off|closed))(?: open)?$`,
   "i",
 );
 // A comma after times starts an added rule, unless more times follow.
-const ADDED_RULE = /(?<=:\d\d\+?|off|closed|"),(?!\d{1,2}:)/i;
+const ADDED_RULE = /(?<=:\d\d\+?|hours|off|closed|"),(?!\d{1,2}:)/i;
 const COMMENT = /"[^"]*"/g;
 const CALENDAR_RULE =
   /^(\d{4} )?(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|week|easter)[a-z]*\b|\[-?\d/i;
@@ -109,10 +111,29 @@ function spanOf(text: string): HoursSpan {
   };
 }
 
+const DAY_MINUTES = 24 * 60;
+const minutesOf = (time: string) =>
+  Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+const endOf = ({ open, close }: HoursSpan) =>
+  minutesOf(close) + (close <= open ? DAY_MINUTES : 0);
+
+/** Added rules may cover the same time twice, which a gym's hours may not. */
+function withoutOverlaps(spans: HoursSpan[]): HoursSpan[] {
+  const joined: HoursSpan[] = [];
+  for (const span of spans.toSorted((a, b) => a.open.localeCompare(b.open))) {
+    const last = joined.at(-1);
+    if (!last || minutesOf(span.open) >= endOf(last)) joined.push({ ...span });
+    else if (endOf(span) - minutesOf(last.open) > DAY_MINUTES) {
+      // One span cannot be longer than a day.
+      last.close = span.open;
+      joined.push({ ...span });
+    } else if (endOf(span) > endOf(last)) last.close = span.close;
+  }
+  return joined;
+}
+
 function dayHoursOf(spans: HoursSpan[]): DayHours {
-  const distinct = [
-    ...new Map(spans.map((span) => [span.open + span.close, span])).values(),
-  ].sort((a, b) => a.open.localeCompare(b.open));
+  const distinct = withoutOverlaps(spans);
   const [first] = distinct;
   if (!first) return "closed";
   if (distinct.length > 1) return distinct;
@@ -126,8 +147,10 @@ class WeekReader {
   readonly notes: WeeklyHours["notes"] = [];
   private lastSelector: string | undefined;
 
-  /** A rule replaces what earlier ones said of its days, unless it is `added` to them. */
-  read(text: string, added: boolean): void {
+  /** A rule replaces what earlier ones said of its days, unless it is added to them or only fills their gaps. */
+  read(text: string, way: "replaces" | "adds" | "fills"): void {
+    if (!text) return;
+    const added = way !== "replaces";
     const bare = text.replace(COMMENT, "").trim();
     const rule = RULE.exec(bare)?.groups;
     if (!rule && /\d/.test(bare) && !CALENDAR_RULE.test(bare))
@@ -144,8 +167,8 @@ class WeekReader {
       rule.days === this.lastSelector;
     this.lastSelector = rule.days;
     for (const day of selected.flat()) {
-      const kept =
-        (added || repeated) && !rule.off ? (this.week.get(day) ?? []) : [];
+      const keeps = way === "fills" || ((added || repeated) && !rule.off);
+      const kept = keeps ? (this.week.get(day) ?? []) : [];
       this.week.set(day, [...kept, ...spans]);
     }
 
@@ -160,11 +183,14 @@ class WeekReader {
 
 export function parseHours(cell: string): WeeklyHours {
   const reader = new WeekReader();
-  for (const rules of tidy(cell.replaceAll("\n", ";")).match(
-    /(?:"[^"]*"|[^;|])+/g,
-  ) ?? []) {
-    for (const [position, rule] of rules.split(ADDED_RULE).entries())
-      if (rule.trim()) reader.read(rule.trim(), position > 0);
+  const parts = tidy(cell.replaceAll("\n", ";")).matchAll(
+    /(?<fallback>\|)?(?<rules>(?:"[^"]*"|[^;|])+)/g,
+  );
+  for (const { groups } of parts) {
+    const [first = "", ...added] = groups!.rules!.split(ADDED_RULE);
+    // What follows || applies only where nothing before it does.
+    reader.read(first.trim(), groups!.fallback ? "fills" : "replaces");
+    for (const rule of added) reader.read(rule.trim(), "adds");
   }
   const { week, notes } = reader;
   if (week.size > 0)

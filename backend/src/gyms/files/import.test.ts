@@ -1,9 +1,7 @@
 import { bookingRoutes } from "@gym/contract/booking/bookings";
 import { everyDay } from "@gym/contract/gyms/openHours";
-import {
-  gymFileRoutes,
-  MOST_IMPORT_BYTES,
-} from "@gym/contract/office/gymImport";
+import { GYM_FILE, gymFileRoutes } from "@gym/contract/office/gymImport";
+import { locationAdminRoutes } from "@gym/contract/office/locations";
 import iconv from "iconv-lite";
 import { expect, test } from "vitest";
 import { useTestServer } from "#test/server";
@@ -47,12 +45,16 @@ test("a preview shows each gym as understood, and changes nothing", async () => 
   expect(await preview(file(ROW))).toEqual({
     created: 1,
     updated: 0,
+    changes: [],
     bookingsAffected: 0,
+    bookings: [],
     rows: [
       {
         code: "A1",
         name: "Café Gym",
         area: "渋谷",
+        address: "",
+        doorNote: "",
         lat: 35.658,
         lng: 139.702,
         timeZone: "Asia/Tokyo",
@@ -157,8 +159,80 @@ test.each([
   expect(gymWith("B1")).toBeUndefined();
 });
 
+test.each([
+  ["a later quoted name", '"Gym', '"Other, Ltd"'],
+  ["a later name that ends in a mark", '"Gym', 'Other 12"'],
+])("an unclosed quotation mark above %s is refused", async (_, name, later) => {
+  const rows = ["", plainRow("Q1", { name }), plainRow("Q2", { name: later })];
+  expect((await preview(file(...rows))).message).toBe(
+    "Row 3 has a quotation mark that is never closed.",
+  );
+});
+
+test("quotation marks that swallow nothing are text", async () => {
+  const names = ['The "Loft"', '"Loft" East', '"""Loft"", West"'];
+  const rows = names.map((name, n) => plainRow(`Q${n}`, { name }));
+  expect((await preview(file(...rows))).rows.map(({ name }) => name)).toEqual([
+    'The "Loft"',
+    '"Loft" East',
+    '"Loft", West',
+  ]);
+});
+
+test("200,000 empty lines are passed over, and still count as rows", async () => {
+  const gap = "\r\n".repeat(200_000);
+  expect((await preview(file(ROW, gap))).created).toBe(1);
+  expect((await preview(file(ROW, gap + ROW))).message).toContain("Row 200003");
+});
+
+test("a preview lists each field that would change, and a column left out changes nothing", async () => {
+  const gym = await client.makeGym({ code: "P1", address: "1-2-3 Ebisu" });
+  const older = await client.call(gymFileRoutes.exportGyms);
+  await client.call(locationAdminRoutes.changeLocation, {
+    params: { id: gym.id },
+    body: { closedDates: ["2030-05-05"], doorNote: "Second floor" },
+  });
+  expect(await preview(older)).toMatchObject({
+    created: 0,
+    updated: 1,
+    changes: [
+      {
+        code: "P1",
+        fields: [
+          { column: "door_note", from: "Second floor", to: "" },
+          { column: "closed_dates", from: "2030-05-05", to: "" },
+        ],
+      },
+    ],
+  });
+  await upload(file(plainRow("P1")));
+  expect(gymWith("P1")).toMatchObject({
+    name: "Gym",
+    address: "1-2-3 Ebisu",
+    doorNote: "Second floor",
+  });
+  await upload(`${HEADER},Address\n${plainRow("P1")},4-5-6 Ebisu`);
+  expect(gymWith("P1").address).toBe("4-5-6 Ebisu");
+});
+
+test("a code in another case, or without its zeros, means the gym that has it", async () => {
+  const rowsWith = (...codes) => file(...codes.map((code) => plainRow(code)));
+  await upload(rowsWith("T-01", "0012", "07", "007"));
+  expect((await upload(rowsWith("t-01", "12"))).body).toMatchObject({
+    created: 0,
+    updated: 0,
+    rows: [
+      { code: "T-01" },
+      { code: "0012", notes: [expect.stringContaining("“12” was taken for")] },
+    ],
+  });
+  expect((await preview(rowsWith("12", "0012"))).created).toBe(1);
+  expect((await preview(rowsWith("7"))).message).toContain("07, 007");
+  expect((await preview(rowsWith("n1", "N1"))).message).toContain("same code");
+});
+
 test("a file past the limits, or without a column, is refused", async () => {
-  expect((await upload("x".repeat(MOST_IMPORT_BYTES + 1))).status).toBe(413);
+  expect((await upload("x".repeat(GYM_FILE.mostBytes + 1))).status).toBe(413);
   expect((await upload(file(...Array(5001).fill("x")))).body.code).toBe(
     "too_many_rows",
   );
@@ -214,7 +288,10 @@ test("an import that would cancel bookings gives their total and waits for confi
       },
     });
   }
-  expect((await preview(rows(date))).bookingsAffected).toBe(2);
+  expect(await preview(rows(date))).toMatchObject({
+    bookingsAffected: 2,
+    bookings: ["D1", "D2"].map((code) => ({ locationId: gymWith(code).id })),
+  });
   expect((await upload(rows(date))).body).toMatchObject({
     code: "bookings_affected",
     count: 2,
@@ -267,7 +344,7 @@ test("an export runs no formula and imports again unchanged", async () => {
   expect(exported).not.toMatch(/(^|,)"[=+@-]/m);
   expect((await upload(exported)).body).toMatchObject({
     created: 0,
-    updated: before.length,
+    updated: 0,
   });
   expect(server.services.directory.all()).toEqual(before);
 });

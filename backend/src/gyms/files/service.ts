@@ -1,43 +1,63 @@
-import type { Language } from "@gym/contract/platform/language";
-import { BOOKABLE_TYPES, type GymLocation } from "@gym/contract/gyms/location";
-import type { ImportedGym, ImportResult } from "@gym/contract/office/gymImport";
+import type { AffectedBooking } from "@gym/contract/office/affectedBookings";
+import { GYM_COLUMNS, type ImportResult } from "@gym/contract/office/gymImport";
 import { locationAdminErrors } from "@gym/contract/office/locations";
-import { isDeepStrictEqual } from "node:util";
+import pLimit from "p-limit";
 import type { Platform } from "#platform/platform";
-import type { Db } from "#platform/db/tables";
 import { transact } from "#platform/db/transaction";
+import { pacer } from "#platform/files/pace";
+import { writeSheet } from "#platform/files/sheet";
+import type { Upload } from "#platform/files/upload";
 import { ApiError } from "#platform/http/apiError";
+import { assertAgreed } from "../locations/affectedBookings";
 import type { LocationDirectory } from "../locations/directoryService";
-import { lockLocations } from "../locations/repository";
 import type { LocationService } from "../locations/service";
-import { cellsOf, GymRowReader } from "./gymRows";
-import { readSheet, writeSheet } from "./sheet";
+import { readGyms } from "./gymRows";
+import { cellsOfGym, planFor, type Plan } from "./plan";
 
-interface ImportOptions {
-  encoding: string;
-  language: Language;
-  dryRun?: boolean;
-  confirm?: boolean;
-}
+type Agreement = Parameters<typeof assertAgreed>[1];
 
-/** The booths that a row lists beyond those that the gym has. */
-const missingBooths = (gym: GymLocation, { facilities }: ImportedGym) =>
-  BOOKABLE_TYPES.flatMap((type) => {
-    const made = gym.facilities.filter((booth) => booth.type === type).length;
-    const names = facilities.filter((listed) => listed === type).map(boothName);
-    return names.slice(made).map((name) => ({ type, name }));
-  });
-
-const boothName = (_type: string, n: number) =>
-  `Booth ${n < 26 ? String.fromCharCode("A".charCodeAt(0) + n) : n + 1}`;
-
-const hasNewCells = (gym: GymLocation, row: ImportedGym) =>
-  !isDeepStrictEqual(cellsOf(gym), cellsOf(row));
+const JUST_BOOKED = {
+  en: "This gym was left as it was, since a booking that the change would cancel was made during the import. Import the file again.",
+  ja: "インポート中に、この変更でキャンセルされる予約が入ったため、この店舗は変更していません。もう一度インポートしてください。",
+};
 
 /** Ends a transaction without keeping it. */
 class Rehearsal extends Error {}
 
+function bookingsInTheWay(error: unknown): AffectedBooking[] {
+  if (error instanceof Rehearsal) return [];
+  if (
+    error instanceof ApiError &&
+    error.kind === locationAdminErrors.bookings_affected
+  )
+    return error.details.facts?.bookings as AffectedBooking[];
+  throw error;
+}
+
+const hasWork = ({ gym, differences }: Plan) => !gym || differences.length > 0;
+
+function summarise(
+  rows: ImportResult["rows"],
+  plans: Plan[],
+  bookings: AffectedBooking[],
+): ImportResult {
+  const changes = plans.flatMap(({ gym, differences }) =>
+    gym ? { code: gym.code, fields: differences } : [],
+  );
+  return {
+    created: plans.length - changes.length,
+    updated: changes.length,
+    changes,
+    bookingsAffected: bookings.length,
+    bookings,
+    rows,
+  };
+}
+
+/** A file is checked whole, and then written a gym at a time, since a gym's door waits while the gym is locked. */
 export class GymFileService {
+  private readonly oneAtATime = pLimit(1);
+
   constructor(
     private readonly platform: Platform,
     private readonly directory: LocationDirectory,
@@ -46,88 +66,67 @@ export class GymFileService {
 
   async export(): Promise<string> {
     await this.directory.reload();
-    return writeSheet(
-      this.directory.all().map((gym) => ({
-        ...cellsOf(gym),
-        facilities: gym.facilities.map(({ type }) => type).join(" "),
-      })),
-    );
+    return writeSheet(GYM_COLUMNS, this.directory.all().map(cellsOfGym));
   }
 
-  async import(
-    bytes: Buffer,
-    { encoding, language, dryRun, confirm }: ImportOptions,
+  import(
+    upload: Upload,
+    { dryRun, ...agreement }: Agreement & { dryRun?: boolean },
   ): Promise<ImportResult> {
-    const sheet = readSheet(bytes, encoding);
-    await this.directory.reload();
-    const gymsByCode = new Map(
-      this.directory.all().map((gym) => [gym.code, gym]),
-    );
-    const rows = new GymRowReader(sheet, gymsByCode, language).read();
-
-    const editedIds = rows.flatMap((row) => {
-      const gym = gymsByCode.get(row.code);
-      if (!gym) return [];
-      return hasNewCells(gym, row) || missingBooths(gym, row)[0] ? gym.id : [];
-    });
-    let count = 0;
-    await transact(this.platform.db, async (tx) => {
-      // Gyms are locked together, and before anything that an edit locks for their bookings.
-      await lockLocations(tx, editedIds);
+    return this.oneAtATime(async () => {
+      const pace = pacer();
+      await this.directory.reload();
+      const gyms = this.directory.all();
+      const gymsByCode = new Map(gyms.map((gym) => [gym.code, gym]));
+      const rows = await readGyms(upload, gyms);
+      const plans: Plan[] = [];
+      const bookings: AffectedBooking[] = [];
       for (const row of rows) {
-        const gym = gymsByCode.get(row.code);
-        if (gym)
-          count += await this.update(tx, gym, row, !dryRun && confirm === true);
+        const plan = planFor(row, gymsByCode.get(row.code));
+        if (hasWork(plan)) plans.push(plan);
+        bookings.push(...(await this.rehearse(plan)));
+        await pace();
       }
-      if (dryRun) throw new Rehearsal();
-      if (count > 0)
-        throw new ApiError(locationAdminErrors.bookings_affected, {
-          values: { count },
-          facts: { count },
-        });
-      for (const row of rows) {
-        const gym =
-          gymsByCode.get(row.code) ??
-          (await this.locations.create(row, { db: tx }));
-        // A file never removes a booth.
-        for (const booth of missingBooths(gym, row))
-          await this.locations.addFacility(
-            { locationId: gym.id, ...booth, slotMinutes: 30 },
-            { db: tx },
-          );
-      }
-    }).catch((error: unknown) => {
-      if (!(error instanceof Rehearsal)) throw error;
-    });
+      if (dryRun) return summarise(rows, plans, bookings);
 
-    const updated = rows.filter(({ code }) => gymsByCode.has(code)).length;
-    return {
-      created: rows.length - updated,
-      updated,
-      bookingsAffected: count,
-      rows,
-    };
+      assertAgreed(bookings, agreement);
+      const [done, inTheWay]: [Plan[], AffectedBooking[]] = [[], []];
+      for (const plan of plans) {
+        const late = await this.carryOut(plan, agreement);
+        inTheWay.push(...late);
+        if (late.length === 0) done.push(plan);
+        else plan.row.notes.push(JUST_BOOKED[upload.language]);
+        await pace();
+      }
+      return summarise(rows, done, inTheWay);
+    });
   }
 
-  /** Returns how many bookings stand in the way, so that staff hear the whole file's total at once. */
-  private async update(
-    tx: Db,
-    gym: GymLocation,
-    row: ImportedGym,
-    confirm: boolean,
-  ): Promise<number> {
-    if (!hasNewCells(gym, row)) return 0;
-    const { facilities: _booths, notes: _notes, ...fields } = row;
-    try {
-      await this.locations.change(gym.id, fields, { db: tx, confirm });
-      return 0;
-    } catch (error) {
-      if (
-        error instanceof ApiError &&
-        error.kind === locationAdminErrors.bookings_affected
-      )
-        return Number(error.details.facts?.count);
-      throw error;
-    }
+  /** The bookings that the change would hit. */
+  private async rehearse({ gym, changes }: Plan): Promise<AffectedBooking[]> {
+    if (!gym || !(changes.openHours ?? changes.closedDates ?? changes.timeZone))
+      return [];
+    return transact(this.platform.db, async (db) => {
+      await this.locations.change(gym.id, changes, { db });
+      throw new Rehearsal();
+    }).catch(bookingsInTheWay);
+  }
+
+  /** Answers with the bookings that stopped it, if any have been made since the rehearsal. */
+  private carryOut(
+    { row, gym, changes, newBooths }: Plan,
+    agreement: Agreement,
+  ): Promise<AffectedBooking[]> {
+    return transact(this.platform.db, async (db) => {
+      const { id } = gym ?? (await this.locations.create(row, { db }));
+      if (Object.keys(changes).length > 0)
+        await this.locations.change(id, changes, { db, ...agreement });
+      for (const booth of newBooths)
+        await this.locations.addFacility(
+          { locationId: id, ...booth, slotMinutes: 30 },
+          { db },
+        );
+      return [];
+    }).catch(bookingsInTheWay);
   }
 }

@@ -1,15 +1,16 @@
 import type {
-  FileProblem,
+  GymChange,
+  GymColumn,
   ImportedGym,
   ImportResult,
 } from "@gym/contract/office/gymImport";
 import { Alert, Box, Card, Typography } from "@mui/material";
 import { useMemo } from "react";
 import { ListContextProvider, useList } from "react-admin";
-import { Refusal } from "../api/client";
+import { AffectedBookings } from "../booking/AffectedBookings";
 import { ListBody, ToggleFilter } from "../components/ListPage";
-import { Row } from "../components/Page";
-import { Named, Table } from "../components/Table";
+import { Panel, Row } from "../components/Page";
+import { Named } from "../components/Table";
 import { counted, FACILITY_WORDS, figure, listed } from "../words";
 import { weekInWords } from "./hours";
 import { t } from "../language/text";
@@ -26,38 +27,76 @@ const facilitiesInWords = (types: ImportedGym["facilities"]) =>
     }),
   );
 
-export function ImportProblems({ error }: { error: Error }) {
-  const problems = ((error instanceof Refusal && error.body.problems) ||
-    []) as FileProblem[];
+const COLUMN_WORDS: Record<GymColumn, string> = {
+  code: t("Code", "店舗コード"),
+  name: t("Name", "店舗名"),
+  area: t("Area", "エリア"),
+  address: t("Address", "住所"),
+  door_note: t("Finding the door", "入口の案内"),
+  lat: t("Latitude", "緯度"),
+  lng: t("Longitude", "経度"),
+  time_zone: t("Time zone", "タイムゾーン"),
+  capacity: t("Capacity", "定員"),
+  hours: t("Hours", "営業時間"),
+  closed_dates: t("Closed dates", "休業日"),
+  facilities: t("Facilities", "設備"),
+};
+
+type Difference = GymChange["fields"][number];
+
+function valueInWords(column: GymColumn, cell: string): string {
+  if (!cell) return t("(none)", "（なし）");
+  return column === "facilities"
+    ? facilitiesInWords(cell.split(" ") as ImportedGym["facilities"])
+    : cell;
+}
+
+/** Each field of an existing gym that would change. */
+function Changes({ result }: { result: ImportResult }) {
+  const data = useMemo(() => {
+    const names = new Map(result.rows.map(({ code, name }) => [code, name]));
+    return result.changes.flatMap(({ code, fields }) =>
+      fields.map((field) => ({
+        ...field,
+        id: `${code} ${field.column}`,
+        code,
+        name: names.get(code) ?? code,
+      })),
+    );
+  }, [result]);
+  const list = useList({ data, perPage: 20, resource: "changes" });
   return (
-    <>
-      <Alert severity="error">
-        {problems.length > 1
-          ? t(
-              "Nothing was imported. Correct these rows and choose the file again.",
-              "インポートできませんでした。次の行を修正して、もう一度ファイルを選択してください。",
-            )
-          : error.message}
-      </Alert>
-      {problems.length > 1 && (
-        <Card>
-          <Table
-            rows={problems.map((problem, id) => ({ ...problem, id }))}
-            empty=""
-            columns={[
-              { label: t("Row", "行"), render: ({ row }) => row },
-              { label: t("Column", "列"), render: ({ column }) => column },
-              { label: t("Cause", "原因"), render: ({ cause }) => cause },
-            ]}
-          />
-        </Card>
-      )}
-    </>
+    <ListContextProvider value={list}>
+      <Panel title={t("What would change", "変更される内容")}>
+        <ListBody<Difference & { id: string; code: string; name: string }>
+          empty=""
+          columns={[
+            {
+              label: t("Gym", "店舗"),
+              render: ({ name, code }) => <Named name={name} detail={code} />,
+            },
+            {
+              label: t("Field", "項目"),
+              render: ({ column }) => COLUMN_WORDS[column],
+            },
+            {
+              label: t("Now", "現在"),
+              render: ({ column, from }) => valueInWords(column, from),
+            },
+            {
+              label: t("After the import", "インポート後"),
+              render: ({ column, to }) => valueInWords(column, to),
+            },
+          ]}
+        />
+      </Panel>
+    </ListContextProvider>
   );
 }
 
-/** Each gym as the server understood it. */
+/** What would change, and then each gym as the server understood it. */
 export function ImportPreview({ result }: { result: ImportResult }) {
+  const unchanged = result.rows.length - result.created - result.updated;
   const gyms = useMemo(
     () =>
       result.rows.map((gym) => ({
@@ -74,8 +113,8 @@ export function ImportPreview({ result }: { result: ImportResult }) {
       <Row sx={{ justifyContent: "space-between" }}>
         <Typography variant="h3">
           {t(
-            `${figure(result.created)} new, ${figure(result.updated)} updated`,
-            `新規${figure(result.created)}件、更新${figure(result.updated)}件`,
+            `${figure(result.created)} new, ${figure(result.updated)} updated, ${figure(unchanged)} unchanged`,
+            `新規${figure(result.created)}件、更新${figure(result.updated)}件、変更なし${figure(unchanged)}件`,
           )}
         </Typography>
         {noted.length > 0 && (
@@ -86,21 +125,27 @@ export function ImportPreview({ result }: { result: ImportResult }) {
         )}
       </Row>
       {result.bookingsAffected > 0 && (
-        <Alert severity="warning">
-          {t(
-            `This would cancel ${counted(result.bookingsAffected, "booking")}.`,
-            `予約${figure(result.bookingsAffected)}件がキャンセルされます。`,
-          )}
-        </Alert>
+        <>
+          <Alert severity="warning">
+            {t(
+              `This would cancel or move ${counted(result.bookingsAffected, "booking")}.`,
+              `予約${figure(result.bookingsAffected)}件がキャンセルまたは変更されます。`,
+            )}
+          </Alert>
+          <Card sx={{ maxHeight: 320, overflowY: "auto" }}>
+            <AffectedBookings bookings={result.bookings} />
+          </Card>
+        </>
       )}
       {noted.length > 0 && (
         <Alert severity="warning">
           {t(
-            `The hours of ${counted(noted.length, "gym")} say something that a week cannot hold. That part is listed under Notes and will not be imported.`,
-            `${figure(noted.length)}店舗の営業時間に、曜日ごとの設定では表せない内容があります。該当する部分は「注意事項」に表示され、インポートされません。`,
+            `Something was left out or assumed for ${counted(noted.length, "gym")}. Read the Notes column before you import.`,
+            `${figure(noted.length)}店舗で、取り込まれない内容や読み替えがあります。インポートの前に「注意事項」をご確認ください。`,
           )}
         </Alert>
       )}
+      {result.updated > 0 && <Changes result={result} />}
       <Card>
         <ListBody<ImportedGym & { id: string }>
           empty={t("The file holds no gyms.", "ファイルに店舗がありません。")}
@@ -113,8 +158,10 @@ export function ImportPreview({ result }: { result: ImportResult }) {
             },
             {
               label: t("Place", "場所"),
-              render: ({ lat, lng, timeZone, capacity }) =>
+              render: ({ address, doorNote, lat, lng, timeZone, capacity }) =>
                 lines([
+                  address,
+                  doorNote,
                   `${lat}, ${lng}`,
                   timeZone,
                   t(`Capacity ${capacity}`, `定員${capacity}人`),

@@ -1,9 +1,10 @@
+import { plainCharacters } from "@gym/contract/platform/fields";
 import { DateTime } from "luxon";
 import { CellError } from "./cellError";
 
 const NOT_A_DATE = {
-  en: "“{text}” is not a date. Write dates like 2030-01-31, separated by spaces.",
-  ja: "「{text}」は日付ではありません。2030-01-31 の形式で、空白で区切って入力してください。",
+  en: "“{text}” is not a date. Write a date like 2030-01-31.",
+  ja: "「{text}」は日付ではありません。2030-01-31 の形式で入力してください。",
 };
 const AMBIGUOUS = {
   en: "“{text}” could be day-first or month-first. Write it with the year first, like 2030-01-31.",
@@ -27,16 +28,21 @@ const FORMATS = [
   "MMM d, yyyy",
   "MMMM d, yyyy",
 ];
-const PARSERS = FORMATS.map((format) =>
-  DateTime.buildFormatParser(format, { locale: "en-US" }),
-);
+/** `d.M.yyyy` and `31.1.2030` have one shape, so that only the formats that could fit a date are tried. */
+const shapeOf = (text: string) =>
+  text.replace(/\d+|[a-z]+/gi, "_").replace(/_+/g, "_");
+const PARSERS = FORMATS.map((format) => ({
+  shape: shapeOf(format),
+  parser: DateTime.buildFormatParser(format, { locale: "en-US" }),
+}));
 // Dates with a month's name hold spaces of their own.
 const ONE_DATE = /\d{1,2} [a-z]+ \d{4}|[a-z]+ \d{1,2}, \d{4}|[^\s,;、]+/gi;
-const MIDNIGHT = /[ T]0?0:00(:00)?\b/g;
+const MIDNIGHT = /[ T]0?0:00(:00(\.0+)?)?\b/g;
 
-function parseDate(text: string): string {
+function readDate(text: string): string {
+  const shape = shapeOf(text);
   const readings = new Set<string>();
-  for (const parser of PARSERS) {
+  for (const { parser } of PARSERS.filter((each) => each.shape === shape)) {
     const date = DateTime.fromFormatParser(text, parser, {
       locale: "en-US",
       zone: "utc",
@@ -51,8 +57,11 @@ function parseDate(text: string): string {
   return date;
 }
 
+const tidy = (cell: string) => plainCharacters(cell).replace(MIDNIGHT, "");
+
+export const parseDate = (cell: string): string => readDate(tidy(cell).trim());
+
 export function parseDateList(cell: string): string[] {
-  const dates =
-    cell.normalize("NFKC").replace(MIDNIGHT, "").match(ONE_DATE) ?? [];
-  return [...new Set(dates.map(parseDate))].sort();
+  const dates = tidy(cell).match(ONE_DATE) ?? [];
+  return [...new Set(dates.map(readDate))].sort();
 }
