@@ -7,9 +7,11 @@ import { legalController } from "./legal/controller";
 import { membershipController } from "./membership/controller";
 import { gatewayEventController } from "./membership/gatewayEventController";
 import { referralController } from "./referrals/controller";
+import { rosterController } from "./roster/controller";
 
 export const memberControllers = [
   accountController,
+  rosterController,
   membershipController,
   gatewayEventController,
   billingAdminController,

@@ -2,6 +2,7 @@ import type { Gyms } from "#gyms";
 import type { Platform } from "#platform/platform";
 import type { Security } from "#platform/security/wiring";
 import { AuthService } from "./accounts/authService";
+import { CodeCapService } from "./accounts/codeCapService";
 import { CodeService } from "./accounts/codeService";
 import { CredentialService } from "./accounts/credentialService";
 import { MemberService } from "./accounts/memberService";
@@ -9,6 +10,7 @@ import { PrivacyService } from "./accounts/privacyService";
 import { AnnouncementService } from "./announcements/service";
 import { HoldService } from "./books/holdService";
 import { BookService } from "./books/service";
+import { ResetService } from "./accounts/resetService";
 import { CardService } from "./cards/service";
 import { BroadcastService } from "./inbox/broadcastService";
 import { DeliveryService } from "./inbox/deliveryService";
@@ -24,13 +26,17 @@ import { ReversalService } from "./membership/reversalService";
 import { MembershipService } from "./membership/service";
 import { StaffMembershipService } from "./membership/staffService";
 import { ReferralService } from "./referrals/service";
+import { MemberDetailsService } from "./roster/detailsService";
+import { MemberImportService } from "./roster/importService";
 
 export function createMembers(
   platform: Platform,
   { signIns, tries, directory }: Security & Gyms,
 ) {
   const members = new MemberService(platform, directory);
-  const codes = new CodeService(platform, tries);
+  const codeCaps = new CodeCapService(platform, tries);
+  const codes = new CodeService(platform, tries, codeCaps);
+  const auth = new AuthService(platform, members, signIns, tries, codes);
   const credentials = new CredentialService(platform, signIns, tries, codes);
   const notices = new NoticeService(platform);
   const broadcasts = new BroadcastService(platform);
@@ -47,11 +53,29 @@ export function createMembers(
     memberships,
     notices,
   );
+  const memberDetails = new MemberDetailsService(
+    platform,
+    directory,
+    members,
+    credentials,
+    codes,
+    notices,
+  );
   return {
     members,
+    memberDetails,
+    memberImport: new MemberImportService(
+      platform,
+      directory,
+      members,
+      memberships,
+      memberDetails,
+    ),
     codes,
     credentials,
-    auth: new AuthService(platform, members, signIns, tries, codes),
+    codeCaps,
+    auth,
+    resets: new ResetService(platform, auth, credentials, codes),
     privacy: new PrivacyService(
       platform,
       members,

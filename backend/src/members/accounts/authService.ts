@@ -3,6 +3,7 @@ import {
   authErrors,
   type authRoutes,
   type SignedIn,
+  type TokenPair,
 } from "@gym/contract/members/accounts/auth";
 import type { CodeSent } from "@gym/contract/members/accounts/contact";
 import type { Member } from "@gym/contract/members/accounts/member";
@@ -14,6 +15,7 @@ import { transact } from "#platform/db/transaction";
 import { ApiError, found } from "#platform/http/apiError";
 import type { Client } from "#platform/http/client";
 import { hashPassword, passwordMatches } from "#platform/security/passwords";
+import { digest } from "#platform/security/secrets";
 import type { SignInService } from "#platform/security/signInService";
 import {
   accountLimit,
@@ -27,17 +29,16 @@ import {
   type MemberService,
   type NewMember,
 } from "./memberService";
-import { NOTHING_TO_RESET } from "./messages";
 import { recipientOf } from "./recipient";
 import * as repository from "./repository";
 
-type Body<Name extends keyof typeof authRoutes> = RouteInput<
+export type Body<Name extends keyof typeof authRoutes> = RouteInput<
   (typeof authRoutes)[Name]
 >["body"];
 
 const WRONG_SIGN_IN_CODE = { ...authErrors.wrong_code, status: 401 };
 
-/** The ways in: signing up, signing in and resetting a password. */
+/** The ways in: signing up and signing in. */
 export class AuthService {
   constructor(
     private readonly platform: Platform,
@@ -66,7 +67,9 @@ export class AuthService {
       );
     }
     const to = recipientOf(body, settings);
-    const spend = await this.codes.check({ purpose: "signIn", to }, body.code);
+    const spend = await this.codes.check({ purpose: "signIn", to }, body.code, {
+      client,
+    });
     return this.register({ ...person, phone: to.address }, client, spend);
   }
 
@@ -84,42 +87,19 @@ export class AuthService {
     return this.codes.send({ purpose: "signIn", to }, client);
   }
 
-  async sendResetCode(
-    body: Body<"sendResetCode">,
-    client: Client,
-  ): Promise<CodeSent> {
-    const { db, settings } = this.platform;
-    const member = await repository.findMember(db, "email", body.email);
-    const to = recipientOf(body, settings);
-    return this.codes.send(
-      { purpose: "reset", to },
-      client,
-      member ? undefined : NOTHING_TO_RESET,
-    );
-  }
-
-  async resetPassword(
-    body: Body<"resetPassword">,
-    client: Client,
-  ): Promise<SignedIn> {
-    const { db, settings } = this.platform;
-    const to = recipientOf(body, settings);
-    const spend = await this.codes.check({ purpose: "reset", to }, body.code);
-    const passwordHash = await hashPassword(body.password);
-    return transact(db, async (tx) => {
-      await spend(tx);
-      const member = await repository.lockMember(tx, "email", body.email);
-      if (!member) throw new ApiError(authErrors.wrong_code, { field: "code" });
-      const row = await repository.updateMember(tx, member.id, {
-        passwordHash,
-        emailVerified: true,
-        // Anyone can sign up under an unverified address, and a number they added would still let them in.
-        phone: member.emailVerified ? member.phone : null,
-      });
-      await this.signIns.revoke(tx, member.id);
-      await this.tries.forget(tx, accountLimit(body.email));
-      return this.admit(tx, presentMember(found(row)), client);
-    });
+  /** A device that asks after its account was deleted is told so, since it may have lost the deletion's reply. */
+  async refresh({ refreshToken }: Body<"refresh">): Promise<TokenPair> {
+    try {
+      return await this.signIns.refresh("member", refreshToken);
+    } catch (error) {
+      const isDeleted =
+        error instanceof ApiError &&
+        (await repository.isTokenOfDeleted(
+          this.platform.db,
+          digest(refreshToken),
+        ));
+      throw isDeleted ? new ApiError(authErrors.account_deleted) : error;
+    }
   }
 
   /** Limited, because the answer tells who is a member. */
@@ -185,11 +165,10 @@ export class AuthService {
   ): Promise<SignedIn> {
     const { db, settings } = this.platform;
     const to = recipientOf(body, settings);
-    const spend = await this.codes.check(
-      { purpose: "signIn", to },
-      body.code,
-      WRONG_SIGN_IN_CODE,
-    );
+    const spend = await this.codes.check({ purpose: "signIn", to }, body.code, {
+      client,
+      refusal: WRONG_SIGN_IN_CODE,
+    });
     return transact(db, async (tx) => {
       await spend(tx);
       const member = await repository.lockMember(tx, "phone", to.address);
@@ -199,11 +178,7 @@ export class AuthService {
     });
   }
 
-  private async admit(
-    tx: Db,
-    member: Member,
-    client: Client,
-  ): Promise<SignedIn> {
+  async admit(tx: Db, member: Member, client: Client): Promise<SignedIn> {
     const tokens = await this.signIns.open(
       tx,
       "member",

@@ -10,14 +10,23 @@ export interface HashedCode {
 export async function saveCode(
   db: Db,
   { key, hash }: HashedCode,
+  askedBy: string,
   expiresAt: Date,
 ): Promise<void> {
-  const code = { hash, wrongTries: 0, expiresAt };
+  const code = { hash, askedBy, wrongTries: 0, expiresAt };
   await db
     .insertInto("oneTimeCode")
     .values({ key, ...code })
     .onConflict((conflict) => conflict.column("key").doUpdateSet(code))
     .execute();
+}
+
+export function findCode(db: Db, key: string) {
+  return db
+    .selectFrom("oneTimeCode")
+    .select(["hash", "askedBy"])
+    .where("key", "=", key)
+    .executeTakeFirst();
 }
 
 /** Compares and counts in one statement, so that parallel guesses get no more tries than slow ones. */
@@ -48,4 +57,16 @@ export async function deleteCode(
     .where("hash", "=", hash)
     .executeTakeFirstOrThrow();
   return result.numDeletedRows > 0;
+}
+
+export async function clearAlertsById(
+  db: Db,
+  ids: string[],
+  now: Date,
+): Promise<void> {
+  await db
+    .updateTable("alert")
+    .set({ clearedAt: now })
+    .where("id", "in", ids)
+    .execute();
 }

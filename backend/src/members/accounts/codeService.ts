@@ -4,7 +4,7 @@ import {
   type CodeSent,
 } from "@gym/contract/members/accounts/contact";
 import { toE164 } from "@gym/contract/members/accounts/phone";
-import { DAY, HOUR, MINUTE, SECOND } from "@gym/contract/platform/durations";
+import { MINUTE } from "@gym/contract/platform/durations";
 import type { ErrorKind } from "@gym/contract/platform/errors";
 import {
   phrase,
@@ -14,29 +14,36 @@ import {
 import { randomInt, randomUUID } from "node:crypto";
 import type { Platform } from "#platform/platform";
 import type { Db } from "#platform/db/tables";
-import { transact } from "#platform/db/transaction";
 import { ApiError } from "#platform/http/apiError";
 import type { Client } from "#platform/http/client";
 import { expirySweep } from "#platform/jobs/expirySweep";
 import type { Sweep } from "#platform/jobs/sweeper";
 import { failureCode } from "#platform/providers/messages";
 import { keyedHash } from "#platform/security/secrets";
-import type { Limit, TryService } from "#platform/security/tryService";
+import { LimitReached, type TryService } from "#platform/security/tryService";
 import { after } from "#platform/time/clock";
+import type { CodeCapService } from "./codeCapService";
 import * as repository from "./codeRepository";
 import { CODE_MESSAGES, type AccountMessage } from "./messages";
 import type { Recipient } from "./recipient";
+import type { MemberRow } from "./repository";
 
 const CODE_LIFE = 10 * MINUTE;
 const MOST_WRONG_TRIES = 5;
-// High, since a whole gym may share one address.
-const CODES_PER_ADDRESS_HOURLY = 1000;
+// Fewer, so that one stranger's guesses cannot kill a code before its owner types it.
+const MOST_WRONG_TRIES_FROM_ELSEWHERE = 3;
 
-/** A code works only for what it was asked for, where it was sent, and for the member who asked. */
+/** A code works only for what it was asked for, where it was sent, and for its member until their password changes. */
 export interface CodeUse {
   purpose: keyof typeof CODE_MESSAGES;
   to: Recipient;
-  memberId?: string;
+  member?: Pick<MemberRow, "id" | "passwordHash">;
+}
+
+interface CheckOptions {
+  /** Given on the routes that anyone may call. */
+  client?: Client;
+  refusal?: ErrorKind;
 }
 
 /** Uses up a checked code, in the transaction that it pays for: if that fails, the code still works. */
@@ -49,6 +56,7 @@ export class CodeService {
   constructor(
     private readonly platform: Platform,
     private readonly tries: TryService,
+    private readonly caps: CodeCapService,
   ) {
     this.sweeps = [expirySweep(platform, "oneTimeCode")];
   }
@@ -66,13 +74,7 @@ export class CodeService {
       CODE_DIGITS,
       "0",
     );
-    // In one transaction, so that a refusal by one cap uses up none of the others.
-    await transact(db, (tx) =>
-      this.tries.spend(tx, [
-        ...this.recipientCaps(to),
-        ...this.sharedCaps(to, client),
-      ]),
-    );
+    await this.caps.take(to, client);
     try {
       await this.deliver(
         to,
@@ -85,12 +87,13 @@ export class CodeService {
         { reason: failureCode(error), channel: to.channel },
         "A code could not be sent",
       );
-      await this.tries.giveBack(db, this.recipientCaps(to));
+      await this.caps.giveBackUnsent(to, client);
       throw new ApiError(authErrors.code_not_sent);
     }
     await repository.saveCode(
       db,
       this.hashed(use, code),
+      this.caps.callerOf(client),
       after(clock.now(), CODE_LIFE),
     );
     return {
@@ -102,15 +105,29 @@ export class CodeService {
   async check(
     use: CodeUse,
     code: string,
-    refusal: ErrorKind = authErrors.wrong_code,
+    { client, refusal = authErrors.wrong_code }: CheckOptions = {},
   ): Promise<Spend> {
     const { db, clock } = this.platform;
     const hashed = this.hashed(use, code);
     const wrong = () => new ApiError(refusal, { field: "code" });
+    const sent = await repository.findCode(db, hashed.key);
+    if (!sent) throw wrong();
+    const caller = client ? this.caps.callerOf(client) : sent.askedBy;
+    const guesses = {
+      key: `guesses at ${sent.hash} from ${caller}`,
+      most: MOST_WRONG_TRIES_FROM_ELSEWHERE,
+      within: CODE_LIFE,
+    };
+    const limits = caller === sent.askedBy ? [] : [guesses];
+    await this.tries.spend(db, limits).catch((error: unknown) => {
+      throw error instanceof LimitReached ? wrong() : error;
+    });
     if (!(await repository.tryCode(db, hashed, MOST_WRONG_TRIES, clock.now())))
       throw wrong();
+    await this.tries.giveBack(db, limits);
     return async (tx) => {
       if (!(await repository.deleteCode(tx, hashed))) throw wrong();
+      await this.caps.giveBackUsed(tx, use.to, sent.askedBy);
     };
   }
 
@@ -138,51 +155,18 @@ export class CodeService {
       throw new ApiError(authErrors.country_not_served, { field: "phone" });
   }
 
-  private recipientCaps({ address }: Recipient): Limit[] {
-    const { settings } = this.platform;
-    return [
-      {
-        key: `code resend ${address}`,
-        most: 1,
-        within: settings.CODE_RESEND_SECONDS * SECOND,
-        refusal: authErrors.code_sent_recently,
-      },
-      {
-        key: `codes to ${address}`,
-        most: settings.CODES_PER_RECIPIENT,
-        within: DAY,
-        refusal: authErrors.too_many_codes,
-      },
-    ];
-  }
-
-  private sharedCaps({ channel }: Recipient, client: Client): Limit[] {
-    return [
-      {
-        key: `codes from ${client.address}`,
-        most: CODES_PER_ADDRESS_HOURLY,
-        within: HOUR,
-      },
-      {
-        key: `codes by ${channel}`,
-        most: this.platform.settings.CODES_PER_DAY,
-        within: DAY,
-        refusal: authErrors.too_many_codes,
-      },
-    ];
-  }
-
   private hashed(
-    { purpose, to, memberId = "" }: CodeUse,
+    { purpose, to, member }: CodeUse,
     code: string,
   ): repository.HashedCode {
     const { secret } = this.platform;
     const key = keyedHash(
       secret,
       "code key",
-      `${purpose} ${memberId} ${to.address}`,
+      `${purpose} ${member?.id ?? ""} ${to.address}`,
     );
-    return { key, hash: keyedHash(secret, "code", `${key} ${code}`) };
+    const text = `${key} ${code}${member?.passwordHash ?? ""}`;
+    return { key, hash: keyedHash(secret, "code", text) };
   }
 
   private async deliver(
@@ -191,8 +175,12 @@ export class CodeService {
     language: Language,
     values?: WordingValues,
   ): Promise<void> {
-    const { mailer, texts } = this.platform.providers;
-    const text = phrase(message.text, language, values);
+    const { providers, chain } = this.platform;
+    const { mailer, texts } = providers;
+    const text = phrase(message.text, language, {
+      ...values,
+      chain: chain.profile.name,
+    });
     await (channel === "email"
       ? mailer?.send({ to, subject: message.subject[language], text })
       : texts?.send({ id: randomUUID(), to, text }));

@@ -10,7 +10,7 @@ import { clientOf } from "#platform/http/client";
 
 type Services = Members & Security;
 
-function addAuthRoutes(api: Api, { auth, signIns }: Services): void {
+function addAuthRoutes(api: Api, { auth, resets, signIns }: Services): void {
   api.handle(authRoutes.signUp, ({ body, request }) =>
     auth.signUp(body, clientOf(request)),
   );
@@ -21,14 +21,12 @@ function addAuthRoutes(api: Api, { auth, signIns }: Services): void {
     auth.sendPhoneCode(body, clientOf(request)),
   );
   api.handle(authRoutes.sendResetCode, ({ body, request }) =>
-    auth.sendResetCode(body, clientOf(request)),
+    resets.sendCode(body.email, clientOf(request)),
   );
   api.handle(authRoutes.resetPassword, ({ body, request }) =>
-    auth.resetPassword(body, clientOf(request)),
+    resets.reset(body, clientOf(request)),
   );
-  api.handle(authRoutes.refresh, ({ body }) =>
-    signIns.refresh("member", body.refreshToken),
-  );
+  api.handle(authRoutes.refresh, ({ body }) => auth.refresh(body));
   api.handle(authRoutes.logOut, ({ body }) =>
     signIns.close("member", body.refreshToken),
   );

@@ -10,6 +10,7 @@ import { commonErrors } from "@gym/contract/platform/errors";
 import type { RouteInput } from "@gym/contract/platform/route";
 import type { Platform } from "#platform/platform";
 import { violates } from "#platform/db/failures";
+import type { Db } from "#platform/db/tables";
 import { transact } from "#platform/db/transaction";
 import type { Callers } from "#platform/http/api";
 import { ApiError, found } from "#platform/http/apiError";
@@ -33,7 +34,7 @@ const NOTHING_TO_SPEND: Spend = () => Promise.resolve();
 const identityUse = (member: repository.MemberRow): CodeUse => ({
   purpose: "identity",
   to: surestRecipient(member),
-  memberId: member.id,
+  member,
 });
 
 /** What a signed-in member gets in with: password, e-mail address, phone number and devices. */
@@ -77,16 +78,30 @@ export class CredentialService {
     const passwordHash = await hashPassword(body.newPassword);
     const member = await transact(this.platform.db, async (tx) => {
       await spend(tx);
-      const row = await repository.updateMember(tx, memberId, { passwordHash });
-      await this.signIns.revoke(tx, memberId, { except: signInId });
-      return found(row);
+      return this.replacePassword(tx, memberId, { passwordHash }, signInId);
     });
-    await this.codes.warn(
-      surestRecipient(member),
-      CHANGE_MESSAGES.password,
-      member.language,
-    );
+    // The app sets the same password again to learn whether a change whose reply was lost went through.
+    if (body.password !== body.newPassword)
+      await this.codes.warn(
+        surestRecipient(member),
+        CHANGE_MESSAGES.password,
+        member.language,
+      );
     return presentMember(member);
+  }
+
+  /** Signs out every device but `kept`, and forgets the wrong guesses at the old password. */
+  async replacePassword(
+    tx: Db,
+    memberId: string,
+    changes: repository.MemberUpdate & { passwordHash: string | null },
+    kept?: string,
+  ): Promise<repository.MemberRow> {
+    const member = found(await repository.updateMember(tx, memberId, changes));
+    await this.signIns.revoke(tx, memberId, { except: kept });
+    await this.tries.forget(tx, accountLimit(memberId));
+    if (member.email) await this.tries.forget(tx, accountLimit(member.email));
+    return member;
   }
 
   /** Whether another account has the address is told only to someone who can read its code. */
@@ -96,10 +111,11 @@ export class CredentialService {
     client: Client,
   ): Promise<CodeSent> {
     const to = recipientOf(body, this.platform.settings);
-    const isOwn = (await this.member(memberId))[to.channel] === to.address;
+    const member = await this.member(memberId);
+    const isOwn = member[to.channel] === to.address;
     const spend = isOwn ? NOTHING_TO_SPEND : await this.prove(memberId, body);
     const sent = await this.codes.send(
-      { purpose: "contact", to, memberId },
+      { purpose: "contact", to, member },
       client,
     );
     await spend(this.platform.db);
@@ -113,11 +129,11 @@ export class CredentialService {
     const { db, settings } = this.platform;
     const to = recipientOf(body, settings);
     const { channel, address } = to;
+    const before = await this.member(memberId);
     const spend = await this.codes.check(
-      { purpose: "contact", to, memberId },
+      { purpose: "contact", to, member: before },
       body.code,
     );
-    const before = await this.member(memberId);
     const member = await transact(db, async (tx) => {
       await spend(tx);
       const changes =

@@ -9,8 +9,8 @@ export interface AccountMessage {
 const codeMessage = (use: Wording): AccountMessage => ({
   subject: { en: `Your code to ${use.en}`, ja: `${use.ja}の確認コード` },
   text: {
-    en: `{code} is your Convenience Store Gym code to ${use.en}. It works for 10 minutes. Don't share it.`,
-    ja: `確認コード: {code}\nConvenience Store Gymの${use.ja}に使います。10分間有効です。他の人には教えないでください。`,
+    en: `{code} is your {chain} code to ${use.en}. It works for 10 minutes. Don't share it.`,
+    ja: `確認コード: {code}\n{chain}の${use.ja}に使います。10分間有効です。他の人には教えないでください。`,
   },
 });
 
@@ -30,8 +30,8 @@ export const CODE_MESSAGES = {
 export const NOTHING_TO_RESET: AccountMessage = {
   subject: { en: "About your password reset", ja: "パスワード再設定について" },
   text: {
-    en: "Someone asked to reset a Convenience Store Gym password, but no account uses this address. If it was you, you may have joined with another address or with your phone number.",
-    ja: "Convenience Store Gymのパスワード再設定が申請されましたが、このメールアドレスのアカウントはありません。お心当たりがある場合は、別のアドレスか電話番号で入会されていないかご確認ください。",
+    en: "Someone asked to reset a password at {chain}, but no account uses this address. If it was you, you may have joined with another address or with your phone number.",
+    ja: "{chain}のパスワード再設定が申請されましたが、このメールアドレスのアカウントはありません。お心当たりがある場合は、別のアドレスか電話番号で入会されていないかご確認ください。",
   },
 };
 
@@ -41,8 +41,8 @@ const changeMessage = (what: Wording): AccountMessage => ({
     ja: `${what.ja}が変更されました`,
   },
   text: {
-    en: `The ${what.en} of your Convenience Store Gym account was changed. If this wasn't you, contact us straight away.`,
-    ja: `Convenience Store Gymのアカウントの${what.ja}が変更されました。お心当たりがない場合は、すぐにお問い合わせください。`,
+    en: `The ${what.en} of your {chain} account was changed. If this wasn't you, contact us straight away.`,
+    ja: `{chain}のアカウントの${what.ja}が変更されました。お心当たりがない場合は、すぐにお問い合わせください。`,
   },
 });
 
@@ -50,4 +50,15 @@ export const CHANGE_MESSAGES = {
   password: changeMessage({ en: "password", ja: "パスワード" }),
   email: changeMessage({ en: "e-mail address", ja: "メールアドレス" }),
   phone: changeMessage({ en: "phone number", ja: "電話番号" }),
+};
+
+export const RESET_MADE: AccountMessage = {
+  subject: {
+    en: "Your password was reset",
+    ja: "パスワードが再設定されました",
+  },
+  text: {
+    en: "The password of your {chain} account was reset through its e-mail address. If this wasn't you, contact us straight away.",
+    ja: "{chain}のアカウントのパスワードが、ご登録のメールアドレスから再設定されました。お心当たりがない場合は、すぐにお問い合わせください。",
+  },
 };

@@ -19,7 +19,7 @@ export function recipientOf(
 ): Recipient {
   if ("email" in given) return { channel: "email", address: given.email };
   const phone = toE164(given.phone, PHONE_COUNTRIES[0]);
-  if (!phone) throw invalidField("phone", NOT_A_PHONE_NUMBER);
+  if (!phone?.takesTexts) throw invalidField("phone", NOT_A_PHONE_NUMBER);
   return { channel: "phone", address: phone.number };
 }
 

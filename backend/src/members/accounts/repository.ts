@@ -3,6 +3,7 @@ import type { Db, Tables } from "#platform/db/tables";
 
 export type MemberRow = Selectable<Tables["member"]>;
 export type NewMemberRow = Insertable<Tables["member"]>;
+export type MemberUpdate = Updateable<Tables["member"]>;
 
 type MemberKey = "id" | "email" | "phone";
 
@@ -30,6 +31,28 @@ export function lockMember(
   return liveMember(tx, by, value).forNoKeyUpdate().executeTakeFirst();
 }
 
+/** Counts a first payment that is still on its way, since it may land at any moment. */
+export async function hasHadMembership(db: Db, id: string): Promise<boolean> {
+  const row = await db
+    .selectFrom("membership")
+    .select(["startedAt", "pendingPaymentId"])
+    .where("memberId", "=", id)
+    .executeTakeFirst();
+  return Boolean(row?.startedAt ?? row?.pendingPaymentId);
+}
+
+/** Whether the token's account has been deleted, for the day that an ended sign-in is kept. */
+export async function isTokenOfDeleted(db: Db, hash: string): Promise<boolean> {
+  const row = await db
+    .selectFrom("refreshToken")
+    .innerJoin("signIn", "signIn.id", "refreshToken.signInId")
+    .innerJoin("member", "member.id", "signIn.ownerId")
+    .select("member.deletedAt")
+    .where("refreshToken.hash", "=", hash)
+    .executeTakeFirst();
+  return Boolean(row?.deletedAt);
+}
+
 export function insertMembers(
   db: Db,
   members: NewMemberRow[],
@@ -40,7 +63,7 @@ export function insertMembers(
 export function updateMember(
   db: Db,
   id: string,
-  changes: Updateable<Tables["member"]>,
+  changes: MemberUpdate,
 ): Promise<MemberRow | undefined> {
   return db
     .updateTable("member")

@@ -11,6 +11,7 @@ declare module "#platform/db/tables" {
       passwordHash: string | null;
       name: string;
       birthDate: string;
+      birthDateTries: Generated<number>;
       language: Language;
       homeLocationId: string | null;
       referralCode: string;
@@ -23,6 +24,7 @@ declare module "#platform/db/tables" {
     oneTimeCode: {
       key: string;
       hash: string;
+      askedBy: string;
       wrongTries: number;
       expiresAt: Date;
     };

@@ -1,3 +1,4 @@
+import { phrase } from "@gym/contract/platform/language";
 import type { Platform } from "#platform/platform";
 import { rowSweep } from "#platform/jobs/rowSweep";
 import type { Sweep } from "#platform/jobs/sweeper";
@@ -6,6 +7,14 @@ import * as repository from "./repository";
 
 // The waits double from five minutes, so the last try comes after about two days.
 const MOST_TRIES = 10;
+
+/** An invitation is written for an address that nobody has confirmed yet. */
+export const INVITATION = "invitation";
+
+const WITHHELD = {
+  en: "The details are in your {chain} inbox. To get them by e-mail, confirm this address on the app's Home screen. If you are not a member, someone typed your address by mistake, and you can ignore this.",
+  ja: "詳しくは{chain}アプリのお知らせをご覧ください。メールでも内容を受け取るには、アプリのホーム画面でこのアドレスを確認してください。お心当たりがない場合は、どなたかがアドレスを誤って入力したものですので、破棄してください。",
+};
 
 /** Mirrors the inbox by e-mail and text, at least once. */
 export class DeliveryService {
@@ -49,34 +58,45 @@ export class DeliveryService {
     if (finished.length > 0) await repository.finishDeliveries(db, finished);
   }
 
-  private async deliver({
-    id,
+  private async deliver(notice: repository.Delivery): Promise<void> {
+    const { id, email, emailVerified, phone, urgent } = notice;
+    const { mailer, texts } = this.platform.providers;
+    const whole = this.inFull(notice);
+    const mail =
+      emailVerified || notice.kind === INVITATION
+        ? whole
+        : this.forAStranger(notice);
+    await Promise.all([
+      email && mailer?.send({ to: email, ...mail }),
+      phone &&
+        urgent &&
+        !(emailVerified && mailer) &&
+        texts?.send({ id: `notice-${id}`, to: phone, text: whole.text }),
+    ]);
+  }
+
+  private inFull({
     texts,
     calendarFiles,
     language,
     link,
-    urgent,
-    email,
-    emailVerified,
-    phone,
-  }: repository.Delivery): Promise<void> {
-    const { mailer, texts: textSender } = this.platform.providers;
+  }: repository.Delivery) {
     const { title, body } = texts[language];
-    const text = [
-      title,
-      body,
-      link && `${this.platform.publicUrl()}/app${link}`,
-    ]
-      .filter(Boolean)
-      .join("\n\n");
-    // The file names a gym and a time, which a stranger must not learn.
-    const calendarFile = emailVerified ? calendarFiles?.[language] : undefined;
-    await Promise.all([
-      email && mailer?.send({ to: email, subject: title, text, calendarFile }),
-      phone &&
-        urgent &&
-        !(emailVerified && mailer) &&
-        textSender?.send({ id: `notice-${id}`, to: phone, text }),
-    ]);
+    return {
+      ...this.letter(title, body, link),
+      calendarFile: calendarFiles?.[language],
+    };
+  }
+
+  /** An unverified address may be a stranger's. It learns what happened, but not to whom, where or when. */
+  private forAStranger({ texts, language }: repository.Delivery) {
+    const chain = this.platform.chain.profile.name;
+    const body = phrase(WITHHELD, language, { chain });
+    return this.letter(texts[language].title, body, "/inbox");
+  }
+
+  private letter(subject: string, body: string, link: string | null) {
+    const url = link && `${this.platform.publicUrl()}/app${link}`;
+    return { subject, text: [subject, body, url].filter(Boolean).join("\n\n") };
   }
 }

@@ -72,6 +72,7 @@ export async function claimDeliveries(db: Db, ids: number[], now: Date) {
     .whereRef("member.id", "=", "notice.memberId")
     .returning([
       "notice.id",
+      "kind",
       "texts",
       "calendarFiles",
       "link",

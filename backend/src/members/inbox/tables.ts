@@ -3,6 +3,7 @@ import type { Generated } from "kysely";
 import type { Json } from "#platform/db/tables";
 
 export interface NoticeText {
+  /** Mailed even to an unverified address, so it names no person, gym, time or card. */
   title: string;
   body: string;
 }

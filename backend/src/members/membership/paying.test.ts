@@ -92,7 +92,11 @@ describe("joining", () => {
     const { items } = await client.call(sandboxRoutes.outbox, {
       query: { to: payer.member.email },
     });
-    expect(items[0].text).toMatch(/¥3,278[^]*\/app\/membership\/cancel/);
+    // The address is not verified yet, so the details stay in the inbox.
+    const { title, body: details } = (await noticesOf(payer))[0].texts.en;
+    expect(items[0].text).toContain(title);
+    expect(items[0].text).not.toContain("¥3,278");
+    expect(details).toContain("¥3,278");
   });
 
   test("a decline takes nothing, and another card works", async () => {

@@ -29,7 +29,7 @@ export const phoneLoginSchema = z.object({
   code: oneTimeCode,
 });
 
-const birthDate = z.iso
+export const birthDate = z.iso
   .date(
     says({
       en: "Enter your date of birth.",
@@ -49,6 +49,11 @@ export const passwordResetSchema = z.object({
   email,
   code: oneTimeCode,
   password: newPassword,
+  birthDate: birthDate
+    .optional()
+    .describe(
+      "Needed when the address is unverified and the account has had a membership",
+    ),
 });
 
 export const authRoutes = {
@@ -133,6 +138,26 @@ export const authErrors = defineErrors({
     status: 401,
     en: "There is no account with this number yet. Join to make one.",
     ja: "この電話番号のアカウントはまだありません。新規入会からお進みください。",
+  },
+  account_deleted: {
+    status: 401,
+    en: "This account has been deleted.",
+    ja: "このアカウントは削除されました。",
+  },
+  birth_date_needed: {
+    status: 422,
+    en: "This address has not been confirmed yet, so please also give the member's date of birth.",
+    ja: "このメールアドレスは未確認のため、会員ご本人の生年月日も入力してください。",
+  },
+  wrong_birth_date: {
+    status: 422,
+    en: "That isn't the date of birth on this account.",
+    ja: "ご登録の生年月日と一致しません。",
+  },
+  reset_needs_staff: {
+    status: 422,
+    en: "The date of birth was wrong too many times. Please contact us to get back in.",
+    ja: "生年月日の入力を規定回数間違えたため、再設定を停止しました。サポートまでお問い合わせください。",
   },
   wrong_code: {
     status: 422,

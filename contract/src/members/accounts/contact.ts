@@ -1,9 +1,10 @@
 import { z } from "zod";
 import { says } from "../../platform/fieldMessages";
+import { plainCharacters } from "../../platform/fields";
 
 /** Japanese keyboards type full-width digits, and several marks that look like a hyphen. */
 const compact = (typed: string) =>
-  typed.normalize("NFKC").replace(/[\s().\p{Dash}ー\p{Cf}]/gu, "");
+  plainCharacters(typed).replace(/[\s().\p{Dash}ー]/gu, "");
 
 export const NOT_A_PHONE_NUMBER = {
   en: "Enter a mobile number, like 090-1234-5678.",

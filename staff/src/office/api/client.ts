@@ -15,7 +15,7 @@ import { staffSignInRoutes } from "@gym/contract/office/signIn";
 import { session } from "./session";
 import { language, t } from "../language/text";
 
-const PATIENCE = { read: 15 * SECOND, write: 2 * MINUTE };
+const PATIENCE = { read: 15 * SECOND, write: 2 * MINUTE, file: 15 * MINUTE };
 const NO_ANSWER = t(
   "The server didn't answer. Check your connection and try again.",
   "サーバーから応答がありません。接続を確認して、もう一度お試しください。",
@@ -78,7 +78,7 @@ async function send(
     },
     body: file ?? JSON.stringify(body),
     signal: AbortSignal.timeout(
-      PATIENCE[route.method === "GET" ? "read" : "write"],
+      PATIENCE[file ? "file" : route.method === "GET" ? "read" : "write"],
     ),
   }).catch(() => {
     throw new Error(NO_ANSWER);

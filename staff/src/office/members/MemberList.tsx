@@ -3,12 +3,15 @@ import {
   type MemberLine,
 } from "@gym/contract/office/members";
 import { useChainZone } from "../api/queries";
+import { AdminOnly } from "../components/AdminOnly";
 import { ListPage, SearchFilter, ToggleFilter } from "../components/ListPage";
 import { Row } from "../components/Page";
 import { Pill, StatusPill } from "../components/Pill";
 import { memberPath, Named } from "../components/Table";
 import { dateInWords } from "../time";
+import { AddMemberButton } from "./AddMemberButton";
 import { contactOf } from "./contactOf";
+import { MemberImportButton } from "./MemberImportButton";
 import { MemberPage } from "./MemberPage";
 import { t } from "../language/text";
 import type { OfficePage } from "../layout/officePage";
@@ -19,6 +22,14 @@ function MemberList() {
     <ListPage<MemberLine>
       overline={t("Find someone", "会員を探す")}
       title={t("Members", "会員")}
+      actions={
+        <>
+          <AdminOnly>
+            <MemberImportButton />
+          </AdminOnly>
+          <AddMemberButton />
+        </>
+      }
       filters={
         <>
           <SearchFilter

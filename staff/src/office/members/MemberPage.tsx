@@ -15,6 +15,7 @@ import { Columns, Page } from "../components/Page";
 import { QueryView } from "../components/QueryView";
 import { timeInWords } from "../time";
 import { choicesOf, REASON_WORDS } from "../words";
+import { AccountPanel } from "./AccountPanel";
 import { contactOf } from "./contactOf";
 import { BookingsPanel, PaymentsPanel, VisitsPanel } from "./RecordPanels";
 import { DetailsPanel, HistoryPanel, MembershipPanel } from "./SidePanels";
@@ -102,6 +103,7 @@ export function MemberPage() {
             <Stack spacing={2}>
               <MembershipPanel member={member} />
               <DetailsPanel member={member} />
+              {!member.deletedAt && <AccountPanel member={member} />}
               <HistoryPanel member={member} />
             </Stack>
           </Columns>
