@@ -19,9 +19,15 @@ const FIREBASE_PLUGINS: NonNullable<ExpoConfig["plugins"]> = [
   "@react-native-firebase/crashlytics",
 ];
 
+const CALENDAR_PROMPT =
+  "Your calendar is used to add the bookings that you choose.";
+
 const JAPANESE_PROMPTS = {
   NSBluetoothAlwaysUsageDescription:
     "体組成計やウォッチの記録を読み取るためにBluetoothを使用します。",
+  NSCalendarsUsageDescription: "予約をカレンダーに追加するために使用します。",
+  NSCalendarsWriteOnlyAccessUsageDescription:
+    "予約をカレンダーに追加するために使用します。",
   NSCameraUsageDescription: "食事を撮影するためにカメラを使用します。",
   NSHealthShareUsageDescription:
     "体重とあわせて表示し、チャレンジに反映するために歩数を読み取ります。",
@@ -30,6 +36,9 @@ const JAPANESE_PROMPTS = {
     "近くのジムから順に表示するために位置情報を使用します。",
   NSMotionUsageDescription: "このアプリはモーションデータを読み取りません。",
   NSPhotoLibraryUsageDescription: "選んだ写真を食事の記録に使用します。",
+  NSRemindersFullAccessUsageDescription:
+    "このアプリはリマインダーを使用しません。",
+  NSRemindersUsageDescription: "このアプリはリマインダーを使用しません。",
 };
 
 const config: ExpoConfig = {
@@ -56,7 +65,10 @@ const config: ExpoConfig = {
       "android.permission.SCHEDULE_EXACT_ALARM",
     ],
     // The template and expo-brightness ask for these. We brighten only our own window.
+    // expo-calendar asks for the calendar, whose own dialog needs no access.
     blockedPermissions: [
+      "android.permission.READ_CALENDAR",
+      "android.permission.WRITE_CALENDAR",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.WRITE_SETTINGS",
     ],
@@ -94,6 +106,16 @@ const config: ExpoConfig = {
     ],
     ...(firebase.hasCrashlytics ? FIREBASE_PLUGINS : []),
     "expo-video",
+    [
+      "expo-calendar",
+      {
+        writeOnlyAccess: true,
+        calendarPermission: CALENDAR_PROMPT,
+        writeOnlyCalendarPermission: CALENDAR_PROMPT,
+        // The library links the calls for reminders too, so their text is given.
+        remindersPermission: "This app does not use Reminders.",
+      },
+    ],
     ["expo-dev-client", { addGeneratedScheme: isDevelopment }],
     ["expo-localization", { supportedLocales: ["en", "ja"] }],
     ["expo-secure-store", { faceIDPermission: false }],

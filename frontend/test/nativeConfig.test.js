@@ -36,12 +36,16 @@ if (Platform.OS === "ios") {
       .sort();
     expect(prompts).toEqual([
       "NSBluetoothAlwaysUsageDescription",
+      "NSCalendarsUsageDescription",
+      "NSCalendarsWriteOnlyAccessUsageDescription",
       "NSCameraUsageDescription",
       "NSHealthShareUsageDescription",
       "NSHealthUpdateUsageDescription",
       "NSLocationWhenInUseUsageDescription",
       "NSMotionUsageDescription",
       "NSPhotoLibraryUsageDescription",
+      "NSRemindersFullAccessUsageDescription",
+      "NSRemindersUsageDescription",
     ]);
     expect(Object.keys(store.locales.ja.ios).sort()).toEqual(prompts);
     expect(store.infoPlist.UIBackgroundModes ?? []).toEqual([]);

@@ -38,6 +38,10 @@ jest.mock("expo-video", () => {
   };
   return { VideoView: "VideoView", useVideoPlayer: () => player };
 });
+jest.mock("expo-calendar/legacy", () => ({
+  createEventInCalendarAsync: jest.fn(async () => ({ action: "done" })),
+  requestCalendarPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));
 jest.mock("expo-crypto", () => require("node:crypto"));
 jest.mock("react-native-maps", () => ({}));
 jest.mock("react-native-ble-plx", () => ({}));
