@@ -82,6 +82,7 @@ export function ScreenFrame({
   const goBack = useGoBack();
   const refreshControl = usePullToRefresh(onRefresh);
   const [titleInBar, setTitleInBar] = useState(false);
+  const [isScrolled, setScrolled] = useState(false);
   const onTab = useContext(BottomTabBarHeightContext) !== undefined;
 
   const corner = leave ?? (onTab ? "none" : "back");
@@ -117,7 +118,8 @@ export function ScreenFrame({
             style={[
               styles.bar,
               floating && styles.floatingBar,
-              titleInBar && [styles.solidBar, { backgroundColor: colors.page }],
+              // Text would otherwise run under the buttons.
+              isScrolled && [styles.solidBar, { backgroundColor: colors.page }],
             ]}
           >
             {corner !== "none" && (
@@ -147,10 +149,12 @@ export function ScreenFrame({
         <View style={styles.fill}>
           {children(heading, {
             refreshControl,
-            ...(keepTitle && {
+            ...(floating && {
               scrollEventThrottle: FRAME_MS,
-              onScroll: ({ nativeEvent }) =>
-                setTitleInBar(nativeEvent.contentOffset.y > size.option),
+              onScroll: ({ nativeEvent: { contentOffset } }) => {
+                setScrolled(contentOffset.y > space.sm);
+                if (keepTitle) setTitleInBar(contentOffset.y > size.option);
+              },
             }),
             keyboardShouldPersistTaps: "handled",
             contentContainerStyle: [
