@@ -33,6 +33,7 @@ export function statusController(
     currency: settings.CURRENCY,
     timeZone: settings.CHAIN_TIME_ZONE,
     utcOffsetMinutes: utcOffsetMinutes(settings.CHAIN_TIME_ZONE, clock.now()),
+    bookingDays: settings.BOOKING_DAYS,
     chainName: chain.profile.name,
     logoUrl: chain.logo?.url ?? null,
     boothTypes: boothTypesAt(directory.all()),

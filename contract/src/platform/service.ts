@@ -12,6 +12,9 @@ const configSchema = z.object({
     .string()
     .describe("The chain's zone, for age, billing dates and games"),
   utcOffsetMinutes: z.int(),
+  bookingDays: z
+    .int()
+    .describe("How many days are open for booking, counting today"),
   chainName: z.string(),
   logoUrl: z.string().nullable(),
   boothTypes: z

@@ -35,6 +35,8 @@ interface Wanted {
 }
 
 const interests = new Set<Wanted & { onChange?: () => void }>();
+/** Changes that came while the connection still carried their subject, but its screen was out of view. */
+const unheard = new Set<Subject>();
 let link: (Wanted & { memberId?: string; close: () => void }) | null = null;
 let settling: ReturnType<typeof setTimeout> | undefined;
 
@@ -47,8 +49,12 @@ function keep(items: GymOccupancy[]) {
 }
 
 function passOn(changed: Subject[]) {
-  for (const { subjects, onChange } of interests)
-    if (subjects.some((subject) => changed.includes(subject))) onChange?.();
+  for (const subject of changed) unheard.add(subject);
+  for (const { subjects, onChange } of interests) {
+    if (!subjects.some((subject) => changed.includes(subject))) continue;
+    for (const subject of subjects) unheard.delete(subject);
+    onChange?.();
+  }
 }
 
 /** Streams, and whenever the stream is down, polls once and tries it again a little later. */
@@ -94,6 +100,7 @@ const isNothing = ({ ids, subjects }: Wanted) =>
 
 function relink({ ids, subjects }: Wanted) {
   link?.close();
+  unheard.clear();
   const wanted = { ids, subjects, memberId: credentials.get()?.memberId };
   link = isNothing(wanted) ? null : { ...wanted, close: connect(wanted) };
   if (!link) streaming.set(false);
@@ -133,6 +140,7 @@ credentials.subscribe((member) => {
 
 function follow(interest: Wanted & { onChange?: () => void }): () => void {
   interests.add(interest);
+  passOn(interest.subjects.filter((subject) => unheard.has(subject)));
   interestsChanged();
   return () => {
     interests.delete(interest);

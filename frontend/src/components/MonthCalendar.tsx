@@ -16,6 +16,8 @@ export interface MonthCalendarProps {
   onSelect: (day: string) => void;
   /** Days with a soft fill, such as those with a workout. */
   marked?: readonly string[];
+  /** What a screen reader says of a marked day, when that is not "has entries". */
+  markedLabel?: string;
   min?: string;
   max?: string;
   isDisabled?: (day: string) => boolean;
@@ -108,8 +110,16 @@ function MonthHeader({ month, addMonth }: MonthHeaderProps) {
 function Day({ date }: { date?: { dateString: string; day: number } }) {
   const { colors } = useTheme();
   const { t, format } = useI18n();
-  const { today, selected, onSelect, marked, min, max, isDisabled } =
-    useContext(CalendarProps);
+  const {
+    today,
+    selected,
+    onSelect,
+    marked,
+    markedLabel,
+    min,
+    max,
+    isDisabled,
+  } = useContext(CalendarProps);
   if (!date) return null;
 
   const day = date.dateString;
@@ -118,7 +128,7 @@ function Day({ date }: { date?: { dateString: string; day: number } }) {
   const name = [
     format.day(day, "long"),
     day === today && t("common.today"),
-    isMarked && t("common.markedDay"),
+    isMarked && (markedLabel ?? t("common.markedDay")),
   ];
   const choose = () => {
     haptics.tick();

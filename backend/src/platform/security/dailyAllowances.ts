@@ -4,6 +4,7 @@ import { bodyMetricRoutes } from "@gym/contract/habits/body/bodyMetric";
 import { stepRoutes } from "@gym/contract/habits/body/steps";
 import { bookingRoutes } from "@gym/contract/booking/bookings";
 import { reportRoutes } from "@gym/contract/door/reports";
+import { walkInRoutes } from "@gym/contract/booking/walkIns";
 import { DAY, SECOND } from "@gym/contract/platform/durations";
 import { commonErrors } from "@gym/contract/platform/errors";
 import type { Route } from "@gym/contract/platform/route";
@@ -27,6 +28,7 @@ const ALLOWANCES = new Map<Route, number>([
   [bookingRoutes.book, 1000],
   [bookingRoutes.move, 1000],
   [bookingRoutes.wait, 1000],
+  [walkInRoutes.takeNow, 1000],
   // Cancelling is never refused, so the limit on its history and its e-mails is on undoing it.
   [membershipRoutes.resume, 300],
   [membershipRoutes.changeCard, 300],
