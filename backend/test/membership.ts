@@ -38,6 +38,14 @@ export function membershipOf(client: TestClient, as: Payer) {
     cancel: (reason?: string) =>
       client.send(membershipRoutes.cancel, { as, body: { reason } }),
     resume: () => client.send(membershipRoutes.resume, { as }),
+    pause: (months: 1 | 2 | 3) =>
+      client.send(membershipRoutes.pause, { as, body: { months } }),
+    /** Has the bank take back the newest payment, or say how that ended. */
+    async dispute(outcome?: "won" | "lost") {
+      const paymentId = (await payer.payments())[0]!.id;
+      const body = { paymentId, outcome };
+      await client.call(sandboxBillingRoutes.dispute, { body });
+    },
     /** Newest first. */
     payments: async () =>
       (await client.call(paymentRoutes.payments, { as })).items,

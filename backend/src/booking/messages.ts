@@ -97,6 +97,17 @@ export const MESSAGES = {
       ja: "申し訳ありません。{gym}の入館記録が遅れて届いたため、{kind}（{when}）のブースをほかの方にご案内しました。来店なしの扱いにはならず、改めて予約できます。",
     },
   },
+  booking_at_risk: {
+    urgent: true,
+    title: {
+      en: "Pay to keep your booking",
+      ja: "予約の維持にはお支払いが必要です",
+    },
+    body: {
+      en: "Your membership is suspended. Your booking ({kind}) at {gym} on {when} will be released 2 hours before it starts, unless you have paid by then.",
+      ja: "会員資格を停止しています。開始の2時間前までにお支払いがない場合、{gym}の{kind}（{when}）の予約は取り消されます。",
+    },
+  },
   booking_released: {
     urgent: true,
     title: CANCELLED,

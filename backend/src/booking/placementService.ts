@@ -1,6 +1,7 @@
 import type { Booking } from "@gym/contract/booking/bookings";
 import { commonErrors } from "@gym/contract/platform/errors";
 import type { BookableType } from "@gym/contract/gyms/location";
+import { standingAt } from "@gym/contract/members/membership/state";
 import type { Platform } from "#platform/platform";
 import type { Db } from "#platform/db/tables";
 import { ApiError, found } from "#platform/http/apiError";
@@ -105,7 +106,10 @@ export class PlacementService {
       if (gym.version !== gymVersion) continue;
       return {
         memberVersion,
-        standing: { state, endsAt: endsAt === null ? null : new Date(endsAt) },
+        standing: standingAt(
+          { state, endsAt: endsAt === null ? null : new Date(endsAt) },
+          now,
+        ),
         bookings: countedAt(facts.bookings, now),
         timetable: {
           gym,

@@ -90,6 +90,10 @@ export class ReleaseService {
         const at = new Date(releaseTime(booking, +clock.now()));
         const planned = keeps === "untilNearStart" ? at : null;
         await repository.saveReleaseTime(tx, booking.id, planned);
+        if (planned && planned > clock.now())
+          await this.news.aboutBookings(tx, [
+            { kind: "booking_at_risk", booking },
+          ]);
       }
     }
   }

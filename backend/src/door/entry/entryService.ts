@@ -13,6 +13,7 @@ import {
 import type { EntryCode } from "@gym/contract/door/entry/visit";
 import {
   rulesAt,
+  standingAt,
   standingErrors,
 } from "@gym/contract/members/membership/state";
 import type { Platform } from "#platform/platform";
@@ -94,7 +95,7 @@ export class EntryService {
     // A code never outlives the membership, so an unchanged version is all that the scan has to check.
     const expiresAt = Math.min(
       now.getTime() + CODE_LIFE,
-      standing.endsAt?.getTime() ?? Infinity,
+      standingAt(standing, now).endsAt?.getTime() ?? Infinity,
     );
     const membershipVersion = standing.version;
     const token = signCode(this.key, {

@@ -30,7 +30,7 @@ export class LedgerService {
       price: settings.MONTHLY_FEE,
       currency: settings.CURRENCY,
       changes: this.prices.changes,
-      taxPercent: 10,
+      taxPercent: settings.TAX_PERCENT,
       zone: settings.CHAIN_TIME_ZONE,
     };
   }
@@ -84,16 +84,13 @@ export class LedgerService {
     tx: Db,
     told: { row: MembershipRow; news: News[] }[],
   ): Promise<void> {
-    const setting = {
-      zone: this.plan.zone,
-      publicUrl: this.platform.publicUrl(),
-    };
+    const { zone } = this.plan;
     return this.notices.send(
       tx,
       told
         .filter(({ row }) => !row.erased)
         .flatMap(({ row, news }) =>
-          news.map((item) => noticeOf(row.memberId, item, setting)),
+          news.map((item) => noticeOf(row.memberId, item, zone)),
         ),
     );
   }
@@ -150,10 +147,13 @@ export class LedgerService {
   private async runHooks(tx: Db, accounts: MembershipAccount[]): Promise<void> {
     const { firstPaymentMade, membershipChanged } = this.platform.events;
     const changes = [];
-    for (const { row, events } of accounts) {
+    for (const { row, before, events } of accounts) {
       const { memberId, state, endsAt } = row;
       const latest = events.at(-1);
-      if (latest) changes.push({ memberId, state, endsAt, at: latest.at });
+      const hasMoved =
+        state !== before.state || !isDeepStrictEqual(endsAt, before.endsAt);
+      if (latest && hasMoved)
+        changes.push({ memberId, state, endsAt, at: latest.at });
       if (latest?.event === "joined")
         await firstPaymentMade.emit(tx, memberId, latest.at);
     }

@@ -12,11 +12,6 @@ import { dateInWords, dateTimeInWords } from "#platform/time/wording";
 import type { News } from "./news";
 import type { PaymentRow } from "./tables";
 
-interface Setting {
-  zone: string;
-  publicUrl: string;
-}
-
 const TITLES: Record<News["kind"], Wording> = {
   joined: { en: "Welcome! You're a member", ja: "ご入会ありがとうございます" },
   paid: { en: "Your monthly receipt", ja: "月会費の領収書" },
@@ -60,8 +55,8 @@ const TITLES: Record<News["kind"], Wording> = {
 };
 
 const RECEIPT = {
-  en: "{charged}\nCancel at any time, even without your phone: {url}/app/membership/cancel",
-  ja: "{charged}\n退会はウェブからもいつでも行えます: {url}/app/membership/cancel",
+  en: "{charged}\nYou can cancel at any time from this receipt, in the app or on the web.",
+  ja: "{charged}\n退会は、アプリやウェブでこの領収書の画面からいつでも行えます。",
 };
 const CHARGED = {
   en: "We charged {amount} to {card} for {from} to {until}, when your membership renews.",
@@ -200,7 +195,7 @@ function linkOf(news: News): string {
 export const noticeOf = (
   memberId: string,
   news: News,
-  { zone, publicUrl }: Setting,
+  zone: string,
 ): NewNotice => ({
   memberId,
   kind: news.kind,
@@ -209,9 +204,6 @@ export const noticeOf = (
   urgent: news.kind === "failed" || news.kind === "disputed",
   text: (language) => ({
     title: TITLES[news.kind][language],
-    body: phrase(BODIES[news.kind], language, {
-      ...valuesOf(news, zone, language),
-      url: publicUrl,
-    }),
+    body: phrase(BODIES[news.kind], language, valuesOf(news, zone, language)),
   }),
 });

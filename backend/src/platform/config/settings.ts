@@ -51,6 +51,7 @@ const settingsSchema = z.object({
     .string()
     .regex(/^[A-Z]{3}$/)
     .default("JPY"),
+  TAX_PERCENT: whole(0, 100).default(10),
   REFERRAL_CREDIT: whole(0, 100_000_000).default(500),
   PAYMENT_GATEWAY_URL: webUrl.optional(),
   PAYMENT_GATEWAY_SECRET: secret.optional(),
