@@ -4,8 +4,11 @@ export const PRIVACY = {
 
 # What we collect, and why
 Your name, date of birth, e-mail address or phone number, language and home gym, and the devices that you are signed in on: to run your account, check your age and send you notices.
+
 Your payments, and your card's brand, last four digits and expiry: to bill you. The card's number is typed on the payment service's page and never reaches us.
+
 Your entries and exits, bookings and reports: to open the door, run bookings, keep the gyms safe and notice shared codes. Crowding is published only as a count, and not at all below four people.
+
 The workouts, weight, body fat, steps, meals and meal photos that you choose to log, and your tickets, prizes and referrals: to show them to you and to run challenges.
 
 # Health data
@@ -30,8 +33,11 @@ Under Account in the app or on the web you can correct your details, export your
 
 # 取得する情報と利用目的
 氏名、生年月日、メールアドレスまたは電話番号、言語、ホーム店舗、サインイン中の端末：アカウントの管理、年齢の確認、お知らせの送信のため。
+
 お支払いの履歴と、カードのブランド・下4桁・有効期限：会費の請求のため。カード番号は決済サービスのページで入力され、当社には届きません。
+
 入退館、予約、ご報告の記録：解錠、予約の管理、店舗の安全確保、入館コードの不正利用の検知のため。混雑状況は人数のみを公開し、3人以下のときは人数も公開しません。
+
 お客様が記録した運動、体重、体脂肪率、歩数、食事、食事の写真と、抽選券、景品、紹介の履歴：お客様への表示とチャレンジの運営のため。
 
 # 健康データ

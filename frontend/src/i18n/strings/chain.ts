@@ -41,7 +41,7 @@ export const chain = defineStrings({
   ja: {
     legal: "規約とプライバシー",
     writeTo: "%{email} にメール",
-    machinesOnly: "使い方動画つきのマシンで、初めてでも安心",
+    machinesOnly: "マシンはすべて使い方の動画つき",
     booths: "%{list}も追加料金なし",
     listComma: "・",
     noDraw: "現在、抽選は行っていません。チケットはそのまま残ります。",

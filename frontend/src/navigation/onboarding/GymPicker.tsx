@@ -41,7 +41,9 @@ export function GymPicker({ value, onChange }: GymPickerProps) {
     { skip: !value },
   );
   const gyms: Listed[] =
-    chosen?.id === value && !found.some(({ id }) => id === value)
+    chosen?.id === value &&
+    !chosen.retired &&
+    !found.some(({ id }) => id === value)
       ? [chosen, ...found]
       : found;
 
