@@ -260,3 +260,24 @@ test("reminders are saved, with a hint where notifications are not permitted", a
       bookingReminder: false,
     });
 });
+
+test("a Japanese heading breaks between words", async ({ page, api }) => {
+  await signIn(page, await api.makeMember(), "/app/train");
+  const firstLine = await page
+    .getByRole("heading", { level: 1 })
+    .evaluate((heading) => {
+      const words = "今日のトレーニング";
+      Object.assign(heading, { lang: "ja", textContent: words });
+      heading.style.width = "7.5em";
+      const topOf = (index: number) => {
+        const range = new Range();
+        range.setStart(heading.firstChild!, index);
+        range.setEnd(heading.firstChild!, index + 1);
+        return range.getBoundingClientRect().top;
+      };
+      return [...words]
+        .filter((_, index) => topOf(index) === topOf(0))
+        .join("");
+    });
+  expect(firstLine).toBe("今日の");
+});

@@ -93,7 +93,7 @@ export function SessionScreen({
       {machine && <Clip machine={machine} />}
       {figures && editedId !== row.id ? (
         <Row justify="space-between">
-          <Text variant="section">{words.effort(figures, machine)}</Text>
+          <Text variant="row">{words.effort(figures, machine)}</Text>
           <IconButton
             icon="pencil-outline"
             label={t("workouts.session.change")}
