@@ -1,3 +1,4 @@
+import { membershipAdminRoutes } from "@gym/contract/office/billing";
 import { chromium, type Page } from "@playwright/test";
 import type { TestClient } from "../../backend/test/client";
 import { makeGymWithDoor } from "../../backend/test/door";
@@ -24,9 +25,10 @@ import {
 async function openEntryQr(page: Page, api: TestClient, gymName: string) {
   const door = await makeGymWithDoor(api, { name: gymName });
   await page.clock.install();
-  await signIn(page, await api.makeMember(door.locationId));
+  const member = await api.makeMember(door.locationId);
+  await signIn(page, member);
   await button(page, "Entry QR").click();
-  return { door, code: await readQrCode(page) };
+  return { door, member, code: await readQrCode(page) };
 }
 
 test("acceptance check 2: after 31 s there is a new code, and the kiosk's camera refuses the old one", async ({
@@ -117,14 +119,45 @@ test("offline, the saved code shows until it expires, and a new one comes with t
   expect(await door.scan(next)).toMatchObject({ open: true });
 });
 
+test("the code on screen outlives a lost refresh, and gives way to another device's", async ({
+  page,
+  api,
+  newDevice,
+}) => {
+  const { door, member, code } = await openEntryQr(page, api, "Lossy Gym");
+  await page.route("**/entry-token", async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await button(page, "Refresh the code").click();
+  await expect(page.getByText("Offline · works for")).toBeVisible();
+  expect(await readQrCode(page)).toBe(code);
+  expect(await door.scan(code)).toMatchObject({ open: true });
+  await page.unrouteAll({ behavior: "wait" });
+  await readQrCode(page, { otherThan: code });
+
+  const tablet = await newDevice();
+  await signIn(tablet, member, "/app/entry");
+  await expect(heading(page, "Your code is on another device")).toBeVisible();
+  await expectAccessible(page);
+  await snap(page, "entry-elsewhere");
+  await button(page, "Show it here").click();
+  await expect(heading(tablet, "Your code is on another device")).toBeVisible();
+  expect(await door.scan(await readQrCode(page), "out")).toMatchObject({
+    open: true,
+  });
+});
+
 test("Home asks after 90 minutes inside, and “I've left” works offline too", async ({
   page,
   api,
   context,
 }) => {
   const { door, code } = await openEntryQr(page, api, "Forgetful Gym");
+  // The door opens just after the screen has been closed.
+  await button(page, "Close").click();
+  await expect(button(page, "Entry QR")).toBeVisible();
   await door.scan(code);
-  await button(page, "Done").click();
   const card = page.getByRole("group", { name: "Current visit" });
   await expect(card).toContainText("Forgetful Gym");
   await expectAccessible(page);
@@ -141,6 +174,25 @@ test("Home asks after 90 minutes inside, and “I've left” works offline too",
   await context.setOffline(false);
   await expect.poll(door.count).toBe(0);
   await expect(card).toBeHidden();
+});
+
+test("a member whose membership ends while they are inside is shown the way out", async ({
+  page,
+  api,
+}) => {
+  const { door, member, code } = await openEntryQr(page, api, "Last Gym");
+  await door.scan(code);
+  await readQrCode(page, { otherThan: code });
+  await api.call(membershipAdminRoutes.bar, {
+    params: { id: member.id },
+    body: { reason: "A test" },
+  });
+  await page.reload();
+  await expect(heading(page, "The door opens from inside")).toBeVisible();
+  await expectAccessible(page);
+  await snap(page, "entry-way-out");
+  await button(page, "I've left").click();
+  await expect.poll(door.count).toBe(0);
 });
 
 test("on one laptop, the code can be copied to the kiosk; with no demo gym, the demo door says so", async ({

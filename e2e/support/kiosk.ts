@@ -8,10 +8,10 @@ export const kioskLink = (gate: { key: string }, direction = "in") =>
 
 export const verdictOf = (kiosk: Page) => kiosk.getByRole("status");
 
-/** As a USB scanner does: quickly, with no field chosen, and then Enter. */
-export async function typeAtKiosk(kiosk: Page, code: string) {
+/** As a USB scanner does: quickly, with no field chosen, and then Enter or Tab. */
+export async function typeAtKiosk(kiosk: Page, code: string, end = "Enter") {
   await kiosk.keyboard.type(code);
-  await kiosk.keyboard.press("Enter");
+  await kiosk.keyboard.press(end);
 }
 
 export const fakeCameraFlags = (film: string) => [
@@ -20,14 +20,15 @@ export const fakeCameraFlags = (film: string) => [
   `--use-file-for-fake-video-capture=${film}`,
 ];
 
-/** Writes a one-frame Y4M film of a phone's screen, held a little askew and out of focus. Chromium reads it when a page opens the camera. */
+/** Writes a one-frame Y4M film of a dim phone's screen, held a little askew and out of focus. Chromium reads it when a page opens the camera. */
 export async function filmScreen(film: string, screenshot: Buffer) {
   const [width, height] = [960, 720];
   const background = "#555";
   const askew = await sharp(screenshot).rotate(7, { background }).toBuffer();
   const brightness = await sharp(askew)
     .resize(width, height, { fit: "contain", background })
-    .blur(0.8)
+    .blur(1.2)
+    .linear(0.3, 25)
     .extractChannel("green")
     .raw()
     .toBuffer();

@@ -258,10 +258,13 @@ video.camera {
   }
 }
 
-/* The sandbox's door stays in view above the verdict, so that it can be seen to open. */
+/* The sandbox's door stays in view beside the verdict, so that it can be seen to open. */
+@media (min-width: 860px) {
+  .door:has(.demo) .verdict {
+    left: 50%;
+  }
+}
 .demo {
-  position: relative;
-  z-index: 1;
   grid-template-columns: auto 1fr;
   gap: 20px;
   align-items: center;

@@ -27,17 +27,14 @@ export class Sightings {
   }
 }
 
-/** About as long as a door stays unlocked. */
-const ONE_SHOWING = 5 * SECOND;
-
-/** A scanner cannot say that a phone was taken away, so the next codes of whoever has just gone through are ignored. */
+/** A scanner cannot say that a phone was taken away, so the next codes of whoever has just gone through are ignored while their welcome shows. */
 export class HeldPhone {
   private memberId?: string;
   private until = -Infinity;
 
-  opened(memberId: string | undefined, now: number): void {
+  opened(memberId: string | undefined, until: number): void {
     this.memberId = memberId;
-    this.until = now + ONE_SHOWING;
+    this.until = until;
   }
 
   isStillThere(memberId: string | undefined, now: number): boolean {

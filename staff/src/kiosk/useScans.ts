@@ -60,7 +60,8 @@ export function useScans(
         return true;
       setOutcome({ kind: "checking" });
       const result = await judge(token);
-      if (result.kind === "open") heldPhone.opened(memberId, performance.now());
+      if (result.kind === "open")
+        heldPhone.opened(memberId, performance.now() + SHOWN_FOR);
       setOutcome(result);
       play(result.kind === "open" ? "open" : "refused");
       return result.kind === "open";

@@ -9,6 +9,7 @@ import { renderScreen, signInAs } from "@test/render";
 import { savedEntryCode, unsentLeave } from "@/api/entryService";
 import { CurrentVisitCard } from "./CurrentVisitCard";
 import { EntryQrScreen } from "./EntryQrScreen";
+import { VisitsScreen } from "./VisitsScreen";
 import { VisitTask } from "./VisitTask";
 
 jest.mock("expo-brightness", () => {
@@ -52,6 +53,7 @@ const serve = (routes) =>
         issuedAt: iso(),
         expiresAt: iso(MINUTE),
       }),
+      "POST /entry-token/confirm": {},
       ...routes,
     },
     { now },
@@ -72,6 +74,22 @@ const expectDisplay = (level, holds) =>
       holds,
     ]),
   );
+
+async function wait(seconds) {
+  for (let passed = 0; passed < seconds; passed++)
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+}
+
+const drawnCode = () => screen.UNSAFE_getByType(QRCode).props.value;
+
+const visitSince = (ago, fields = {}) => ({
+  id: "v1",
+  locationName: "Near Gym",
+  entryAt: iso(-ago),
+  exitAt: null,
+  utcOffsetMinutes: 540,
+  ...fields,
+});
 
 beforeEach(async () => {
   AppState.currentState = "active";
@@ -133,11 +151,7 @@ test("a refusal takes the code off the screen and off the phone", async () => {
 });
 
 test("a nudge is set for 90 minutes after entry, and “I've left” takes it away", async () => {
-  let visit = {
-    id: "v1",
-    locationName: "Near Gym",
-    entryAt: iso(-10 * MINUTE),
-  };
+  let visit = visitSince(10 * MINUTE);
   const entryOnPhone = Date.parse(visit.entryAt) - AHEAD;
   serve({
     "GET /visits/current": () => ({ visit, lastScan: null }),
@@ -172,8 +186,7 @@ test("a code that fails is asked for again by itself, but a refused one is not",
   let asked = 0;
   serve({ "POST /entry-token": () => answers[asked++] });
   renderScreen(<EntryQrScreen />);
-  for (let second = 0; second < 12; second++)
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+  await wait(12);
   expect(asked).toBe(3);
 
   serve();
@@ -184,21 +197,101 @@ test("a code that fails is asked for again by itself, but a refused one is not",
 test("acceptance check 2: after 31 s a new code has replaced the old one", async () => {
   jest.useFakeTimers();
   let issued = 0;
+  const confirmed = [];
   serve({
+    "POST /entry-token/confirm": ({ body }) => confirmed.push(body.token),
     "POST /entry-token": () => ({
       token: `CODE${++issued}`,
       issuedAt: iso(),
       expiresAt: iso(MINUTE),
     }),
   });
-  const drawnCode = () => screen.UNSAFE_getByType(QRCode).props.value;
-  async function wait(seconds) {
-    for (let passed = 0; passed < seconds; passed++)
-      await act(() => jest.advanceTimersByTimeAsync(1000));
-  }
   renderScreen(<EntryQrScreen />);
   await wait(28);
   expect(drawnCode()).toBe("CODE1");
   await wait(3);
-  expect(drawnCode()).toBe("CODE2");
+  expect([drawnCode(), confirmed]).toEqual(["CODE2", ["CODE2"]]);
+});
+
+test.each([
+  ["the saved code", 40_000, "Offline · works for"],
+  ["that a connection is needed", -1000, "Connect to show your code"],
+])(
+  "on a connection that hangs, it shows %s within 3 s",
+  async (_, life, text) => {
+    jest.useFakeTimers();
+    let answer;
+    serve({ "POST /entry-token": () => new Promise((end) => (answer = end)) });
+    await savedEntryCode.set({
+      token: "SAVED",
+      issuedAt: iso(life - MINUTE),
+      expiresAt: iso(life),
+    });
+    renderScreen(<EntryQrScreen />);
+    await wait(3);
+    expect(screen.getByText(text)).toBeTruthy();
+
+    answer({ token: "LATE", issuedAt: iso(), expiresAt: iso(MINUTE) });
+    await wait(1);
+    expect(drawnCode()).toBe("LATE");
+    expect(screen.getByText("New code in")).toBeTruthy();
+  },
+);
+
+test.each(["suspended", "ended"])(
+  "a member who is inside and %s is shown the way out, and then the way back in",
+  async (state) => {
+    serve({
+      "GET /membership": { state },
+      "POST /entry-token": refusal(403, "membership_inactive"),
+      "GET /visits/current": { visit: visitSince(MINUTE), lastScan: null },
+    });
+    renderScreen(<EntryQrScreen />);
+    await screen.findByText("The door opens from inside");
+    fireEvent.press(screen.getByLabelText("I've left"));
+    await screen.findByLabelText(/Rejoin|Update card/);
+    expect(unsentLeave.get().visitId).toBe("v1");
+  },
+);
+
+test("“You're in” goes once staff have closed the visit", async () => {
+  jest.useFakeTimers();
+  const presence = { visit: null, lastScan: null };
+  serve({ "GET /visits/current": () => ({ ...presence }) });
+  renderScreen(<EntryQrScreen />);
+  await wait(2);
+  Object.assign(presence, {
+    visit: visitSince(0),
+    lastScan: { at: iso(), direction: "in" },
+  });
+  await wait(2);
+  expect(screen.getByText("You're in")).toBeTruthy();
+  presence.visit = null;
+  await wait(2);
+  expect(screen.queryByText("You're in")).toBeNull();
+  expect(screen.getByText(/^Hold this up/)).toBeTruthy();
+});
+
+test("Visits shows an “I've left” that is still unsent, a late exit scan, and one at another gym", async () => {
+  const day = (time) => `2027-01-05T${time}:00+09:00`;
+  const past = { entryAt: day("10:00"), exitAt: day("14:00") };
+  const items = [
+    visitSince(25 * MINUTE),
+    visitSince(0, {
+      ...past,
+      id: "v2",
+      closedBy: "timeout",
+      lateExitAt: day("14:10"),
+    }),
+    visitSince(0, { ...past, id: "v3", closedBy: "elsewhere" }),
+  ];
+  serve({ "GET /visits": { items, nextCursor: null } });
+  await unsentLeave.set({ visitId: "v1", leftAt: iso() });
+  renderScreen(<VisitsScreen />);
+  await screen.findByText("25 min");
+  expect(
+    screen.getByText(/closed after 4 hours · scanned out at (14|2):10/),
+  ).toBeTruthy();
+  expect(screen.getByText(/length unknown/)).toBeTruthy();
+  expect(screen.queryByText(/Inside now|4 h 0 min/)).toBeNull();
 });

@@ -48,7 +48,7 @@ export const CodeCard = memo(function CodeCard({
         <QRCode
           value={code.token}
           ecl={CODE_CORRECTION}
-          size={Math.floor(width * 0.8)}
+          size={Math.floor(width * 0.83)}
           color={paper.ink}
           backgroundColor={paper.card}
         />
