@@ -1,5 +1,4 @@
 import { credentialRoutes } from "@gym/contract/members/accounts/credentials";
-import { memberRoutes } from "@gym/contract/members/accounts/member";
 import { privacyRoutes } from "@gym/contract/members/accounts/privacy";
 import { photoRoutes } from "@gym/contract/habits/meals/photos";
 import { callRoute } from "./callRoute";

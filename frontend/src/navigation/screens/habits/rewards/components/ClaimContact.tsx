@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useConfigQuery } from "@/api/configService";
 import { Button, Text } from "@/components";
 import { useI18n } from "@/i18n";
-import { CallChain } from "../../../door/help/CallChain";
+import { CallChain } from "@/navigation/screens/door/help/CallChain";
 
 /** How to reach the chain about a prize. A message to staff works even where it has given no number or address. */
 export function ClaimContact({ onLeave }: { onLeave?: () => void }) {
