@@ -131,6 +131,7 @@ async function validRequests(route) {
     startAt: gym.at(route.path === "/waits" ? 3 : 2, "10:00"),
     endAt: gym.at(2, "11:00"),
     time: "07:00",
+    grams: 100,
     lat: 35,
     lng: 139,
     timeZone: "Asia/Tokyo",
@@ -244,8 +245,12 @@ test("every guarded route refuses each other kind of token", async () => {
 
 test("another member's record is 404 on every route that takes one, and stays as it was", async () => {
   const before = await othersData();
+  // A date or a kind of booth is nobody's record.
   const taking = routes.filter(
-    (route) => route.access === "member" && route.params,
+    (route) =>
+      route.access === "member" &&
+      route.params &&
+      !/:(date|type)\b/.test(route.path),
   );
   expect(taking.length).toBeGreaterThan(10);
   for (const route of taking) {
