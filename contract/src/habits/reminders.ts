@@ -17,7 +17,37 @@ export const USUAL_REMINDERS: ReminderSettings = {
   bookingReminder: true,
 };
 
+const reminderChangeSchema = reminderSettingsSchema
+  .omit({ weekdays: true })
+  .extend({
+    days: z
+      .partialRecord(z.enum(["0", "1", "2", "3", "4", "5", "6"]), z.boolean())
+      .describe("The weekdays to switch on or off; the others stay"),
+  })
+  .partial();
+export type ReminderChange = z.infer<typeof reminderChangeSchema>;
+
+export function changedReminders(
+  settings: ReminderSettings,
+  { days = {}, ...change }: ReminderChange,
+): ReminderSettings {
+  const weekdays = new Set(settings.weekdays);
+  for (const [day, isOn] of Object.entries(days))
+    if (isOn) weekdays.add(Number(day));
+    else weekdays.delete(Number(day));
+  return { ...settings, ...change, weekdays: [...weekdays].sort() };
+}
+
 export const reminderRoutes = {
+  change: defineRoute({
+    method: "PATCH",
+    path: "/reminders",
+    access: "member",
+    summary:
+      "Change some reminder settings, keeping what another device changed",
+    body: reminderChangeSchema,
+    response: reminderSettingsSchema,
+  }),
   settings: defineRoute({
     method: "GET",
     path: "/reminders",

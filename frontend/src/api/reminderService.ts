@@ -7,7 +7,7 @@ import { defineService } from "./defineService";
 
 const reminderService = defineService((endpoint) => ({
   reminders: endpoint.query(reminderRoutes.settings),
-  saveReminders: endpoint.mutation(reminderRoutes.save, {
+  changeReminders: endpoint.mutation(reminderRoutes.change, {
     onSuccess: (settings, dispatch) =>
       void dispatch(remindersReceived(settings)),
   }),
@@ -19,4 +19,5 @@ function remindersReceived(value: ReminderSettings): UnknownAction {
   ]);
 }
 
-export const { useRemindersQuery, useSaveRemindersMutation } = reminderService;
+export const { useRemindersQuery, useChangeRemindersMutation } =
+  reminderService;

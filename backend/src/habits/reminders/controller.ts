@@ -6,6 +6,9 @@ export function reminderController(api: Api, { reminders }: Habits): void {
   api.handle(reminderRoutes.settings, ({ memberId }) =>
     reminders.get(memberId),
   );
+  api.handle(reminderRoutes.change, ({ memberId, body }) =>
+    reminders.change(memberId, body),
+  );
   api.handle(reminderRoutes.save, ({ memberId, body }) =>
     reminders.save(memberId, body),
   );

@@ -33,3 +33,17 @@ test.each([
   });
   expect(answer.status).toBe(422);
 });
+
+test("changes made on several devices at once all stay", async () => {
+  const as = await client.makeMember();
+  const changes = [
+    { days: { 0: true } },
+    { days: { 3: true, 5: false } },
+    { time: "07:00" },
+    { bookingReminder: false },
+  ];
+  await Promise.all(
+    changes.map((body) => client.call(reminderRoutes.change, { as, body })),
+  );
+  expect(await client.call(reminderRoutes.settings, { as })).toEqual(settings);
+});

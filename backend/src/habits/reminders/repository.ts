@@ -8,6 +8,21 @@ export const findSettings = (db: Db, memberId: string) =>
     .where("memberId", "=", memberId)
     .executeTakeFirst();
 
+/** Locks the member's settings, which become `initial` if there are none. */
+export const lockSettings = (
+  tx: Db,
+  memberId: string,
+  initial: ReminderSettings,
+) =>
+  tx
+    .insertInto("reminderSetting")
+    .values({ ...initial, memberId })
+    .onConflict((conflict) =>
+      conflict.column("memberId").doUpdateSet({ memberId }),
+    )
+    .returning(["weekdays", "time", "bookingReminder"])
+    .executeTakeFirstOrThrow();
+
 export async function saveSettings(
   db: Db,
   memberId: string,

@@ -1,9 +1,17 @@
 import {
+  changedReminders,
   USUAL_REMINDERS,
+  type ReminderChange,
   type ReminderSettings,
 } from "@gym/contract/habits/reminders";
+import { transact } from "#platform/db/transaction";
 import type { Platform } from "#platform/platform";
-import { eraseSettings, findSettings, saveSettings } from "./repository";
+import {
+  eraseSettings,
+  findSettings,
+  lockSettings,
+  saveSettings,
+} from "./repository";
 
 export class ReminderService {
   constructor(private readonly platform: Platform) {
@@ -21,6 +29,17 @@ export class ReminderService {
 
   async get(memberId: string): Promise<ReminderSettings> {
     return (await findSettings(this.platform.db, memberId)) ?? USUAL_REMINDERS;
+  }
+
+  change(memberId: string, change: ReminderChange): Promise<ReminderSettings> {
+    return transact(this.platform.db, async (tx) => {
+      const settings = changedReminders(
+        await lockSettings(tx, memberId, USUAL_REMINDERS),
+        change,
+      );
+      await saveSettings(tx, memberId, settings);
+      return settings;
+    });
   }
 
   async save(

@@ -1,8 +1,12 @@
-import type { ReminderSettings } from "@gym/contract/habits/reminders";
+import {
+  changedReminders,
+  type ReminderChange,
+  type ReminderSettings,
+} from "@gym/contract/habits/reminders";
 import { useRef, useState } from "react";
 import {
   useRemindersQuery,
-  useSaveRemindersMutation,
+  useChangeRemindersMutation,
 } from "@/api/reminderService";
 import {
   QueryView,
@@ -23,22 +27,32 @@ import { WeekdayDiscs } from "./WeekdayDiscs";
 export function RemindersScreen() {
   const { t } = useI18n();
   const query = useRemindersQuery();
-  const [save, { isLoading, error }] = useSaveRemindersMutation();
+  const [save, { isLoading, error }] = useChangeRemindersMutation();
   const permission = usePermission(notificationPermission);
-  const [edited, setEdited] = useState<ReminderSettings | null>(null);
+  const [unsaved, setUnsaved] = useState<ReminderChange | null>(null);
   const lastSave = useRef<Promise<unknown>>(Promise.resolve());
+  const hasChanged = useRef(false);
 
-  // Each change is saved as it is made, in turn, so that an earlier one cannot arrive last.
-  function change(settings: ReminderSettings) {
-    setEdited(settings);
-    if (!settings.time) return;
+  // Only what changed here is sent, so that another device's changes stay. Saves go in turn, so that an earlier one cannot arrive last.
+  function change(next: ReminderChange) {
+    const body = {
+      ...unsaved,
+      ...next,
+      days: { ...unsaved?.days, ...next.days },
+    };
+    setUnsaved(body);
+    if (body.time === "") return;
     lastSave.current = lastSave.current.then(async () => {
-      if ((await save({ body: settings })).data)
-        showToast(t("reminders.saved"));
+      if (!(await save({ body })).data) return;
+      setUnsaved((latest) => (latest === body ? null : latest));
+      showToast(t("reminders.saved"));
     });
-    const wantsAny = settings.weekdays.length > 0 || settings.bookingReminder;
-    if (!edited && wantsAny && permission.state === "askable")
+    const settings = query.data && changedReminders(query.data, body);
+    const wantsAny =
+      settings && (settings.weekdays.length > 0 || settings.bookingReminder);
+    if (!hasChanged.current && wantsAny && permission.state === "askable")
       void permission.request();
+    hasChanged.current = true;
   }
 
   return (
@@ -47,10 +61,10 @@ export function RemindersScreen() {
       subtitle={t("reminders.subtitle")}
       footer={
         error &&
-        edited && (
+        unsaved && (
           <RetryBanner
             error={error}
-            onRetry={() => change(edited)}
+            onRetry={() => change({})}
             busy={isLoading}
           />
         )
@@ -58,7 +72,10 @@ export function RemindersScreen() {
     >
       <QueryView query={query}>
         {(saved) => (
-          <ReminderFields settings={edited ?? saved} onChange={change} />
+          <ReminderFields
+            settings={changedReminders(saved, unsaved ?? {})}
+            onChange={change}
+          />
         )}
       </QueryView>
       <PermissionHint />
@@ -68,7 +85,7 @@ export function RemindersScreen() {
 
 interface ReminderFieldsProps {
   settings: ReminderSettings;
-  onChange: (settings: ReminderSettings) => void;
+  onChange: (change: ReminderChange) => void;
 }
 
 function ReminderFields({ settings, onChange }: ReminderFieldsProps) {
@@ -79,21 +96,19 @@ function ReminderFields({ settings, onChange }: ReminderFieldsProps) {
       <WeekdayDiscs
         label={t("reminders.visits")}
         value={settings.weekdays}
-        onChange={(weekdays) => onChange({ ...settings, weekdays })}
+        onChange={(weekday, isOn) => onChange({ days: { [weekday]: isOn } })}
       />
       <TimeField
         label={t("reminders.time")}
         value={settings.time}
         error={settings.time ? undefined : t("reminders.timeMissing")}
-        onChange={(time) => onChange({ ...settings, time })}
+        onChange={(time) => onChange({ time })}
       />
       <SettingsGroup title={t("reminders.bookings")}>
         <SwitchRow
           label={t("reminders.beforeBooking")}
           value={settings.bookingReminder}
-          onChange={(bookingReminder) =>
-            onChange({ ...settings, bookingReminder })
-          }
+          onChange={(bookingReminder) => onChange({ bookingReminder })}
         />
       </SettingsGroup>
     </>

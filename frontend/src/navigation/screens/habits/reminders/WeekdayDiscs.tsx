@@ -9,7 +9,7 @@ const WEEK = [0, 1, 2, 3, 4, 5, 6];
 interface WeekdayDiscsProps {
   label: string;
   value: number[];
-  onChange: (weekdays: number[]) => void;
+  onChange: (weekday: number, isOn: boolean) => void;
 }
 
 export function WeekdayDiscs({ label, value, onChange }: WeekdayDiscsProps) {
@@ -17,11 +17,7 @@ export function WeekdayDiscs({ label, value, onChange }: WeekdayDiscsProps) {
   const { format } = useI18n();
   const toggle = (toggled: number) => {
     haptics.tick();
-    onChange(
-      WEEK.filter(
-        (weekday) => value.includes(weekday) !== (weekday === toggled),
-      ),
-    );
+    onChange(toggled, !value.includes(toggled));
   };
 
   return (

@@ -1,3 +1,4 @@
+import { changedReminders } from "@gym/contract/habits/reminders";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { permission, scheduled } from "@test/fakeNotifications";
@@ -17,10 +18,12 @@ const weekly = (...weekdays) =>
   weekdays.map((weekday) => ({ type: "weekly", weekday, hour: 7, minute: 0 }));
 
 async function launch(routes = {}) {
+  const stored = { settings: SUNDAY_AND_WEDNESDAY };
   fakeServer({
     "GET /membership": { state: "active" },
     "GET /reminders": SUNDAY_AND_WEDNESDAY,
-    "PUT /reminders": ({ body }) => body,
+    "PATCH /reminders": ({ body }) =>
+      (stored.settings = changedReminders(stored.settings, body)),
     ...routes,
   });
   await signInAs();
@@ -32,7 +35,16 @@ async function launch(routes = {}) {
   );
   await screen.findByRole("button", { name: "Sunday" });
   await act(() => new Promise((resolve) => setTimeout(resolve)));
+  return stored;
 }
+
+test("a change keeps, and then shows, what another device changed meanwhile", async () => {
+  const stored = await launch();
+  stored.settings = { ...stored.settings, weekdays: [0, 3, 5] };
+  await press("Monday");
+  await screen.findByRole("button", { name: "Friday", selected: true });
+  expect(stored.settings.weekdays).toEqual([0, 1, 3, 5]);
+});
 
 test("three launches leave two weekly triggers, and a saved change replaces them", async () => {
   for (let count = 0; count < 3; count++) {
@@ -65,7 +77,7 @@ test("granting the permission schedules what was already saved", async () => {
 });
 
 test("a save that fails keeps the choice and offers Retry", async () => {
-  await launch({ "PUT /reminders": OFFLINE });
+  await launch({ "PATCH /reminders": OFFLINE });
   await press("Monday");
   expect(
     await screen.findByRole("button", { name: "Retry" }),
