@@ -6,7 +6,7 @@ import { locationAdminRoutes } from "@gym/contract/office/locations";
 import type { Page } from "@playwright/test";
 import { bookingGym, bookingsOf } from "../../backend/test/booking";
 import { expect, expectAccessible, signIn, snap, test } from "../support";
-import { button, press } from "../support/controls";
+import { button, heading, press } from "../support/controls";
 
 const DAYTIME = everyDay({ open: "09:00", close: "22:00" });
 
@@ -72,11 +72,21 @@ test("four presses lead from Home to a booking, which can be saved, cancelled an
     window.presses = 0;
     addEventListener("click", () => window.presses++, true);
   });
-  await press(page, "Golf", "23:30, Free");
+  await press(page, "Golf");
+  await expect(button(page, "10:00, Free")).toHaveAttribute(
+    "aria-pressed",
+    "true",
+  );
   await snap(page, "picker");
+  await press(page, "23:30, Free");
   await press(page, "Book", "Confirm booking");
   await expect(card(page, "23:30")).toBeVisible();
   expect(await page.evaluate(() => window.presses)).toBeLessThanOrEqual(4);
+  await expect(heading(page, "You're booked")).toBeVisible();
+  await expect(card(page, "23:30")).toContainText(
+    /Nakano.*Booth A.*Bring flat shoes.*Arrive within 15 minutes/,
+  );
+  await snap(page, "booked");
   await expectAccessible(page);
 
   const download = page.waitForEvent("download");
@@ -129,14 +139,25 @@ test("a limit is explained before the tap, and a move hands the old slot to the 
   await expectAccessible(page);
   await press(page, "Move it here", "Confirm move");
   await expect(card(page, "11:00")).toBeVisible();
-  await other.reload();
   await expect(card(other, "10:00")).toBeVisible();
 
-  await press(page, "Move", "12:00, Free");
+  await press(page, "Move");
+  await expect(button(page, "10:30, Free")).toHaveAttribute(
+    "aria-pressed",
+    "true",
+  );
+  await press(page, "12:00, Free");
   await snap(page, "move");
   await press(page, "Move it here", "Confirm move");
   await expect(card(page, "12:00")).toBeVisible();
   expect(await bookingsOf(api, holder)).toHaveLength(1);
+
+  await press(page, "Same time next week");
+  await expect(heading(page, "You're booked")).toBeVisible();
+  expect(await bookingsOf(api, holder, "upcoming")).toMatchObject([
+    { startAt: gym.at(2, "12:00") },
+    { startAt: gym.at(9, "12:00") },
+  ]);
 });
 
 test("Find me a slot offers a nearby gym, and a retry after a lost answer books once", async ({
@@ -165,6 +186,19 @@ test("Find me a slot offers a nearby gym, and a retry after a lost answer books 
   await expect(row).toContainText("2.5 km");
   await snap(page, "find");
   await expectAccessible(page);
+  await expect(
+    page.getByRole("group", { name: "Day", exact: true }).getByRole("button"),
+  ).toHaveCount(15);
+  await press(page, "Show more");
+  await expect(page.getByRole("group", { name: /Aomori East$/ })).toHaveCount(
+    6,
+  );
+  await press(row, /See the whole day$/);
+  await expect(button(page, "18:00, Free")).toHaveAttribute(
+    "aria-pressed",
+    "true",
+  );
+  await press(page, "Back");
 
   await page.route(
     "**/bookings",
@@ -203,6 +237,7 @@ test.describe("on a small phone in another zone", () => {
       },
     });
     await page.goto(pickerOf(gym));
+    await press(page, "Show earlier slots");
     await expect(button(page, "02:00 UTC+2, Taken")).toBeVisible();
     await press(page, "02:00 UTC+1, Free");
     await expect(page.getByText("Times are the gym's (UTC+1)")).toBeVisible();

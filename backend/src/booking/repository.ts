@@ -1,6 +1,7 @@
 import type { Booking, CancelCause } from "@gym/contract/booking/bookings";
 import { ARRIVAL_GRACE } from "@gym/contract/booking/limits";
 import { LONGEST_VISIT } from "@gym/contract/door/entry/visit";
+import type { Standing } from "@gym/contract/members/membership/state";
 import { HOUR } from "@gym/contract/platform/durations";
 import { sql } from "kysely";
 import { prepared } from "#platform/db/prepared";
@@ -84,10 +85,10 @@ export const latestPage = page("latest", "true", "desc");
 
 export const readHoldings = prepared<
   [now: Date, memberId: string],
-  { bookings: StoredBooking[]; endsAt: Date | null }
+  Standing & { bookings: StoredBooking[] }
 >(
   "held bookings",
-  `select ${recentBookings("$2", NOW)} as bookings, ends_at from membership where member_id = $2`,
+  `select ${recentBookings("$2", NOW)} as bookings, state, ends_at from membership where member_id = $2`,
 );
 
 export const upcomingOfMembers = bookingsWhere<[memberIds: string[]]>(

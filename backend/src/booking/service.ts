@@ -8,6 +8,7 @@ import type {
 } from "@gym/contract/booking/bookings";
 import { bookingErrors } from "@gym/contract/booking/errors";
 import { id as idField, instant } from "@gym/contract/platform/fields";
+import { standingAt } from "@gym/contract/members/membership/state";
 import type { Language } from "@gym/contract/platform/language";
 import type { Page } from "@gym/contract/platform/paging";
 import type { DaySheetLine } from "@gym/contract/office/bookings";
@@ -103,11 +104,11 @@ export class BookingService {
     const { db, clock } = this.platform;
     const now = clock.now();
     const [row] = await repository.readHoldings(db, now, memberId);
-    const { bookings, endsAt } = found(row);
+    const { bookings, ...standing } = found(row);
     return {
       bookings: countedAt(bookings, now),
       waits: await this.waits.list(memberId),
-      membershipEndsAt: isoOrNull(endsAt),
+      membershipEndsAt: isoOrNull(standingAt(standing, now).endsAt),
     };
   }
 

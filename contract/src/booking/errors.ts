@@ -48,8 +48,8 @@ export const bookingErrors = defineErrors({
     "その日の予約受付はまだ始まっていません。",
   ),
   past_membership_end: rule(
-    "Your membership ends before then.",
-    "会員期間の終了後の枠は予約できません。",
+    "Your membership ends or pauses before then.",
+    "会員期間の終了後や休会中の枠は予約できません。",
   ),
   daily_limit: rule(
     "You already have this kind of booking on that day.",

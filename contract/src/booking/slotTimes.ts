@@ -20,15 +20,3 @@ export function startsBetween(
   const [from, to] = [sinceMidnight(window.from), sinceMidnight(window.to)];
   return from < to ? from <= time && time < to : from <= time || time < to;
 }
-
-/** The three slots that start nearest to an instant, earliest first. */
-export function nearestSlots<Item extends SlotTime>(
-  slots: Item[],
-  instant: number,
-): Item[] {
-  const gap = ({ startAt }: Item) => Math.abs(Date.parse(startAt) - instant);
-  return [...slots]
-    .sort((a, b) => gap(a) - gap(b))
-    .slice(0, 3)
-    .sort((a, b) => a.startAt.localeCompare(b.startAt));
-}

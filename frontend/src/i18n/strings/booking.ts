@@ -19,19 +19,16 @@ export const booking = defineStrings({
     noBooths: "This gym has no booths to book.",
     gymTime: "Times are the gym's (%{zone}), not your phone's.",
     notes: {
-      self_esthetic:
-        "A warming massage device for your face or body. Bring a towel and a hair tie.",
-      hair_removal:
-        "A light device that you use yourself, in private. Shave the day before and bring a towel.",
-      whitening:
-        "Gel and an LED lamp for stains on your teeth. Brush first, and bring a toothbrush.",
-      nail: "A printer that paints the design you pick. Come with bare nails; there's nothing to bring.",
-      massage_chair:
-        "A full-body chair: sit down and pick a course. Come as you are; there's nothing to bring.",
-      golf: "A private bay with a net, for practising your swing. Bring flat shoes, and a glove if you have one.",
+      self_esthetic: "A warming massage device for your face or body.",
+      hair_removal: "A light device that you use yourself, in private.",
+      whitening: "Gel and an LED lamp for stains on your teeth.",
+      nail: "A printer that paints the design you pick.",
+      massage_chair: "A full-body chair: sit down and pick a course.",
+      golf: "A private bay with a net, for practising your swing.",
     },
     days: {
       free: { one: "%{count} free", other: "%{count} free" },
+      hasRoom: "has free slots",
       full: "Full",
       closed: "Closed",
       out_of_order: "Paused",
@@ -58,7 +55,7 @@ export const booking = defineStrings({
       daily_limit: "You already have %{kind} on %{day}.",
       time_clash: "You already have %{kind} at %{time}.",
       booking_limit: "You already have %{most} upcoming bookings.",
-      past_membership_end: "Your membership ends before this slot.",
+      past_membership_end: "Your membership ends or pauses before this slot.",
       whileWaiting: "%{cause} While that stands, you'd be passed over.",
       wait_limit: "You're already waiting for %{most} slots.",
     },
@@ -88,12 +85,17 @@ export const booking = defineStrings({
       minutes: "%{count} min",
       noNotice: "None",
       lost: "Just taken",
-      lostMessage: "Someone was a moment faster. The nearest free slots:",
-      lostNone: "Someone was a moment faster, and that day is now full.",
+      now: "Use it now?",
+      waitEnds: "Your wait ends %{until}, and we'll tell you when it does.",
+      gone: "Not available",
+      faster: "Someone else has this slot.",
+      nearest: "%{cause} The nearest free slots:",
+      noneNear: "%{cause} Nothing near it is open to you.",
       kept: "You still have your original booking.",
     },
     done: {
-      book: "Booked",
+      book: "You're booked",
+      now: "%{booth} is yours",
       move: "Booking moved",
       wait: "You're in line",
       cancel: "Booking cancelled",
@@ -114,6 +116,10 @@ export const booking = defineStrings({
       confirmCancel: "Cancel booking",
       keep: "Keep it",
       again: "Book again",
+      nextWeek: "Same time next week",
+      arrive:
+        "Arrive within %{minutes} minutes of the start: scan in by %{time}.",
+      calendarRefused: "Allow access to your calendar in Settings to add it.",
       place: "Number %{place} in line, until %{until}",
       stop: "Stop waiting",
       remindHint: "Allow notifications to be reminded 30 minutes before.",
@@ -130,6 +136,33 @@ export const booking = defineStrings({
       membership: "Released",
       booth_taken: "Cancelled: booth was taken",
     },
+    passedOver: {
+      daily_limit:
+        "It came free, but you have this kind booked that day. Cancel that and it's yours, if it's still free.",
+      booking_limit:
+        "It came free, but you hold as many bookings as you can. When one starts or is cancelled it's yours, if it's still free.",
+      time_clash:
+        "It came free, but you have another booking then. Cancel that and it's yours, if it's still free.",
+      membership_inactive:
+        "It came free, but your membership isn't active. Once it is, it's yours, if it's still free.",
+    },
+    now: {
+      title: "Free right now",
+      until: "Until %{time}",
+      take: "Use it now",
+      takeKind: "Use it now: %{kind}",
+    },
+    cautions: { title: "Before you use it", read: "I've read these" },
+    report: {
+      any: "Report a problem",
+      broken: "It's broken",
+      occupied: "Someone's in it",
+    },
+    outage: {
+      machine: "A machine",
+      now: "%{name} is out of order until %{until}",
+      later: "%{name} will be out of order from %{from} until %{until}",
+    },
     home: { next: "Next booking", bookAt: "Book at %{gym}" },
     find: {
       title: "Find me a slot",
@@ -143,6 +176,7 @@ export const booking = defineStrings({
       noPlace: "Share your location, or choose a gym, to search nearby.",
       noPosition:
         "Your location isn't available, so choose a gym to start from.",
+      openPicker: "%{time}, %{day}, %{facts}. See the whole day",
       results: "Earliest free",
       none: "Nothing is free nearby at that time. Try another day or time.",
       km: "%{km} km",
@@ -176,19 +210,16 @@ export const booking = defineStrings({
     noBooths: "この店舗には予約できる設備がありません。",
     gymTime: "時刻は店舗の現地時間（%{zone}）で表示しています。",
     notes: {
-      self_esthetic:
-        "顔やからだを温めながらほぐすマシンです。タオルとヘアゴムをお持ちください。",
-      hair_removal:
-        "個室で自分で使う光脱毛マシンです。前日にシェービングし、タオルをお持ちください。",
-      whitening:
-        "ジェルとLEDライトで歯の着色汚れをケアします。歯みがきを済ませ、歯ブラシをお持ちください。",
-      nail: "選んだデザインを爪にプリントします。ネイルを落としてお越しください。持ち物は不要です。",
-      massage_chair:
-        "座ってコースを選ぶだけの全身マッサージです。普段着のまま、手ぶらでどうぞ。",
-      golf: "ネット付きの個室でスイングを練習できます。平らな靴と、あればグローブをお持ちください。",
+      self_esthetic: "顔やからだを温めながらほぐすマシンです。",
+      hair_removal: "個室で自分で使う光脱毛マシンです。",
+      whitening: "ジェルとLEDライトで歯の着色汚れをケアします。",
+      nail: "選んだデザインを爪にプリントします。",
+      massage_chair: "座ってコースを選ぶだけの全身マッサージです。",
+      golf: "ネット付きの個室でスイングを練習できます。",
     },
     days: {
       free: { other: "空き%{count}" },
+      hasRoom: "空きあり",
       full: "満席",
       closed: "休業",
       out_of_order: "休止",
@@ -215,7 +246,8 @@ export const booking = defineStrings({
       daily_limit: "%{day}はすでに%{kind}の予約があります。",
       time_clash: "%{time}に%{kind}の予約があります。",
       booking_limit: "すでに%{most}件の予約があります。",
-      past_membership_end: "この枠の前に会員期間が終了します。",
+      past_membership_end:
+        "この枠の前に会員期間が終了するか、休会が始まります。",
       whileWaiting: "%{cause}そのままでは空きが出ても予約されません。",
       wait_limit: "すでに%{most}件のキャンセル待ちがあります。",
     },
@@ -245,12 +277,17 @@ export const booking = defineStrings({
       minutes: "%{count}分",
       noNotice: "直前",
       lost: "満席になりました",
-      lostMessage: "ほかの方が先に予約しました。近い時間の空き枠：",
-      lostNone: "ほかの方が先に予約し、この日は満席になりました。",
+      now: "今すぐ利用しますか？",
+      waitEnds: "キャンセル待ちは%{until}に終了し、その際にお知らせします。",
+      gone: "この枠は予約できません",
+      faster: "ほかの方が先に予約しました。",
+      nearest: "%{cause}近い時間・場所の空き枠：",
+      noneNear: "%{cause}近くに予約できる枠はありません。",
       kept: "元の予約はそのまま残っています。",
     },
     done: {
       book: "予約しました",
+      now: "%{booth}をご利用ください",
       move: "予約を変更しました",
       wait: "キャンセル待ちに登録しました",
       cancel: "予約をキャンセルしました",
@@ -271,6 +308,10 @@ export const booking = defineStrings({
       confirmCancel: "予約をキャンセル",
       keep: "予約を残す",
       again: "もう一度予約",
+      nextWeek: "来週も同じ時間に予約",
+      arrive: "開始から%{minutes}分以内（%{time}まで）に入館してください。",
+      calendarRefused:
+        "追加するには、設定でカレンダーへのアクセスを許可してください。",
       place: "%{place}番目・%{until}まで待機",
       stop: "待機をやめる",
       remindHint: "通知を許可すると、開始30分前にお知らせします。",
@@ -287,6 +328,33 @@ export const booking = defineStrings({
       membership: "自動キャンセル",
       booth_taken: "ほかの方が利用したためキャンセル",
     },
+    passedOver: {
+      daily_limit:
+        "空きが出ましたが、同じ日に同じ種類の予約があります。そちらをキャンセルすると、空いていれば自動で予約します。",
+      booking_limit:
+        "空きが出ましたが、予約数が上限に達しています。どれかが始まるかキャンセルされると、空いていれば自動で予約します。",
+      time_clash:
+        "空きが出ましたが、同じ時間に別の予約があります。そちらをキャンセルすると、空いていれば自動で予約します。",
+      membership_inactive:
+        "空きが出ましたが、会員資格が有効ではありません。有効に戻ると、空いていれば自動で予約します。",
+    },
+    now: {
+      title: "今すぐ使えるブース",
+      until: "%{time}まで",
+      take: "今すぐ使う",
+      takeKind: "%{kind}を今すぐ使う",
+    },
+    cautions: { title: "ご利用前の注意", read: "確認しました" },
+    report: {
+      any: "不具合を知らせる",
+      broken: "故障している",
+      occupied: "ほかの人がいる",
+    },
+    outage: {
+      machine: "一部のマシン",
+      now: "%{name}は%{until}まで利用できません",
+      later: "%{name}は%{from}から%{until}まで利用できません",
+    },
     home: { next: "次の予約", bookAt: "%{gym}で予約" },
     find: {
       title: "空き枠を探す",
@@ -299,6 +367,7 @@ export const booking = defineStrings({
       locate: "現在地を使う",
       noPlace: "位置情報を許可するか店舗を選ぶと、近くの空きを探せます。",
       noPosition: "現在地を取得できません。店舗を選んで探してください。",
+      openPicker: "%{time}、%{day}、%{facts}。この日の枠をすべて見る",
       results: "早い順",
       none: "この条件では近くに空きがありません。日付や時間帯を変えてみてください。",
       km: "%{km} km",

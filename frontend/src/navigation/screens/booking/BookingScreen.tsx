@@ -70,7 +70,7 @@ export function BookingScreen({ route }: StaticScreenProps<Params>) {
               value={type}
               onChange={(kind) => choose({ type: kind, startAt: undefined })}
             />
-            <Text variant="caption">{t(`booking.notes.${type}`)}</Text>
+            <Text variant="caption">{`${t(`booking.notes.${type}`)} ${words.bring(type)}`}</Text>
           </>
         )}
         <SlotPicker choice={choice} flow={flow} onChoose={choose} />
@@ -97,7 +97,7 @@ export function BookingScreen({ route }: StaticScreenProps<Params>) {
             <IconButton
               icon="list"
               label={t("booking.mine.title")}
-              onPress={flow.showBookings}
+              onPress={() => flow.showBookings()}
             />
           )}
         </>

@@ -3,38 +3,31 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from "@react-navigation/native";
-import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
-import { useFoundSlotsQuery } from "@/api/bookingService";
 import {
   Button,
   Chip,
   ChipRow,
-  EmptyBox,
   QueryView,
   Screen,
   SectionHeader,
   Segmented,
   Stack,
-  Text,
-  useDayName,
+  SkeletonCards,
 } from "@/components";
 import { usePosition } from "@/hooks/usePosition";
-import { useToday } from "@/hooks/useToday";
 import { useI18n } from "@/i18n";
-import { addDays } from "@/utils/dates";
+import { dayOf } from "@/utils/dates";
 import { MembershipNotice } from "../members/membership/MembershipNotice";
 import { ChooseGym } from "./components/ChooseGym";
-import { FoundSlotRow } from "./components/FoundSlotRow";
+import { DayChips } from "./components/DayChips";
+import { FoundSlots } from "./components/FoundSlots";
 import { KindChips } from "./components/KindChips";
 import { SlotSheet } from "./components/SlotSheet";
 import { DAY_PARTS, type DayPart } from "./slotTimes";
-import { useBookingFlow, useLive } from "./useBookingFlow";
+import { useBookingFlow } from "./useBookingFlow";
 import { useGymOrHome } from "./useGymOrHome";
-import { useSlotWords } from "./useSlotWords";
 
-const DAYS_OFFERED = 7;
-const SHOWN_AT_FIRST = 6;
 const PARTS_OFFERED = [
   undefined,
   "morning",
@@ -48,17 +41,16 @@ type Params =
 
 export function FindSlotScreen({ route }: StaticScreenProps<Params>) {
   const { t } = useI18n();
-  const words = useSlotWords();
-  const dayName = useDayName();
   const navigation = useNavigation();
   const params = route.params ?? {};
   const flow = useBookingFlow(params.moveId);
   const { query: gymQuery, gym, isUnknown } = useGymOrHome(params.locationId);
   const { position, permission, request, locating } = usePosition();
-  const today = useToday(gym?.utcOffsetMinutes);
-  const [date, setDate] = useState<string>();
+  const today = dayOf(flow.now, gym?.utcOffsetMinutes);
+  const [chosenDate, setDate] = useState<string>();
+  // A screen left open over midnight moves on to the new day.
+  const date = chosenDate && chosenDate < today ? today : chosenDate;
   const [part, setPart] = useState<DayPart>();
-  const [showsAll, setShowsAll] = useState(false);
   const [prefersHere, setPrefersHere] = useState(false);
 
   const type =
@@ -68,22 +60,6 @@ export function FindSlotScreen({ route }: StaticScreenProps<Params>) {
   const nearMe = prefersHere || isUnknown;
   const centre = nearMe ? position : gym && {};
   const hours = part && DAY_PARTS[part];
-  const search = {
-    type,
-    locationId: gym?.id,
-    date,
-    ...centre,
-    ...hours,
-  };
-  const results = useFoundSlotsQuery(
-    centre ? { query: search } : skipToken,
-    useLive(15),
-  );
-  const first = results.currentData?.items[0];
-  const zoneNote = first && words.zoneNote(first);
-  const days = Array.from({ length: DAYS_OFFERED }, (_, n) =>
-    addDays(today, n),
-  );
 
   function list() {
     if (nearMe && permission && !position && !locating) {
@@ -107,33 +83,10 @@ export function FindSlotScreen({ route }: StaticScreenProps<Params>) {
     }
     if (!nearMe && !gym)
       return <QueryView query={gymQuery}>{() => null}</QueryView>;
+    if (!centre) return <SkeletonCards count={3} />;
+    const search = { type, locationId: gym?.id, date, ...centre, ...hours };
     return (
-      <QueryView query={results}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <EmptyBox message={t("booking.find.none")} />
-          ) : (
-            <>
-              {items
-                .slice(0, showsAll ? undefined : SHOWN_AT_FIRST)
-                .map((found) => (
-                  <FoundSlotRow
-                    key={found.locationId + found.startAt}
-                    found={found}
-                    flow={flow}
-                  />
-                ))}
-              {!showsAll && items.length > SHOWN_AT_FIRST && (
-                <Button
-                  variant="text"
-                  label={t("common.showMore")}
-                  onPress={() => setShowsAll(true)}
-                />
-              )}
-            </>
-          )
-        }
-      </QueryView>
+      <FoundSlots key={JSON.stringify(search)} search={search} flow={flow} />
     );
   }
 
@@ -163,16 +116,7 @@ export function FindSlotScreen({ route }: StaticScreenProps<Params>) {
         onChange={(kind) => navigation.setParams({ type: kind } as never)}
       />
       <Stack gap="none">
-        <ChipRow label={t("booking.day")}>
-          {[undefined, ...days].map((day) => (
-            <Chip
-              key={day ?? "any"}
-              label={day ? dayName(day, today) : t("booking.find.anyDay")}
-              selected={day === date}
-              onPress={() => setDate(day)}
-            />
-          ))}
-        </ChipRow>
+        <DayChips today={today} value={date} onChange={setDate} />
         <ChipRow label={t("booking.find.time")}>
           {PARTS_OFFERED.map((name) => (
             <Chip
@@ -188,7 +132,6 @@ export function FindSlotScreen({ route }: StaticScreenProps<Params>) {
         title={t("booking.find.results")}
         count={hours && `${hours.from}–${hours.to}`}
       />
-      {zoneNote ? <Text variant="caption">{zoneNote}</Text> : null}
       {list()}
       <SlotSheet flow={flow} />
     </Screen>

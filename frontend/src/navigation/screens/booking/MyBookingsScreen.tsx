@@ -1,11 +1,13 @@
 import type { Booking, Holdings } from "@gym/contract/booking/bookings";
 import {
-  hasStarted,
   isUpcoming,
+  leavesNotice,
   MOST_UPCOMING,
 } from "@gym/contract/booking/limits";
-import { SECOND } from "@gym/contract/platform/durations";
-import { useNavigation } from "@react-navigation/native";
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import {
   useBookingListInfiniteQuery,
@@ -18,19 +20,23 @@ import {
   Button,
   EmptyBox,
   IconButton,
+  IconDisc,
+  Row,
+  Stack,
+  Text,
   PagedListScreen,
   QueryView,
   SectionHeader,
 } from "@/components";
 import { notificationPermission } from "@/device/notifications";
 import { usePermission } from "@/hooks/usePermission";
-import { useServerNow } from "@/hooks/useServerNow";
 import { useI18n } from "@/i18n";
 import { HistoryRow, WaitRow } from "./components/BookingRows";
 import { CancelSheet } from "./components/CancelSheet";
+import { SlotSheet } from "./components/SlotSheet";
 import { UpcomingCard } from "./components/UpcomingCard";
 import { stillOn } from "./offers";
-import { useLive } from "./useBookingFlow";
+import { useBookingFlow, type Confirming } from "./useBookingFlow";
 
 function ReminderHint() {
   const { t } = useI18n();
@@ -46,11 +52,36 @@ function ReminderHint() {
   );
 }
 
-export function MyBookingsScreen() {
+function Confirmation({
+  booking,
+  isMove,
+}: {
+  booking: Booking;
+  isMove: boolean;
+}) {
+  const { t } = useI18n();
+  const outcome =
+    booking.state === "attended" ? "now" : isMove ? "move" : "book";
+  return (
+    <Row gap="md" role="status">
+      <IconDisc icon="checkmark" />
+      <Stack grow>
+        <Text variant="metric" heading={2}>
+          {t(`booking.done.${outcome}`, { booth: booking.facilityName })}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}
+
+export function MyBookingsScreen({
+  route,
+}: StaticScreenProps<Confirming | undefined>) {
   const { t } = useI18n();
   const navigation = useNavigation();
-  const now = useServerNow(5 * SECOND);
-  const held = useHoldingsQuery(undefined, useLive(10));
+  const flow = useBookingFlow();
+  const { now } = flow;
+  const held = useHoldingsQuery();
   const history = useBookingListInfiniteQuery({ query: { scope: "history" } });
   const [cancelling, setCancelling] = useState<Booking>();
   const [asking, setAsking] = useState(false);
@@ -65,35 +96,53 @@ export function MyBookingsScreen() {
     setAsking(true);
   }
 
-  const upcoming = ({ waits }: Holdings) => (
-    <>
-      <SectionHeader
-        title={t("booking.mine.upcoming")}
-        count={`${current.filter((each) => isUpcoming(each, now)).length} / ${MOST_UPCOMING}`}
-      />
-      {current.map((booking) => (
-        <UpcomingCard
-          key={booking.id}
-          booking={booking}
-          started={hasStarted(booking, now)}
-          onCancel={() => askToCancel(booking)}
-        />
-      ))}
-      {current.length > 0 ? (
-        <ReminderHint />
-      ) : (
-        <EmptyBox message={t("booking.mine.none")} />
-      )}
-      {waits.length > 0 && <SectionHeader title={t("booking.mine.waits")} />}
-      {waits.map((wait) => (
-        <WaitRow key={wait.id} wait={wait} />
-      ))}
-    </>
+  const { made, moved } = route.params ?? {};
+  const confirmed = current.find(({ id }) => id === (made ?? moved));
+  const card = (booking: Booking) => (
+    <UpcomingCard
+      key={booking.id}
+      booking={booking}
+      flow={flow}
+      onCancel={() => askToCancel(booking)}
+    />
   );
+
+  function upcoming(holdings: Holdings) {
+    const others = current.filter((booking) => booking !== confirmed);
+    const waits = holdings.waits.filter((wait) =>
+      leavesNotice(wait, wait.noticeMinutes, now),
+    );
+    return (
+      <>
+        {confirmed && (
+          <Confirmation booking={confirmed} isMove={Boolean(moved)} />
+        )}
+        {confirmed && card(confirmed)}
+        {(!confirmed || others.length > 0) && (
+          <SectionHeader
+            title={t("booking.mine.upcoming")}
+            count={`${current.filter((each) => isUpcoming(each, now)).length} / ${MOST_UPCOMING}`}
+          />
+        )}
+        {others.map(card)}
+        {current.length > 0 ? (
+          <ReminderHint />
+        ) : (
+          <EmptyBox message={t("booking.mine.none")} />
+        )}
+        {waits.length > 0 && <SectionHeader title={t("booking.mine.waits")} />}
+        {waits.map((wait) => (
+          <WaitRow key={wait.id} wait={wait} />
+        ))}
+      </>
+    );
+  }
 
   return (
     <>
+      {/* Each confirmation starts at the top, wherever the list was. */}
       <PagedListScreen<Booking>
+        key={made ?? moved}
         title={t("booking.mine.title")}
         onRefresh={refreshShownData}
         actions={
@@ -110,7 +159,7 @@ export function MyBookingsScreen() {
           </>
         }
         query={history}
-        renderItem={({ item }) => <HistoryRow booking={item} />}
+        renderItem={({ item }) => <HistoryRow booking={item} flow={flow} />}
         emptyMessage={t("booking.mine.noHistory")}
         footer={
           <Button
@@ -119,6 +168,7 @@ export function MyBookingsScreen() {
           />
         }
       />
+      <SlotSheet flow={flow} />
       {cancelling && (
         <CancelSheet
           booking={cancelling}

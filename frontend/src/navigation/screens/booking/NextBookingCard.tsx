@@ -1,8 +1,9 @@
 import { MINUTE } from "@gym/contract/platform/durations";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { useHoldingsQuery } from "@/api/bookingService";
+import { useHoldingsQuery, useUsualTimesQuery } from "@/api/bookingService";
 import { Button, Card, Chip, ChipRow, Row, RowCard, Text } from "@/components";
+import { useLiveData } from "@/hooks/useLiveData";
 import { useServerNow } from "@/hooks/useServerNow";
 import { useI18n } from "@/i18n";
 import { space } from "@/theme";
@@ -19,6 +20,9 @@ export function NextBookingCard() {
   const navigation = useNavigation();
   const now = useServerNow(MINUTE);
   const [next] = stillOn(useHoldingsQuery().data?.bookings ?? [], now);
+  useLiveData("Bookings", ["bookings"]);
+  // Read ahead, so that the picker opens at the right time and does not jump to it.
+  useUsualTimesQuery();
   const { gym } = useGymOrHome();
   const kinds = kindsAt(gym);
   const showBookings = () => navigation.navigate("MyBookings");

@@ -1,4 +1,9 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import {
+  createEventInCalendarAsync,
+  requestCalendarPermissionsAsync,
+} from "expo-calendar/legacy";
+import { Platform } from "react-native";
 import { scheduled } from "@test/fakeNotifications";
 import { fakeServer } from "@test/fakeServer";
 import { renderScreen, signInAs } from "@test/render";
@@ -6,6 +11,9 @@ import { refreshShownData } from "@/api/connection";
 import { BookingReminders } from "./BookingReminders";
 import { MyBookingsScreen } from "./MyBookingsScreen";
 import { NOTHING_HELD, offerFor } from "./offers";
+import { CalendarButton } from "./components/CalendarButton";
+import { noticeFor } from "./components/WaitTerms";
+import { openingDay, openingSlot, sameTimeAmong } from "./wantedTime";
 
 const MINUTE = 60_000;
 const iso = (instant) => new Date(instant).toISOString();
@@ -72,6 +80,85 @@ describe("what a slot offers", () => {
   });
 });
 
+describe("the time that a member is likely to want", () => {
+  const HOUR = 60 * MINUTE;
+  const midnight = Date.UTC(2041, 3, 2);
+  const at = (...hours) => hours.map((hour) => slotAt(midnight + hour * HOUR));
+  const opensAt = (hours, usual) =>
+    openingSlot(at(...hours), usual && usual * HOUR)?.startAt.slice(11, 16);
+
+  test("is their usual one, else a sensible hour, and never the small hours unasked", () => {
+    expect(opensAt([0, 9.5, 18.5, 20], 19)).toBe("18:30");
+    expect(opensAt([0, 9.5, 18.5])).toBe("09:30");
+    expect(opensAt([0, 3, 23.5])).toBeUndefined();
+    expect(opensAt([0, 3, 10], 2)).toBe("03:00");
+  });
+
+  test("lies on the next day with room once it has gone today", () => {
+    const days = [5, 0, 5].map((freeCount, date) => ({ date, freeCount }));
+    const opensOn = (hour, usual) =>
+      openingDay(days, hour * HOUR, usual && usual * HOUR).date;
+    expect([opensOn(13), opensOn(23), opensOn(13, 19), opensOn(13, 7)]).toEqual(
+      [0, 2, 0, 2],
+    );
+  });
+
+  test("next week keeps to the gym's clock when the clocks change, and to a walk-in's slot", () => {
+    const summer = at(9, 9.5, 10).map((slot) => ({
+      ...slot,
+      utcOffsetMinutes: 60,
+    }));
+    expect(sameTimeAmong(summer, slotAt(midnight - 158 * HOUR))).toBe(
+      summer[0],
+    );
+    expect(sameTimeAmong(summer, slotAt(midnight + 10.8 * HOUR))).toBe(
+      summer[1],
+    );
+  });
+
+  test("a wait for a slot 3 h 3 min ahead does not end in three minutes unless they choose so", () => {
+    const [slot, now] = [slotAt(midnight), midnight - 183 * MINUTE];
+    expect([noticeFor(slot, now), noticeFor(slot, now, 180)]).toEqual([
+      60, 180,
+    ]);
+  });
+});
+
+test.each(
+  Platform.OS === "ios"
+    ? [
+        ["16.4", 1],
+        ["17.0", 0],
+      ]
+    : [[34, 0]],
+)(
+  "Add to calendar opens the system's dialog on version %s, after %d requests for access",
+  async (version, requests) => {
+    const spy = jest.spyOn(Platform, "Version", "get").mockReturnValue(version);
+    for (const mock of [
+      createEventInCalendarAsync,
+      requestCalendarPermissionsAsync,
+    ])
+      mock.mockClear();
+    const start = Date.UTC(2041, 3, 2, 10);
+    renderScreen(<CalendarButton booking={bookingAt(start)} />);
+    fireEvent.press(
+      await screen.findByRole("button", { name: "Add to calendar" }),
+    );
+    await waitFor(() =>
+      expect(createEventInCalendarAsync).toHaveBeenCalledWith(
+        expect.objectContaining({
+          title: "Golf · Booth A",
+          location: "Test Gym",
+          startDate: new Date(start),
+        }),
+      ),
+    );
+    expect(requestCalendarPermissionsAsync).toHaveBeenCalledTimes(requests);
+    spy.mockRestore();
+  },
+);
+
 describe("reminders", () => {
   const times = () =>
     [...scheduled.values()].map(({ trigger }) => trigger.date.getTime());
@@ -103,7 +190,7 @@ describe("reminders", () => {
     renderScreen(
       <>
         <BookingReminders />
-        <MyBookingsScreen />
+        <MyBookingsScreen route={{}} />
       </>,
     );
     await screen.findAllByText("Booth A");

@@ -6,14 +6,7 @@ import {
   MOST_WAITS,
   type Limit,
 } from "@gym/contract/booking/limits";
-import type { Slot, SlotTime } from "@gym/contract/booking/slots";
-import type { BookableType } from "@gym/contract/gyms/location";
-
-export interface GymSlot extends SlotTime {
-  locationId: string;
-  locationName: string;
-  type: BookableType;
-}
+import type { GymSlot, Slot } from "@gym/contract/booking/slots";
 
 export type ListedSlot = GymSlot & Pick<Slot, "state">;
 

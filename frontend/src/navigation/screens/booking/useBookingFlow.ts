@@ -1,5 +1,6 @@
 import type { Booking } from "@gym/contract/booking/bookings";
 import { isUpcoming } from "@gym/contract/booking/limits";
+import type { GymSlot } from "@gym/contract/booking/slots";
 import { SECOND } from "@gym/contract/platform/durations";
 import { STATE_RULES } from "@gym/contract/members/membership/state";
 import { useNavigation } from "@react-navigation/native";
@@ -7,25 +8,26 @@ import { useState } from "react";
 import { useHoldingsQuery } from "@/api/bookingService";
 import { useMembershipQuery } from "@/api/membershipService";
 import type { ButtonProps } from "@/components";
+import { useLiveData } from "@/hooks/useLiveData";
 import { useOnScreen } from "@/hooks/useOnScreen";
 import { useServerNow } from "@/hooks/useServerNow";
 import { useI18n } from "@/i18n";
 import { useStage } from "@/store/session";
-import {
-  NOTHING_HELD,
-  offerFor,
-  type GymSlot,
-  type ListedSlot,
-} from "./offers";
+import { NOTHING_HELD, offerFor, type ListedSlot } from "./offers";
 
 /** What the sheet asks the member to confirm. It stays as opened, so that Retry repeats the same request. */
 export interface Intent {
-  step: "book" | "move" | "wait";
+  step: "book" | "move" | "wait" | "now";
   slot: GymSlot;
   booking?: Booking;
+  /** Names the button whose one press sends it. The sheet then shows only if something needs the member. */
+  sentBy?: string;
 }
 
-/** Options for a query that is to stay current while its screen is in front. */
+/** The booking that My bookings opens with a confirmation of. */
+export type Confirming = { made?: string; moved?: string };
+
+/** Options for a query that time alone can change, while its screen is in front. */
 export const useLive = (seconds: number) => ({
   pollingInterval: useOnScreen() ? seconds * SECOND : 0,
 });
@@ -39,8 +41,9 @@ export function useBookingFlow(moveId?: string) {
   const skip = !isMember;
   const { data: holdings = NOTHING_HELD } = useHoldingsQuery(undefined, {
     skip,
-    ...useLive(20),
+    ...useLive(60),
   });
+  useLiveData("Bookings", isMember ? ["bookings"] : []);
   const membership = useMembershipQuery(undefined, { skip }).data;
   const lockedOut =
     membership !== undefined && !STATE_RULES[membership.state].mayBook;
@@ -57,8 +60,10 @@ export function useBookingFlow(moveId?: string) {
   });
 
   const offer = (slot: ListedSlot) => offerFor(slot, holdings, now, moving);
-  const showBookings = () =>
-    navigation.navigate("MyBookings", undefined, { pop: true });
+  const showBookings = (confirming: Confirming = {}) =>
+    navigation.navigate("MyBookings", confirming, { pop: true });
+  const open = (intent: Intent) =>
+    setSheet(({ opened }) => ({ intent, opened: opened + 1, visible: true }));
 
   function join({ locationId, type, date, startAt }: GymSlot) {
     const query = new URLSearchParams({ locationId, type, date, startAt });
@@ -79,23 +84,19 @@ export function useBookingFlow(moveId?: string) {
       return {
         label: t("booking.offer.view"),
         variant: "outlined",
-        onPress: showBookings,
+        onPress: () => showBookings(),
       };
+    const next = step === "past" ? "book" : step;
     const intent: Intent = {
-      step: step === "past" ? "book" : step,
+      step: next,
       slot,
       booking: "booking" in offered ? offered.booking : undefined,
     };
     return {
-      label: t(`booking.offer.${intent.step}`),
+      label: t(`booking.offer.${next}`),
       variant: step === "wait" ? "outlined" : "filled",
       disabled: disabled || lockedOut,
-      onPress: () =>
-        setSheet(({ opened }) => ({
-          intent,
-          opened: opened + 1,
-          visible: true,
-        })),
+      onPress: () => open(intent),
     };
   }
 
@@ -107,6 +108,9 @@ export function useBookingFlow(moveId?: string) {
     action,
     showBookings,
     sheet,
+    open,
+    isSending: (button: string) =>
+      sheet.visible && sheet.intent?.sentBy === button,
     closeSheet: () => setSheet((shown) => ({ ...shown, visible: false })),
   };
 }

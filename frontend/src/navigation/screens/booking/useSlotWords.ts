@@ -1,5 +1,10 @@
-import { MOST_UPCOMING, MOST_WAITS } from "@gym/contract/booking/limits";
+import {
+  ARRIVAL_GRACE,
+  MOST_UPCOMING,
+  MOST_WAITS,
+} from "@gym/contract/booking/limits";
 import type { SlotTime } from "@gym/contract/booking/slots";
+import { WHAT_TO_BRING } from "@gym/contract/booking/whatToBring";
 import { MINUTE } from "@gym/contract/platform/durations";
 import type { BookableType } from "@gym/contract/gyms/location";
 import { useDayName } from "@/components";
@@ -13,7 +18,7 @@ const NEAR_DAYS = ["common.today", "common.tomorrow"] as const;
 
 /** Puts slots into words, on the gym's clock. */
 export function useSlotWords() {
-  const { t, format } = useI18n();
+  const { t, format, language } = useI18n();
   const dayName = useDayName();
   const now = useServerNow(MINUTE);
 
@@ -34,7 +39,9 @@ export function useSlotWords() {
   function reason(offer: Offer): string | undefined {
     if (offer.step === "yours") return t("booking.offer.yours");
     if (offer.step === "waiting")
-      return t("booking.offer.waiting", { place: offer.wait.place });
+      return offer.wait.passedOver
+        ? t(`booking.passedOver.${offer.wait.passedOver}`)
+        : t("booking.offer.waiting", { place: offer.wait.place });
     const limit = "limit" in offer ? offer.limit : undefined;
     if (!limit) return undefined;
     const cause = t(`booking.limits.${limit.code}`, {
@@ -52,6 +59,20 @@ export function useSlotWords() {
 
   return {
     kind,
+    bring: (type: BookableType) => WHAT_TO_BRING[language][type],
+    arrive: (slot: SlotTime) =>
+      t("booking.mine.arrive", {
+        minutes: ARRIVAL_GRACE / MINUTE,
+        time: format.time(
+          Date.parse(slot.startAt) + ARRIVAL_GRACE,
+          slot.utcOffsetMinutes,
+        ),
+      }),
+    waitEnd: (slot: SlotTime, noticeMinutes: number) =>
+      format.dateTime(
+        Date.parse(slot.startAt) - noticeMinutes * MINUTE,
+        slot.utcOffsetMinutes,
+      ),
     day,
     time,
     reason,

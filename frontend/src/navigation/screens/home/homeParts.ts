@@ -1,6 +1,7 @@
 import type { ComponentType } from "react";
 import { AccountButton } from "../members/account/AccountButton";
 import { VerifyEmailCard } from "../members/account/VerifyEmailCard";
+import { FreeNowCard } from "../booking/FreeNowCard";
 import { NextBookingCard } from "../booking/NextBookingCard";
 import { CurrentVisitCard } from "../door/CurrentVisitCard";
 import { GuideCard } from "../door/help/GuideScreen";
@@ -24,6 +25,7 @@ export const HOME_CARDS: Record<string, ComponentType> = {
   MembershipAlert,
   EntryButton,
   CurrentVisitCard,
+  FreeNowCard,
   GuideCard,
   ThisWeek,
   HomeGymCard,

@@ -1,18 +1,26 @@
 import type { Booking, Wait } from "@gym/contract/booking/bookings";
-import { MINUTE } from "@gym/contract/platform/durations";
 import { useNavigation } from "@react-navigation/native";
 import { useStopWaitingMutation } from "@/api/bookingService";
-import { Button, Pill, RetryBanner, Row, RowCard, Text } from "@/components";
+import {
+  Banner,
+  Button,
+  Pill,
+  RetryBanner,
+  Row,
+  RowCard,
+  Text,
+} from "@/components";
 import { useI18n } from "@/i18n";
+import type { BookingFlow } from "../useBookingFlow";
 import { useSlotWords } from "../useSlotWords";
+import { NextWeekButton } from "./NextWeekButton";
 
 export function WaitRow({ wait }: { wait: Wait }) {
-  const { t, format } = useI18n();
+  const { t } = useI18n();
   const words = useSlotWords();
   const [stopWaiting, { isLoading, error }] = useStopWaitingMutation();
   const stop = () => void stopWaiting({ params: { id: wait.id } });
-  const lapsesAt = Date.parse(wait.startAt) - wait.noticeMinutes * MINUTE;
-  const until = format.dateTime(lapsesAt, wait.utcOffsetMinutes);
+  const until = words.waitEnd(wait, wait.noticeMinutes);
 
   return (
     <RowCard
@@ -23,6 +31,12 @@ export function WaitRow({ wait }: { wait: Wait }) {
       <Text variant="label">
         {t("booking.mine.place", { place: wait.place, until })}
       </Text>
+      {wait.passedOver && (
+        <Banner
+          tone="caution"
+          message={t(`booking.passedOver.${wait.passedOver}`)}
+        />
+      )}
       <RetryBanner error={error} onRetry={stop} busy={isLoading} />
       <Row>
         <Button
@@ -37,7 +51,13 @@ export function WaitRow({ wait }: { wait: Wait }) {
   );
 }
 
-export function HistoryRow({ booking }: { booking: Booking }) {
+export function HistoryRow({
+  booking,
+  flow,
+}: {
+  booking: Booking;
+  flow: BookingFlow;
+}) {
   const { t } = useI18n();
   const words = useSlotWords();
   const navigation = useNavigation();
@@ -64,6 +84,9 @@ export function HistoryRow({ booking }: { booking: Booking }) {
           label={t("booking.mine.again")}
           onPress={() => navigation.navigate("Booking", { locationId, type })}
         />
+        {state === "attended" && (
+          <NextWeekButton booking={booking} flow={flow} />
+        )}
       </Row>
     </RowCard>
   );

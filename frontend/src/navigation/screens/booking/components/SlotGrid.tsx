@@ -27,7 +27,7 @@ interface SlotGridProps {
   onChoose: (choice: SlotChoice) => void;
 }
 
-/** A day's slots by time of day. It opens at the first free one, with those before it folded away. */
+/** A day's slots by time of day. It opens at the part of the day that holds the chosen one, with those before it folded away. */
 export function SlotGrid({
   slots,
   most,
@@ -47,11 +47,14 @@ export function SlotGrid({
       : slot.state;
   }
 
-  /** The start of the row that holds the first slot of use to the member. */
+  /** The start of that part's first row that is not past. */
   function firstRowStart() {
     const matters = (slot: ListedSlot) =>
-      slot === chosen || !["past", "taken"].includes(stateOf(slot));
-    const part = groupByDayPart(slots).find((each) => each.slots.some(matters));
+      !["past", "taken"].includes(stateOf(slot));
+    const parts = groupByDayPart(slots);
+    const part =
+      parts.find((each) => chosen && each.slots.includes(chosen)) ??
+      parts.find((each) => each.slots.some(matters));
     if (!part) return "";
     const index = part.slots.findIndex((slot) => stateOf(slot) !== "past");
     return part.slots[index - (index % columns)]?.startAt ?? "";

@@ -42,6 +42,7 @@ export function SlotPicker({ choice, flow, onChoose }: SlotPickerProps) {
         marked={days
           .filter((each) => each.freeCount > 0)
           .map(({ date }) => date)}
+        markedLabel={t("booking.days.hasRoom")}
       />
       <DayStrip days={days} value={day.date} onChoose={onChoose} />
       {zoneNote ? <Text variant="caption">{zoneNote}</Text> : null}
@@ -51,7 +52,7 @@ export function SlotPicker({ choice, flow, onChoose }: SlotPickerProps) {
             <EmptyBox message={t(`booking.empty.${shut}`)} />
           ) : (
             <SlotGrid
-              key={`${type} ${day.date}`}
+              key={`${type} ${day.date} ${choice.usual}`}
               slots={slots}
               most={most}
               offer={flow.offer}

@@ -1,13 +1,10 @@
-import {
-  ARRIVAL_GRACE,
-  leavesNotice,
-  USUAL_NOTICE_MINUTES,
-} from "@gym/contract/booking/limits";
+import { ARRIVAL_GRACE } from "@gym/contract/booking/limits";
 import { MINUTE } from "@gym/contract/platform/durations";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import {
   useBookSlotMutation,
   useMoveBookingMutation,
+  useTakeNowMutation,
   useWaitForSlotMutation,
 } from "@/api/bookingService";
 import { toFailure, type Failure } from "@/api/failure";
@@ -15,30 +12,45 @@ import {
   BottomSheet,
   Button,
   RetryBanner,
-  Segmented,
   showToast,
   Text,
 } from "@/components";
 import { haptics } from "@/device/haptics";
 import { useI18n } from "@/i18n";
 import type { BookingFlow, Intent } from "../useBookingFlow";
+import { useCaution } from "../useCaution";
 import { useSlotWords } from "../useSlotWords";
-import { LostRace } from "./LostRace";
+import { Cautions } from "./Cautions";
+import { OtherSlots } from "./OtherSlots";
 import { SlotSummary } from "./SlotSummary";
+import { noticeFor, WaitTerms } from "./WaitTerms";
 
-const NOTICES = [USUAL_NOTICE_MINUTES, 60, 30, 0];
 const CONFIRM_LABELS = {
   book: "booking.sheet.confirmBook",
   move: "booking.sheet.confirmMove",
   wait: "booking.sheet.confirmWait",
+  now: "booking.now.take",
 } as const;
+
+/** The refusals after which another slot is the way on. */
+const SLOT_IS_GONE = [
+  "slot_taken",
+  "slot_past",
+  "slot_ending",
+  "gym_closed",
+  "out_of_order",
+  "not_a_slot",
+  "not_bookable",
+];
 
 function useSend() {
   const [book] = useBookSlotMutation();
   const [move] = useMoveBookingMutation();
   const [wait] = useWaitForSlotMutation();
+  const [takeNow] = useTakeNowMutation();
   return ({ step, slot, booking }: Intent, noticeMinutes: number) => {
     const { locationId, type, startAt } = slot;
+    if (step === "now") return takeNow({ body: { locationId, type } });
     if (step === "wait")
       return wait({ body: { locationId, type, startAt, noticeMinutes } });
     return booking
@@ -47,7 +59,7 @@ function useSend() {
   };
 }
 
-/** Confirms a booking, a move or a wait. */
+/** Confirms a booking, a move, a wait or a walk-in, after any safety notes. */
 export function SlotSheet({ flow }: { flow: BookingFlow }) {
   const { intent, opened } = flow.sheet;
   return intent ? <OpenSheet key={opened} flow={flow} first={intent} /> : null;
@@ -57,26 +69,30 @@ function OpenSheet({ flow, first }: { flow: BookingFlow; first: Intent }) {
   const { t } = useI18n();
   const words = useSlotWords();
   const send = useSend();
+  const caution = useCaution(first.slot.type);
   const [intent, setIntent] = useState(first);
-  const [busy, setBusy] = useState(false);
+  const [busy, setBusy] = useState(Boolean(first.sentBy));
   const [failure, setFailure] = useState<Failure>();
-  const [chosenNotice, setNotice] = useState(USUAL_NOTICE_MINUTES);
+  const [chosenNotice, setNotice] = useState<number>();
   const { step, slot, booking } = intent;
-  const notices = NOTICES.filter((each) => leavesNotice(slot, each, flow.now));
-  const notice = notices.find((each) => each <= chosenNotice) ?? 0;
-  const lost = failure?.code === "slot_taken";
+  const notice = noticeFor(slot, flow.now, chosenNotice);
+  const gone =
+    failure && SLOT_IS_GONE.includes(failure.code) ? failure : undefined;
+
+  const [isNeeded, setNeeded] = useState(!first.sentBy);
+  if (!isNeeded && (failure ?? caution.unread ?? caution.error))
+    setNeeded(true);
 
   function turnTo(next: Intent) {
     setFailure(undefined);
     setIntent(next);
   }
 
-  async function confirm() {
-    setBusy(true);
-    const { error } = await send(intent, notice);
+  async function submit() {
+    const { data, error } = await send(intent, notice);
     setBusy(false);
     setFailure(error && toFailure(error));
-    if (error) {
+    if (!data) {
       if (toFailure(error).code === "slot_free")
         setIntent({
           step: flow.moving ? "move" : "book",
@@ -87,64 +103,106 @@ function OpenSheet({ flow, first }: { flow: BookingFlow; first: Intent }) {
     }
     haptics.success();
     flow.closeSheet();
+    if (step !== "wait")
+      return flow.showBookings(
+        booking ? { moved: data.id } : { made: data.id },
+      );
     flow.showBookings();
-    showToast(t(`booking.done.${step}`));
+    showToast(t("booking.done.wait"));
   }
 
-  function noticeLabel(minutes: number) {
-    if (minutes === 0) return t("booking.sheet.noNotice");
-    return minutes < 60
-      ? t("booking.sheet.minutes", { count: minutes })
-      : t("booking.sheet.hours", { count: minutes / 60 });
+  function confirm() {
+    setBusy(true);
+    void submit();
   }
 
-  const terms = booking
-    ? t("booking.sheet.replaces", {
-        when: words.when(booking),
-        gym: booking.locationName,
-      })
-    : t(step === "wait" ? "booking.sheet.waitTerms" : "booking.sheet.terms", {
-        minutes: ARRIVAL_GRACE / MINUTE,
-      });
+  const isUnsent = useRef(Boolean(first.sentBy));
+  const sendOnce = useEffectEvent(() => {
+    if (isUnsent.current && flow.sheet.visible) void submit();
+    isUnsent.current = false;
+  });
+  useEffect(() => {
+    if (caution.isClear) sendOnce();
+  }, [caution.isClear]);
 
+  const frame = {
+    visible: flow.sheet.visible && isNeeded,
+    onClose: flow.closeSheet,
+  };
+  if (caution.unread)
+    return (
+      <BottomSheet
+        {...frame}
+        title={t("booking.cautions.title")}
+        footer={
+          <>
+            <RetryBanner error={caution.error} />
+            <Button
+              label={t("booking.cautions.read")}
+              busy={caution.busy}
+              onPress={caution.proceed}
+            />
+          </>
+        }
+      >
+        <Cautions caution={caution.unread} />
+      </BottomSheet>
+    );
+  if (gone)
+    return (
+      <BottomSheet
+        {...frame}
+        title={t(
+          gone.code === "slot_taken"
+            ? "booking.sheet.lost"
+            : "booking.sheet.gone",
+        )}
+      >
+        <OtherSlots
+          intent={intent}
+          refusal={gone}
+          flow={flow}
+          onChoose={turnTo}
+        />
+      </BottomSheet>
+    );
   return (
     <BottomSheet
-      visible={flow.sheet.visible}
-      title={t(lost ? "booking.sheet.lost" : `booking.sheet.${step}`)}
-      onClose={flow.closeSheet}
+      {...frame}
+      title={t(`booking.sheet.${step}`)}
       footer={
-        !lost && (
-          <Button
-            label={t(CONFIRM_LABELS[step])}
-            busy={busy}
-            onPress={confirm}
-          />
-        )
+        <Button
+          label={t(CONFIRM_LABELS[step])}
+          disabled={!caution.isClear}
+          busy={busy && caution.isClear}
+          onPress={confirm}
+        />
       }
     >
-      {lost ? (
-        <LostRace intent={intent} flow={flow} onChoose={turnTo} />
-      ) : (
-        <>
-          <SlotSummary slot={slot} />
-          <Text color="secondary">{terms}</Text>
-          {step === "wait" && (
-            <>
-              <Text variant="overline">{t("booking.sheet.notice")}</Text>
-              <Segmented
-                label={t("booking.sheet.notice")}
-                options={notices.map((value) => ({
-                  value,
-                  label: noticeLabel(value),
-                }))}
-                value={notice}
-                onChange={setNotice}
-              />
-            </>
-          )}
-          <RetryBanner error={failure} onRetry={confirm} busy={busy} />
-        </>
+      <SlotSummary slot={slot} />
+      {step === "wait" && (
+        <WaitTerms
+          slot={slot}
+          now={flow.now}
+          notice={notice}
+          onChange={setNotice}
+        />
       )}
+      {step === "book" && (
+        <Text color="secondary">
+          {t("booking.sheet.terms", { minutes: ARRIVAL_GRACE / MINUTE })}
+        </Text>
+      )}
+      {booking && (
+        <Text color="secondary">
+          {t("booking.sheet.replaces", {
+            when: words.when(booking),
+            gym: booking.locationName,
+          })}
+        </Text>
+      )}
+      <RetryBanner error={caution.error} onRetry={caution.proceed} />
+      <RetryBanner error={failure} onRetry={confirm} busy={busy} />
     </BottomSheet>
   );
 }

@@ -1,5 +1,5 @@
+import type { GymSlot } from "@gym/contract/booking/slots";
 import { Stack, Text } from "@/components";
-import type { GymSlot } from "../offers";
 import { useSlotWords } from "../useSlotWords";
 
 /** The slot that a sheet is about. */

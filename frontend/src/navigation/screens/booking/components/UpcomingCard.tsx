@@ -1,45 +1,38 @@
 import type { Booking } from "@gym/contract/booking/bookings";
+import { hasStarted } from "@gym/contract/booking/limits";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
-import { fetchCalendarFile } from "@/api/bookingService";
 import {
   Button,
   FeatureCard,
   IconButton,
   MetricsRow,
   Pill,
-  RetryBanner,
   Row,
+  Stack,
   Text,
 } from "@/components";
-import { saveFile } from "@/device/saveFile";
 import { useI18n } from "@/i18n";
+import type { BookingFlow } from "../useBookingFlow";
 import { useSlotWords } from "../useSlotWords";
+import { Advice } from "./Advice";
+import { CalendarButton } from "./CalendarButton";
+import { NextWeekButton } from "./NextWeekButton";
 
 interface UpcomingCardProps {
   booking: Booking;
-  started: boolean;
+  flow: BookingFlow;
   onCancel: () => void;
 }
 
-export function UpcomingCard({
-  booking,
-  started,
-  onCancel,
-}: UpcomingCardProps) {
+export function UpcomingCard({ booking, flow, onCancel }: UpcomingCardProps) {
   const { t } = useI18n();
   const words = useSlotWords();
   const navigation = useNavigation();
-  const [error, setError] = useState<unknown>();
-  const { id, locationId, type, date } = booking;
+  const { id, locationId, facilityId, type, date } = booking;
   const zoneNote = words.zoneNote(booking);
-
-  function addToCalendar() {
-    setError(undefined);
-    fetchCalendarFile(id)
-      .then((text) => saveFile(`booking-${date}.ics`, "text/calendar", text))
-      .catch(setError);
-  }
+  const started = booking.state === "attended" || hasStarted(booking, flow.now);
+  const report = (kind: "broken" | "occupied") => () =>
+    navigation.navigate("Report", { locationId, facilityId, kind });
 
   return (
     <FeatureCard
@@ -52,9 +45,9 @@ export function UpcomingCard({
           <Pill tone="ink" label={t("booking.mine.now")} />
         ) : (
           <IconButton
-            icon="calendar-outline"
-            label={t("booking.mine.calendar")}
-            onPress={addToCalendar}
+            icon="flag-outline"
+            label={t("booking.report.any")}
+            onPress={report("broken")}
           />
         )
       }
@@ -66,9 +59,30 @@ export function UpcomingCard({
         ]}
       />
       {zoneNote ? <Text variant="caption">{zoneNote}</Text> : null}
-      <RetryBanner error={error} onRetry={addToCalendar} />
-      {!started && (
-        <Row wrap>
+      {booking.state === "booked" && (
+        <Stack gap="sm">
+          <Advice icon="bag-outline">{words.bring(type)}</Advice>
+          <Advice icon="time-outline">{words.arrive(booking)}</Advice>
+        </Stack>
+      )}
+      {!started && <CalendarButton booking={booking} />}
+      <Row wrap>
+        {started ? (
+          <>
+            <Button
+              small
+              variant="outlined"
+              label={t("booking.report.broken")}
+              onPress={report("broken")}
+            />
+            <Button
+              small
+              variant="outlined"
+              label={t("booking.report.occupied")}
+              onPress={report("occupied")}
+            />
+          </>
+        ) : (
           <Button
             small
             variant="outlined"
@@ -82,13 +96,16 @@ export function UpcomingCard({
               })
             }
           />
+        )}
+        <NextWeekButton booking={booking} flow={flow} />
+        {!started && (
           <Button
             variant="dangerText"
             label={t("common.cancel")}
             onPress={onCancel}
           />
-        </Row>
-      )}
+        )}
+      </Row>
     </FeatureCard>
   );
 }
