@@ -2,7 +2,6 @@ import type { Booking } from "@gym/contract/booking/bookings";
 import { commonErrors } from "@gym/contract/platform/errors";
 import type { BookableType } from "@gym/contract/gyms/location";
 import { standingAt } from "@gym/contract/members/membership/state";
-import { standingAt } from "@gym/contract/members/membership/state";
 import type { Platform } from "#platform/platform";
 import type { Db } from "#platform/db/tables";
 import { ApiError, found } from "#platform/http/apiError";
