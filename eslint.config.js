@@ -34,8 +34,12 @@ const banSyntax = (files, ignores, message, selectors) => ({
 
 const otherWorkspace = {
   regex:
-    "^@gym/(backend|frontend|staff)|^(\\.\\./)+(backend|frontend|staff|contract)/(src|test|db)/",
+    "^@gym/(backend|frontend|staff)|^(\\.\\./)+(backend|door|frontend|staff|contract)/(src|test|db)/",
   message: "Workspaces share code only through @gym/contract.",
+};
+const doorProgram = {
+  regex: "^@gym/door",
+  message: "Only the command line and the sandbox run the door program.",
 };
 const nodeModule = { regex: "^node:", message: "The contract does no I/O." };
 const farClimb = {
@@ -95,6 +99,7 @@ function areaRules([area, below]) {
     otherWorkspace,
     farClimb,
     foreignRepository,
+    ...(area === "sandbox" || area === "main" ? [] : [doorProgram]),
     {
       regex: `^#(?!(${allowed})$)`,
       message: `${area} imports only #platform/… and the public files of: ${below.join(", ") || "no area"}.`,
@@ -120,7 +125,7 @@ function areaRules([area, below]) {
 }
 
 const importDirections = [
-  banImports(["{frontend,staff}/src/**"], [otherWorkspace, farClimb]),
+  banImports(["{door,frontend,staff}/src/**"], [otherWorkspace, farClimb]),
   banImports(["contract/src/**"], [otherWorkspace, farClimb, nodeModule]),
   banImports(
     ["frontend/src/**"],
@@ -128,6 +133,18 @@ const importDirections = [
     ["frontend/src/api/**"],
   ),
   ...Object.entries(AREAS_BELOW).flatMap(areaRules),
+  banImports(
+    ["backend/src/main/cli.ts"],
+    [
+      {
+        regex:
+          "^(?!node:|@gym/contract/platform/durations$|#platform/(paths|config/startupError)$)",
+        allowTypeImports: true,
+        message:
+          "Use import() in the command, so that a door loads none of the server.",
+      },
+    ],
+  ),
   {
     files: ["backend/src/main/*.ts"],
     ignores: ["backend/src/main/sandbox.ts"],

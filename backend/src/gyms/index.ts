@@ -17,6 +17,6 @@ export {
   type OpenState,
   type Schedule,
   type Span,
-} from "./locations/openingHours";
+} from "@gym/contract/gyms/openingHours";
 export type { EditOptions, LocationService } from "./locations/service";
 export { createGyms, type Gyms } from "./wiring";

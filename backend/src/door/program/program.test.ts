@@ -199,6 +199,12 @@ test("staff unlock a door at once or not at all, and the audit log has their rea
     status: 409,
     body: { code: "gate_offline" },
   });
+  const tries = await client.call(auditRoutes.list, {
+    query: { recordId: gate.id },
+  });
+  expect(
+    tries.items.filter(({ action }) => action.endsWith("/unlock")),
+  ).toHaveLength(2);
   door.link.mend();
   expect(
     await client.call(doorProgramRoutes.takeUnlocks, { as: gate }),

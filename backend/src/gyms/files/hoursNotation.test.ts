@@ -1,7 +1,7 @@
 import { WEEKDAYS } from "@gym/contract/gyms/openHours";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { openSpansOn } from "../locations/openingHours";
+import { openSpansOn } from "@gym/contract/gyms/openingHours";
 import { parseDateList } from "#platform/files/dates";
 import { formatHours, parseHours } from "./hoursNotation";
 

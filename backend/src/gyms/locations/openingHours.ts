@@ -1,1 +1,0 @@
-export * from "@gym/contract/gyms/openingHours";
