@@ -10,6 +10,7 @@ import {
   emptyTally,
   patternOf,
   STEP,
+  tallyOf,
 } from "./stayPattern";
 
 const started = await useTestServer();
@@ -60,6 +61,34 @@ test("a new gym starts from the chain's figures, which its history follows too",
   expect(first.count).toBeGreaterThan(27);
   expect(last.count).toBeLessThan(4);
   expect(others).toEqual([]);
+});
+
+test("where habits hold, those who always scan out count for longer than those who never do", async () => {
+  const doors = [await makeGymWithDoor(client), await makeGymWithDoor(client)];
+  const tally = tallyOf(
+    Array.from({ length: 400 }, (_, n) => ({
+      stay: (n % 4 === 0 ? 30 : 90) * MINUTE,
+      scansOut: n % 2 === 0,
+    })),
+  );
+  tally.pairs = { all: 40_000, later: 20_000, earlier: 20_000, both: 19_000 };
+  await server.services.stays.assume(
+    new Map(doors.map(({ locationId }) => [locationId, tally])),
+  );
+  for (const [index, door] of doors.entries()) {
+    const members = await client.makeMembers(10);
+    for (let visits = 0; visits < 3; visits++) {
+      await door.enter(...members);
+      if (index === 0) await door.exit(...members);
+    }
+    await door.enter(...members);
+  }
+  await wait(HOUR);
+  const estimates = () =>
+    Promise.all(
+      doors.map(async (door) => (await door.exactOccupancy()).estimate),
+    );
+  await expect.poll(estimates, { timeout: 20_000 }).toEqual([10, 5]);
 });
 
 /** Half of the visits are scanned out, after 30 or 60 minutes. The other half end as given. */

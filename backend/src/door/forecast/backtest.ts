@@ -60,8 +60,13 @@ async function backtest(): Promise<void> {
     throw new Error(`${values.zone} is not an IANA time zone.`);
 
   const calendar = await calendarOf(values.zone);
-  const results = [...readCounts(await readFile(file))].map(([gym, counts]) => {
-    const predictions = replay(counts, calendar);
+  const gyms = [...readCounts(await readFile(file))];
+  const replayed = replay(
+    gyms.map(([, counts]) => ({ counts })),
+    calendar,
+  );
+  const results = gyms.map(([gym, counts], index) => {
+    const predictions = replayed[index]!;
     return { gym, predictions, misses: misses(counts, calendar, predictions) };
   });
   const rows = results.flatMap(({ gym, predictions }) =>

@@ -16,6 +16,8 @@ export type Calendar = (at: number) => LocalHour;
 
 export const SATURDAY = 5;
 const SUNDAY = 6;
+/** Few people work on these days, although they are not public holidays. */
+const NEW_YEAR_BREAK = /-(12-31|01-02|01-03)$/;
 
 /** People come on a public holiday much as they do on a Sunday. */
 export const weekdayLike = ({ weekday, holiday }: LocalHour): number =>
@@ -34,7 +36,7 @@ async function loadCalendar(zone: string): Promise<Calendar> {
       datesByYear.get(year) ??
       new Set(holidays.getHolidays(year).map((day) => day.date.slice(0, 10)));
     datesByYear.set(year, dates);
-    return dates.has(date);
+    return dates.has(date) || (Boolean(country) && NEW_YEAR_BREAK.test(date));
   }
 
   return (at) => {

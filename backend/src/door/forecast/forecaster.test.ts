@@ -7,6 +7,7 @@ import { join } from "node:path";
 import { promisify } from "node:util";
 import { expect, onTestFinished, test } from "vitest";
 import { calendarOf } from "./calendar";
+import { CrowdRecord } from "./crowdRecord";
 import { Forecaster } from "./forecaster";
 import { hoursFrom } from "./hours";
 import { misses, replay } from "./replay";
@@ -25,11 +26,12 @@ const series = (weeks, countAt) =>
   new Map(hoursFrom(START, weeks * 168).map((at) => [at, countAt(at)]));
 
 function trained(counts, calendar, until = Infinity) {
-  const forecaster = new Forecaster(calendar);
-  for (const [at, count] of counts)
-    if (at < until) forecaster.observe(at, count);
-  return forecaster;
+  const record = new CrowdRecord(calendar);
+  for (const [at, count] of counts) if (at < until) record.observe(at, count);
+  return new Forecaster(record);
 }
+
+const alone = (counts) => replay([{ counts }], berlin)[0];
 
 test("a steady week is followed across a change of the clocks", () => {
   const counts = series(9, (at) => weeklyCrowd(berlin, at));
@@ -74,7 +76,7 @@ test.each([0.1, 1, 10])(
           turnout[Math.floor((at - START) / DAY)]) /
         100,
     );
-    const nextHour = misses(counts, berlin, replay(counts, berlin)).filter(
+    const nextHour = misses(counts, berlin, alone(counts)).filter(
       ({ horizon }) => horizon === 1,
     );
     const total = (field) =>
@@ -105,24 +107,35 @@ const raggedHistory = fc
 
 test("any history gives forecasts that are plausible and never look ahead", () => {
   fc.assert(
-    fc.property(raggedHistory, fc.nat(), (counts, pick) => {
-      const cut = [...counts.keys()][pick % counts.size];
-      const altered = new Map(
-        [...counts].map(([at, count]) => [at, at > cut ? count + 50 : count]),
-      );
-      const madeByCut = (all) =>
-        all.filter(({ at, horizon }) => at - horizon * HOUR <= cut);
-      const predictions = replay(counts, berlin);
-      const most = Math.max(1, ...counts.values());
-      expect(
-        predictions.filter(
-          ({ predicted }) => !(predicted >= 0 && predicted <= most + 1e-9),
-        ),
-      ).toEqual([]);
-      expect(madeByCut(replay(altered, berlin))).toEqual(
-        madeByCut(predictions),
-      );
-    }),
+    fc.property(
+      raggedHistory,
+      raggedHistory,
+      fc.nat(),
+      (counts, others, pick) => {
+        const cut = [...counts.keys()][pick % counts.size];
+        const altered = (gym) =>
+          new Map(
+            [...gym].map(([at, count]) => [at, at > cut ? count + 50 : count]),
+          );
+        const first = (gyms) =>
+          replay(
+            gyms.map((counts) => ({ counts })),
+            berlin,
+          )[0];
+        const madeByCut = (all) =>
+          all.filter(({ at, horizon }) => at - horizon * HOUR <= cut);
+        const predictions = first([counts, others]);
+        const most = Math.max(1, ...counts.values());
+        expect(
+          predictions.filter(
+            ({ predicted }) => !(predicted >= 0 && predicted <= most + 1e-9),
+          ),
+        ).toEqual([]);
+        expect(madeByCut(first([counts, others].map(altered)))).toEqual(
+          madeByCut(predictions),
+        );
+      },
+    ),
     { seed: 11, numRuns: 25 },
   );
 });

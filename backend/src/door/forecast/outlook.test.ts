@@ -1,3 +1,4 @@
+import { bookingRoutes } from "@gym/contract/booking/bookings";
 import { DAY, HOUR, MINUTE } from "@gym/contract/platform/durations";
 import { outlookRoutes } from "@gym/contract/door/crowding/outlook";
 import { everyDay } from "@gym/contract/gyms/openHours";
@@ -57,24 +58,61 @@ describe("the outlook", () => {
     ).toBe("medium");
   });
 
-  test("is empty for a gym with a week of history, until more is stored", async () => {
-    const gym = await gymWithHistory(7, eveningPeak);
+  test("of a gym that opened this morning has the chain's shape at its own size", async () => {
+    const gym = await client.makeGym();
+    const storeFrom = (time, hours) =>
+      crowdHistory.store(
+        hoursFrom(at(time), hours).map((start) => ({
+          locationId: gym.id,
+          at: new Date(start),
+          count: 4,
+        })),
+      );
+    await storeFrom("12:00", 3);
     expect(await outlookOf(gym)).toEqual({
       usual: null,
       soFar: [],
       forecast: [],
       quietest: [],
     });
-    expect(await forecast.expectedLevel(gym.id, at("18:00"))).toBeNull();
 
-    await crowdHistory.store(
-      hoursFrom(at("15:00") - 14 * DAY, 7 * 24).map((start) => ({
-        locationId: gym.id,
-        at: new Date(start),
-        count: 9,
-      })),
-    );
-    expect((await outlookOf(gym)).usual).not.toBeNull();
+    await storeFrom("06:00", 6);
+    const { usual, forecast: ahead } = await outlookOf(gym);
+    expect([1, 3, 8].map((hours) => ahead[hours].level)).toEqual([
+      "low",
+      "high",
+      "low",
+    ]);
+    expect([usual.mon[10].level, usual.mon[18].level]).toEqual(["low", "high"]);
+    // Staff's warning that a gate counts nobody must not rest on a borrowed crowd.
+    expect(await forecast.expectedLevel(gym.id, at("18:00"))).toBeNull();
+  });
+
+  test("rises with the bookings ahead", async () => {
+    const [plain, booked] = [
+      await gymWithHistory(3, eveningPeak, { capacity: 12 }),
+      await gymWithHistory(3, eveningPeak, { capacity: 12 }),
+    ];
+    for (const [index, member] of (await client.makeMembers(6)).entries()) {
+      const booth = await client.makeBooth(booked.id, "golf", {
+        name: `${index}`,
+      });
+      await client.call(bookingRoutes.book, {
+        as: member,
+        body: {
+          facilityId: booth.id,
+          startAt: new Date(at("23:00")).toISOString(),
+        },
+      });
+    }
+    // A forecast knows the bookings that were made before its own hour began.
+    await db
+      .updateTable("booking")
+      .set({ createdAt: new Date(at("14:30")) })
+      .execute();
+    const fillAt23 = async (gym) =>
+      (await outlookOf(gym)).forecast.find(({ hour }) => hour === 23).fill;
+    expect(await fillAt23(booked)).toBeGreaterThan((await fillAt23(plain)) + 3);
   });
 
   test("follows new hours and closed dates, and suggests no hour that is partly closed", async () => {
@@ -95,18 +133,24 @@ describe("the outlook", () => {
     expect(outlook.usual.thu.filter(Boolean)).toHaveLength(12);
   });
 
-  test.each([4, 40])(
+  test.each([
+    [4, ["Asia/Yakutsk", "Asia/Chita"]],
+    [40, ["Asia/Dili", "Asia/Jayapura"]],
+  ])(
     "is the same whatever happened below four people, at a capacity of %d",
-    async (capacity) => {
-      const withNights = (count) =>
+    async (capacity, zones) => {
+      const withNights = (count, timeZone) =>
         gymWithHistory(
           28,
           (hour, index) => (hour < 15 ? count(index) : eveningPeak(hour)),
-          { capacity },
+          { capacity, timeZone },
         );
-      const empty = await outlookOf(await withNights(() => 0));
+      // Each is the only gym of its zone, so that the chain which it borrows from is held to this too.
+      const empty = await outlookOf(await withNights(() => 0, zones[0]));
       expect(
-        await outlookOf(await withNights((index) => (index % 5) * 0.99)),
+        await outlookOf(
+          await withNights((index) => (index % 5) * 0.99, zones[1]),
+        ),
       ).toEqual(empty);
       expect(empty.soFar[3].level).toBe("low");
     },

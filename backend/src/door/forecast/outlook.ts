@@ -15,7 +15,8 @@ import { WEEKDAYS, type Weekday } from "@gym/contract/gyms/openHours";
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import { localDayAt, utcOffsetMinutes } from "#platform/time/localDay";
 import type { Calendar } from "./calendar";
-import { Forecaster } from "./forecaster";
+import type { CrowdRecord } from "./crowdRecord";
+import { Forecaster, type Bookings } from "./forecaster";
 import { hoursFrom, openShare } from "./hours";
 import type { Reading } from "./repository";
 import type { UsualWeek } from "./usualWeek";
@@ -41,17 +42,24 @@ interface Sources {
   gym: GymLocation;
   calendar: Calendar;
   readings: Reading[];
-  usual: UsualWeek;
+  record: CrowdRecord;
+  bookings: Bookings;
+  /** Null while the gym is too new to have its own. */
+  usual: UsualWeek | null;
   thisHour: number;
 }
 
 /** Pauses often: learning half a year in one go would hold up the gates. */
-async function forecastHours({ gym, calendar, readings, thisHour }: Sources) {
-  const forecaster = new Forecaster(calendar);
+export async function learn(record: CrowdRecord, readings: Reading[]) {
   for (const [index, { at, count }] of readings.entries()) {
     if (index % READINGS_PER_TURN === 0) await letOthersRun();
-    forecaster.observe(at, count);
+    record.observe(at, count);
   }
+  return record;
+}
+
+async function forecastHours({ gym, record, bookings, thisHour }: Sources) {
+  const forecaster = new Forecaster(record, bookings);
   const hours: Reading[] = [];
   for (const at of hoursFrom(thisHour, HOURS_AHEAD + 1)) {
     await letOthersRun();
@@ -62,15 +70,16 @@ async function forecastHours({ gym, calendar, readings, thisHour }: Sources) {
 }
 
 /** Hours that the gym no longer keeps are left out. */
-function usualByWeekday({ gym, calendar, usual, thisHour }: Sources) {
+function usualByWeekday({ gym, calendar, record, usual, thisHour }: Sources) {
   const weekly = { ...gym, closedDates: [] };
   const days = Object.fromEntries(
     WEEKDAYS.map((day) => [day, new Array(24).fill(null)]),
   ) as Record<Weekday, (CrowdPoint | null)[]>;
   // Two weeks, so that an hour which the clocks skip in one is met in the other.
   for (const at of hoursFrom(thisHour, 14 * 24)) {
-    const { weekday, hour } = calendar(at);
-    const count = usual[weekday * 24 + hour];
+    const { weekday, hour, holiday } = calendar(at);
+    if (holiday && !usual) continue;
+    const count = usual ? usual[weekday * 24 + hour] : record.expect(at).usual;
     if (count !== undefined && openShare(weekly, at) > 0)
       days[WEEKDAYS[weekday]!][hour] = crowdPoint(count, gym.capacity);
   }

@@ -1,7 +1,8 @@
 import { HOUR } from "@gym/contract/platform/durations";
 import { fadingMean } from "./averages";
 import type { Calendar } from "./calendar";
-import { Forecaster } from "./forecaster";
+import { chainCount, CrowdRecord } from "./crowdRecord";
+import { Forecaster, type Bookings } from "./forecaster";
 
 export const HORIZONS = [1, 3, 24];
 
@@ -16,32 +17,61 @@ export interface Prediction {
 
 const ascending = (times: Iterable<number>) => [...times].sort((a, b) => a - b);
 
-/**
- * Predicts every hour that has a count or lies a horizon after one.
- * The forecaster is shown an hour only once every prediction that must not see it has been made.
- */
-export function replay(counts: Counts, calendar: Calendar): Prediction[] {
-  const hours = ascending(counts.keys());
-  const questions = HORIZONS.flatMap((horizon) => {
-    const lead = horizon * HOUR;
-    const targets = new Set(hours.flatMap((at) => [at, at + lead]));
-    return [...targets].map((at) => ({ at, horizon, asked: at - lead }));
-  }).sort((a, b) => a.asked - b.asked);
+export interface ReplayedGym {
+  counts: Counts;
+  /** Without one, the highest count so far stands in. */
+  capacity?: number;
+  bookings?: Bookings;
+}
 
-  const forecaster = new Forecaster(calendar);
-  let shown = 0;
-  return questions.map(({ at, horizon, asked }) => {
-    for (; shown < hours.length && hours[shown]! <= asked; shown++)
-      forecaster.observe(hours[shown]!, counts.get(hours[shown]!)!);
-    return { at, horizon, predicted: forecaster.predict(at) };
+/**
+ * For each gym of a chain, predicts every hour that has a count or lies a horizon after one.
+ * An hour is shown, at any gym, only once every prediction that must not see it has been made.
+ */
+export function replay(
+  gyms: ReplayedGym[],
+  calendar: Calendar,
+): Prediction[][] {
+  const chain = new CrowdRecord(calendar);
+  const runs = gyms.map((gym) => {
+    const record = new CrowdRecord(calendar, chain, gym.capacity);
+    const forecaster = new Forecaster(record, gym.bookings);
+    return { ...gym, record, forecaster, predictions: [] as Prediction[] };
   });
+  const hours = gyms.flatMap(({ counts }) => [...counts.keys()]);
+  const moments = new Set(
+    [0, ...HORIZONS].flatMap((horizon) =>
+      hours.map((at) => at - horizon * HOUR),
+    ),
+  );
+  for (const now of ascending(moments)) {
+    const counted = runs.flatMap(({ counts, record, capacity }) => {
+      const count = counts.get(now);
+      return count === undefined
+        ? []
+        : {
+            record,
+            count,
+            capacity: capacity ?? Math.max(record.highest, count),
+          };
+    });
+    if (counted.length > 0) chain.observe(now, chainCount(counted));
+    for (const { record, count } of counted) record.observe(now, count);
+    for (const { counts, forecaster, predictions } of runs)
+      for (const horizon of HORIZONS) {
+        const at = now + horizon * HOUR;
+        if (counts.has(now) || counts.has(at))
+          predictions.push({ at, horizon, predicted: forecaster.predict(at) });
+      }
+  }
+  return runs.map(({ predictions }) => predictions);
 }
 
 const USUAL_WEEKS = 8;
 const WEEK = 7 * 24 * HOUR;
 
 /** The mean of the same local weekday and hour over the eight weeks before, as "popular times" charts show. */
-function usualCount(counts: Counts, calendar: Calendar, at: number) {
+export function usualCount(counts: Counts, calendar: Calendar, at: number) {
   const { hour } = calendar(at);
   const found: number[] = [];
   for (let weeks = 1; weeks <= USUAL_WEEKS; weeks++) {

@@ -1,10 +1,12 @@
 import { HOUR } from "@gym/contract/platform/durations";
 import { LONGEST_VISIT } from "@gym/contract/door/entry/visit";
+import type { GymLocation } from "@gym/contract/gyms/location";
 import { sql } from "kysely";
 import type { Db } from "#platform/db/tables";
 import { utcDate } from "#platform/time/iso";
 import { after } from "#platform/time/clock";
 import { WITH_HABIT } from "../crowding/stayRepository";
+import type { Bookings } from "./forecaster";
 import type { Coverage } from "./tables";
 
 export interface HourlyCount {
@@ -127,6 +129,37 @@ export async function takeRework(tx: Db, ids: number[]): Promise<Date[]> {
     .returning("hour")
     .execute();
   return rows.map(({ hour }) => hour);
+}
+
+/** The oldest gyms of a time zone that have been counted since `from`. */
+export async function countedGyms(
+  db: Db,
+  { timeZone, simulated }: Pick<GymLocation, "timeZone" | "simulated">,
+  from: Date,
+  most: number,
+): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select id from location
+    where time_zone = ${timeZone} and simulated = ${simulated}
+      and exists (select from crowd_day where location_id = location.id and day >= ${utcDate(from)})
+    order by position limit ${most}`.execute(db);
+  return rows.map(({ id }) => id);
+}
+
+export async function readBookings(
+  db: Db,
+  locationId: string,
+  from: Date,
+): Promise<Bookings> {
+  const { rows } = await sql<{ hour: Date; notices: number[] }>`
+    select hour, json_agg(floor(extract(epoch from hour - made_at) / 3600)) as notices
+    from (
+      select date_trunc('hour', start_at, 'UTC') as hour, min(booking.created_at) as made_at
+      from facility join booking on facility_id = facility.id
+      where facility.location_id = ${locationId} and state <> 'cancelled' and start_at >= ${from}
+      group by 1, member_id
+    ) people group by hour`.execute(db);
+  return new Map(rows.map(({ hour, notices }) => [Number(hour), notices]));
 }
 
 export async function lastCheck(db: Db): Promise<Date | null> {

@@ -1,7 +1,4 @@
-import {
-  CROWD_LEVELS,
-  type CrowdLevel,
-} from "@gym/contract/door/crowding/occupancy";
+import { isQuieter, levelToBeat } from "@gym/contract/door/crowding/occupancy";
 import type { GymLocation } from "@gym/contract/gyms/location";
 import type {
   GymDetail,
@@ -124,12 +121,8 @@ export class GymSearchService {
     const location = await this.directory.require(id);
     const now = this.now();
     const { openNow, occupancy } = this.status(location, now);
-    // In place of a closed gym, any level but the highest will do.
-    const toBeat = openNow ? (occupancy.level ?? "low") : "high";
+    const toBeat = levelToBeat(openNow, occupancy.level);
     if (toBeat === "low") return null;
-    const isQuieter = (level: CrowdLevel | null) =>
-      level !== null &&
-      CROWD_LEVELS.indexOf(level) < CROWD_LEVELS.indexOf(toBeat);
     const arrivalAt = ({ lng, lat }: GymLocation) =>
       now + travelTime(distance(location.lng, location.lat, lng, lat));
     const nearby = this.nearest(location, {
@@ -140,7 +133,7 @@ export class GymSearchService {
         return (
           open &&
           (changesAt ?? Infinity) >= arrivalAt(other) + SHORTEST_WORKOUT &&
-          isQuieter(this.crowding.publicOccupancy(other.id).level)
+          isQuieter(this.crowding.publicOccupancy(other.id).level, toBeat)
         );
       },
     });
@@ -149,7 +142,7 @@ export class GymSearchService {
         other.id,
         arrivalAt(other),
       );
-      if (!usual || isQuieter(usual))
+      if (!usual || isQuieter(usual, toBeat))
         return this.summary(other, distanceKm, now);
     }
     return null;
