@@ -43,6 +43,7 @@ jest.mock("expo-calendar/legacy", () => ({
   requestCalendarPermissionsAsync: jest.fn(async () => ({ granted: true })),
 }));
 jest.mock("expo-crypto", () => require("node:crypto"));
+jest.mock("expo-print", () => ({ printAsync: jest.fn(async () => {}) }));
 jest.mock("react-native-maps", () => ({}));
 jest.mock("react-native-ble-plx", () => ({}));
 jest.mock(

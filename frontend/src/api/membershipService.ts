@@ -1,6 +1,7 @@
 import {
   membershipRoutes,
   type Membership,
+  type PauseMonths,
 } from "@gym/contract/members/membership/membership";
 import { paymentRoutes } from "@gym/contract/members/membership/payments";
 import type { UnknownAction } from "@reduxjs/toolkit";
@@ -30,6 +31,10 @@ const paymentService = defineService((endpoint) => ({
     provides: ["Offer"],
     saved: false,
   }),
+  pauseOffer: endpoint.query(membershipRoutes.pauseOffer, {
+    provides: ["Offer"],
+    saved: false,
+  }),
   payments: endpoint.pagedList(paymentRoutes.payments, {
     provides: ["Payments"],
   }),
@@ -45,6 +50,12 @@ export function membershipReceived(value: Membership): UnknownAction {
 export const undoCancellation = () =>
   callRoute(membershipRoutes.resume, undefined);
 
+export const pauseMembership = (months: PauseMonths) =>
+  callRoute(membershipRoutes.pause, { body: { months } });
+
+export const receiptPage = async (id: string) =>
+  (await callRoute(paymentRoutes.receiptPage, { params: { id } })).html;
+
 export const endPause = () => callRoute(membershipRoutes.resume, undefined);
 
 export const changeCard = (cardToken: string) =>
@@ -54,5 +65,9 @@ export const confirmPayment = (paymentId: string) =>
   callRoute(membershipRoutes.confirm, { body: { paymentId } });
 
 export const { useMembershipQuery } = membershipService;
-export const { useOfferQuery, usePaymentsInfiniteQuery, usePaymentQuery } =
-  paymentService;
+export const {
+  useOfferQuery,
+  usePauseOfferQuery,
+  usePaymentsInfiniteQuery,
+  usePaymentQuery,
+} = paymentService;

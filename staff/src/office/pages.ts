@@ -2,6 +2,7 @@ import { alertsPage } from "./alerts/AlertList";
 import { announcementsPage } from "./chain/AnnouncementsPanel";
 import { chainPage } from "./chain/ChainPage";
 import { cautionsPage } from "./booking/CautionPage";
+import { paymentsPage } from "./billing/PaymentsPage";
 import { gymsPage } from "./gyms/GymList";
 import { challengesPage } from "./habits/ChallengeList";
 import { machinesPage } from "./habits/MachineList";
@@ -18,6 +19,7 @@ export const PAGES: OfficePage[] = [
   alertsPage,
   gymsPage,
   membersPage,
+  paymentsPage,
   announcementsPage,
   cautionsPage,
   machinesPage,

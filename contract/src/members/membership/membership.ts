@@ -92,10 +92,13 @@ export type CancelReason = (typeof CANCEL_REASONS)[number];
 export const MOST_NOTE_LENGTH = 500;
 
 export const PAUSE_MONTHS = [1, 2, 3] as const;
+export type PauseMonths = (typeof PAUSE_MONTHS)[number];
 
 const pauseOfferSchema = z.object({
   from: instant,
-  choices: z.array(z.object({ months: z.int(), nextCharge: chargeSchema })),
+  choices: z.array(
+    z.object({ months: z.literal(PAUSE_MONTHS), nextCharge: chargeSchema }),
+  ),
 });
 export type PauseOffer = z.infer<typeof pauseOfferSchema>;
 

@@ -68,6 +68,10 @@ export const paymentSchema = z.object({
 });
 export type Payment = z.infer<typeof paymentSchema>;
 
+/** `kind`, with a later joining told apart from the first. */
+export const purposeOf = ({ kind, period }: Payment) =>
+  kind === "join" && period > 1 ? "rejoin" : kind;
+
 const receiptSchema = paymentSchema.extend({
   issuer: z.object({
     name: z.string(),

@@ -17,6 +17,7 @@ import { timeInWords } from "../time";
 import { choicesOf, REASON_WORDS } from "../words";
 import { AccountPanel } from "./AccountPanel";
 import { contactOf } from "./contactOf";
+import { MembershipActions } from "./MembershipActions";
 import { BookingsPanel, PaymentsPanel, VisitsPanel } from "./RecordPanels";
 import { DetailsPanel, HistoryPanel, MembershipPanel } from "./SidePanels";
 import { t } from "../language/text";
@@ -102,6 +103,7 @@ export function MemberPage() {
             </Stack>
             <Stack spacing={2}>
               <MembershipPanel member={member} />
+              <MembershipActions member={member} />
               <DetailsPanel member={member} />
               {!member.deletedAt && <AccountPanel member={member} />}
               <HistoryPanel member={member} />

@@ -1,9 +1,8 @@
-import { outlastsMembership } from "@gym/contract/booking/limits";
 import type { Membership } from "@gym/contract/members/membership/membership";
 import { STATE_RULES } from "@gym/contract/members/membership/state";
-import { Card, SettingsGroup, ValueRow } from "@/components";
-import { useUpcomingBookings } from "@/hooks/useUpcomingBookings";
+import { Card } from "@/components";
 import { useI18n } from "@/i18n";
+import { ReleasedBookings } from "./ReleasedBookings";
 import { Timeline } from "./Timeline";
 
 /** When entry ends, that nothing more is charged, and the bookings that go. */
@@ -15,9 +14,6 @@ export function CancelConsequences({
   const { t, format } = useI18n();
   const paidUntil =
     STATE_RULES[state].cancels === "atPeriodEnd" ? currentPeriodEnd : null;
-  const released = useUpcomingBookings().filter(
-    (booking) => !paidUntil || outlastsMembership(booking, paidUntil),
-  );
 
   return (
     <>
@@ -48,21 +44,10 @@ export function CancelConsequences({
           ]}
         />
       </Card>
-      {released.length > 0 && (
-        <SettingsGroup
-          title={t("membership.cancel.released")}
-          footnote={t("membership.cancel.releasedNote")}
-        >
-          {released.map((booking) => (
-            <ValueRow
-              key={booking.id}
-              label={t(`common.facility.${booking.type}`)}
-              detail={booking.locationName}
-              value={format.dateTime(booking.startAt, booking.utcOffsetMinutes)}
-            />
-          ))}
-        </SettingsGroup>
-      )}
+      <ReleasedBookings
+        from={paidUntil}
+        footnote={t("membership.cancel.releasedNote")}
+      />
     </>
   );
 }

@@ -5,10 +5,11 @@ import {
   type Membership,
 } from "@gym/contract/members/membership/membership";
 import { STATE_RULES } from "@gym/contract/members/membership/state";
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { billing } from "@/api/billingService";
 import {
+  Banner,
   Button,
   ChoiceGroup,
   Notice,
@@ -24,6 +25,7 @@ import { useStage } from "@/store/session";
 import { joinIntent } from "@/navigation/onboarding/draft";
 import { NotFoundScreen } from "@/navigation/screens/NotFoundScreen";
 import { CancelConsequences } from "./CancelConsequences";
+import { canPause } from "./PauseScreen";
 import { useMembershipAction } from "./useMembershipAction";
 import { useUndoCancellation } from "./useUndoCancellation";
 import { WithMembership } from "./WithMembership";
@@ -41,17 +43,26 @@ const answers = savedValue<{ reason?: CancelReason; note: string }>({
 /** Receipts link here, so it also opens for someone who is not signed in. */
 export function CancelMembershipScreen() {
   const stage = useStage();
+  const [hasCancelled, setCancelled] = useState(false);
   if (stage === "guest") return <SignInFirst />;
   if (stage === "joining") return <NotFoundScreen />;
   return (
     <WithMembership>
-      {(membership) =>
-        STATE_RULES[membership.state].cancels ? (
-          <Questions membership={membership} />
-        ) : (
+      {(membership) => {
+        const { cancels, isLeaving } = STATE_RULES[membership.state];
+        if (cancels)
+          return (
+            <Questions
+              membership={membership}
+              onCancelled={() => setCancelled(true)}
+            />
+          );
+        return isLeaving || hasCancelled ? (
           <Finished {...membership} />
-        )
-      }
+        ) : (
+          <AlreadyOver />
+        );
+      }}
     </WithMembership>
   );
 }
@@ -78,12 +89,35 @@ function SignInFirst() {
   );
 }
 
-function Questions({ membership }: { membership: Membership }) {
+function AlreadyOver() {
   const { t } = useI18n();
+  return (
+    <Screen title={t("membership.section.title")}>
+      <Notice
+        icon="checkmark"
+        title={t("membership.notice.ended.title")}
+        message={t("membership.cancel.nothingToCancel")}
+      />
+    </Screen>
+  );
+}
+
+function Questions({
+  membership,
+  onCancelled,
+}: {
+  membership: Membership;
+  onCancelled: () => void;
+}) {
+  const { t } = useI18n();
+  const navigation = useNavigation();
   const goBack = useGoBack();
   const [isConfirming, setConfirming] = useState(false);
   const { reason, note } = answers.useValue();
-  const { run, busy, error } = useMembershipAction(() => void answers.clear());
+  const { run, busy, error } = useMembershipAction(() => {
+    void answers.clear();
+    onCancelled();
+  });
   const cancel = () => void run(() => billing.cancel({ reason, note }));
 
   if (isConfirming)
@@ -138,6 +172,17 @@ function Questions({ membership }: { membership: Membership }) {
         value={note}
         onChangeText={(text) => void answers.set({ reason, note: text })}
       />
+      {canPause(membership) && !membership.pause && (
+        <Banner
+          icon="pause"
+          message={t("membership.pause.mention")}
+          action={{
+            label: t("membership.pause.instead"),
+            onPress: () =>
+              navigation.dispatch(StackActions.replace("PauseMembership")),
+          }}
+        />
+      )}
     </StepFrame>
   );
 }

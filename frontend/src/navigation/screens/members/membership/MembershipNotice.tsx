@@ -1,4 +1,5 @@
 import { cardExpiry, cardName } from "@gym/contract/members/membership/card";
+import { membershipErrors } from "@gym/contract/members/membership/membership";
 import { DECLINE_WORDING } from "@gym/contract/members/membership/payments";
 import {
   STATE_RULES,
@@ -25,41 +26,67 @@ function useOwnMembership() {
   return {
     membership: useMembershipQuery(undefined, { skip }).currentData,
     updateCard: () => navigation.navigate("UpdateCard"),
+    endPause: () => navigation.navigate("EndPause"),
   };
 }
 
-/** Why a suspended or ended member has no access, and the one button that restores it. Nothing for anyone else. */
+/** Why a suspended, paused or ended member has no access, and the one button that restores it. Nothing for anyone else. */
 export function MembershipNotice() {
   const { t, format, language } = useI18n();
-  const { membership, updateCard } = useOwnMembership();
+  const { membership, updateCard, endPause } = useOwnMembership();
   const notice = membership && NOTICES[membership.state];
   if (!notice) return null;
-  const { pause, utcOffsetMinutes } = membership;
+  const { pause, disputed, declineReason, utcOffsetMinutes } = membership;
+  if (membership.barred)
+    return (
+      <FeatureCard
+        overline={t("membership.section.title")}
+        title={t("membership.notice.ended.title")}
+        detail={membershipErrors.barred[language]}
+      />
+    );
 
   return (
     <FeatureCard
       overline={t(`membership.notice.${notice}.overline`)}
       title={t(`membership.notice.${notice}.title`)}
       detail={t(`membership.notice.${notice}.detail`, {
-        why: DECLINE_WORDING[membership.declineReason ?? "declined"][language],
+        why: disputed
+          ? t("membership.notice.disputed")
+          : DECLINE_WORDING[declineReason ?? "declined"][language],
         date: pause ? format.date(pause.until, utcOffsetMinutes, "full") : "",
       })}
     >
       <Button
         label={t(`membership.notice.${notice}.action`)}
-        onPress={updateCard}
+        onPress={pause ? endPause : updateCard}
       />
     </FeatureCard>
   );
 }
 
-/** For Home: lost access, or a card that is about to fail. */
+/** For Home: lost access, or a card that is missing or about to fail. */
 export function MembershipAlert() {
-  const { t } = useI18n();
+  const { t, format } = useI18n();
   const { membership, updateCard } = useOwnMembership();
+  if (membership?.needsCard && membership.endsAt)
+    return (
+      <Banner
+        tone="caution"
+        icon="card-outline"
+        title={t("membership.notice.needsCard.title")}
+        message={t("membership.notice.needsCard.detail", {
+          time: format.dateTime(membership.endsAt, membership.utcOffsetMinutes),
+        })}
+        action={{
+          label: t("membership.notice.needsCard.action"),
+          onPress: updateCard,
+        }}
+      />
+    );
   if (
     !membership?.card?.expiresSoon ||
-    STATE_RULES[membership.state].autoCharge !== "renewal"
+    STATE_RULES[membership.state].cancels !== "atPeriodEnd"
   )
     return <MembershipNotice />;
 

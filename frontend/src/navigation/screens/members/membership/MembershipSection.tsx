@@ -15,12 +15,13 @@ import {
   ValueRow,
 } from "@/components";
 import { useI18n } from "@/i18n";
+import { canPause } from "./PauseScreen";
 import { useUndoCancellation } from "./useUndoCancellation";
 
 /** `ends` names the row that shows the membership's end. */
 const STATE_LOOKS = {
   pending_payment: { tone: "neutral", ends: null },
-  active: { tone: "good", ends: null },
+  active: { tone: "good", ends: "active" },
   cancel_scheduled: { tone: "caution", ends: "cancel_scheduled" },
   suspended: { tone: "danger", ends: "suspended" },
   paused: { tone: "caution", ends: null },
@@ -47,7 +48,8 @@ function Details({
   const navigation = useNavigation();
   const undo = useUndoCancellation();
   const { state, nextCharge, endsAt, card, credit } = membership;
-  const { autoCharge, cancels, isLeaving, isOver } = STATE_RULES[state];
+  const { pause, priceChange, complimentary, needsCard } = membership;
+  const { autoCharge, cancels, isLeaving, isOver, paysTo } = STATE_RULES[state];
   const { tone, ends } = STATE_LOOKS[state];
   const offset = membership.utcOffsetMinutes;
   const money = (amount: number) => format.money(amount, membership.currency);
@@ -58,11 +60,33 @@ function Details({
       <SettingsGroup title={titled ? t("membership.section.title") : undefined}>
         <ValueRow
           label={t("membership.offer.plan")}
-          detail={t("membership.section.price", {
-            price: money(membership.price),
-          })}
+          detail={
+            complimentary
+              ? t("membership.section.complimentary")
+              : t("membership.section.price", {
+                  price: money(membership.price),
+                })
+          }
           trailing={<Pill label={t(`membership.state.${state}`)} tone={tone} />}
         />
+        {priceChange && cancels && (
+          <ValueRow
+            label={t("membership.section.newPrice")}
+            detail={t("membership.section.newPriceFrom", {
+              date: format.date(priceChange.from, offset, "full"),
+            })}
+            value={money(priceChange.price)}
+          />
+        )}
+        {pause && (
+          <ValueRow
+            label={t("membership.pause.row")}
+            value={`${format.date(pause.from, offset, "short")} – ${format.date(pause.until, offset, "short")}`}
+            onPress={() =>
+              navigation.navigate(paysTo ? "EndPause" : "PauseMembership")
+            }
+          />
+        )}
         {nextCharge && (
           <ValueRow
             label={t(
@@ -89,25 +113,34 @@ function Details({
             value={money(credit)}
           />
         )}
-        {isOver ? (
+        {isOver && !membership.barred && (
           <ValueRow
             label={t("membership.notice.ended.action")}
             onPress={updateCard}
           />
-        ) : (
+        )}
+        {!isOver && !complimentary && (
           <ValueRow
             label={t("membership.card.title")}
             detail={
-              card
-                ? t(
-                    `membership.section.${card.expiresSoon ? "expiresSoon" : "expires"}`,
-                    {
-                      expiry: cardExpiry(card),
-                    },
-                  )
-                : undefined
+              needsCard
+                ? t("membership.notice.needsCard.action")
+                : card
+                  ? t(
+                      `membership.section.${card.expiresSoon ? "expiresSoon" : "expires"}`,
+                      {
+                        expiry: cardExpiry(card),
+                      },
+                    )
+                  : undefined
             }
-            value={card ? cardName(card) : undefined}
+            value={
+              card
+                ? cardName(card)
+                : nextCharge
+                  ? t("membership.section.onFile")
+                  : undefined
+            }
             onPress={updateCard}
           />
         )}
@@ -115,6 +148,12 @@ function Details({
           label={t("membership.payments.title")}
           onPress={() => navigation.navigate("Payments")}
         />
+        {canPause(membership) && !pause && (
+          <ValueRow
+            label={t("membership.pause.label")}
+            onPress={() => navigation.navigate("PauseMembership")}
+          />
+        )}
         {cancels && (
           <ValueRow
             label={t("membership.cancel.label")}
@@ -124,6 +163,13 @@ function Details({
       </SettingsGroup>
       <RetryBanner error={undo.error} onRetry={undo.action.onPress} />
       {isLeaving && <Button variant="outlined" {...undo.action} />}
+      {pause && !paysTo && (
+        <Button
+          variant="outlined"
+          {...undo.action}
+          label={t("membership.pause.undo")}
+        />
+      )}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { Timeline } from "./Timeline";
 export function OfferCard({ offer }: { offer: Offer }) {
   const { t, format } = useI18n();
   const { colors } = useTheme();
-  const { today, next, utcOffsetMinutes } = offer;
+  const { today, next, priceChange, utcOffsetMinutes } = offer;
   const money = (amount: number) => format.money(amount, offer.currency);
   const detail = (part: "today" | "next") => {
     const { creditUsed } = offer[part];
@@ -53,6 +53,14 @@ export function OfferCard({ offer }: { offer: Offer }) {
           },
         ]}
       />
+      {priceChange && (
+        <Text variant="caption">
+          {t("membership.offer.newPrice", {
+            date: format.date(priceChange.from, utcOffsetMinutes, "full"),
+            price: money(priceChange.price),
+          })}
+        </Text>
+      )}
     </Card>
   );
 }

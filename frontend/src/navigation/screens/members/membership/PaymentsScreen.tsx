@@ -1,4 +1,7 @@
-import type { Payment } from "@gym/contract/members/membership/payments";
+import {
+  purposeOf,
+  type Payment,
+} from "@gym/contract/members/membership/payments";
 import { useNavigation } from "@react-navigation/native";
 import { usePaymentsInfiniteQuery } from "@/api/membershipService";
 import { PagedListScreen, RowCard } from "@/components";
@@ -24,12 +27,12 @@ function PaymentRow({ payment }: { payment: Payment }) {
   return (
     <RowCard
       overline={format.date(
-        payment.createdAt,
+        payment.paidAt ?? payment.createdAt,
         payment.utcOffsetMinutes,
         "full",
       )}
       title={format.money(payment.amount, payment.currency)}
-      detail={t(`membership.payments.kind.${payment.kind}`)}
+      detail={t(`membership.payments.kind.${purposeOf(payment)}`)}
       trailing={<PaymentPill {...payment} />}
       onPress={() => navigation.navigate("Receipt", { id: payment.id })}
     />

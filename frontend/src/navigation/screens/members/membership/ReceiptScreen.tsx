@@ -1,22 +1,30 @@
 import { cardName } from "@gym/contract/members/membership/card";
 import {
   DECLINE_WORDING,
-  type Payment,
+  purposeOf,
+  type Receipt,
 } from "@gym/contract/members/membership/payments";
 import { STATE_RULES } from "@gym/contract/members/membership/state";
 import {
   useNavigation,
   type StaticScreenProps,
 } from "@react-navigation/native";
-import { useMembershipQuery, usePaymentQuery } from "@/api/membershipService";
+import { useState } from "react";
+import {
+  receiptPage,
+  useMembershipQuery,
+  usePaymentQuery,
+} from "@/api/membershipService";
 import {
   Button,
   FeatureCard,
   QueryView,
+  RetryBanner,
   Screen,
   SettingsGroup,
   ValueRow,
 } from "@/components";
+import { printPage } from "@/device/print";
 import { useI18n } from "@/i18n";
 import { PaymentPill } from "./PaymentPill";
 
@@ -41,24 +49,50 @@ export function ReceiptScreen({ route }: StaticScreenProps<{ id: string }>) {
   );
 }
 
-function Lines(payment: Payment) {
+function PrintButton({ id }: { id: string }) {
+  const { t } = useI18n();
+  const [busy, setBusy] = useState(false);
+  const [error, setError] = useState<unknown>();
+  const print = () => {
+    setBusy(true);
+    setError(undefined);
+    void receiptPage(id)
+      .then(printPage)
+      .catch(setError)
+      .finally(() => setBusy(false));
+  };
+  return (
+    <>
+      <RetryBanner error={error} onRetry={print} />
+      <Button
+        label={t("membership.receipt.print")}
+        onPress={print}
+        busy={busy}
+      />
+    </>
+  );
+}
+
+function Lines(payment: Receipt) {
   const { t, format, language } = useI18n();
   const { periodStart, periodEnd, card, failure, refundedAt } = payment;
+  const { issuer, paidAt } = payment;
   const money = (amount: number) => format.money(amount, payment.currency);
   const date = (at: string, style: "full" | "short" = "full") =>
     format.date(at, payment.utcOffsetMinutes, style);
 
   return (
     <>
+      {/* An answer that 1.0.0 saved on the phone names no issuer. */}
       <FeatureCard
-        overline={t("common.appName")}
+        overline={issuer?.name}
         title={money(payment.amount)}
         detail={
           failure
             ? t("membership.receipt.notCharged", {
                 why: DECLINE_WORDING[failure][language],
               })
-            : t(`membership.payments.kind.${payment.kind}`)
+            : t(`membership.payments.kind.${purposeOf(payment)}`)
         }
         trailing={<PaymentPill {...payment} />}
       />
@@ -67,7 +101,7 @@ function Lines(payment: Payment) {
       >
         <ValueRow
           label={t("membership.receipt.date")}
-          value={date(payment.createdAt)}
+          value={date(paidAt ?? payment.createdAt)}
         />
         {periodStart && periodEnd && (
           <ValueRow
@@ -85,7 +119,13 @@ function Lines(payment: Payment) {
             value={money(-payment.creditUsed)}
           />
         )}
-        {card && (
+        {paidAt && (
+          <ValueRow
+            label={t("membership.receipt.tax", { rate: payment.taxPercent })}
+            value={money(payment.tax)}
+          />
+        )}
+        {card && payment.amount > 0 && (
           <ValueRow label={t("membership.card.title")} value={cardName(card)} />
         )}
         {refundedAt && (
@@ -94,7 +134,14 @@ function Lines(payment: Payment) {
             value={date(refundedAt)}
           />
         )}
+        {paidAt && issuer.registrationNumber && (
+          <ValueRow
+            label={t("membership.receipt.registration")}
+            value={issuer.registrationNumber}
+          />
+        )}
       </SettingsGroup>
+      {paidAt && <PrintButton id={payment.id} />}
     </>
   );
 }

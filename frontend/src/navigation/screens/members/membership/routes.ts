@@ -1,6 +1,7 @@
 import { defineScreen } from "@/navigation/defineScreen";
 import { CancelMembershipScreen } from "./CancelMembershipScreen";
 import { MembershipScreen } from "./MembershipScreen";
+import { PauseScreen } from "./PauseScreen";
 import { PaymentsScreen } from "./PaymentsScreen";
 import { ReceiptScreen } from "./ReceiptScreen";
 import { EndPauseScreen, UpdateCardScreen } from "./UpdateCardScreen";
@@ -11,6 +12,11 @@ export const membershipScreens = {
     "members",
     "membership/card",
     () => UpdateCardScreen,
+  ),
+  PauseMembership: defineScreen(
+    "members",
+    "membership/pause",
+    () => PauseScreen,
   ),
   EndPause: defineScreen("members", "membership/resume", () => EndPauseScreen),
   CancelMembership: defineScreen(
