@@ -240,6 +240,15 @@ test("a file is previewed in the encoding chosen, imported and exported", async 
   await press(page, "Import 1 gym");
   await expect(page.getByRole("dialog")).toBeHidden();
 
+  await press(page, "Import");
+  await page.getByLabel("Encoding").selectOption("Windows-1252");
+  await upload(page, "gyms.csv", file(45));
+  await expect(panel(page, "What would change")).toContainText(
+    /Capacity\s*30\s*45/,
+  );
+  await snap(page, "office-import-changes");
+  await press(page, "Close");
+
   await fillIn(page, { "Name, area or code": "kopenick" });
   await expect(page.getByRole("row")).toHaveText([/Gym/, /Office Köpenick/]);
   const download = page.waitForEvent("download");

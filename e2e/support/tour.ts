@@ -16,7 +16,13 @@ export interface Stop {
   label?: string;
 }
 
-const GUEST_SCREENS = ["SignUp", "SignIn", "ResetPassword", "BrowseGyms"];
+const GUEST_SCREENS = [
+  "SignUp",
+  "SignIn",
+  "ResetPassword",
+  "SetUpSignIn",
+  "BrowseGyms",
+];
 const MEMBER_SCREENS = [
   "EntryQr",
   "Gyms",

@@ -11,6 +11,9 @@ const STORAGE_KEY = "gym.credentials";
 
 export const credentials = observable<Credentials | null>(null);
 
+/** The member whose account is known to be deleted. It is set while they are still signed in. */
+export const deletedMemberId = observable<string | null>(null);
+
 let lastSeenInStorage: string | null = null;
 
 /**

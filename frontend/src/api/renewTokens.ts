@@ -1,9 +1,11 @@
 import {
+  authErrors,
   authRoutes,
   type TokenPair,
 } from "@gym/contract/members/accounts/auth";
 import {
   credentials,
+  deletedMemberId,
   loadCredentials,
   saveCredentials,
   type Credentials,
@@ -24,7 +26,9 @@ async function trade(expired: Credentials) {
     });
     if (isCurrent(expired)) await saveCredentials({ ...data, memberId });
   } catch (error) {
-    const { kind, status } = toFailure(error);
+    const { kind, status, code } = toFailure(error);
+    if (code === authErrors.account_deleted.code && isCurrent(expired))
+      deletedMemberId.set(memberId);
     if (kind === "refused" && status === 401 && isCurrent(expired))
       await saveCredentials(null);
     throw error;

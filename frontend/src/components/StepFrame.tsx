@@ -1,4 +1,4 @@
-import { useFocusEffect } from "@react-navigation/native";
+import { useFocusEffect, useRoute } from "@react-navigation/native";
 import {
   useCallback,
   useEffect,
@@ -6,7 +6,8 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from "react";
-import { BackHandler, StyleSheet, View, type ScrollView } from "react-native";
+import { StyleSheet, View, type ScrollView } from "react-native";
+import { catchBack } from "@/device/backButton";
 import { useI18n } from "@/i18n";
 import { space } from "@/theme";
 import { Button, type ButtonProps } from "./Button";
@@ -48,7 +49,10 @@ export function StepFrame({
     () => scroller.current?.scrollTo({ y: 0, animated: false }),
     [step],
   );
-  useHardwareBack(onBack);
+  const { key } = useRoute();
+  useFocusEffect(
+    useCallback(() => onBack && catchBack(key, onBack), [key, onBack]),
+  );
 
   return (
     <Screen
@@ -72,22 +76,6 @@ export function StepFrame({
         </>
       }
     />
-  );
-}
-
-function useHardwareBack(onBack: (() => void) | undefined) {
-  useFocusEffect(
-    useCallback(() => {
-      if (!onBack || process.env.EXPO_OS !== "android") return;
-      const subscription = BackHandler.addEventListener(
-        "hardwareBackPress",
-        () => {
-          onBack();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [onBack]),
   );
 }
 

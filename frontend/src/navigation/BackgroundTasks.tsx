@@ -7,6 +7,7 @@ import { useMemberId, useStage } from "@/store/session";
 import { ReturnAfterJoining } from "./onboarding/ReturnAfterJoining";
 import { MessageLanguage } from "./screens/members/account/MessageLanguage";
 import { UnfinishedCard } from "./screens/members/membership/UnfinishedCard";
+import { useForgetDeletedAccount } from "./screens/members/account/useForgetDeletedAccount";
 import { BookingReminders } from "./screens/booking/BookingReminders";
 import { VisitTask } from "./screens/door/VisitTask";
 import { FirstGymList } from "./screens/gyms/FirstGymList";
@@ -50,6 +51,7 @@ export function BackgroundTasks() {
   // The stage is read from the membership, so it must stay cached and current.
   useMembershipQuery(undefined, { skip: !memberId });
   useMeQuery(undefined, { skip: !memberId });
+  useForgetDeletedAccount();
 
   if (stage !== "member") return null;
   return Object.entries(MEMBER_TASKS).map(([name, Task]) => (

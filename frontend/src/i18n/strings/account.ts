@@ -39,14 +39,20 @@ export const account = defineStrings({
       useCode: "Use a code instead",
       usePassword: "Use my password instead",
     },
+    setUp: {
+      title: "Set up your sign-in",
+      subtitle: "We'll e-mail you a code, and then you choose a password.",
+    },
     verify: {
+      birthDateWhy:
+        "This address isn't confirmed yet, so we also need the date of birth on the account.",
       title: "Confirm your e-mail address",
-      why: "So that receipts and password resets reach you.",
+      why: "Is %{email} right? Confirm or correct it, so that receipts reach you.",
     },
     contact: {
       confirm: "Confirm",
-      edit: "Use a different one",
       email: {
+        edit: "Wrong address? Correct it",
         title: "New e-mail address",
         subtitle:
           "We'll send a code to it. Nothing changes until you enter that.",
@@ -54,6 +60,7 @@ export const account = defineStrings({
         done: "E-mail address confirmed",
       },
       phone: {
+        edit: "Wrong number? Correct it",
         title: "New mobile number",
         subtitle:
           "We'll text a code to it. Nothing changes until you enter that.",
@@ -158,20 +165,28 @@ export const account = defineStrings({
       useCode: "確認コードを使う",
       usePassword: "パスワードを使う",
     },
+    setUp: {
+      title: "サインインの設定",
+      subtitle:
+        "メールでお送りするコードを入力し、パスワードを決めてください。",
+    },
     verify: {
+      birthDateWhy:
+        "このアドレスは未確認のため、ご登録の生年月日も入力してください。",
       title: "メールアドレスを確認しましょう",
-      why: "領収書やパスワード再設定のメールを確実に受け取れます。",
+      why: "%{email} でお間違いありませんか？領収書が届くよう、確認または修正してください。",
     },
     contact: {
       confirm: "確認する",
-      edit: "入力し直す",
       email: {
+        edit: "アドレスを修正する",
         title: "新しいメールアドレス",
         subtitle: "確認コードをお送りします。入力すると変更が完了します。",
         confirm: "メールアドレスの確認",
         done: "メールアドレスを確認しました",
       },
       phone: {
+        edit: "電話番号を修正する",
         title: "新しい携帯電話番号",
         subtitle: "確認コードをSMSでお送りします。入力すると変更が完了します。",
         confirm: "電話番号の確認",

@@ -39,7 +39,9 @@ export function HomeGymStep({ step, total, onNext }: SignUpStepProps) {
     const result = await save({
       body: { homeLocationId, referredByCode: referralCode },
     });
-    if (!result.error) onNext();
+    if (result.error) return;
+    void joinIntent.update((intent) => ({ ...intent, sentCode: referralCode }));
+    onNext();
   }
 
   function typeCode(text: string) {

@@ -19,6 +19,8 @@ export const detailsDraft = savedValue({
 
 interface JoinIntent {
   referralCode?: string;
+  /** The code that the server last accepted, which a newer link may replace. */
+  sentCode?: string;
   /** The app path to open after joining. */
   returnTo?: string;
 }

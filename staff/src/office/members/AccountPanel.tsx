@@ -34,7 +34,7 @@ function CorrectButton({ member }: { member: MemberFile }) {
   const { id, homeLocationId, homeLocationName } = member;
   return (
     <FormButton
-      label={t("Correct", "修正")}
+      label={t("Edit", "編集")}
       title={t("Correct the details", "登録情報を修正")}
       intro={t(
         "Make sure that you are talking to the member. Whoever holds the address or number can get into the account, and the earlier one is told of the change.",

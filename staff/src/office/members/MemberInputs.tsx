@@ -6,7 +6,7 @@ import { AutocompleteInput, DateInput, TextInput } from "react-admin";
 import { call } from "../api/client";
 import { t } from "../language/text";
 
-export const LANGUAGE_LABEL = t("Language of their messages", "通知の言語");
+export const LANGUAGE_LABEL = t("Message language", "通知の言語");
 export const LANGUAGE_WORDS: Record<Language, string> = {
   en: t("English", "英語"),
   ja: t("Japanese", "日本語"),

@@ -5,6 +5,7 @@ import {
 } from "@gym/contract/members/accounts/contact";
 import type { Member } from "@gym/contract/members/accounts/member";
 import { email } from "@gym/contract/platform/fields";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { z } from "zod";
 import {
@@ -66,7 +67,7 @@ function ConfirmForm({ contact, delivery, onSend, onEdit }: ConfirmFormProps) {
       {onEdit && (
         <Button
           variant="text"
-          label={t("account.contact.edit")}
+          label={t(`account.contact.${channel}.edit`)}
           onPress={onEdit}
         />
       )}
@@ -129,6 +130,7 @@ function ChangeContact({ me, channel }: { me: Member; channel: Channel }) {
 }
 
 function VerifyEmail({ contact }: { contact: Contact }) {
+  const navigation = useNavigation();
   const delivery = useCodeDelivery();
   const [sendContactCode] = useSendContactCodeMutation();
   return (
@@ -136,6 +138,7 @@ function VerifyEmail({ contact }: { contact: Contact }) {
       contact={contact}
       delivery={delivery}
       onSend={() => delivery.follow(sendContactCode({ body: contact }))}
+      onEdit={() => navigation.dispatch(StackActions.replace("AccountEmail"))}
     />
   );
 }

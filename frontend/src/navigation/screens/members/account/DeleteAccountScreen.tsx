@@ -1,24 +1,19 @@
-import type { Member } from "@gym/contract/members/accounts/member";
+import {
+  memberRoutes,
+  type Member,
+} from "@gym/contract/members/accounts/member";
 import {
   useDeleteAccountMutation,
   useDeletionPreviewQuery,
 } from "@/api/accountService";
-import { signOut } from "@/api/authService";
-import {
-  QueryView,
-  RowCard,
-  SettingsGroup,
-  showToast,
-  ValueRow,
-} from "@/components";
+import { callRoute } from "@/api/callRoute";
+import { deletedMemberId } from "@/api/credentials";
+import { isRetryable } from "@/api/failure";
+import { QueryView, RowCard, SettingsGroup, ValueRow } from "@/components";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useOpenLink } from "@/hooks/useOpenLink";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { useI18n } from "@/i18n";
-import { kindOf } from "@/store/logQueue/logKinds";
-import { logQueue } from "@/store/logQueue/queue";
-import { wipeMemberValues } from "@/store/savedValue";
-import { joinIntent } from "@/navigation/onboarding/draft";
 import { EditPage, WithMember } from "./components/EditPage";
 import { BLANK_PROOF, ProofFields, useProof } from "./components/proof";
 
@@ -36,12 +31,15 @@ function DeletionForm({ me }: { me: Member }) {
   const [deleteAccount] = useDeleteAccountMutation();
   const form = useSchemaForm(proof.schema, BLANK_PROOF);
   const submission = useFormSubmit(form, async (body) => {
-    await deleteAccount({ body }).unwrap();
-    const unsent = logQueue.get();
-    await signOut();
-    for (const change of unsent) kindOf(change).release?.(change.log);
-    await Promise.all([wipeMemberValues(me.id), joinIntent.clear()]);
-    showToast(t("account.deletion.done"));
+    try {
+      await deleteAccount({ body }).unwrap();
+      deletedMemberId.set(me.id);
+    } catch (error) {
+      // If only the reply was lost, any request now learns that the account has gone.
+      if (isRetryable(error))
+        await callRoute(memberRoutes.me, undefined).catch(() => {});
+      throw error;
+    }
   });
 
   return (

@@ -3,6 +3,7 @@ import { newPassword } from "@gym/contract/platform/fields";
 import { z } from "zod";
 import { useChangePasswordMutation } from "@/api/accountService";
 import { showToast } from "@/components";
+import { useFindingOut } from "@/hooks/useFindingOut";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
@@ -16,12 +17,19 @@ function PasswordForm({ me }: { me: Member }) {
   const goBack = useGoBack();
   const proof = useProof(me);
   const [changePassword] = useChangePasswordMutation();
+  const findOut = useFindingOut();
   const form = useSchemaForm(proof.schema.and(z.object({ newPassword })), {
     ...BLANK_PROOF,
     newPassword: "",
   });
   const submission = useFormSubmit(form, async (body) => {
-    await changePassword({ body }).unwrap();
+    await findOut(
+      () => changePassword({ body }).unwrap(),
+      () =>
+        changePassword({
+          body: { password: body.newPassword, newPassword: body.newPassword },
+        }).unwrap(),
+    );
     showToast(t("account.password.changed"));
     goBack();
   });

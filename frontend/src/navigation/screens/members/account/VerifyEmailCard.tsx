@@ -14,7 +14,7 @@ export function VerifyEmailCard() {
     <RowCard
       icon="mail-outline"
       title={t("account.verify.title")}
-      detail={t("account.verify.why")}
+      detail={t("account.verify.why", { email: me.email })}
       onPress={() => navigation.navigate("VerifyEmail")}
     />
   );

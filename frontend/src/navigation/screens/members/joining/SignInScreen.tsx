@@ -3,7 +3,10 @@ import {
   phoneLoginSchema,
 } from "@gym/contract/members/accounts/auth";
 import type { Channel } from "@gym/contract/members/accounts/contact";
-import { useNavigation } from "@react-navigation/native";
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from "@react-navigation/native";
 import { useState } from "react";
 import { useSendPhoneCodeMutation, useSignInMutation } from "@/api/authService";
 import {
@@ -33,11 +36,15 @@ const SCHEMAS = {
   code: phoneLoginSchema,
 };
 
-export function SignInScreen() {
+export function SignInScreen({
+  route,
+}: StaticScreenProps<{ by?: string } | undefined>) {
   const { t } = useI18n();
   const navigation = useNavigation();
   const draft = detailsDraft.useValue();
-  const [channel, setChannel] = useState(draft.channel);
+  const [channel, setChannel] = useState(
+    route.params?.by === "phone" ? "phone" : draft.channel,
+  );
   const delivery = useCodeDelivery();
   const [signIn] = useSignInMutation();
   const [sendPhoneCode] = useSendPhoneCodeMutation();
@@ -111,7 +118,11 @@ export function SignInScreen() {
           <Button
             variant="text"
             label={t("joining.signIn.forgot")}
-            onPress={() => navigation.navigate("ResetPassword")}
+            onPress={() =>
+              navigation.navigate("ResetPassword", {
+                email: form.getValues("email") || undefined,
+              })
+            }
           />
         </>
       )}

@@ -17,6 +17,7 @@ function useJoinIntent({ referralCode, returnTo }: Params = {}) {
   const navigation = useNavigation();
   useEffect(() => {
     void joinIntent.update((intent) => ({
+      ...intent,
       referralCode: referralCode ?? intent.referralCode,
       returnTo: returnTo ?? intent.returnTo,
     }));
@@ -27,7 +28,8 @@ function useJoinIntent({ referralCode, returnTo }: Params = {}) {
     () =>
       navigation.addListener(
         "beforeRemove",
-        () => void joinIntent.update(({ referralCode }) => ({ referralCode })),
+        () =>
+          void joinIntent.update(({ returnTo: _slot, ...intent }) => intent),
       ),
     [navigation],
   );
@@ -37,8 +39,14 @@ export function SignUpScreen({ route }: StaticScreenProps<Params | undefined>) {
   useJoinIntent(route.params);
   const isGuest = useStage() === "guest";
   const me = useMeQuery(undefined, { skip: isGuest });
-  const { referralCode } = joinIntent.useValue();
+  const { referralCode, sentCode } = joinIntent.useValue();
   const [chosenStep, setChosenStep] = useState<number>();
+  const [linkedCode, setLinkedCode] = useState(route.params?.referralCode);
+  // A friend's link that arrives while this is open is shown, whatever step was chosen.
+  if (linkedCode !== route.params?.referralCode) {
+    setLinkedCode(route.params?.referralCode);
+    setChosenStep(undefined);
+  }
 
   if (!isGuest && !me.data)
     return (
@@ -48,7 +56,7 @@ export function SignUpScreen({ route }: StaticScreenProps<Params | undefined>) {
     );
 
   // The server knows how far someone has come, so sign-up resumes on any device.
-  const hasUnsentCode = Boolean(referralCode) && !me.data?.referredBy;
+  const hasUnsentCode = Boolean(referralCode) && referralCode !== sentCode;
   const reached =
     me.data?.homeLocationId && !hasUnsentCode ? PAYMENT : HOME_GYM;
   const step = isGuest ? DETAILS : (chosenStep ?? reached);

@@ -1,5 +1,5 @@
 import { defineScreen } from "@/navigation/defineScreen";
-import { ResetPasswordScreen } from "./ResetPasswordScreen";
+import { ResetPasswordScreen, SetUpSignInScreen } from "./ResetPasswordScreen";
 import { SignInScreen } from "./SignInScreen";
 import { SignUpScreen } from "./SignUpScreen";
 import { WelcomeScreen } from "./WelcomeScreen";
@@ -9,6 +9,7 @@ export const joiningScreens = {
   Welcome: defineScreen("guests", "welcome", () => WelcomeScreen),
   SignUp: defineScreen("prospects", "join", () => SignUpScreen),
   SignIn: defineScreen("guests", "sign-in", () => SignInScreen),
+  SetUpSignIn: defineScreen("guests", "set-up", () => SetUpSignInScreen),
   ResetPassword: defineScreen(
     "guests",
     "reset-password",
