@@ -48,6 +48,7 @@ const MEMBER_SCREENS = [
   "Membership",
   "UpdateCard",
   "EndPause",
+  "PauseMembership",
   "CancelMembership",
   "Payments",
   "Referral",

@@ -11,6 +11,7 @@ import {
 } from "@gym/contract/office/billing";
 import { memberAdminRoutes } from "@gym/contract/office/members";
 import { DAY, HOUR } from "@gym/contract/platform/durations";
+import { sandboxRoutes } from "@gym/contract/sandbox/controls";
 import { sandboxBillingRoutes } from "@gym/contract/sandbox/gateway";
 import { parse } from "csv-parse/sync";
 import { sql } from "kysely";
@@ -93,6 +94,16 @@ describe("the gateway's events", () => {
       "paid",
     ]);
     expect(await alertsOf("dispute")).toEqual([]);
+  });
+
+  test("a pause ends the membership if its card has been disputed meanwhile", async () => {
+    const payer = await newPayer();
+    await payer.pause(1);
+    await wait(35 * DAY, payer);
+    await payer.dispute("won");
+    await wait(35 * DAY, payer);
+    expect((await payer.inbox())[0].kind).toBe("ended");
+    expect(await payer.charges()).toHaveLength(1);
   });
 
   test("a won dispute gives the period back, but its card is not charged again", async () => {
@@ -299,11 +310,19 @@ test("under a hold nobody is charged or suspended, and lifting it charges those 
 
 test("a month that credit pays for says so, and the inbox shows no address", async () => {
   const payer = await newPayer();
+  await db
+    .updateTable("member")
+    .set({ emailVerified: true })
+    .where("id", "=", payer.id)
+    .execute();
   await payer.act(staff.credit, { amount: 4000 });
   await payer.passPeriodEnd();
   const [{ body }] = await payer.inbox();
   expect(body).toContain("Your card was not charged");
   expect(body).not.toMatch(/¥0|http/);
+  const query = { to: payer.member.email };
+  const [mail] = (await client.call(sandboxRoutes.outbox, { query })).items;
+  expect(mail.text).toContain("/app/membership/cancel");
 });
 
 test("a receipt states its issuer, number, date and tax, and is its member's alone", async () => {

@@ -81,9 +81,9 @@ export class DeliveryService {
     language,
     link,
   }: repository.Delivery) {
-    const { title, body } = texts[language];
+    const { title, body, mailNote } = texts[language];
     return {
-      ...this.letter(title, body, link),
+      ...this.letter(title, mailNote ? `${body}\n${mailNote}` : body, link),
       calendarFile: calendarFiles?.[language],
     };
   }

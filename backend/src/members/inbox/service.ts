@@ -32,7 +32,8 @@ const presentIn =
   (row: Selectable<Tables["notice"]>): Notice => ({
     id: row.id,
     kind: row.kind,
-    ...row.texts[language],
+    title: row.texts[language].title,
+    body: row.texts[language].body,
     link: row.link,
     createdAt: row.createdAt.toISOString(),
     read: row.readAt !== null,

@@ -6,6 +6,8 @@ export interface NoticeText {
   /** Mailed even to an unverified address, so it names no person, gym, time or card. */
   title: string;
   body: string;
+  /** Follows the body in e-mail alone, so it may hold an address. */
+  mailNote?: string;
 }
 
 declare module "#platform/db/tables" {

@@ -85,12 +85,13 @@ export class LedgerService {
     told: { row: MembershipRow; news: News[] }[],
   ): Promise<void> {
     const { zone } = this.plan;
+    const url = this.platform.publicUrl();
     return this.notices.send(
       tx,
       told
         .filter(({ row }) => !row.erased)
         .flatMap(({ row, news }) =>
-          news.map((item) => noticeOf(row.memberId, item, zone)),
+          news.map((item) => noticeOf(row.memberId, item, zone, url)),
         ),
     );
   }

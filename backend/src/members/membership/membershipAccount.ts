@@ -221,6 +221,7 @@ export class MembershipAccount {
     row.currentPeriodEnd = at;
     row.pauseUntil = null;
     this.planRenewal();
+    this.lapseIfOver();
   }
 
   private remind(): void {

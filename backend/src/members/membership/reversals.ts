@@ -4,7 +4,11 @@ import { STATE_RULES } from "@gym/contract/members/membership/state";
 import { TRANSITIONS } from "@gym/contract/members/membership/transitions";
 import { after } from "#platform/time/clock";
 import { giveCredit } from "./grants";
-import { lacksCard, type MembershipAccount } from "./membershipAccount";
+import {
+  isByMember,
+  lacksCard,
+  type MembershipAccount,
+} from "./membershipAccount";
 import { SUSPENSION_DAYS } from "./schedule";
 import type { PaymentRow } from "./tables";
 
@@ -65,7 +69,7 @@ function noteDispute(account: MembershipAccount, payment: PaymentRow): void {
   if (!row.card || row.card.last4 !== payment.card?.last4) return;
   row.cardDisputed = true;
   if (STATE_RULES[row.state].autoCharge === "retry") row.chargeAt = null;
-  if (account.pending?.card?.ref === row.card.ref) account.giveUpPending();
+  if (account.pending && !isByMember(account.pending)) account.giveUpPending();
 }
 
 function stopForDispute(account: MembershipAccount, payment: PaymentRow): void {

@@ -54,9 +54,10 @@ const TITLES: Record<News["kind"], Wording> = {
   dispute_won: { en: "Your membership is back", ja: "会員資格を再開しました" },
 };
 
-const RECEIPT = {
-  en: "{charged}\nYou can cancel at any time from this receipt, in the app or on the web.",
-  ja: "{charged}\n退会は、アプリやウェブでこの領収書の画面からいつでも行えます。",
+const RECEIPT = { en: "{charged}", ja: "{charged}" };
+const HOW_TO_CANCEL = {
+  en: "Cancel at any time, even without your phone: {url}/app/membership/cancel",
+  ja: "退会はウェブからもいつでも行えます: {url}/app/membership/cancel",
 };
 const CHARGED = {
   en: "We charged {amount} to {card} for {from} to {until}, when your membership renews.",
@@ -196,6 +197,7 @@ export const noticeOf = (
   memberId: string,
   news: News,
   zone: string,
+  url: string,
 ): NewNotice => ({
   memberId,
   kind: news.kind,
@@ -205,5 +207,8 @@ export const noticeOf = (
   text: (language) => ({
     title: TITLES[news.kind][language],
     body: phrase(BODIES[news.kind], language, valuesOf(news, zone, language)),
+    ...(BODIES[news.kind] === RECEIPT && {
+      mailNote: phrase(HOW_TO_CANCEL, language, { url }),
+    }),
   }),
 });
