@@ -1,5 +1,6 @@
 import { memberRoutes } from "@gym/contract/members/accounts/member";
 import { TEST_CARDS } from "@gym/contract/members/membership/card";
+import { membershipRoutes } from "@gym/contract/members/membership/membership";
 import type { Page } from "@playwright/test";
 import { signUpByEmail } from "../../backend/test/accounts";
 import type { TestClient } from "../../backend/test/client";
@@ -205,6 +206,50 @@ test.describe("as time passes", () => {
         TEST_CARDS[kind],
       );
     });
+
+  test("a card is not lost when its screen has gone, and a paused member pays only when they mean to", async ({
+    page,
+    api,
+  }) => {
+    const member = await api.makeMember();
+    const payer = membershipOf(api, member);
+    const last4 = async () => (await payer.membership()).card?.last4;
+    await payer.suspend();
+    await signIn(page, member, "/app/membership/card");
+    let sheet = await openCardPage(page);
+    await payer.recover();
+    await page.goto("/app/");
+    await giveCard(sheet, "verifying");
+    await page.reload();
+    await expect.poll(last4).toBe("3220");
+
+    await payer.suspend();
+    await page.goto("/app/membership/card");
+    sheet = await openCardPage(page);
+    await page.close();
+    await giveCard(sheet);
+    const again = await reopen(page);
+    await expect(again.getByText("Paid. You're back in").first()).toBeVisible();
+    expect(await payer.charges()).toHaveLength(3);
+
+    await api.call(membershipRoutes.pause, { as: member, body: { months: 2 } });
+    await payer.passPeriodEnd();
+    await again.goto("/app/membership/card");
+    sheet = await openCardPage(again, newCardButton(again));
+    await expect(button(sheet, "Save card")).toBeVisible();
+    await giveCard(sheet, "verifying");
+    await expect.poll(last4).toBe("3220");
+    expect((await payer.membership()).state).toBe("paused");
+    await again.goto("/app/membership/resume");
+    await again.getByText("New card").click();
+    await snap(again, "end-pause");
+    await giveCard(await openCardPage(again));
+    await expect(button(again, "Entry QR")).toBeVisible();
+    expect([await last4(), (await payer.charges()).length]).toEqual([
+      "4242",
+      4,
+    ]);
+  });
 
   test("a bank that also confirms the charge: a refusal stays, and an approval counts with the app closed", async ({
     page,

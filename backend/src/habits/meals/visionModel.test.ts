@@ -5,6 +5,7 @@ import { json } from "node:stream/consumers";
 import { afterAll, expect, test } from "vitest";
 import { emptyTablePicture, photoForm } from "#test/photos";
 import { useTestServer } from "#test/server";
+import { MOST_ANSWER_BYTES } from "#platform/providers/outside";
 import { VisionModel } from "#platform/providers/visionModel";
 
 // Stands in for a chat-completions server. With no `reply`, it never answers.
@@ -76,6 +77,12 @@ test.each([
   [500, JSON.stringify({ items: [item] })],
 ])("an answer of %i %s is a failed reading", async (status, content) => {
   reply = { status, content };
+  expect((await recognise()).body.code).toBe("recognition_failed");
+});
+
+test("an overlong answer is a failed reading", async () => {
+  const padded = JSON.stringify({ items: [item] }).padEnd(MOST_ANSWER_BYTES);
+  reply = { status: 200, content: padded };
   expect((await recognise()).body.code).toBe("recognition_failed");
 });
 

@@ -12,8 +12,14 @@ import type { Members } from "../wiring";
 const BACK = { en: "Back to the app", ja: "アプリに戻る" };
 const ENDINGS = {
   done: {
-    en: { title: "Nearly there", text: "The app carries on from here." },
-    ja: { title: "あと少しです", text: "続きはアプリで行います。" },
+    en: {
+      title: "Nearly there",
+      text: "You can close this. The app carries on from here.",
+    },
+    ja: {
+      title: "あと少しです",
+      text: "この画面を閉じてください。続きはアプリで行います。",
+    },
   },
   tooOld: {
     en: {
@@ -31,11 +37,12 @@ function sendEnding(
   request: FastifyRequest,
   reply: FastifyReply,
   ending: keyof typeof ENDINGS,
+  { linksToWebApp = false } = {},
 ) {
   const language = languageOf(request);
   return sendPlainPage(reply, language, {
     ...ENDINGS[ending][language],
-    links: [{ label: BACK[language], href: "/app/" }],
+    links: linksToWebApp ? [{ label: BACK[language], href: "/app/" }] : [],
     ...(ending === "done" && { script: "window.close()" }),
   });
 }
@@ -43,7 +50,7 @@ function sendEnding(
 export function cardController(api: Api, { cards }: Members): void {
   api.handle(cardPageRoutes.open, async ({ memberId, body, request }) => {
     const language = languageOf(request);
-    const page = await cards.openPage(memberId, language, body.appScheme);
+    const page = await cards.openPage(memberId, language, body);
     // The sandbox's page is a path, at whichever address the caller reaches the sandbox.
     const origin = `${request.protocol}://${request.host}`;
     return { id: page.id, url: new URL(page.url, origin).href };
@@ -56,7 +63,7 @@ export function cardController(api: Api, { cards }: Members): void {
     if (!page) return sendEnding(request, reply, "tooOld");
     return page.appScheme
       ? reply.redirect(returnToApp(page.appScheme), 303)
-      : sendEnding(request, reply, "done");
+      : sendEnding(request, reply, "done", { linksToWebApp: true });
   });
   api.handle(membershipRoutes.verified, ({ request, reply }) =>
     sendEnding(request, reply, "done"),

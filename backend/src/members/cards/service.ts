@@ -1,6 +1,7 @@
 import {
   cardPageRoutes,
   type CardPage,
+  type CardPageOptions,
   type CardPageResult,
 } from "@gym/contract/members/membership/cardPage";
 import { membershipErrors } from "@gym/contract/members/membership/membership";
@@ -59,7 +60,7 @@ export class CardService {
   async openPage(
     memberId: string,
     language: Language,
-    appScheme?: string,
+    { appScheme, onlySaves }: CardPageOptions,
   ): Promise<CardPage> {
     const { db, clock, providers, log } = this.platform;
     const expiresAt = after(clock.now(), PAGE_LIFE);
@@ -72,9 +73,10 @@ export class CardService {
       throw new ApiError(commonErrors.too_many_tries);
     await this.memberships.assertNotBarred(memberId);
     const { state, currency } = await this.memberships.get(memberId);
-    const amount = STATE_RULES[state].paysTo
-      ? (await this.memberships.offer(memberId, language)).today.amount
-      : 0;
+    const amount =
+      STATE_RULES[state].paysTo && !onlySaves
+        ? (await this.memberships.offer(memberId, language)).today.amount
+        : 0;
     const key = randomUUID();
     const returnUrl = `${this.platform.publicUrl()}${cardPageRoutes.comeBack.path}?id=${key}`;
     const url = await providers.payments

@@ -8,6 +8,19 @@ export const returnToApp = (appScheme: string) => `${appScheme}://card-return`;
 
 export const isReturnToApp = (url: string) => url.includes(returnToApp(""));
 
+const cardPageRequest = z.object({
+  appScheme: z
+    .string()
+    .regex(/^[a-z][a-z\d.+-]{0,99}$/)
+    .optional()
+    .describe("The phone app's URL scheme, to which the page returns"),
+  onlySaves: z
+    .boolean()
+    .optional()
+    .describe("The page names no amount, even if a payment is due"),
+});
+export type CardPageOptions = z.infer<typeof cardPageRequest>;
+
 const cardPageSchema = z.object({ id, url: z.string() });
 export type CardPage = z.infer<typeof cardPageSchema>;
 
@@ -23,13 +36,7 @@ export const cardPageRoutes = {
     path: "/membership/card-page",
     access: "member",
     summary: "The address of the gateway's page, where a card is typed",
-    body: z.object({
-      appScheme: z
-        .string()
-        .regex(/^[a-z][a-z\d.+-]{0,99}$/)
-        .optional()
-        .describe("The phone app's URL scheme, to which the page returns"),
-    }),
+    body: cardPageRequest,
     response: cardPageSchema,
   }),
   result: defineRoute({

@@ -46,7 +46,11 @@ async function* fetchChecked(hub: string, { start, bytes, sha256 }: Weights) {
     throw new Error(`${hub} answered ${response.status}`);
   }
   const hash = createHash("sha256");
+  let received = 0;
   for await (const chunk of response.body as AsyncIterable<Uint8Array>) {
+    received += chunk.length;
+    if (received > bytes)
+      throw new Error(`${hub} sent more than was asked for`);
     hash.update(chunk);
     yield chunk;
   }

@@ -36,8 +36,10 @@ export function UnfinishedCard() {
       reopened.current = visit.pageId;
       return;
     }
-    // The member agreed to something else than this payment.
-    if (paysTo === "recover") return endVisit(visit);
+    // Saving a suspended member's card would charge it, which they did not agree to here.
+    const isWanted =
+      visit.purpose === "change" ? paysTo !== "recover" : !paysTo;
+    if (!isWanted) return endVisit(visit);
     const failure = await run(() => changeCard(cardToken));
     if (failure && isRetryable(failure)) return;
     if (failure) showToast(failure.message);

@@ -5,6 +5,7 @@ import { callRoute } from "@/api/callRoute";
 import { toFailure, type Failure } from "@/api/failure";
 import { retrier } from "@/api/retrier";
 import { prepareCardSheet } from "@/device/cardSheet";
+import { saveCache } from "@/store/savedCache";
 import {
   cardVisit,
   payingScreens,
@@ -54,7 +55,7 @@ export function useCardPage(
   async function showPage(shown: ShownOffer) {
     const sheet = prepareCardSheet();
     const { id: pageId, url } = await callRoute(cardPageRoutes.open, {
-      body: { appScheme: sheet.appScheme },
+      body: { appScheme: sheet.appScheme, onlySaves: purpose === "change" },
     })
       .catch((failure: unknown) => {
         sheet.abandon();
@@ -62,6 +63,8 @@ export function useCardPage(
       })
       .finally(() => (isOpening.current = false));
     await cardVisit.set({ pageId, purpose, shown, isSheetOpen: true });
+    // The app may not live through the page, and its next launch picks the first screen from this.
+    await saveCache();
     setStage("open");
     await sheet.show(url);
     await cardVisit.update((now) => now && { ...now, isSheetOpen: false });

@@ -5,7 +5,7 @@ import {
 } from "@gym/contract/members/membership/membership";
 import { billing, type ShownOffer } from "@/api/billingService";
 import { isRetryable, toFailure } from "@/api/failure";
-import { changeCard, endPause } from "@/api/membershipService";
+import { changeCard } from "@/api/membershipService";
 import { Banner, Button, RetryBanner, type ButtonProps } from "@/components";
 import { haptics } from "@/device/haptics";
 import { useI18n } from "@/i18n";
@@ -20,10 +20,7 @@ const SEND: Record<Purpose, Send> = {
   join: (...order) => billing.startSubscription(...order),
   rejoin: (...order) => billing.startSubscription(...order),
   recover: (...order) => billing.recover(...order),
-  resume: async (cardToken) => {
-    if (cardToken) await changeCard(cardToken);
-    return endPause();
-  },
+  resume: (...order) => billing.recover(...order),
   change: (cardToken = "") => changeCard(cardToken),
 };
 
