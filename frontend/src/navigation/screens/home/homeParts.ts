@@ -27,11 +27,11 @@ export const HOME_CARDS: Record<string, ComponentType> = {
   CurrentVisitCard,
   FreeNowCard,
   GuideCard,
+  VerifyEmailCard,
   ThisWeek,
   HomeGymCard,
   NextBookingCard,
   StepsAndWeight,
   UnfinishedWorkouts,
   DailyChallengeCard,
-  VerifyEmailCard,
 };
