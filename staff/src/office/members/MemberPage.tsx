@@ -10,6 +10,7 @@ import { SelectInput, TextInput } from "react-admin";
 import { useParams } from "react-router-dom";
 import { call } from "../api/client";
 import { useChainZone, useRoute } from "../api/queries";
+import { MemberBookingsPanel } from "../booking/MemberBookingsPanel";
 import { FormButton } from "../components/FormButton";
 import { Columns, Page } from "../components/Page";
 import { QueryView } from "../components/QueryView";
@@ -18,7 +19,7 @@ import { choicesOf, REASON_WORDS } from "../words";
 import { AccountPanel } from "./AccountPanel";
 import { contactOf } from "./contactOf";
 import { MembershipActions } from "./MembershipActions";
-import { BookingsPanel, PaymentsPanel, VisitsPanel } from "./RecordPanels";
+import { PaymentsPanel, VisitsPanel } from "./RecordPanels";
 import { DetailsPanel, HistoryPanel, MembershipPanel } from "./SidePanels";
 import { t } from "../language/text";
 
@@ -98,7 +99,7 @@ export function MemberPage() {
           <Columns shares={[2, 1]}>
             <Stack spacing={2}>
               <PaymentsPanel member={member} />
-              <BookingsPanel member={member} />
+              <MemberBookingsPanel member={member} />
               <VisitsPanel member={member} />
             </Stack>
             <Stack spacing={2}>

@@ -7,10 +7,9 @@ import {
 import { call } from "../api/client";
 import { PAYMENT_COLUMNS } from "../billing/paymentColumns";
 import { Panel } from "../components/Page";
-import { Pill, StatusPill } from "../components/Pill";
+import { Pill } from "../components/Pill";
 import { gymPath, Named, PagedTable } from "../components/Table";
 import { clockTime, timeInWords } from "../time";
-import { FACILITY_WORDS, listed } from "../words";
 import { t } from "../language/text";
 
 const ENDINGS: Record<VisitEnding, string> = {
@@ -29,37 +28,6 @@ export const PaymentsPanel = ({ member: { id } }: { member: MemberFile }) => (
       load={(query) => call(routes.payments, { params: { id }, query })}
       empty={t("No payments yet.", "支払いはまだありません。")}
       columns={PAYMENT_COLUMNS}
-    />
-  </Panel>
-);
-
-export const BookingsPanel = ({ member: { id } }: { member: MemberFile }) => (
-  <Panel title={t("Bookings", "予約")}>
-    <PagedTable
-      name={`bookings of ${id}`}
-      load={(query) => call(routes.bookings, { params: { id }, query })}
-      empty={t("No bookings yet.", "予約はまだありません。")}
-      columns={[
-        {
-          label: t("Booking", "予約"),
-          render: ({ startAt, utcOffsetMinutes, type, facilityName }) => (
-            <Named
-              name={timeInWords(startAt, utcOffsetMinutes)}
-              detail={listed([FACILITY_WORDS[type], facilityName])}
-            />
-          ),
-        },
-        {
-          label: t("Gym", "店舗"),
-          render: ({ locationId, locationName }) => (
-            <Named name={locationName} to={gymPath(locationId)} />
-          ),
-        },
-        {
-          label: t("State", "状態"),
-          render: ({ state }) => <StatusPill status={state} />,
-        },
-      ]}
     />
   </Panel>
 );

@@ -19,8 +19,8 @@ import {
   Banner,
   Button,
   EmptyBox,
+  Icon,
   IconButton,
-  IconDisc,
   Row,
   Stack,
   Text,
@@ -31,6 +31,7 @@ import {
 import { notificationPermission } from "@/device/notifications";
 import { usePermission } from "@/hooks/usePermission";
 import { useI18n } from "@/i18n";
+import { size } from "@/theme";
 import { HistoryRow, WaitRow } from "./components/BookingRows";
 import { CancelSheet } from "./components/CancelSheet";
 import { SlotSheet } from "./components/SlotSheet";
@@ -64,7 +65,7 @@ function Confirmation({
     booking.state === "attended" ? "now" : isMove ? "move" : "book";
   return (
     <Row gap="md" role="status">
-      <IconDisc icon="checkmark" />
+      <Icon name="checkmark-circle" size={size.target} />
       <Stack grow>
         <Text variant="metric" heading={2}>
           {t(`booking.done.${outcome}`, { booth: booking.facilityName })}

@@ -97,7 +97,6 @@ export function UpcomingCard({ booking, flow, onCancel }: UpcomingCardProps) {
             }
           />
         )}
-        <NextWeekButton booking={booking} flow={flow} />
         {!started && (
           <Button
             variant="dangerText"
@@ -105,6 +104,7 @@ export function UpcomingCard({ booking, flow, onCancel }: UpcomingCardProps) {
             onPress={onCancel}
           />
         )}
+        <NextWeekButton booking={booking} flow={flow} />
       </Row>
     </FeatureCard>
   );
