@@ -20,7 +20,7 @@ test("a member pauses from the cancel flow, undoes it, pauses again, and prints 
   const member = await api.makeMember((await api.makeGym()).id);
   const payer = membershipOf(api, member);
   await signIn(page, member);
-  await press(page, "Account", "Cancel membership");
+  await press(page, "Account", "Cancel membership", "Continue");
   await expect(button(page, "Pause instead")).toBeVisible();
   await snap(page, "pause-mention");
   await press(page, "Pause instead");

@@ -99,7 +99,7 @@ export function createMembers(
       memberships,
       referrals,
     ),
-    payments: new PaymentService(platform, charges, members),
+    payments: new PaymentService(platform, charges),
     prices,
     bars,
     staffMemberships: new StaffMembershipService(ledger, bars),

@@ -1,5 +1,6 @@
 import { authRoutes } from "@gym/contract/members/accounts/auth";
 import { gateRoutes } from "@gym/contract/door/entry/scan";
+import { bookRoutes } from "@gym/contract/office/billing";
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { expect, onTestFinished, test } from "vitest";
@@ -50,6 +51,9 @@ test.each(versions)(
     const payer = membershipOf(client, member);
     await payer.resume();
     await payer.passPeriodEnd();
+    expect(await payer.payments()).toHaveLength(1);
+    await client.call(bookRoutes.liftHold);
+    await client.moveClock(await client.now());
     expect(await payer.payments()).toMatchObject([
       { state: "paid" },
       { state: "paid" },

@@ -82,3 +82,13 @@ export async function eraseCards(db: Db, memberId: string) {
     .where("memberId", "=", memberId)
     .execute();
 }
+
+/** Empty once the account has been deleted. */
+export async function payerName(db: Db, memberId: string): Promise<string> {
+  const { name } = await db
+    .selectFrom("member")
+    .select("name")
+    .where("id", "=", memberId)
+    .executeTakeFirstOrThrow();
+  return name;
+}

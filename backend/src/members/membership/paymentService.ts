@@ -9,7 +9,6 @@ import { z } from "zod";
 import type { Platform } from "#platform/platform";
 import { ApiError, found } from "#platform/http/apiError";
 import { readCursor, toPage } from "#platform/http/paging";
-import type { MemberService } from "../accounts/memberService";
 import type { ChargeService } from "./chargeService";
 import * as repository from "./paymentRepository";
 import { presentPayment } from "./present";
@@ -21,7 +20,6 @@ export class PaymentService {
   constructor(
     private readonly platform: Platform,
     private readonly charges: ChargeService,
-    private readonly members: MemberService,
   ) {
     platform.events.memberExporting.listen(
       "members/membership/paymentService",
@@ -53,8 +51,9 @@ export class PaymentService {
     const payment = await this.require(paymentId, memberId);
     const receipt = this.receiptOf(payment);
     const paidAt = found(receipt.paidAt);
-    const { name } = await this.members.get(payment.memberId);
-    const zone = this.platform.settings.CHAIN_TIME_ZONE;
+    const { db, settings } = this.platform;
+    const name = await repository.payerName(db, payment.memberId);
+    const zone = settings.CHAIN_TIME_ZONE;
     return { html: receiptPage({ ...receipt, paidAt }, name, zone, language) };
   }
 

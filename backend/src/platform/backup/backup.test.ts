@@ -33,6 +33,7 @@ import {
   migrate,
 } from "../db/migrate";
 import { saveState, stateOrInitial } from "../db/serverState";
+import { billingHeldSince, liftBillingHold } from "./billingHold";
 import { backup, restore } from "./commands";
 import { tableNames } from "./repository";
 
@@ -80,6 +81,12 @@ test("everything comes back, on the embedded database too, and only once", async
   expect(statSync(archive).mode & 0o077).toBe(0);
   const { environment, settings } = await blankTarget({ embedded: true });
   expect(await restore(settings, archive)).toMatch(/\d+ rows and 3 files/);
+  // The hold on billing, with its alert, is all that a restore adds.
+  await using(settings, async (db) => {
+    expect(await billingHeldSince(db)).not.toBeNull();
+    await liftBillingHold(db, new Date());
+    await db.deleteFrom("alert").where("kind", "=", "billing_held").execute();
+  });
   const again = newFile();
   await backup(settings, again);
   expect(linesOf(again)).toEqual(linesOf(archive));

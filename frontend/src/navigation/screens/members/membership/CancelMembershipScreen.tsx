@@ -140,6 +140,17 @@ function Questions({
         }
       >
         <CancelConsequences {...membership} />
+        {canPause(membership) && !membership.pause && (
+          <Banner
+            icon="pause"
+            message={t("membership.pause.mention")}
+            action={{
+              label: t("membership.pause.instead"),
+              onPress: () =>
+                navigation.dispatch(StackActions.replace("PauseMembership")),
+            }}
+          />
+        )}
       </StepFrame>
     );
 
@@ -172,17 +183,6 @@ function Questions({
         value={note}
         onChangeText={(text) => void answers.set({ reason, note: text })}
       />
-      {canPause(membership) && !membership.pause && (
-        <Banner
-          icon="pause"
-          message={t("membership.pause.mention")}
-          action={{
-            label: t("membership.pause.instead"),
-            onPress: () =>
-              navigation.dispatch(StackActions.replace("PauseMembership")),
-          }}
-        />
-      )}
     </StepFrame>
   );
 }
