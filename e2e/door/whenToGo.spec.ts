@@ -1,4 +1,6 @@
 import { locationRoutes } from "@gym/contract/door/search";
+import { everyDay } from "@gym/contract/gyms/openHours";
+import { locationAdminRoutes } from "@gym/contract/office/locations";
 import { expect, expectAccessible, signIn, snap, test } from "../support";
 
 test.use({ ownServer: { DEMO_DATA: "on" } });
@@ -42,4 +44,14 @@ test("a demo gym is marked as simulated and shows when to go", async ({
     .getByRole("heading", { name: "Closed days" })
     .scrollIntoViewIfNeeded();
   await snap(page, "gym-hours");
+
+  await api.call(locationAdminRoutes.changeLocation, {
+    params: { id: gym.id },
+    query: { confirm: true },
+    body: { openHours: everyDay({ open: "02:00", close: "06:00" }) },
+  });
+  await page.goto("/app/");
+  await expect(first).toContainText(/Closed.*A quieter time.*0[2-5]:00.*Low/);
+  await first.scrollIntoViewIfNeeded();
+  await snap(page, "home-quieter-time");
 });

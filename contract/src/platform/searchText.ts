@@ -3,7 +3,6 @@
 
 /** Latin accents, characters that cannot be seen, and the marks that people leave out of a word. */
 const DROPPED =
-  // eslint-disable-next-line no-misleading-character-class -- each mark is dropped by itself
   /[\u0300-\u036f\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u206f\ufe00-\ufe0f\ufeff\u{e0100}-\u{e01ef}.'‘’ʼ]/gu;
 const BETWEEN_WORDS = /[\s,;:/()[\]"“”、。・·「」『』【】〒\u2010-\u2015−-]+/;
 

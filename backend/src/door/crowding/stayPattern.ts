@@ -1,5 +1,5 @@
 import { LONGEST_VISIT } from "@gym/contract/door/entry/visit";
-import { MINUTE } from "@gym/contract/platform/durations";
+import { HOUR, MINUTE } from "@gym/contract/platform/durations";
 
 /** Lengths are counted in steps of this. */
 export const STEP = 2 * MINUTE;
@@ -172,4 +172,31 @@ export function chanceInside(
   if (staying <= 0) return 0;
   const goneButOpen = Math.max(0, shareAt(pattern.leftOpen, age) - staying);
   return staying / (staying + chanceOfMissing(pattern, habit) * goneButOpen);
+}
+
+export type VisitSpan = [
+  entryAt: number,
+  exitAt: number,
+  visits: number,
+  missed: number,
+];
+
+const SAMPLE_EVERY = 3 * MINUTE;
+
+/** The mean of the live count over the hour from `start`. */
+export function meanCount(
+  spans: VisitSpan[],
+  pattern: StayPattern,
+  start: number,
+) {
+  let total = 0;
+  for (const [entryAt, exitAt, visits, missed] of spans) {
+    const end = Math.min(exitAt, entryAt + LONGEST_VISIT, start + HOUR);
+    for (let at = Math.max(entryAt, start); at < end; at += SAMPLE_EVERY) {
+      const length = Math.min(SAMPLE_EVERY, end - at);
+      const age = at + length / 2 - entryAt;
+      total += length * chanceInside(pattern, age, { visits, missed });
+    }
+  }
+  return total / HOUR;
 }

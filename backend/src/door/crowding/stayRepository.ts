@@ -1,4 +1,5 @@
 import { LONGEST_VISIT } from "@gym/contract/door/entry/visit";
+import { HOUR } from "@gym/contract/platform/durations";
 import { sql } from "kysely";
 import { stateOrInitial } from "#platform/db/serverState";
 import type { Db } from "#platform/db/tables";
@@ -10,6 +11,7 @@ import {
   STEPS,
   type Habit,
   type Tally,
+  type VisitSpan,
 } from "./stayPattern";
 
 declare module "#platform/db/tables" {
@@ -22,7 +24,7 @@ export const LEARNT_UNTIL = "stays learnt until";
 const VISITS_IN_A_HABIT = 12;
 
 /** Joins each `visit` to its member's `habit` at the time. */
-export const WITH_HABIT = sql`cross join lateral (
+const WITH_HABIT = sql`cross join lateral (
   select count(*)::int as visits, count(*) filter (where closed_by <> 'gate')::int as missed
   from (
     select closed_by from visit earlier
@@ -38,6 +40,24 @@ export async function readHabits(db: Db, visitIds: string[]) {
     db,
   );
   return rows;
+}
+
+/** By gym, the visits that were open at some time in one hour, each with its member's habit. */
+export async function visitsDuring(
+  db: Db,
+  locationIds: string[],
+  start: Date,
+): Promise<Map<string, VisitSpan[]>> {
+  const end = after(start, HOUR);
+  const { rows } = await sql<{ locationId: string; spans: VisitSpan[] }>`
+    select location_id, json_agg(array[
+      extract(epoch from entry_at) * 1000, extract(epoch from coalesce(exit_at, ${end})) * 1000, visits, missed
+    ]::bigint[]) as spans
+    from visit ${WITH_HABIT}
+    where (exit_at > ${start} and exit_at <= ${after(end, LONGEST_VISIT)} or exit_at is null)
+      and entry_at < ${end} and location_id = any(${locationIds})
+    group by location_id`.execute(db);
+  return new Map(rows.map(({ locationId, spans }) => [locationId, spans]));
 }
 
 /** The first exit that has not been learnt from. */

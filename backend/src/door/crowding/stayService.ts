@@ -11,6 +11,7 @@ import {
   chainPattern,
   emptyTally,
   EVERYONE_SCANS,
+  meanCount,
   patternOf,
   withFresh,
   type StayPattern,
@@ -48,6 +49,16 @@ export class StayService {
 
   patternAt(locationId: string): StayPattern {
     return this.patterns.get(locationId) ?? this.ofChain;
+  }
+
+  /** Each gym's mean count in the hour from `at`, worked out from its visits. */
+  async meanCounts(db: Db, locationIds: string[], at: Date) {
+    const visits = await repository.visitsDuring(db, locationIds, at);
+    return locationIds.map((id) => ({
+      locationId: id,
+      at,
+      count: meanCount(visits.get(id) ?? [], this.patternAt(id), Number(at)),
+    }));
   }
 
   hasLearnt(locationId: string): boolean {

@@ -11,30 +11,13 @@ import { rowSweep } from "#platform/jobs/rowSweep";
 import type { Sweep } from "#platform/jobs/sweeper";
 import type { LocationDirectory } from "#gyms";
 import { after } from "#platform/time/clock";
-import { chanceInside, type StayPattern } from "../crowding/stayPattern";
 import type { StayService } from "../crowding/stayService";
 import { hoursFrom, openShare, startOfHour } from "./hours";
 import * as repository from "./repository";
-import type { HourlyCount, Reading, VisitSpan } from "./repository";
+import type { HourlyCount, Reading } from "./repository";
 
 export const HISTORY_KEPT_FOR = 26 * 7 * DAY;
 const CHECK_EVERY = 5 * MINUTE;
-const SAMPLE_EVERY = 3 * MINUTE;
-
-/** The mean of the live count over the hour from `start`. */
-function meanCount(spans: VisitSpan[], pattern: StayPattern, start: number) {
-  let total = 0;
-  for (const [entryAt, exitAt, visits, missed] of spans) {
-    const end = Math.min(exitAt, entryAt + LONGEST_VISIT, start + HOUR);
-    for (let at = Math.max(entryAt, start); at < end; at += SAMPLE_EVERY) {
-      const length = Math.min(SAMPLE_EVERY, end - at);
-      const age = at + length / 2 - entryAt;
-      total += length * chanceInside(pattern, age, { visits, missed });
-    }
-  }
-  return total / HOUR;
-}
-
 /** Each gym's hourly mean count, for the open hours throughout which its gates were live. */
 export class CrowdHistoryService {
   readonly topic;
@@ -137,13 +120,7 @@ export class CrowdHistoryService {
 
   private async count(tx: Db, gymIds: string[], at: Date): Promise<void> {
     if (gymIds.length === 0) return;
-    const visits = await repository.visitsDuring(tx, gymIds, at);
-    const countOf = (id: string) =>
-      meanCount(visits.get(id) ?? [], this.stays.patternAt(id), Number(at));
-    await this.store(
-      gymIds.map((id) => ({ locationId: id, at, count: countOf(id) })),
-      tx,
-    );
+    await this.store(await this.stays.meanCounts(tx, gymIds, at), tx);
   }
 
   /** Counts stored hours again. After an upgrade it waits until the stays have been learnt. */

@@ -1,11 +1,8 @@
 import { HOUR } from "@gym/contract/platform/durations";
-import { LONGEST_VISIT } from "@gym/contract/door/entry/visit";
 import type { GymLocation } from "@gym/contract/gyms/location";
 import { sql } from "kysely";
 import type { Db } from "#platform/db/tables";
 import { utcDate } from "#platform/time/iso";
-import { after } from "#platform/time/clock";
-import { WITH_HABIT } from "../crowding/stayRepository";
 import type { Bookings } from "./forecaster";
 import type { Coverage } from "./tables";
 
@@ -76,31 +73,6 @@ export async function deleteDaysBefore(
     .where(sql<boolean>`location_id = any(${locationIds})`)
     .where("day", "<", utcDate(before))
     .execute();
-}
-
-export type VisitSpan = [
-  entryAt: number,
-  exitAt: number,
-  visits: number,
-  missed: number,
-];
-
-/** By gym, the visits that were open at some time in one hour, each with its member's habit. */
-export async function visitsDuring(
-  db: Db,
-  locationIds: string[],
-  start: Date,
-): Promise<Map<string, VisitSpan[]>> {
-  const end = after(start, HOUR);
-  const { rows } = await sql<{ locationId: string; spans: VisitSpan[] }>`
-    select location_id, json_agg(array[
-      extract(epoch from entry_at) * 1000, extract(epoch from coalesce(exit_at, ${end})) * 1000, visits, missed
-    ]::bigint[]) as spans
-    from visit ${WITH_HABIT}
-    where (exit_at > ${start} and exit_at <= ${after(end, LONGEST_VISIT)} or exit_at is null)
-      and entry_at < ${end} and location_id = any(${locationIds})
-    group by location_id`.execute(db);
-  return new Map(rows.map(({ locationId, spans }) => [locationId, spans]));
 }
 
 export async function gymsRecordedAt(db: Db, hour: Date): Promise<string[]> {
