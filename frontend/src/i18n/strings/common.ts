@@ -3,7 +3,6 @@ import { defineStrings } from "../defineStrings";
 
 export const common = defineStrings({
   en: {
-    appName: "Convenience Store Gym",
     back: "Back",
     close: "Close",
     cancel: "Cancel",
@@ -79,7 +78,6 @@ export const common = defineStrings({
     },
   },
   ja: {
-    appName: "コンビニジム",
     back: "戻る",
     close: "閉じる",
     cancel: "キャンセル",
