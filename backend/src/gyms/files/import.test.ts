@@ -229,6 +229,7 @@ test("a code in another case, or without its zeros, means the gym that has it", 
   expect((await preview(rowsWith("12", "0012"))).created).toBe(1);
   expect((await preview(rowsWith("7"))).message).toContain("07, 007");
   expect((await preview(rowsWith("n1", "N1"))).message).toContain("same code");
+  await expect(client.makeGym({ code: "t-01" })).rejects.toThrow("code_taken");
 });
 
 test("a file past the limits, or without a column, is refused", async () => {

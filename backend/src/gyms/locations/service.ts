@@ -67,6 +67,7 @@ export class LocationService {
   ): Promise<GymLocation> {
     return transact(db, async (tx) => {
       const code = fields.code ?? `GYM-${readableCode(8)}`;
+      this.assertCodeFree(code);
       const locationId = await repository
         .insertLocation(
           tx,
@@ -90,11 +91,13 @@ export class LocationService {
     changes: Partial<LocationFields>,
     options: EditOptions = {},
   ): Promise<GymLocation> {
-    return this.edit(id, options, (tx, location) =>
-      repository
+    return this.edit(id, options, (tx, location) => {
+      if (changes.code && changes.code !== location.code)
+        this.assertCodeFree(changes.code, id);
+      return repository
         .updateLocation(tx, id, { ...location, ...changes })
-        .catch(refuseTakenCode),
-    );
+        .catch(refuseTakenCode);
+    });
   }
 
   async addFacility(
@@ -185,6 +188,16 @@ export class LocationService {
       await this.platform.events.gymEditing.emit(tx, location, options, before);
       return location;
     });
+  }
+
+  /** The database's constraint heeds case, since gyms stored earlier may differ by case alone. */
+  private assertCodeFree(code: string, ownId?: string): void {
+    const wanted = code.toUpperCase();
+    const isTaken = this.directory
+      .all()
+      .some((gym) => gym.id !== ownId && gym.code.toUpperCase() === wanted);
+    if (isTaken)
+      throw new ApiError(locationAdminErrors.code_taken, { field: "code" });
   }
 
   private async readBack(tx: Db, id: string): Promise<GymLocation> {

@@ -10,7 +10,7 @@ import { rosterErrors, type MemberColumn } from "@gym/contract/office/roster";
 import { calendarDate, email, text } from "@gym/contract/platform/fields";
 import { gymFinder } from "#gyms";
 import { CellError, checked } from "#platform/files/cellError";
-import { parseDate } from "#platform/files/dates";
+import { dateParserFor } from "#platform/files/dates";
 import type { RowReader } from "#platform/files/rowReader";
 
 export interface MemberLine {
@@ -81,12 +81,14 @@ function readPhone(cell: string, { homeCountry }: Setting) {
   return phone;
 }
 
-const readDate = (cell: string) => checked(calendarDate, parseDate(cell));
+function dateReader(reader: RowReader<MemberColumn>, column: MemberColumn) {
+  const parse = dateParserFor(reader.cellsIn(column));
+  return (cell: string) => checked(calendarDate, parse(cell));
+}
 
-function readBirthDate(cell: string, { today }: Setting): string {
-  const date = readDate(cell);
-  if (!isAdultOn(date, today)) throw new CellError(rosterErrors.too_young);
-  return date;
+function ofAnAdult(birthDate: string, { today }: Setting): string {
+  if (!isAdultOn(birthDate, today)) throw new CellError(rosterErrors.too_young);
+  return birthDate;
 }
 
 /** The file's members. A landline is left out, since the number is there to sign in with. */
@@ -95,6 +97,8 @@ export function readMembers(
   setting: Setting,
 ): Promise<MemberLine[]> {
   const findGym = gymFinder(setting.gyms);
+  const readBirthDate = dateReader(reader, "birth_date");
+  const readPaidUntil = dateReader(reader, "paid_until");
   const rowsByContact = new Map<string, number>();
 
   function unique(contact: string, row: number): string {
@@ -114,7 +118,9 @@ export function readMembers(
     const person = {
       row,
       name: read("name", (cell) => checked(memberName, cell)),
-      birthDate: read("birth_date", (cell) => readBirthDate(cell, setting)),
+      birthDate: read("birth_date", (cell) =>
+        ofAnAdult(readBirthDate(cell), setting),
+      ),
       email: read("email", (cell) =>
         cell ? unique(checked(email, cell), row) : null,
       ),
@@ -132,7 +138,7 @@ export function readMembers(
       ...person,
       ...phone,
       gym: read("home_gym", readGym),
-      paidUntil: read("paid_until", readDate),
+      paidUntil: read("paid_until", readPaidUntil),
       cardRef: read("card_ref", readCardRef),
     } as MemberLine;
   });

@@ -112,6 +112,19 @@ test.each([
   expect(await memberCount()).toBe(before);
 });
 
+test("a column's own dates show whether the day or the month comes first", async () => {
+  const firstOf = async (...dates) => {
+    const rows = dates.map((birthDate) => row({ birthDate }));
+    const { body } = await upload(rows, { dryRun: true });
+    return body.rows?.[0].birthDate ?? body.code;
+  };
+  expect(await firstOf("01/02/1990", "25/12/1985")).toBe("1990-02-01");
+  expect(await firstOf("01/02/1990", "12/25/1985")).toBe("1990-01-02");
+  expect(await firstOf("01/02/1990", "25/12/1985", "12/25/1985")).toBe(
+    "invalid_rows",
+  );
+});
+
 test("imported members are invited, get in, and are active to the end of their last paid day", async () => {
   const [email, phone, paidUntil] = [freshEmail(), freshPhone(), inDays(0)];
   const rows = [row({ email, paidUntil }), row({ email: "", phone })];

@@ -28,10 +28,15 @@ const FORMATS = [
   "MMM d, yyyy",
   "MMMM d, yyyy",
 ];
+const ORDERS = ["dayFirst", "monthFirst"] as const;
+type Order = (typeof ORDERS)[number];
+const ORDER_FORMATS = { dayFirst: /^d[/-]M[/-]/, monthFirst: /^M[/-]d/ };
+
 /** `d.M.yyyy` and `31.1.2030` have one shape, so that only the formats that could fit a date are tried. */
 const shapeOf = (text: string) =>
   text.replace(/\d+|[a-z]+/gi, "_").replace(/_+/g, "_");
 const PARSERS = FORMATS.map((format) => ({
+  order: ORDERS.find((order) => ORDER_FORMATS[order].test(format)),
   shape: shapeOf(format),
   parser: DateTime.buildFormatParser(format, { locale: "en-US" }),
 }));
@@ -39,10 +44,14 @@ const PARSERS = FORMATS.map((format) => ({
 const ONE_DATE = /\d{1,2} [a-z]+ \d{4}|[a-z]+ \d{1,2}, \d{4}|[^\s,;、]+/gi;
 const MIDNIGHT = /[ T]0?0:00(:00(\.0+)?)?\b/g;
 
-function readDate(text: string): string {
+function readDate(text: string, order?: Order): string {
   const shape = shapeOf(text);
   const readings = new Set<string>();
-  for (const { parser } of PARSERS.filter((each) => each.shape === shape)) {
+  const fitting = PARSERS.filter(
+    (each) =>
+      each.shape === shape && (!order || (each.order ?? order) === order),
+  );
+  for (const { parser } of fitting) {
     const date = DateTime.fromFormatParser(text, parser, {
       locale: "en-US",
       zone: "utc",
@@ -59,9 +68,19 @@ function readDate(text: string): string {
 
 const tidy = (cell: string) => plainCharacters(cell).replace(MIDNIGHT, "");
 
-export const parseDate = (cell: string): string => readDate(tidy(cell).trim());
+/** Reads a column of single dates. 01/02/2030 is understood if other dates in it show the order, and all agree. */
+export function dateParserFor(cells: string[]): (cell: string) => string {
+  const shown = new Set<Order>();
+  for (const cell of cells) {
+    const [, first, second] = /^(\d\d?)[/-](\d\d?)[/-]\d{4}/.exec(cell) ?? [];
+    if (Number(first) > 12) shown.add("dayFirst");
+    if (Number(second) > 12) shown.add("monthFirst");
+  }
+  const [order] = shown.size === 1 ? shown : [];
+  return (cell) => readDate(tidy(cell).trim(), order);
+}
 
 export function parseDateList(cell: string): string[] {
   const dates = tidy(cell).match(ONE_DATE) ?? [];
-  return [...new Set(dates.map(readDate))].sort();
+  return [...new Set(dates.map((date) => readDate(date)))].sort();
 }
