@@ -26,7 +26,7 @@ import { ReversalService } from "./membership/reversalService";
 import { MembershipService } from "./membership/service";
 import { StaffMembershipService } from "./membership/staffService";
 import { ReferralService } from "./referrals/service";
-import { MemberDetailsService } from "./roster/detailsService";
+import { MemberDetailsService } from "./accounts/detailsService";
 import { MemberImportService } from "./roster/importService";
 
 export function createMembers(

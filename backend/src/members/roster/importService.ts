@@ -22,7 +22,7 @@ import { after } from "#platform/time/clock";
 import { addDays, localDayAt } from "#platform/time/localDay";
 import type { MemberService } from "../accounts/memberService";
 import type { MembershipService } from "../membership/service";
-import type { MemberDetailsService } from "./detailsService";
+import type { MemberDetailsService } from "../accounts/detailsService";
 import { readMembers, type MemberLine } from "./memberRows";
 import * as repository from "./repository";
 
