@@ -56,8 +56,6 @@ export const pauseMembership = (months: PauseMonths) =>
 export const receiptPage = async (id: string) =>
   (await callRoute(paymentRoutes.receiptPage, { params: { id } })).html;
 
-export const endPause = () => callRoute(membershipRoutes.resume, undefined);
-
 export const changeCard = (cardToken: string) =>
   callRoute(membershipRoutes.changeCard, { body: { cardToken } });
 
