@@ -1,3 +1,4 @@
+import { cautionRoutes } from "@gym/contract/booking/cautions";
 import { credentialRoutes } from "@gym/contract/members/accounts/credentials";
 import { memberRoutes } from "@gym/contract/members/accounts/member";
 import { bodyMetricRoutes } from "@gym/contract/habits/body/bodyMetric";
@@ -43,6 +44,11 @@ export async function memberWithEverything(
   await gym.book(friend, gym.at(3, "10:00"));
   const booking = await gym.book(as, gym.at(2, "10:00"));
   const wait = await gym.wait(as, gym.at(3, "10:00"));
+  await client.call(cautionRoutes.markRead, {
+    as,
+    params: { type: "whitening" },
+    body: { version: 0 },
+  });
 
   const id = randomUUID();
   const date = gym.day(0);

@@ -26,7 +26,7 @@ const SEED = 9;
 // Values that a schema lets through reach the services, so all of them are sent; of the rest, this many for each field.
 const REFUSED_SAMPLES = 2;
 const FOR_EVERYONE = /^(announcement|terms_changed)$/;
-const NAMED_PARAMS = { file: "squat.mp4", kind: "terms" };
+const NAMED_PARAMS = { file: "squat.mp4", kind: "terms", type: "whitening" };
 const FRESH_EMAIL = "new-each-time@gym.example";
 
 const { client, server } = await useTestServer();
@@ -97,7 +97,7 @@ async function recordFor(route) {
     ...records,
   };
   if (kind in made) return made[kind];
-  if (kind === "legal") return undefined;
+  if (kind === "legal" || kind === "cautions") return undefined;
   if (!isStaff(route) || !kind) return NOBODYS_ID;
   const path =
     kind === "outages"
@@ -149,7 +149,9 @@ async function validRequests(route) {
     cvc: "123",
     cardToken,
     token,
-    version: undefined,
+    version: route.path.includes("/cautions/") ? 0 : undefined,
+    seen: undefined,
+    watch: `bookings,slots/${gym.id}`,
     cursor: undefined,
     ...(route.path.startsWith("/admin/legal") && {
       text: { en: "Words", ja: "本文" },
