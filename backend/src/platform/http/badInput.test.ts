@@ -119,7 +119,7 @@ async function validRequests(route) {
     locationId: gym.id,
     homeLocationId: gym.id,
     ids: gym.id,
-    unlockIds: NOBODYS_ID,
+    unlockIds: [NOBODYS_ID],
     id: randomUUID(),
     memberId: member.id,
     paymentId: records.payments,
