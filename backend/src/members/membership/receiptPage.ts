@@ -73,7 +73,7 @@ export function receiptPage(
     tag("title", `${say(WORDS.title)} ${date(receipt.paidAt)}`),
     `<style>${STYLE}</style>`,
     tag("h1", say(WORDS.title)),
-    tag("p", say(WORDS.to)),
+    tag("p", memberName && say(WORDS.to)),
     tag("h2", money(receipt.amount)),
     `<table>${rows.join("")}</table>`,
     tag("p", issuer.name),
