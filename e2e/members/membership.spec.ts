@@ -95,6 +95,8 @@ test("the browser's Back button keeps the reason and note for cancelling, until 
   await note.pressSequentially("To Osaka");
   await press(page, "Continue");
   await page.goBack();
+  await expect(reason).toBeChecked();
+  await page.goBack();
 
   await press(page, "Cancel membership");
   await expect(reason).toBeChecked();

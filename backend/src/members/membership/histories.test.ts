@@ -217,8 +217,8 @@ async function dispute(id, { canDispute }) {
     .where("periodEnd", "is not", null)
     .orderBy("attempt", "desc")
     .executeTakeFirstOrThrow();
-  for (const _repeat of [1, 2])
-    await services.charges.hear({ key, type: "disputed" });
+  for (const type of ["disputed", "disputed"])
+    await services.charges.hear({ key, type });
 }
 
 async function bringOver(memberId, { state, doubt }, name) {

@@ -4,6 +4,7 @@ import { membershipRoutes } from "@gym/contract/members/membership/membership";
 import { priceRoutes } from "@gym/contract/office/billing";
 import { DAY, MINUTE } from "@gym/contract/platform/durations";
 import { serviceRoutes } from "@gym/contract/platform/service";
+import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { signUpByEmail } from "#test/accounts";
 import { bookingGym } from "#test/booking";
@@ -90,7 +91,7 @@ test("a coming pause can be undone or dropped, and a running one paid off or can
   const { pause } = await leaves.membership();
   await moveTo(pause.from, DAY, ...payers.map(({ member }) => member));
   expect((await leaves.cancel()).body.state).toBe("ended");
-  for (const _repeat of [1, 2])
+  for (let press = 0; press < 2; press++)
     expect((await pays.resume()).body).toMatchObject({
       state: "active",
       pause: null,
@@ -139,7 +140,7 @@ test("a new price needs 30 days, is shown before it is charged, and spares those
   expect((await change(3500, 29)).status).toBe(422);
   const typo = (await change(35_000, 45)).body;
   await client.call(priceRoutes.withdraw, { params: { id: typo.id } });
-  for (const _repeat of [1, 2])
+  for (let press = 0; press < 2; press++)
     expect((await change(3500, 40)).status).toBe(201);
   const told = (await inboxOf(follows.member)).filter(({ body }) =>
     body.includes("¥3,500"),
@@ -162,4 +163,12 @@ test("a new price needs 30 days, is shown before it is charged, and spares those
   const joiner = membershipOf(client, await signUpByEmail(client));
   await joiner.join(await testCardToken(client));
   expect((await joiner.charges())[0].amount).toBe(3500);
+});
+
+test("a 1.0.0 process, which knows no pause or bar, cannot record a charge", async () => {
+  await expect(
+    sql`insert into payment (id, member_id, membership_id, attempt, kind, state, period, price, credit_used, amount, currency, unwanted, created_at)
+      select gen_random_uuid(), member_id, id, 99, 'renewal', 'pending', 99, 1, 0, 1, 'JPY', false, started_at from membership
+      where started_at is not null limit 1`.execute(db),
+  ).rejects.toThrow("tax_percent");
 });
