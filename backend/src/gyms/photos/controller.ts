@@ -15,7 +15,7 @@ export function gymPhotoController(api: Api, { gymPhotos }: Gyms): void {
   api.handle(
     gymLifeRoutes.addPhoto,
     ({ params, request }) => gymPhotos.add(params.id, imageIn(request)),
-    takingImage(api.http),
+    takingImage(api.http, gymLifeRoutes.addPhoto),
   );
   api.handle(gymLifeRoutes.removePhoto, ({ params }) =>
     gymPhotos.remove(params.id, params.photoId),

@@ -26,7 +26,7 @@ function identityController(api: Api, { identity }: Office): void {
   api.handle(
     chainAdminRoutes.setLogo,
     ({ request }) => identity.setLogo(imageIn(request)),
-    takingImage(api.http),
+    takingImage(api.http, chainAdminRoutes.setLogo),
   );
   api.handle(chainAdminRoutes.removeLogo, () => identity.setLogo(null));
 }

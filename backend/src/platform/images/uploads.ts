@@ -2,6 +2,8 @@ import {
   MOST_PHOTO_MEGABYTES,
   photoErrors,
 } from "@gym/contract/habits/meals/photos";
+import { commonErrors } from "@gym/contract/platform/errors";
+import type { Route } from "@gym/contract/platform/route";
 import type {
   FastifyInstance,
   FastifyRequest,
@@ -11,14 +13,23 @@ import { ApiError } from "../http/apiError";
 import { answerWithError } from "../http/errorHandler";
 
 const TYPES = ["image/jpeg", "image/png", "image/webp"];
+const imageRoutes = new Set<Route | undefined>();
 
 /** The options of a route whose whole body is a picture. Read it with `imageIn`. */
-export function takingImage(http: FastifyInstance): RouteShorthandOptions {
+export function takingImage(
+  http: FastifyInstance,
+  route: Route,
+): RouteShorthandOptions {
+  imageRoutes.add(route);
   if (!http.hasContentTypeParser("image/png"))
     http.addContentTypeParser(
       TYPES,
       { parseAs: "buffer" },
-      (_request, bytes, done) => done(null, bytes),
+      // A parser serves every route, so the others must still refuse these types.
+      (request, bytes, done) =>
+        imageRoutes.has(request.routeOptions.config.route)
+          ? done(null, bytes)
+          : done(new ApiError(commonErrors.unsupported_type)),
     );
   return {
     bodyLimit: MOST_PHOTO_MEGABYTES * 1024 * 1024,
