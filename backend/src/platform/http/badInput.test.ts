@@ -125,7 +125,7 @@ async function validRequests(route) {
     paymentId: records.payments,
     ticketId: records.tickets,
     photoRef: records.media,
-    type: "golf",
+    type: route.path === "/gateway/events" ? "disputed" : "golf",
     facility: "golf",
     openNow: true,
     startAt: gym.at(route.path === "/waits" ? 3 : 2, "10:00"),
