@@ -27,6 +27,7 @@ const auditEntrySchema = z.object({
   summary: z.string(),
   recordId: id.nullable(),
   recordName: z.string().nullable(),
+  memberName: z.string().nullable().describe("Set when the record is a member"),
   locationId: id.nullable(),
   locationName: z.string().nullable(),
   change: z

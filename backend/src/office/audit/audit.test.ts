@@ -125,7 +125,7 @@ test("an entry says which record and member changed, from what to what", async (
   const member = await client.makeMember();
   await client.call(memberAdminRoutes.cancel, { params: member, body: {} });
   const [entry] = await entries({ recordId: member.id });
-  expect(entry!.recordName).toMatch(/^Test Member/);
+  expect(entry!.memberName).toMatch(/^Test Member/);
   expect(
     entry!.edits.find(({ kind }) => kind === "membership")!.fields,
   ).toContainEqual({ field: "state", from: "active", to: "cancel_scheduled" });

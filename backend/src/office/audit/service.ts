@@ -149,10 +149,9 @@ export class AuditService {
       query.recordId ?? query.locationId,
     );
     return numberedPage(
-      rows.map(({ writeId, requestKey, memberName, ...row }) => ({
+      rows.map(({ writeId, requestKey, ...row }) => ({
         ...row,
         at: row.at.toISOString(),
-        recordName: memberName ?? row.recordName,
         edits: edits
           .filter((edit) => edit.writeId === writeId)
           .map(presentEdit),

@@ -17,13 +17,14 @@ function Subject({
   action,
   recordId,
   recordName,
+  memberName,
   locationId,
   locationName,
 }: AuditEntry) {
   if (recordId && action.includes("/members/"))
     return (
       <Named
-        name={recordName || t("Member", "会員")}
+        name={memberName || t("Member", "会員")}
         to={memberPath(recordId)}
       />
     );
