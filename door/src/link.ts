@@ -41,8 +41,16 @@ export class Link {
     body?: unknown,
     within = BACKGROUND_ANSWER_WITHIN,
   ): Promise<RouteResponse<R>> {
-    const response = await this.send(route, AbortSignal.timeout(within), body);
-    return route.response?.parse(await response.json()) as RouteResponse<R>;
+    // Node's first `fetch` never ends if the other side hangs up at once. `AbortSignal.timeout` would not keep a starting door alive until then.
+    const breaker = new AbortController();
+    const late = () => breaker.abort(new Error("No answer came in time"));
+    const timer = setTimeout(late, within);
+    try {
+      const response = await this.send(route, breaker.signal, body);
+      return route.response?.parse(await response.json()) as RouteResponse<R>;
+    } finally {
+      clearTimeout(timer);
+    }
   }
 
   async refreshRules(within?: number): Promise<void> {

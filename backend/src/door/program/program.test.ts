@@ -9,7 +9,9 @@ import { locationAdminRoutes } from "@gym/contract/office/locations";
 import { unlockRoutes } from "@gym/contract/office/unlock";
 import { HOUR, SECOND } from "@gym/contract/platform/durations";
 import fc from "fast-check";
+import { once } from "node:events";
 import { readFile, rm, writeFile } from "node:fs/promises";
+import { createServer } from "node:net";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { expect, onTestFinished, test } from "vitest";
@@ -273,4 +275,14 @@ test("the door names the settings that it lacks", async () => {
   ).rejects.toThrow(
     /SERVER_URL: Not set\s+GATE_KEY: Not set\s+UNLOCK_URL or UNLOCK_COMMAND/,
   );
+});
+
+test("a door starts, and lets members in, while the other end of its link hangs up on it", async () => {
+  const { door } = await installed();
+  const code = await codeOf(client, await client.makeMember());
+  const rude = createServer((caller) => caller.on("error", () => {}).end());
+  await once(rude.listen(0, "127.0.0.1"), "listening");
+  onTestFinished(() => void rude.close());
+  await door.start({ SERVER_URL: `http://127.0.0.1:${rude.address().port}` });
+  expect(await door.scan(code)).toMatchObject({ open: true });
 });
