@@ -4,7 +4,7 @@ import { connect, createServer, type AddressInfo, type Socket } from "node:net";
 /** Stands in front of a test's own server on loopback, as a network that can fail. */
 export async function startRelay(targetUrl: string) {
   const url = new URL(targetUrl);
-  const targetPort = Number(url.port);
+  let targetPort = Number(url.port);
   const sockets = new Set<Socket>();
   let state: "working" | "cut" | "hanging" = "working";
 
@@ -40,6 +40,8 @@ export async function startRelay(targetUrl: string) {
     /** Swallows everything, and tells neither side. */
     hang: () => void (state = "hanging"),
     mend: () => become("working"),
+    /** For a server that has started again on another port. */
+    pointAt: (next: string) => void (targetPort = Number(new URL(next).port)),
     async stop() {
       become("cut");
       await once(server.close(), "close");
