@@ -108,6 +108,13 @@ const commands = {
   test: (args) => typescript("scripts/test.ts", args),
   e2e: (args) => typescript("scripts/e2e.ts", args),
   bench: (args) => typescript("bench/run.ts", args),
+  async soak() {
+    await build(["server"]);
+    const vitest = ["node_modules/vitest/vitest.mjs", "run", "test/soak/"];
+    await node([...vitest, "--reporter=verbose", "--disableConsoleIntercept"], {
+      env: { SOAK: "full", ...process.env },
+    });
+  },
   backtest: (args) =>
     typescript("backend/src/door/forecast/backtest.ts", args, {
       cwd: process.env.INIT_CWD,
