@@ -248,10 +248,11 @@ describe("confirmations", () => {
     const gym = await bookingGym(client);
     const as = await memberWhoseAddressIs(false);
     await gym.book(as, gym.at(1, "10:00"));
-    expect(await lastMailTo(as)).toMatchObject({
-      subject: "Your booking is confirmed",
-      calendarFile: undefined,
-    });
+    const { subject, calendarFile } = await lastMailTo(as);
+    expect([subject, calendarFile]).toEqual([
+      "Your booking is confirmed",
+      undefined,
+    ]);
   });
 
   it("tell a member what staff did for them, under the member's own limits", async () => {
