@@ -4,6 +4,7 @@ import { memberRoutes } from "@gym/contract/members/accounts/member";
 import { bodyMetricRoutes } from "@gym/contract/habits/body/bodyMetric";
 import { stepRoutes } from "@gym/contract/habits/body/steps";
 import { entryRoutes } from "@gym/contract/door/entry/visit";
+import { reportRoutes } from "@gym/contract/door/reports";
 import { mealRoutes } from "@gym/contract/habits/meals/meal";
 import { membershipRoutes } from "@gym/contract/members/membership/membership";
 import { paymentRoutes } from "@gym/contract/members/membership/payments";
@@ -77,6 +78,10 @@ export async function memberWithEverything(
   await client.call(reminderRoutes.save, {
     as,
     body: { weekdays: [1], time: "07:00", bookingReminder: true },
+  });
+  await client.call(reportRoutes.create, {
+    as,
+    body: { locationId: gym.id, kind: "other", note: secret },
   });
   await client.call(rewardRoutes.roll, { as });
 

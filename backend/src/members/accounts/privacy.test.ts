@@ -70,6 +70,7 @@ test("deletion needs the password", async () => {
 test("deletion leaves nothing personal in any table, keeps payments and visits, and stops the billing", async () => {
   const member = await memberWithEverything(client);
   expect(await tablesHolding(member.secret)).toEqual([
+    "alert",
     "meal",
     "member",
     "membership_event",

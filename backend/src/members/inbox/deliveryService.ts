@@ -66,8 +66,10 @@ export class DeliveryService {
       emailVerified || notice.kind === INVITATION
         ? whole
         : this.forAStranger(notice);
+    // Booking and cancelling all day must not flood an address that may be a stranger's.
+    const isSpared = notice.isOneOfMany && !emailVerified && !urgent;
     await Promise.all([
-      email && mailer?.send({ to: email, ...mail }),
+      email && !isSpared && mailer?.send({ to: email, ...mail }),
       phone &&
         urgent &&
         !(emailVerified && mailer) &&

@@ -2,6 +2,7 @@ import { MINUTE } from "@gym/contract/platform/durations";
 import { inboxRoutes } from "@gym/contract/members/inbox";
 import { sandboxRoutes } from "@gym/contract/sandbox/controls";
 import { expect, test, vi } from "vitest";
+import { signUpByEmail } from "#test/accounts";
 import { useTestServer } from "#test/server";
 import { after } from "#platform/time/clock";
 
@@ -89,4 +90,16 @@ test("a notice outlasts a mail server that is down", async () => {
   expect(await sentTo(member.email)).toEqual([]);
   await client.moveClock(after(server.clock.now(), 20 * MINUTE));
   expect(await sentTo(member.email)).toEqual(["Late en\n\nBody"]);
+});
+
+test("an unverified address gets 20 ordinary notices a day at most", async () => {
+  const { id, email } = await signUpByEmail(client);
+  const count = async (title) =>
+    (await sentTo(email)).filter((text) => text.startsWith(title)).length;
+  for (let sent = 0; sent < 25; sent++) await notify({ id }, "Booked");
+  await notify({ id }, "Declined", { urgent: true });
+  expect([await count("Booked"), await count("Declined")]).toEqual([20, 1]);
+  await client.moveClock(after(server.clock.now(), 24 * 60 * MINUTE));
+  await notify({ id }, "Booked");
+  expect(await count("Booked")).toBe(21);
 });

@@ -3,6 +3,7 @@ import type { Db, Tables } from "#platform/db/tables";
 
 // PostgreSQL takes 65,535 parameters in one statement.
 const ROWS_PER_INSERT = 2000;
+const MANY_IN_A_DAY = 20;
 
 export async function insertNotices(
   db: Db,
@@ -82,6 +83,10 @@ export async function claimDeliveries(db: Db, ids: number[], now: Date) {
       "emailVerified",
       "phone",
       "language",
+      sql<boolean>`(
+        select created_at from notice earlier where earlier.member_id = notice.member_id and earlier.id < notice.id
+        order by earlier.id desc offset ${MANY_IN_A_DAY - 1} limit 1
+      ) > notice.created_at - interval '24 hours' is true`.as("isOneOfMany"),
     ])
     .execute();
   return claimed.sort((a, b) => a.id - b.id);
