@@ -1,6 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 import brand from "./brand.json";
 import firebase from "./firebaseFiles";
+import app from "./package.json";
 
 // The development variant has its own name and ids, so it installs beside the store build.
 // Only it may use plain HTTP, to reach a sandbox on the local network.
@@ -45,7 +46,7 @@ const config: ExpoConfig = {
   name: isDevelopment ? "Gym (Dev)" : brand.name,
   slug: brand.slug,
   scheme: isDevelopment ? `${brand.scheme}-dev` : brand.scheme,
-  version: "1.0.0",
+  version: app.version,
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: brand.icon,

@@ -7,6 +7,7 @@ import { refreshShownData } from "@/api/connection";
 import { credentials } from "@/api/credentials";
 import { memberService } from "@/api/memberService";
 import { membershipService } from "@/api/membershipService";
+import project from "../../../package.json";
 import { keepStateCurrent, restoreState } from "./launch";
 import { saveCache } from "./savedCache";
 import { savedValue } from "./savedValue";
@@ -52,6 +53,28 @@ test("an offline launch has the last data, even after a failed refresh of it", a
   expect(cachedName()).toBe("Member A");
   expect(draft.get()).toBe("private words");
 });
+
+test("the cache names the project's version, so each release starts a new one", async () => {
+  const { release } = JSON.parse(await AsyncStorage.getItem("cache"));
+  expect(release).toBe(project.version);
+});
+
+test.each([
+  { owner: `${MEMBER_ID}@1.0.0` },
+  { memberId: MEMBER_ID, release: "0.9.0" },
+])(
+  "answers that another release saved are left out, and the member's own values stay: %j",
+  async (marks) => {
+    const { cache } = JSON.parse(await AsyncStorage.getItem("cache"));
+    closeApp();
+    await AsyncStorage.setItem("cache", JSON.stringify({ ...marks, cache }));
+    await restoreState();
+    expect(cachedName()).toBeUndefined();
+    expect(store.getState().session.memberId).toBe(MEMBER_ID);
+    expect(queue.get()).toEqual(["one", "two"]);
+    expect(draft.get()).toBe("private words");
+  },
+);
 
 test("a refresh keeps the answers that no screen is showing", async () => {
   const cached = () =>

@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { QueryStatus } from "@reduxjs/toolkit/query";
-import Constants from "expo-constants";
 import { cacheRestored, unsavedEndpoints, type CacheState } from "@/api/api";
 import { reportError } from "@/device/crashReports";
+import app from "../../package.json";
 import { store } from "./store";
 
 const STORAGE_KEY = "cache";
@@ -10,14 +10,14 @@ const SAVE_DELAY_MS = 500;
 // Android cannot read back a value over 2 MB, and Japanese takes three bytes a character.
 const MOST_CHARACTERS = 500_000;
 
+/** A cache is for one member, and for the release whose shapes it holds. */
 interface SavedCache {
-  owner: string;
+  memberId: string | null;
+  release: string;
   cache: CacheState;
 }
 
-/** A cache is for one member, and for the release whose shapes it holds. */
-const currentOwner = () =>
-  `${store.getState().session.memberId}@${Constants.expoConfig?.version}`;
+const currentMember = () => store.getState().session.memberId;
 
 /** The newest answers that fit, each as if it had just succeeded. */
 function worthSaving({ queries, provided }: CacheState) {
@@ -48,7 +48,8 @@ function worthSaving({ queries, provided }: CacheState) {
 
 export function saveCache() {
   const saved = {
-    owner: currentOwner(),
+    memberId: currentMember(),
+    release: app.version,
     cache: worthSaving(store.getState().api),
   };
   return AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(saved)).catch(
@@ -61,7 +62,7 @@ export async function restoreCache() {
     const saved = JSON.parse(
       (await AsyncStorage.getItem(STORAGE_KEY)) ?? "null",
     ) as SavedCache | null;
-    if (saved?.owner === currentOwner())
+    if (saved?.release === app.version && saved.memberId === currentMember())
       store.dispatch(cacheRestored(saved.cache));
   } catch (error) {
     reportError(error);
