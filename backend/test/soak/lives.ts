@@ -2,6 +2,7 @@ import { TEST_CARDS } from "@gym/contract/members/membership/card";
 import { membershipRoutes } from "@gym/contract/members/membership/membership";
 import { memberAdminRoutes } from "@gym/contract/office/members";
 import { staffSignInRoutes } from "@gym/contract/office/signIn";
+import { serviceRoutes } from "@gym/contract/platform/service";
 import { setTimeout as sleep } from "node:timers/promises";
 import { ADMIN } from "../client";
 import { granted, insist, signedIn, untilAnswered } from "./caller";
@@ -35,7 +36,13 @@ function storiesIn(chain: Chain, witness: Witness, dice: Dice): Step[][] {
     const key = firstCharge(member);
     if (type === "disputed") witness.disputes.add(key);
     if (type === "dispute_won") witness.disputes.delete(key);
-    await untilAnswered(async () => (await gateway.report(key, type)) === 200);
+    // Waiting for healthy servers spares the output most of the gateway's complaints.
+    await untilAnswered(async () => {
+      for (const { client } of chain.servers)
+        if (!(await fetch(client.url + serviceRoutes.health.path)).ok)
+          return false;
+      return (await gateway.report(key, type)) === 200;
+    });
   };
   const refund: Deed = (member) =>
     admin(memberAdminRoutes.refund, { params: { id: firstCharge(member) } });
