@@ -65,6 +65,7 @@ export function MembershipPanel({ member }: { member: MemberFile }) {
               ? t("Complimentary", "無料")
               : money(price, currency),
             [t("New fee", "改定後の月会費")]:
+              !STATE_RULES[state].isOver &&
               priceChange &&
               t(
                 `${money(priceChange.price, currency)} from ${day(priceChange.from)}`,
