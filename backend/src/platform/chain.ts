@@ -9,7 +9,7 @@ import { afterCommit } from "./db/transaction";
 import type { Foundation } from "./platform";
 
 const STATE_NAME = "chain profile";
-const LOGO_STATE_NAME = "chain logo";
+export const LOGO_STATE_NAME = "chain logo";
 
 /** Its address changes with the picture, so that browsers and phones may keep it. */
 function logoOf(base64?: string) {

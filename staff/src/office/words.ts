@@ -2,6 +2,7 @@ import { FACILITY_NAMES } from "@gym/contract/gyms/facilityNames";
 import type { Weekday } from "@gym/contract/gyms/openHours";
 import { moneyInWords } from "@gym/contract/members/membership/money";
 import type { CancelReason } from "@gym/contract/members/membership/membership";
+import type { StaffRole } from "@gym/contract/office/signIn";
 import { language, t } from "./language/text";
 
 export const FACILITY_WORDS = FACILITY_NAMES[language];
@@ -23,6 +24,11 @@ export const REASON_WORDS: Record<CancelReason, string> = {
   too_crowded: t("Too crowded", "混雑している"),
   health: t("Health", "健康上の理由"),
   other: t("Other", "その他"),
+};
+
+export const ROLE_WORDS: Record<StaffRole, string> = {
+  admin: t("Admin", "管理者"),
+  operator: t("Operator", "オペレーター"),
 };
 
 /** "Mon", or "月". */

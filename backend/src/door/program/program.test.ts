@@ -202,7 +202,7 @@ test("staff unlock a door at once or not at all, and the audit log has their rea
     body: { code: "gate_offline" },
   });
   const tries = await client.call(auditRoutes.list, {
-    query: { recordId: gate.id },
+    query: { locationId: gate.locationId },
   });
   expect(
     tries.items.filter(({ action }) => action.endsWith("/unlock")),

@@ -1,11 +1,15 @@
 import { privacyRoutes } from "@gym/contract/members/accounts/privacy";
 import { staffAccountRoutes } from "@gym/contract/office/accounts";
 import { auditRoutes, type AuditQuery } from "@gym/contract/office/audit";
+import { priceRoutes } from "@gym/contract/office/billing";
+import { chainAdminRoutes } from "@gym/contract/office/chain";
+import { rosterRoutes } from "@gym/contract/office/roster";
 import { gateAdminRoutes } from "@gym/contract/office/gates";
 import { locationAdminRoutes } from "@gym/contract/office/locations";
 import { memberAdminRoutes } from "@gym/contract/office/members";
 import { membershipRoutes } from "@gym/contract/members/membership/membership";
 import { sql } from "kysely";
+import sharp from "sharp";
 import { expect, test, vi } from "vitest";
 import { useTestServer } from "#test/server";
 import { makeStaff } from "#test/staff";
@@ -134,6 +138,38 @@ test("an entry says which record and member changed, from what to what", async (
     body: { password: member.password },
   });
   expect(await entries({ recordId: member.id })).toMatchObject([{ edits: [] }]);
+});
+
+test("an entry leaves out card references, pictures and the server's own planning", async () => {
+  const gym = await client.makeGym({ code: "AUDIT" });
+  const year = new Date().getFullYear();
+  await client.call(rosterRoutes.importMembers, {
+    body: Buffer.from(
+      `name,birth_date,email,phone,home_gym,paid_until,card_ref\nMoved,1990-04-01,moved@gym.example,,${gym.code},${year + 2}-01-31,card_moved`,
+    ),
+    headers: { "content-type": "text/csv" },
+  });
+  for (const background of ["teal", "navy"])
+    await client.call(chainAdminRoutes.setLogo, {
+      body: await sharp({
+        create: { width: 8, height: 8, channels: 3, background },
+      })
+        .png()
+        .toBuffer(),
+      headers: { "content-type": "image/png" },
+    });
+  await client.call(priceRoutes.create, {
+    body: { price: 3500, from: `${year + 2}-01-01` },
+  });
+
+  const [price, logo, , imported] = await entries({});
+  expect(price).toMatchObject({ change: { price: 3500 }, edits: [] });
+  expect(logo!.edits[0]!.fields).toEqual([
+    { field: "value", from: "(hidden)", to: "(hidden)" },
+  ]);
+  const moved = JSON.stringify(imported!.edits);
+  expect(moved).toContain('"field":"card"');
+  expect(moved).not.toMatch(/card_moved|dueAt/);
 });
 
 test("a change and its entry commit together or not at all", async () => {

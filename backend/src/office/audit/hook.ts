@@ -45,6 +45,7 @@ const audited = (
       await audit.complete(entry, described, (answer ?? {}) as Fields);
       return answer;
     } catch (error) {
+      if (error instanceof ApiError) await audit.completeRefused(entry);
       throw violates(error, "uq_audit_entry_request")
         ? new ApiError(auditErrors.already_saved)
         : error;

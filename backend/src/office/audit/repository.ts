@@ -2,11 +2,11 @@ import { MOST_EDITS_LISTED, type AuditQuery } from "@gym/contract/office/audit";
 import { sql, type Insertable } from "kysely";
 import type { Db, Tables } from "#platform/db/tables";
 
-export type NewEntry = Insertable<Tables["auditEntry"]>;
+export type NewEntry = Insertable<Tables["auditEntry"]> & { writeId: string };
 
 /** The log itself, and bookkeeping that follows from a change without being one. Every other table is audited. */
 const UNAUDITED =
-  "^(audit_.*|crowd_.*|sandbox_.*|migration|try_counter|sign_in|refresh_token|one_time_code|entry_token|gate_scan|booking_guard|notice|set_aside|alert_message)$";
+  "^(audit_.*|crowd_.*|sandbox_.*|migration|try_counter|sign_in|refresh_token|one_time_code|entry_token|gate_scan|booking_guard|notice|set_aside|alert_message|broadcast|booking_confirmation|card_page|card_to_forget)$";
 
 export async function attachTriggers(db: Db): Promise<void> {
   const { rows } = await sql<{ name: string }>`
@@ -33,14 +33,25 @@ export const entryWithKey = (db: Db, requestKey: string) =>
     .executeTakeFirst();
 
 /** An entry belongs to a gym when its record is that gym, or one of its facilities or gates. */
+const gymOf = ({ locationId, recordId }: NewEntry) => sql<string>`coalesce(
+  ${locationId}::uuid,
+  (select id from location where id = ${recordId}),
+  (select location_id from facility where id = ${recordId}),
+  (select location_id from gate where id = ${recordId})
+)`;
+
+/** Does nothing if the trigger wrote no entry. */
+export async function fileUnderGym(db: Db, entry: NewEntry): Promise<void> {
+  await db
+    .updateTable("auditEntry")
+    .set({ locationId: gymOf(entry) })
+    .where("writeId", "=", entry.writeId)
+    .execute();
+}
+
 export async function saveEntry(db: Db, entry: NewEntry): Promise<void> {
   const { recordId, recordName, change } = entry;
-  const locationId = sql<string>`coalesce(
-    ${entry.locationId}::uuid,
-    (select id from location where id = ${recordId}),
-    (select location_id from facility where id = ${recordId}),
-    (select location_id from gate where id = ${recordId})
-  )`;
+  const locationId = gymOf(entry);
   await db
     .insertInto("auditEntry")
     .values({ ...entry, locationId })

@@ -9,6 +9,7 @@ import {
 import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import { z } from "zod";
+import { LOGO_STATE_NAME } from "#platform/chain";
 import { ApiError } from "#platform/http/apiError";
 import type { Platform } from "#platform/platform";
 import * as repository from "./repository";
@@ -25,10 +26,15 @@ export interface StaffRequest {
   sent: Fields;
 }
 
-const SECRET_FIELD = /password|token|secret|^key$/i;
+const HIDDEN = "(hidden)";
+const SECRET_FIELD = /password|token|secret|^(key|ref)$/i;
+
+/** Columns by which the server plans its own work, which tell staff nothing. */
+const PLANNING =
+  /^((due|check|anchor|reminder|card_warning|expires)_at|gate_id|months_from_anchor|announced)$/;
 
 const withoutSecrets = (field: string, value: unknown) =>
-  SECRET_FIELD.test(field) ? "(hidden)" : value;
+  SECRET_FIELD.test(field) ? HIDDEN : value;
 
 const firstId = (...values: unknown[]) =>
   values.find((value): value is string => z.guid().safeParse(value).success) ??
@@ -71,11 +77,13 @@ function fieldsOf({
 }: repository.EditRow): AuditEdit["fields"] {
   const texts = recordKind === "server_state" ? fields.value : undefined;
   if (!texts?.every((text) => String(text).startsWith("{")))
-    return Object.entries(fields).map(([column, [from, to]]) => ({
-      field: camelCase(column),
-      from,
-      to,
-    }));
+    return Object.entries(fields)
+      .filter(([column]) => !PLANNING.test(column))
+      .map(([column, [from, to]]) => ({
+        field: camelCase(column),
+        from,
+        to,
+      }));
   const [before, after] = texts.map(
     (text) => JSON.parse(String(text)) as Fields,
   );
@@ -84,13 +92,30 @@ function fieldsOf({
     .filter(({ from, to }) => !isDeepStrictEqual(from, to));
 }
 
-const presentEdit = (row: repository.EditRow): AuditEdit => ({
-  kind: row.recordKind,
-  name: nameOf(row.recordName),
-  memberId: row.memberId,
-  memberName: row.memberName,
-  fields: fieldsOf(row),
-});
+/** The trigger hides whole columns by name; a card's reference lies inside one, and the logo is a setting's value. */
+function presentEdit(row: repository.EditRow): AuditEdit {
+  const name = nameOf(row.recordName);
+  const isLogo = row.recordKind === "server_state" && name === LOGO_STATE_NAME;
+  const shown = (field: string, value: unknown): unknown =>
+    value &&
+    (isLogo
+      ? HIDDEN
+      : withoutSecrets(
+          field,
+          JSON.parse(JSON.stringify(value), withoutSecrets),
+        ));
+  return {
+    kind: row.recordKind,
+    name,
+    memberId: row.memberId,
+    memberName: row.memberName,
+    fields: fieldsOf(row).map(({ field, from, to }) => ({
+      field,
+      from: shown(field, from),
+      to: shown(field, to),
+    })),
+  };
+}
 
 /** A trigger writes each entry, and each row's old and new values, in the transaction that makes the change. */
 export class AuditService {
@@ -129,15 +154,21 @@ export class AuditService {
     request: StaffRequest,
     answer: Fields,
   ): Promise<void> {
-    const { db, log } = this.platform;
     await repository
-      .saveEntry(db, { ...entry, ...subjectOf(request, answer) })
-      .catch((err: unknown) =>
-        log.error(
-          { err, action: entry.action },
-          "An audit entry is incomplete",
-        ),
-      );
+      .saveEntry(this.platform.db, { ...entry, ...subjectOf(request, answer) })
+      .catch(this.noteIncomplete(entry));
+  }
+
+  /** A refused request may have written something first, as an unlock that the door never confirmed has. */
+  async completeRefused(entry: repository.NewEntry): Promise<void> {
+    await repository
+      .fileUnderGym(this.platform.db, entry)
+      .catch(this.noteIncomplete(entry));
+  }
+
+  private noteIncomplete({ action }: repository.NewEntry) {
+    return (err: unknown) =>
+      this.platform.log.error({ err, action }, "An audit entry is incomplete");
   }
 
   async list(query: AuditQuery): Promise<Page<AuditEntry>> {

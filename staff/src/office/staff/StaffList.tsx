@@ -15,14 +15,9 @@ import { changesTo } from "../components/formValues";
 import { filteredPath, ListPage } from "../components/ListPage";
 import { Pill } from "../components/Pill";
 import { Named } from "../components/Table";
-import { choicesOf } from "../words";
+import { choicesOf, ROLE_WORDS } from "../words";
 import { t } from "../language/text";
 import type { OfficePage } from "../layout/officePage";
-
-const ROLE_WORDS: Record<StaffAccount["role"], string> = {
-  admin: t("Admin", "管理者"),
-  operator: t("Operator", "オペレーター"),
-};
 
 const editSchema = routes.change.body.required({ name: true, email: true });
 

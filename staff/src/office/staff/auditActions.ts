@@ -1,7 +1,7 @@
 import type { AuditEntry } from "@gym/contract/office/audit";
 import { t } from "../language/text";
 
-/** The English is each route's own summary, which also stands in for a route that is missing here. */
+/** The English is each route's own summary, which also stands in for an old entry whose route is gone. */
 const IN_JAPANESE: Record<string, string> = {
   "PUT /admin/me/password": "自分のパスワードを変更",
   "POST /admin/staff": "スタッフを追加",
@@ -64,8 +64,13 @@ const IN_JAPANESE: Record<string, string> = {
   "DELETE /admin/programs/:id": "プログラムを削除",
   "POST /admin/challenges": "チャレンジを追加",
   "PATCH /admin/challenges/:id": "チャレンジを変更",
+  "DELETE /admin/challenges/:id": "チャレンジを削除",
   "POST /admin/prizes": "景品を追加",
   "PATCH /admin/prizes/:id": "景品を変更",
+  "DELETE /admin/prizes/:id": "景品を削除",
+  "POST /admin/alerts/:id/take": "アラートを担当",
+  "POST /admin/alerts/:id/close": "アラートを完了",
+  "PUT /admin/me/alerts": "アラートの受け取りを変更",
 };
 
 export function actionInWords({ action, summary }: AuditEntry): string {
