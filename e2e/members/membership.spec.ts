@@ -51,6 +51,19 @@ test("acceptance check 10: four presses from Home cancel, entry still works, and
   expect((await payer.membership()).state).toBe("active");
 });
 
+test("in Japanese, a pause speaks of pausing, and cancelling says that it drops the pause", async ({
+  api,
+  newDevice,
+}) => {
+  const page = await newDevice({ locale: "ja-JP" });
+  await signIn(page, await api.makeMember(), "/app/membership");
+  await press(page, "休会する");
+  await expect(page.getByText("休会の取り消しもできます")).toBeVisible();
+  await press(page, "1か月休会する", "退会する", "次へ");
+  await expect(page.getByText("休会の予定は取り消されます")).toBeVisible();
+  await snap(page, "cancel-drops-pause");
+});
+
 test("each payment has a receipt", async ({ page, api }) => {
   await signIn(page, await api.makeMember(), "/app/membership");
   await expect(button(page, /Visa •••• 4242/)).toBeVisible();

@@ -164,7 +164,7 @@ export const workouts = defineStrings({
       change: "数値を変更",
       skip: "この種目をとばす",
       all: "すべての種目を見る",
-      over: "このメニューは終了しました。トレーニングのタブから始められます。",
+      over: "このメニューは終了しました。「運動」タブから始められます。",
     },
     streak: { current: "連続記録", best: "最長記録", days: { other: "日" } },
     unfinished: {

@@ -3,17 +3,23 @@ import { STATE_RULES } from "@gym/contract/members/membership/state";
 import { Card } from "@/components";
 import { useI18n } from "@/i18n";
 import { ReleasedBookings } from "./ReleasedBookings";
-import { Timeline } from "./Timeline";
+import { Timeline, type Milestone } from "./Timeline";
 
 /** When entry ends, that nothing more is charged, and the bookings that go. */
 export function CancelConsequences({
   state,
+  pause,
   currentPeriodEnd,
   utcOffsetMinutes,
 }: Membership) {
   const { t, format } = useI18n();
   const paidUntil =
     STATE_RULES[state].cancels === "atPeriodEnd" ? currentPeriodEnd : null;
+  const droppedPause: Milestone = {
+    icon: "pause",
+    title: t("membership.cancel.dropsPause"),
+    detail: t("membership.cancel.dropsPauseDetail"),
+  };
 
   return (
     <>
@@ -36,6 +42,7 @@ export function CancelConsequences({
                 `membership.cancel.${paidUntil ? "entryEndsDetail" : "endsNowDetail"}`,
               ),
             },
+            ...(paidUntil && pause ? [droppedPause] : []),
             {
               icon: "archive-outline",
               title: t("membership.cancel.records"),

@@ -32,7 +32,7 @@ import { WithMembership } from "./WithMembership";
 
 const STEPS = 3;
 
-/** Saved as they are given, since a browser's Back button leaves the whole flow. */
+/** Saved as they are given, so that leaving the flow loses nothing typed. */
 const answers = savedValue<{ reason?: CancelReason; note: string }>({
   key: "cancelAnswers",
   version: 1,

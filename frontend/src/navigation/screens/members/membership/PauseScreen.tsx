@@ -122,7 +122,7 @@ function Consequences({
               title: t("membership.pause.starts", {
                 time: format.dateTime(from, utcOffsetMinutes),
               }),
-              detail: t("membership.cancel.entryEndsDetail"),
+              detail: t("membership.pause.startsDetail"),
             },
             {
               icon: "repeat",
