@@ -95,7 +95,15 @@ test("four presses lead from Home to a booking, which can be saved, cancelled an
     "SUMMARY:Golf · Booth A",
   );
 
+  // Their usual time is now 23:30, where the golf stands.
+  await page.goto("/app/book?type=nail");
+  await expect(button(page, "23:00, Free")).toHaveAttribute(
+    "aria-pressed",
+    "true",
+  );
+
   await page.goto("/app/");
+  await expect(button(page, /^Home gym/i)).toBeInViewport({ ratio: 1 });
   await button(page, /^Next booking.*Golf/i).scrollIntoViewIfNeeded();
   await snap(page, "home");
   await press(page, /^Next booking.*Golf/i, "Cancel");

@@ -48,6 +48,7 @@ test("a member inside takes a no-show's booth after its safety notes, reports it
       .items,
   ).toHaveLength(1);
 
+  await press(page, "Back", /^Your booth.*Until 10:30.*Whitening/i);
   await press(page, "It's broken", /^Send/);
   const office = await newDevice(desktop);
   await openOffice(office, "/alerts");

@@ -163,7 +163,11 @@ export const booking = defineStrings({
       now: "%{name} is out of order until %{until}",
       later: "%{name} will be out of order from %{from} until %{until}",
     },
-    home: { next: "Next booking", bookAt: "Book at %{gym}" },
+    home: {
+      next: "Next booking",
+      inUse: "Your booth",
+      bookAt: "Book at %{gym}",
+    },
     find: {
       title: "Find me a slot",
       anyDay: "Any day",
@@ -355,7 +359,7 @@ export const booking = defineStrings({
       now: "%{name}は%{until}まで利用できません",
       later: "%{name}は%{from}から%{until}まで利用できません",
     },
-    home: { next: "次の予約", bookAt: "%{gym}で予約" },
+    home: { next: "次の予約", inUse: "利用中のブース", bookAt: "%{gym}で予約" },
     find: {
       title: "空き枠を探す",
       anyDay: "いつでも",

@@ -15,7 +15,7 @@ import { useSlotWords } from "./useSlotWords";
 
 /** Home's way into booking: the next one, and one press to any kind at the home gym. */
 export function NextBookingCard() {
-  const { t } = useI18n();
+  const { t, format } = useI18n();
   const words = useSlotWords();
   const navigation = useNavigation();
   const now = useServerNow(MINUTE);
@@ -27,13 +27,20 @@ export function NextBookingCard() {
   const kinds = kindsAt(gym);
   const showBookings = () => navigation.navigate("MyBookings");
   const zoneNote = next && words.zoneNote(next);
+  const isInUse = next?.state === "attended";
 
   return (
     <>
       {next && (
         <RowCard
-          overline={t("booking.home.next")}
-          title={words.when(next)}
+          overline={t(isInUse ? "booking.home.inUse" : "booking.home.next")}
+          title={
+            isInUse
+              ? t("booking.now.until", {
+                  time: format.time(next.endAt, next.utcOffsetMinutes),
+                })
+              : words.when(next)
+          }
           detail={`${words.kind(next.type)} · ${next.locationName} · ${next.facilityName}`}
           onPress={showBookings}
         >

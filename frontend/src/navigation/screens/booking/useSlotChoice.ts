@@ -86,10 +86,15 @@ export function useSlotChoice(
         }))
       : [];
   const ahead = slots.filter((slot) => !hasStarted(slot, flow.now));
+  // The usual time is learnt from the member's bookings, so one of them often stands on it.
+  function clashes(each: ListedSlot) {
+    const offer = flow.offer(each);
+    return offer.step === "blocked" && offer.limit.code === "time_clash";
+  }
   const slot =
     ahead.find(({ startAt }) => startAt === wanted.startAt) ??
     openingSlot(
-      ahead.filter(({ state }) => state === "free"),
+      ahead.filter((each) => each.state === "free" && !clashes(each)),
       usual,
     );
 
