@@ -137,6 +137,7 @@ describe("the membership", () => {
     );
     expect(await bookingNotices(client, unpaid)).toMatchObject([
       { kind: "booking_released" },
+      { kind: "booking_at_risk" },
     ]);
     expect(await stateOf(payer)).toBe("booked");
     expect(await stateOf(waiter)).toBe("booked");

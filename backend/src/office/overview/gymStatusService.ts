@@ -63,7 +63,11 @@ export class GymStatusService {
     gateTrouble,
   }: GymQuery): Promise<GymLocation[]> {
     const all = this.directory.all();
-    const gyms = all.filter(placeMatcher(q, all, wordsOf));
+    // A code's parts are short, and would each be found in many other codes.
+    const coded = all.find(
+      ({ code }) => code.toLowerCase() === q.toLowerCase(),
+    );
+    const gyms = coded ? [coded] : all.filter(placeMatcher(q, all, wordsOf));
     if (!gateTrouble) return gyms;
     const troubled: GymLocation[] = [];
     for (const gym of gyms)

@@ -43,7 +43,7 @@ const liveQuery = z.object({
     )
     .optional()
     .describe(
-      "Up to 20 subjects, separated by commas: `slots/<gym id>`, and for a member `bookings`",
+      "Up to 20 subjects, separated by commas: `gyms`, `gym/<gym id>`, `slots/<gym id>`, and for a member `bookings`",
     ),
 });
 export type LiveQuery = z.infer<typeof liveQuery>;

@@ -42,7 +42,6 @@ function GymInput({ first }: { first?: Gym }) {
       {...SELECT}
       source="locationId"
       label={t("Gym", "店舗")}
-      optionText="name"
       choices={chosen ? [chosen, ...others] : others}
       setFilter={setQ}
       filterOptions={(options) => options}

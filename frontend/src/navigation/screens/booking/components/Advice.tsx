@@ -1,16 +1,10 @@
 import { Icon, Row, Stack, Text, type IconName } from "@/components";
 
-export const Advice = ({
-  icon,
-  children,
-}: {
-  icon: IconName;
-  children: string;
-}) => (
+export const Advice = ({ icon, text }: { icon: IconName; text: string }) => (
   <Row gap="md">
     <Icon name={icon} />
     <Stack grow>
-      <Text>{children}</Text>
+      <Text>{text}</Text>
     </Stack>
   </Row>
 );

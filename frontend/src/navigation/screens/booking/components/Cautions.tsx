@@ -10,9 +10,7 @@ export function Cautions({ caution }: { caution: Caution }) {
     <>
       <Text variant="overline">{t(`common.facility.${caution.type}`)}</Text>
       {lines.map((line, index) => (
-        <Advice key={index} icon="alert-circle-outline">
-          {line}
-        </Advice>
+        <Advice key={index} icon="alert-circle-outline" text={line} />
       ))}
     </>
   );

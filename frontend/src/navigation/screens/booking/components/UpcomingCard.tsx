@@ -61,8 +61,8 @@ export function UpcomingCard({ booking, flow, onCancel }: UpcomingCardProps) {
       {zoneNote ? <Text variant="caption">{zoneNote}</Text> : null}
       {booking.state === "booked" && (
         <Stack gap="sm">
-          <Advice icon="bag-outline">{words.bring(type)}</Advice>
-          <Advice icon="time-outline">{words.arrive(booking)}</Advice>
+          <Advice icon="bag-outline" text={words.bring(type)} />
+          <Advice icon="time-outline" text={words.arrive(booking)} />
         </Stack>
       )}
       {!started && <CalendarButton booking={booking} />}
