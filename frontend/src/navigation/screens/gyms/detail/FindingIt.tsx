@@ -9,8 +9,8 @@ import { openInMaps } from "@/device/outsideLinks";
 import { useI18n } from "@/i18n";
 import { radius, space, useTheme } from "@/theme";
 
-/** The first photo takes the whole width, and the others share lines. A copy of the gym that 1.0.0 saved has none. */
-function Photos({ gym: { id, name, photoIds = [] } }: { gym: GymLocation }) {
+/** The first photo takes the whole width, and the others share lines. */
+function Photos({ gym: { id, name, photoIds } }: { gym: GymLocation }) {
   const { t } = useI18n();
   const { colors } = useTheme();
   if (photoIds.length === 0) return null;

@@ -36,9 +36,8 @@ export function WelcomeScreen() {
   const openLink = useOpenLink();
   const { data: config } = useConfigQuery();
   const { name, email, phone } = detailsDraft.useValue();
-  // Settings that 1.0.0 saved on the phone have no such list.
   const booths = config?.boothTypes
-    ?.map((type) => FACILITY_NAMES[language][type])
+    .map((type) => FACILITY_NAMES[language][type])
     .join(t("chain.listComma"));
   const begun = Boolean(name || email || phone);
 

@@ -83,9 +83,8 @@ function Lines(payment: Receipt) {
 
   return (
     <>
-      {/* An answer that 1.0.0 saved on the phone names no issuer. */}
       <FeatureCard
-        overline={issuer?.name}
+        overline={issuer.name}
         title={money(payment.amount)}
         detail={
           failure
