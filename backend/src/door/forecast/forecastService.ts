@@ -51,7 +51,12 @@ export class ForecastService {
   async start(): Promise<void> {
     const zones = new Set(this.directory.all().map((gym) => gym.timeZone));
     const now = this.platform.clock.now().getTime();
-    for (const zone of zones) (await calendarOf(zone))(now);
+    for (const zone of zones) {
+      const calendar = await calendarOf(zone);
+      // They are worked out a year at a time, and the history may begin in last year.
+      calendar(now - HISTORY_KEPT_FOR);
+      calendar(now);
+    }
   }
 
   async outlook(locationId: string): Promise<CrowdOutlook> {
