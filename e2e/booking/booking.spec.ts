@@ -218,6 +218,14 @@ test("Find me a slot offers a nearby gym, and a retry after a lost answer books 
   await page.getByRole("dialog").getByRole("button", { name: "Retry" }).click();
   await expect(card(page, "18:00")).toContainText("Aomori East");
   expect(await bookingsOf(api, member)).toHaveLength(1);
+
+  // Tomorrow's golf is used, so "Any day" passes over tomorrow.
+  await press(page, "Find me a slot", "Golf", "Night");
+  const found = page.getByRole("group", { name: /Aomori East$/ });
+  await expect(found.first()).toBeVisible();
+  await expect(found.filter({ hasText: "Tomorrow" })).toHaveCount(0);
+  await expect(button(page, "Move it here")).toHaveCount(0);
+  await snap(page, "find-any-day");
 });
 
 test.describe("on a small phone in another zone", () => {

@@ -126,7 +126,7 @@ export class FinderService {
 
   private async at(
     { location, distanceKm }: NearbyGym,
-    { type, date, perGym, ...window }: SlotSearch,
+    { type, date, exceptDates, perGym, ...window }: SlotSearch,
   ): Promise<FoundSlot[]> {
     const timetable = await this.slots.timetable(location, type);
     const earliest: SlotTime[] = [];
@@ -135,6 +135,7 @@ export class FinderService {
       date ? [date, addDays(date, 1)] : undefined,
     )) {
       if (
+        !exceptDates?.includes(slot.date) &&
         startsBetween(slot, window) &&
         (!date || dayOfWindow(slot, window) === date)
       )

@@ -333,6 +333,18 @@ describe("finding a slot", () => {
     expect((await find({ lat: 41 })).status).toBe(422);
   });
 
+  it("leaves out the days that it is told to", async () => {
+    const home = await at(46);
+    const search = { locationId: home.id, from: "23:30", perGym: 2 };
+    const exceptDates = `${home.day(0)},${home.day(2)}`;
+    const { body } = await find({ ...search, exceptDates });
+    expect(body.items.map(({ startAt }) => startAt)).toEqual([
+      home.at(1, "23:30"),
+      home.at(3, "23:30"),
+    ]);
+    expect((await find({ ...search, exceptDates: "today" })).status).toBe(422);
+  });
+
   it("runs a day's window on past its midnight, and gives as many as are asked for", async () => {
     const home = await at(42);
     const { body } = await find({

@@ -53,6 +53,8 @@ export const wallClockTime = z
   .string()
   .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
 
+const MOST_DAYS_LEFT_OUT = 31;
+
 const slotSearchSchema = z
   .object({
     type: bookableType,
@@ -62,6 +64,12 @@ const slotSearchSchema = z
     lat: z.coerce.number<number>().min(-90).max(90).optional(),
     lng: z.coerce.number<number>().min(-180).max(180).optional(),
     date: calendarDate.optional().describe("Any day when left out"),
+    exceptDates: z
+      .string()
+      .transform((dates) => dates.split(","))
+      .pipe(z.array(calendarDate).max(MOST_DAYS_LEFT_OUT))
+      .optional()
+      .describe("Days to leave out, separated by commas"),
     from: wallClockTime.default("00:00"),
     to: wallClockTime
       .default("24:00")

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { OnceWanted } from "./OnceWanted";
 import { Overlay, type OverlayProps } from "./Overlay";
 import { SheetPanel } from "./SheetPanel";
 
@@ -9,11 +10,15 @@ export interface BottomSheetProps extends OverlayProps {
 
 export function BottomSheet(props: BottomSheetProps) {
   return (
-    <Overlay {...props} place="flex-end">
-      <Panel {...props} />
-    </Overlay>
+    <OnceWanted wanted={props.visible}>
+      <Sheet {...props} />
+    </OnceWanted>
   );
 }
 
-// One step removed, so that the gesture and animation libraries load when a sheet first opens.
-const Panel = (props: BottomSheetProps) => <SheetPanel {...props} />;
+// One step removed, so that the modal, gesture and animation libraries load when a sheet first opens.
+const Sheet = (props: BottomSheetProps) => (
+  <Overlay {...props} place="flex-end">
+    <SheetPanel {...props} />
+  </Overlay>
+);

@@ -1,35 +1,9 @@
-import { useEffect, useState, type PropsWithChildren } from "react";
-import { Animated, Platform, View, type DimensionValue } from "react-native";
-import { useReduceMotion } from "@/hooks/useReduceMotion";
+import { View, type DimensionValue } from "react-native";
 import { useI18n } from "@/i18n";
-import { duration, opacity, radius, space, useTheme } from "@/theme";
+import { radius, space, useTheme } from "@/theme";
 import { Card } from "./Card";
+import { Pulse } from "./Pulse";
 import { Stack } from "./Stack";
-
-/** One for a whole group: in a browser each pulse renders at every frame. */
-function Pulse({ children }: PropsWithChildren) {
-  const reduceMotion = useReduceMotion();
-  const [strength] = useState(() => new Animated.Value(1));
-
-  useEffect(() => {
-    if (reduceMotion) return;
-    const fadeTo = (toValue: number) =>
-      Animated.timing(strength, {
-        toValue,
-        duration: duration.fill,
-        useNativeDriver: Platform.OS !== "web",
-      });
-    const pulse = Animated.loop(
-      Animated.sequence([fadeTo(opacity.disabled), fadeTo(1)]),
-    );
-    pulse.start();
-    return () => pulse.stop();
-  }, [strength, reduceMotion]);
-
-  return (
-    <Animated.View style={{ opacity: strength }}>{children}</Animated.View>
-  );
-}
 
 function Bar(size: { width?: DimensionValue; height: number }) {
   const { colors } = useTheme();

@@ -1,4 +1,5 @@
 import { useEffect, type ComponentType } from "react";
+import { dataOnly } from "@/api/readOptions";
 import { useMeQuery } from "@/api/memberService";
 import { useMembershipQuery } from "@/api/membershipService";
 import { watchNotificationTaps } from "@/device/notifications";
@@ -49,8 +50,11 @@ export function BackgroundTasks() {
   const memberId = useMemberId();
   const stage = useStage();
   // The stage is read from the membership, so it must stay cached and current.
-  useMembershipQuery(undefined, { skip: !memberId });
-  useMeQuery(undefined, { skip: !memberId });
+  useMembershipQuery(undefined, {
+    skip: !memberId,
+    selectFromResult: dataOnly,
+  });
+  useMeQuery(undefined, { skip: !memberId, selectFromResult: dataOnly });
   useForgetDeletedAccount();
 
   if (stage !== "member") return null;

@@ -170,6 +170,7 @@ export const booking = defineStrings({
     },
     find: {
       title: "Find me a slot",
+      daysLeftOut: "Days on which you already have this kind are left out.",
       anyDay: "Any day",
       anyTime: "Any time",
       time: "Time of day",
@@ -362,6 +363,7 @@ export const booking = defineStrings({
     home: { next: "次の予約", inUse: "利用中のブース", bookAt: "%{gym}で予約" },
     find: {
       title: "空き枠を探す",
+      daysLeftOut: "この種類をすでに予約している日は除いています。",
       anyDay: "いつでも",
       anyTime: "すべての時間",
       time: "時間帯",

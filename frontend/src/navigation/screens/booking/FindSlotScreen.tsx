@@ -14,6 +14,7 @@ import {
   Segmented,
   Stack,
   SkeletonCards,
+  Text,
 } from "@/components";
 import { usePosition } from "@/hooks/usePosition";
 import { useI18n } from "@/i18n";
@@ -85,8 +86,18 @@ export function FindSlotScreen({ route }: StaticScreenProps<Params>) {
       return <QueryView query={gymQuery}>{() => null}</QueryView>;
     if (!centre) return <SkeletonCards count={3} />;
     const search = { type, locationId: gym?.id, date, ...centre, ...hours };
+    const exceptDates = date ? "" : flow.daysUsedFor(type).join(",");
     return (
-      <FoundSlots key={JSON.stringify(search)} search={search} flow={flow} />
+      <>
+        {exceptDates ? (
+          <Text variant="caption">{t("booking.find.daysLeftOut")}</Text>
+        ) : null}
+        <FoundSlots
+          key={JSON.stringify(search)}
+          search={{ ...search, exceptDates: exceptDates || undefined }}
+          flow={flow}
+        />
+      </>
     );
   }
 

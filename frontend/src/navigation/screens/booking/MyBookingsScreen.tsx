@@ -8,7 +8,8 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
+import { RECENT_WILL_DO } from "@/api/readOptions";
 import {
   useBookingListInfiniteQuery,
   useHoldingsQuery,
@@ -42,7 +43,8 @@ import { useBookingFlow, type Confirming } from "./useBookingFlow";
 function ReminderHint() {
   const { t } = useI18n();
   const { state, request } = usePermission(notificationPermission);
-  const wanted = useRemindersQuery().data?.bookingReminder;
+  const wanted = useRemindersQuery(undefined, RECENT_WILL_DO).data
+    ?.bookingReminder;
   if (!wanted || state !== "askable") return null;
   return (
     <Banner
@@ -82,7 +84,7 @@ export function MyBookingsScreen({
   const navigation = useNavigation();
   const flow = useBookingFlow();
   const { now } = flow;
-  const held = useHoldingsQuery();
+  const held = useHoldingsQuery(undefined, RECENT_WILL_DO);
   const history = useBookingListInfiniteQuery({ query: { scope: "history" } });
   const [cancelling, setCancelling] = useState<Booking>();
   const [asking, setAsking] = useState(false);
@@ -90,7 +92,11 @@ export function MyBookingsScreen({
   // A booking also leaves by ending, or by a change made elsewhere.
   const current = stillOn(held.data?.bookings ?? [], now);
   const { refetch } = history;
-  useEffect(() => void refetch(), [current.length, refetch]);
+  const counted = useRef(current.length);
+  useEffect(() => {
+    if (counted.current !== current.length) void refetch();
+    counted.current = current.length;
+  }, [current.length, refetch]);
 
   function askToCancel(booking: Booking) {
     setCancelling(booking);

@@ -1,6 +1,7 @@
 import { MINUTE } from "@gym/contract/platform/durations";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
+import { dataOnly } from "@/api/readOptions";
 import { useHoldingsQuery, useUsualTimesQuery } from "@/api/bookingService";
 import { Button, Card, Chip, ChipRow, Row, RowCard, Text } from "@/components";
 import { useLiveData } from "@/hooks/useLiveData";
@@ -19,10 +20,14 @@ export function NextBookingCard() {
   const words = useSlotWords();
   const navigation = useNavigation();
   const now = useServerNow(MINUTE);
-  const [next] = stillOn(useHoldingsQuery().data?.bookings ?? [], now);
+  const [next] = stillOn(
+    useHoldingsQuery(undefined, { selectFromResult: dataOnly }).data
+      ?.bookings ?? [],
+    now,
+  );
   useLiveData("Bookings", ["bookings"]);
   // Read ahead, so that the picker opens at the right time and does not jump to it.
-  useUsualTimesQuery();
+  useUsualTimesQuery(undefined, { selectFromResult: dataOnly });
   const { gym } = useGymOrHome();
   const kinds = kindsAt(gym);
   const showBookings = () => navigation.navigate("MyBookings");

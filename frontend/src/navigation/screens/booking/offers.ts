@@ -1,5 +1,6 @@
 import type { Booking, Holdings, Wait } from "@gym/contract/booking/bookings";
 import {
+  countsTowardsLimits,
   hasStarted,
   isUpcoming,
   limitOn,
@@ -7,6 +8,7 @@ import {
   type Limit,
 } from "@gym/contract/booking/limits";
 import type { GymSlot, Slot } from "@gym/contract/booking/slots";
+import type { BookableType } from "@gym/contract/gyms/location";
 
 export type ListedSlot = GymSlot & Pick<Slot, "state">;
 
@@ -66,6 +68,21 @@ export function offerFor(
     ? { step: "move", booking: inTheWay, limit }
     : { step: "blocked", limit };
 }
+
+/** The days on which the member has used their one booking of this kind. */
+export const daysUsedFor = (
+  type: BookableType,
+  { bookings }: Holdings,
+  moving?: Booking,
+): string[] =>
+  bookings
+    .filter(
+      (each) =>
+        each.type === type &&
+        each.id !== moving?.id &&
+        countsTowardsLimits(each),
+    )
+    .map(({ date }) => date);
 
 /** The bookings that are still to come or under way. */
 export const stillOn = (bookings: Booking[], now: number): Booking[] =>

@@ -1,10 +1,12 @@
 import type { Booking } from "@gym/contract/booking/bookings";
 import { isUpcoming } from "@gym/contract/booking/limits";
 import type { GymSlot } from "@gym/contract/booking/slots";
+import type { BookableType } from "@gym/contract/gyms/location";
 import { SECOND } from "@gym/contract/platform/durations";
 import { STATE_RULES } from "@gym/contract/members/membership/state";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { dataOnly, RECENT_WILL_DO } from "@/api/readOptions";
 import { useHoldingsQuery } from "@/api/bookingService";
 import { useMembershipQuery } from "@/api/membershipService";
 import type { ButtonProps } from "@/components";
@@ -13,7 +15,7 @@ import { useOnScreen } from "@/hooks/useOnScreen";
 import { useServerNow } from "@/hooks/useServerNow";
 import { useI18n } from "@/i18n";
 import { useStage } from "@/store/session";
-import { NOTHING_HELD, offerFor, type ListedSlot } from "./offers";
+import { daysUsedFor, NOTHING_HELD, offerFor, type ListedSlot } from "./offers";
 
 /** What the sheet asks the member to confirm. It stays as opened, so that Retry repeats the same request. */
 export interface Intent {
@@ -42,9 +44,15 @@ export function useBookingFlow(moveId?: string) {
   const { data: holdings = NOTHING_HELD } = useHoldingsQuery(undefined, {
     skip,
     ...useLive(60),
+    selectFromResult: dataOnly,
+    ...RECENT_WILL_DO,
   });
   useLiveData("Bookings", isMember ? ["bookings"] : []);
-  const membership = useMembershipQuery(undefined, { skip }).data;
+  const membership = useMembershipQuery(undefined, {
+    skip,
+    selectFromResult: dataOnly,
+    ...RECENT_WILL_DO,
+  }).data;
   const lockedOut =
     membership !== undefined && !STATE_RULES[membership.state].mayBook;
   const moving = holdings.bookings.find(
@@ -104,6 +112,7 @@ export function useBookingFlow(moveId?: string) {
     isMember,
     moving,
     now,
+    daysUsedFor: (type: BookableType) => daysUsedFor(type, holdings, moving),
     offer,
     action,
     showBookings,

@@ -6,6 +6,7 @@ import { BOOKABLE_TYPES, type GymLocation } from "@gym/contract/gyms/location";
 import type { GymDetail } from "@gym/contract/door/search";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
+import { dataOnly } from "@/api/readOptions";
 import {
   useGymSlotsQuery,
   useSlotDaysQuery,
@@ -39,6 +40,7 @@ export function useSlotChoice(
   const type = kinds.find((kind) => kind === asked) ?? kinds[0];
   const usualTimes = useUsualTimesQuery(undefined, {
     skip: !flow.isMember,
+    selectFromResult: dataOnly,
   }).data;
   const usualClock = (type && usualTimes?.byType[type]) ?? usualTimes?.overall;
   const usual = flow.moving

@@ -1,4 +1,5 @@
 import { useDeferredValue } from "react";
+import { RECENT_WILL_DO } from "@/api/readOptions";
 import { useConfigQuery } from "@/api/configService";
 import { Chip, ChipRow, useDayName } from "@/components";
 import { useI18n } from "@/i18n";
@@ -17,7 +18,8 @@ interface DayChipsProps {
 export function DayChips({ today, value, onChange }: DayChipsProps) {
   const { t } = useI18n();
   const dayName = useDayName();
-  const bookingDays = useConfigQuery().data?.bookingDays ?? DAYS_IN_VIEW;
+  const bookingDays =
+    useConfigQuery(undefined, RECENT_WILL_DO).data?.bookingDays ?? DAYS_IN_VIEW;
   const length = useDeferredValue(bookingDays, DAYS_IN_VIEW);
   const days = Array.from({ length }, (_, n) => addDays(today, n));
   return (

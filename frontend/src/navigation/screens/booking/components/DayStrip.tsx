@@ -1,5 +1,5 @@
 import type { SlotDay } from "@gym/contract/booking/slots";
-import { useEffect, useRef, useState } from "react";
+import { useDeferredValue, useEffect, useRef, useState } from "react";
 import { StyleSheet, type ScrollView } from "react-native";
 import { ChipRow } from "@/components";
 import { useReduceMotion } from "@/hooks/useReduceMotion";
@@ -10,6 +10,8 @@ import type { SlotChoice } from "../useSlotChoice";
 import { Tile } from "./Tile";
 
 const DAYS_KEPT_BEHIND = 2;
+/** About as many as fit across a phone. The rest are drawn a moment later. */
+const DAYS_IN_VIEW = 6;
 
 interface DayStripProps {
   days: SlotDay[];
@@ -24,7 +26,12 @@ export function DayStrip({ days, value, onChoose }: DayStripProps) {
   const [width, setWidth] = useState(0);
   const animated = !useReduceMotion();
   const index = days.findIndex(({ date }) => date === value);
-  const x = (Math.max(0, index - DAYS_KEPT_BEHIND) * width) / days.length;
+  const behind = Math.max(0, index - DAYS_KEPT_BEHIND);
+  const shown = days.slice(
+    0,
+    useDeferredValue(Infinity, behind > 0 ? Infinity : DAYS_IN_VIEW),
+  );
+  const x = (behind * width) / days.length;
   const scrolledTo = useRef(0);
   useEffect(() => {
     if (x !== scrolledTo.current) strip.current?.scrollTo({ x, animated });
@@ -44,7 +51,7 @@ export function DayStrip({ days, value, onChoose }: DayStripProps) {
       label={t("booking.day")}
       onContentSizeChange={setWidth}
     >
-      {days.map((day) => (
+      {shown.map((day) => (
         <Tile
           key={day.date}
           overline={format.weekday(weekdayOf(day.date))}

@@ -1,6 +1,7 @@
 import { DAY } from "@gym/contract/platform/durations";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
+import { dataOnly } from "@/api/readOptions";
 import { useMembershipQuery } from "@/api/membershipService";
 import { serverNow } from "@/api/serverClock";
 import { RowCard, Screen, Text, type IconName } from "@/components";
@@ -32,7 +33,9 @@ export function GuideCard() {
   const { t } = useI18n();
   const navigation = useNavigation();
   const isRead = guideRead.useValue();
-  const startedAt = useMembershipQuery().data?.startedAt;
+  const startedAt = useMembershipQuery(undefined, {
+    selectFromResult: dataOnly,
+  }).data?.startedAt;
   if (isRead || !startedAt || serverNow() - Date.parse(startedAt) > NEW_FOR)
     return null;
   return (

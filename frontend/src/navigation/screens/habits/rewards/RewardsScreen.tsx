@@ -1,5 +1,6 @@
 import { STATE_RULES } from "@gym/contract/members/membership/state";
 import { useNavigation } from "@react-navigation/native";
+import { dataOnly } from "@/api/readOptions";
 import { refreshShownData } from "@/api/connection";
 import { useMembershipQuery } from "@/api/membershipService";
 import { useBoardQuery } from "@/api/rewardService";
@@ -25,7 +26,9 @@ export function RewardsScreen() {
   const openLegalPage = useLegalPage();
   const { query: challenges, isOver } = useChallengeDay();
   const board = useBoardQuery();
-  const membership = useMembershipQuery().data;
+  const membership = useMembershipQuery(undefined, {
+    selectFromResult: dataOnly,
+  }).data;
   const mayPlay = !membership || STATE_RULES[membership.state].mayPlay;
 
   return (

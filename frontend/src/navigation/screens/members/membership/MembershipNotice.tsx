@@ -6,6 +6,7 @@ import {
   type MembershipState,
 } from "@gym/contract/members/membership/state";
 import { useNavigation } from "@react-navigation/native";
+import { dataOnly } from "@/api/readOptions";
 import { useMembershipQuery } from "@/api/membershipService";
 import { Banner, Button, FeatureCard } from "@/components";
 import { useI18n } from "@/i18n";
@@ -23,8 +24,12 @@ const NOTICES = {
 function useOwnMembership() {
   const navigation = useNavigation();
   const skip = useStage() !== "member";
+  const { data } = useMembershipQuery(undefined, {
+    skip,
+    selectFromResult: dataOnly,
+  });
   return {
-    membership: useMembershipQuery(undefined, { skip }).currentData,
+    membership: skip ? undefined : data,
     updateCard: () => navigation.navigate("UpdateCard"),
     endPause: () => navigation.navigate("EndPause"),
   };
