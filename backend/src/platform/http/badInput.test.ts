@@ -116,6 +116,7 @@ async function validRequests(route) {
     uuid: undefined,
     "date-time": gym.at(0, "00:00"),
     date: gym.day(0),
+    exceptDates: gym.day(1),
     locationId: gym.id,
     homeLocationId: gym.id,
     ids: gym.id,
