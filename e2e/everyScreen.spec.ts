@@ -7,7 +7,7 @@ const MEMBER_SCREENS = `home entry visits gyms find-slot bookings inbox
   account account/name account/home-gym account/email account/phone account/password
   account/devices account/delete membership membership/card membership/cancel payments
   referral reminders train programs quiz machines workout log log?panel=meals meal
-  scale watch rewards prizes unsent`;
+  scale watch rewards prizes unsent help report guide membership/pause`;
 
 /** Runs in the page. Things that scroll sideways on purpose, such as chips, may leave the window. */
 function layoutFaults() {

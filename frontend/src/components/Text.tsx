@@ -25,8 +25,10 @@ export interface TextProps extends NativeTextProps {
 }
 
 const HEADLINES: TextVariant[] = ["title", "feature", "section", "serif"];
-// Japanese has no spaces, so a browser would otherwise break a line inside a word.
-const BY_PHRASE = Platform.select({ web: { wordBreak: "auto-phrase" } });
+// Japanese has no spaces, so a browser would otherwise break a line inside a word. One too wide for a line still breaks.
+const BY_PHRASE = Platform.select({
+  web: { wordBreak: "auto-phrase", overflowWrap: "anywhere" },
+});
 
 const inColor = sharedStyle("color");
 const alignedTo = sharedStyle("textAlign");
