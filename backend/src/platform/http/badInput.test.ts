@@ -25,7 +25,7 @@ import { useTestServer } from "#test/server";
 const SEED = 9;
 // Values that a schema lets through reach the services, so all of them are sent; of the rest, this many for each field.
 const REFUSED_SAMPLES = 2;
-const FOR_EVERYONE = /^(announcement|terms_changed)$/;
+const FOR_EVERYONE = /^(price_change|announcement|terms_changed)$/;
 const NAMED_PARAMS = { file: "squat.mp4", kind: "terms", type: "whitening" };
 const FRESH_EMAIL = "new-each-time@gym.example";
 
@@ -249,6 +249,8 @@ test("every guarded route refuses each other kind of token", async () => {
 });
 
 test("another member's record is 404 on every route that takes one, and stays as it was", async () => {
+  // The confirmation of their own booking is written in the background.
+  await server.sweeper.catchUp(server.clock.now());
   const before = await othersData();
   // A date or a kind of booth is nobody's record.
   const taking = routes.filter(
@@ -327,6 +329,8 @@ test("a broken file is refused on every route that takes one", async () => {
 });
 
 test("no route answers a spoiled request with a 500 or another member's data", async () => {
+  // The confirmation of their own booking is written in the background.
+  await server.sweeper.catchUp(server.clock.now());
   const before = await othersData();
   const faults = [];
   for (const route of routes) {
