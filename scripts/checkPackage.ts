@@ -36,7 +36,8 @@ function checkContents() {
     ],
     {
       cwd: join(folder, "node_modules"),
-      ignore: `${manifest.name}/node_modules/**`,
+      // The example gateway is shipped as source, for operators to start from.
+      ignore: `${manifest.name}/{node_modules,backend/src/gateway/example}/**`,
     },
   );
   assert.deepEqual(unwanted, [], "Sources or development tools were installed");
