@@ -112,7 +112,8 @@ describe("below four, a stranger", () => {
       gate: fc.nat(1),
       does: fc.constantFrom("heartbeat", "enter", "enter", "exit", "refuse"),
       who: fc.constantFrom(...members),
-      minutes: fc.constantFrom(0, 3, 7, 14),
+      // No sum of these is the 10 minutes at which data goes stale, where milliseconds would decide.
+      minutes: fc.constantFrom(3, 3, 6, 15),
     });
     const { entry } = server.services;
     async function twoDoors() {
@@ -125,7 +126,7 @@ describe("below four, a stranger", () => {
         const [used, unvisited] = [await twoDoors(), await twoDoors()];
         for (const { gate, does, who, minutes } of steps) {
           // On a whole minute, so that the two gyms' heartbeats fall in the same one.
-          await wait((minutes + 1) * MINUTE - (server.clock.now() % MINUTE));
+          await wait(minutes * MINUTE - (server.clock.now() % MINUTE));
           if (does === "heartbeat")
             for (const doors of [used, unvisited])
               await doors[gate].heartbeat();
